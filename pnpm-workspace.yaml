@@ -1,0 +1,8 @@
+packages:
+  - packages/*
+# Native builds expect a flat node_modules.
+nodeLinker: hoisted
+# npm cannot read workspace:*, and it reads package.json when installing from a git URL.
+linkWorkspacePackages: true
+onlyBuiltDependencies:
+  - better-sqlite3
