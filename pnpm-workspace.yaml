@@ -6,3 +6,8 @@ nodeLinker: hoisted
 linkWorkspacePackages: true
 onlyBuiltDependencies:
   - better-sqlite3
+# These work without their install scripts.
+ignoredBuiltDependencies:
+  - esbuild
+  - exifreader
+  - unrs-resolver

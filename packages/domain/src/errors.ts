@@ -1,0 +1,34 @@
+/** Every refusal is `{code, message}`. The app shows the code's text in the reader's language. */
+export const ERROR_STATUS = {
+  invalid_input: 400,
+  sign_in_invalid: 400,
+  sign_in_expired: 400,
+  signed_out: 401,
+  /** The caller does not have this room or palace (any more): hide it. */
+  no_access: 403,
+  /** The caller may see it, but may not do that: only explain. */
+  not_allowed: 403,
+  not_found: 404,
+  room_full: 409,
+  not_empty: 409,
+  last_wing: 409,
+  version_conflict: 409,
+  upload_incomplete: 409,
+  quota_exceeded: 413,
+  file_too_large: 413,
+  file_empty: 422,
+  file_unsupported: 422,
+  file_damaged: 422,
+  too_many_pixels: 422,
+  rate_limited: 429,
+  internal: 500,
+  mail_failed: 503,
+  busy: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+}

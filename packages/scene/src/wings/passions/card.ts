@@ -1,0 +1,3 @@
+import picture from './picture.jpg';
+
+export const card = { hue: 300, picture };
