@@ -1,0 +1,36 @@
+import { isBuiltin } from 'node:module';
+import { isAbsolute } from 'node:path';
+import { defineConfig } from 'rolldown';
+import { manifest } from './lib/commands.mjs';
+
+/**
+ * Our workspace packages are inlined, and npm's stay outside. A user's install has only
+ * `dependencies`, so any other import would work here and crash there.
+ * @param {string} id
+ * @param {string | undefined} importer
+ */
+function isExternal(id, importer) {
+  if (!importer || isAbsolute(id) || /^(\.|\0|@palace\/)/.test(id)) return false;
+  const name = id.split('/', id.startsWith('@') ? 2 : 1).join('/');
+  if (isBuiltin(id) || name in manifest.dependencies) return true;
+  throw new Error(`${importer} imports ${name}, which is not in "dependencies" of package.json.`);
+}
+
+export default defineConfig({
+  input: { main: 'server/src/cli/main.ts' },
+  platform: 'node',
+  external: isExternal,
+  transform: { target: 'node20' },
+  output: { dir: 'dist/server', format: 'esm', cleanDir: true },
+  plugins: [
+    {
+      name: 'node-command',
+      renderChunk: (code, { isEntry }) =>
+        isEntry && !code.startsWith('#!') ? `#!/usr/bin/env node\n${code}` : null,
+      // The root package is CommonJS, for React Native's tools.
+      generateBundle() {
+        this.emitFile({ type: 'asset', fileName: 'package.json', source: '{"type":"module"}\n' });
+      },
+    },
+  ],
+});

@@ -1,0 +1,5 @@
+// Usage: node scripts/set-up.mjs [chromium] [sqlite] [server] [scene] [web]
+import { exitOnFailure } from './lib/commands.mjs';
+import { setUp } from './lib/needs.mjs';
+
+await exitOnFailure(() => setUp(process.argv.slice(2)));
