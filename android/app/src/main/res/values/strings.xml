@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">MemoryPalace</string>
+    <string name="app_name">Memory Palace</string>
 </resources>
