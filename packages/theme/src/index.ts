@@ -1,0 +1,3 @@
+export * from './colour';
+export * from './measures';
+export * from './palette';
