@@ -7,3 +7,4 @@ export * from './memory';
 export * from './palace';
 export * from './roles';
 export * from './slots';
+export * from './typed-date';
