@@ -1,0 +1,47 @@
+import type { problems as english } from './en';
+
+export const problems: typeof english = {
+  field: {
+    required: 'Bitte füllen Sie das aus.',
+    too_long: 'Das ist zu lang. Es ist Platz für {{max}} Zeichen.',
+    bad_email: 'Geben Sie eine vollständige E-Mail-Adresse ein, etwa anna@example.com.',
+    bad_code: 'Der Code hat sechs Ziffern.',
+    bad_address: 'Geben Sie die Adresse des Servers ein, etwa palast.example.com.',
+    bad_date:
+      'Dieses Datum kennen wir nicht. Schreiben Sie etwa 1962, Juli 1962 oder 14. Juli 1962.',
+    unclear_order:
+      'Beide Zahlen könnten der Monat sein. Schreiben Sie ihn aus, etwa 3. April 1962.',
+    unclear_century: 'Schreiben Sie das Jahr mit vier Ziffern, etwa 1962.',
+  },
+  problem: {
+    network:
+      'Der Palast ist nicht erreichbar. Prüfen Sie die Verbindung, und versuchen Sie es noch einmal.',
+    invalid_input: 'Etwas hier stimmt nicht. Prüfen Sie Ihre Eingaben.',
+    sign_in_invalid:
+      'Code oder Link ist falsch oder schon benutzt. Prüfen Sie ihn, oder fordern Sie einen neuen an.',
+    sign_in_expired: 'Code oder Link ist abgelaufen. Fordern Sie einen neuen an.',
+    signed_out: 'Sie wurden abgemeldet. Bitte melden Sie sich wieder an.',
+    no_access: 'Das gibt es nicht mehr, oder es wurde nicht mit Ihnen geteilt.',
+    not_allowed: 'Das dürfen Sie hier nicht. Fragen Sie, wem der Palast gehört.',
+    not_found: 'Das wurde nicht gefunden. Vielleicht wurde es gelöscht.',
+    room_full:
+      'Dieser Raum ist voll: Alle {{slots}} Plätze sind belegt. Fügen Sie einen Raum hinzu, oder wählen Sie einen anderen.',
+    not_empty: 'Hier hängen Erinnerungen. Löschen geht erst, wenn nichts mehr hängt.',
+    last_wing: 'Ein Palast braucht einen Flügel, darum lässt sich dieser nicht löschen.',
+    version_conflict:
+      'Diese Erinnerung wurde geändert, während Sie schrieben. Ihr Text ist noch da. Speichern Sie erneut, um zu vergleichen.',
+    upload_incomplete: 'Das Foto kam nicht vollständig an. Speichern Sie noch einmal.',
+    quota_exceeded:
+      'Für dieses Foto reicht der Speicherplatz nicht mehr. Löschen Sie eine Erinnerung, oder fragen Sie den Betreiber des Servers nach dem Keeper-Tarif.',
+    file_too_large: 'Dieses Foto ist größer als {{megabytes}} MB. Wählen Sie eine kleinere Kopie.',
+    file_empty: 'Diese Datei ist leer. Wählen Sie ein anderes Foto.',
+    file_unsupported:
+      'Diese Art Datei lässt sich nicht aufhängen. Wählen Sie ein JPEG-, PNG- oder WebP-Foto.',
+    file_damaged: 'Dieses Foto ist beschädigt und nicht lesbar. Versuchen Sie eine andere Kopie.',
+    too_many_pixels: 'Dieses Foto hat zu viele Bildpunkte. Wählen Sie eine kleinere Kopie.',
+    rate_limited: 'Das waren viele Versuche. Warten Sie ein paar Minuten.',
+    internal: 'Bei uns ist etwas schiefgegangen. Bitte versuchen Sie es noch einmal.',
+    mail_failed: 'Die E-Mail ließ sich nicht senden. Versuchen Sie es gleich noch einmal.',
+    busy: 'Im Palast ist gerade viel los. Versuchen Sie es gleich noch einmal.',
+  },
+};

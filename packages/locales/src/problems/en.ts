@@ -1,0 +1,42 @@
+export const problems = {
+  field: {
+    required: 'Please fill this in.',
+    too_long: 'This is too long. There is room for {{max}} characters.',
+    bad_email: 'Type a whole e-mail address, such as anna@example.com.',
+    bad_code: 'The code has six digits.',
+    bad_address: 'Type the server’s address, such as palace.example.com.',
+    bad_date: 'That is not a date we know. Write it like 1962, July 1962 or 14 July 1962.',
+    unclear_order:
+      'Either number could be the month. Write the month as a word, such as 3 April 1962.',
+    unclear_century: 'Write the year with four digits, such as 1962.',
+  },
+  problem: {
+    network: 'The palace can’t be reached. Check your connection and try again.',
+    invalid_input: 'Something here could not be accepted. Check what you typed.',
+    sign_in_invalid:
+      'This code or link is wrong, or has been used already. Check it, or ask for a new one.',
+    sign_in_expired: 'This code or link has expired. Ask for a new one.',
+    signed_out: 'You have been signed out. Please sign in again.',
+    no_access: 'This is no longer here, or it has not been shared with you.',
+    not_allowed: 'You may not do that here. Ask the palace’s owner.',
+    not_found: 'That could not be found. It may have been deleted.',
+    room_full:
+      'This room is full: all its {{slots}} places are taken. Add a room, or choose another.',
+    not_empty: 'Memories hang here. It can be deleted once it is empty.',
+    last_wing: 'A palace needs one wing, so this one cannot be deleted.',
+    version_conflict:
+      'This memory was changed while you were writing. Your text is still here. Save again to compare.',
+    upload_incomplete: 'The photo did not arrive whole. Save again.',
+    quota_exceeded:
+      'The palace has too little storage left for this photo. Make room by deleting a memory, or ask whoever runs the server for the Keeper plan.',
+    file_too_large: 'This photo is larger than {{megabytes}} MB. Choose a smaller copy.',
+    file_empty: 'This file is empty. Choose another photo.',
+    file_unsupported: 'This kind of file can’t be hung. Choose a JPEG, PNG or WebP photo.',
+    file_damaged: 'This photo is damaged and can’t be read. Try another copy of it.',
+    too_many_pixels: 'This photo has too many pixels. Choose a smaller copy.',
+    rate_limited: 'That was a lot of tries. Wait a few minutes and try again.',
+    internal: 'Something went wrong on our side. Please try again.',
+    mail_failed: 'The e-mail could not be sent. Try again in a moment.',
+    busy: 'The palace is busy. Try again in a moment.',
+  },
+};

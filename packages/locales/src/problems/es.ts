@@ -1,0 +1,44 @@
+import type { problems as english } from './en';
+
+export const problems: typeof english = {
+  field: {
+    required: 'Rellene este campo.',
+    too_long: 'Es demasiado largo. Caben {{max}} caracteres.',
+    bad_email: 'Escriba una dirección completa, como ana@example.com.',
+    bad_code: 'El código tiene seis cifras.',
+    bad_address: 'Escriba la dirección del servidor, como palacio.example.com.',
+    bad_date:
+      'No reconocemos esa fecha. Escriba, por ejemplo, 1962, julio de 1962 o 14 de julio de 1962.',
+    unclear_order:
+      'Cualquiera de los números puede ser el mes. Escríbalo con letras, como 3 de abril de 1962.',
+    unclear_century: 'Escriba el año con cuatro cifras, como 1962.',
+  },
+  problem: {
+    network: 'No se puede conectar con el palacio. Compruebe la conexión e inténtelo de nuevo.',
+    invalid_input: 'Algo no se ha podido aceptar. Revise lo que ha escrito.',
+    sign_in_invalid: 'Este código o enlace no es correcto o ya se ha usado. Revíselo o pida otro.',
+    sign_in_expired: 'Este código o enlace ha caducado. Pida otro.',
+    signed_out: 'Su sesión ha terminado. Vuelva a entrar.',
+    no_access: 'Esto ya no existe o no se ha compartido con usted.',
+    not_allowed: 'Aquí no puede hacer eso. Pregunte al propietario del palacio.',
+    not_found: 'No se ha encontrado. Puede que se haya eliminado.',
+    room_full:
+      'Esta sala está llena: sus {{slots}} sitios están ocupados. Añada una sala o elija otra.',
+    not_empty: 'Aquí hay recuerdos colgados. Podrá eliminarla cuando esté vacía.',
+    last_wing: 'Un palacio necesita un ala, así que esta no se puede eliminar.',
+    version_conflict:
+      'Este recuerdo cambió mientras escribía. Su texto sigue aquí. Guarde de nuevo para comparar.',
+    upload_incomplete: 'La foto no ha llegado entera. Guarde de nuevo.',
+    quota_exceeded:
+      'No queda espacio para esta foto. Elimine un recuerdo o pida el plan Keeper a quien gestiona el servidor.',
+    file_too_large: 'Esta foto ocupa más de {{megabytes}} MB. Elija una copia más pequeña.',
+    file_empty: 'Este archivo está vacío. Elija otra foto.',
+    file_unsupported: 'Este tipo de archivo no se puede colgar. Elija una foto JPEG, PNG o WebP.',
+    file_damaged: 'Esta foto está dañada y no se puede leer. Pruebe con otra copia.',
+    too_many_pixels: 'Esta foto tiene demasiados píxeles. Elija una copia más pequeña.',
+    rate_limited: 'Han sido muchos intentos. Espere unos minutos y vuelva a probar.',
+    internal: 'Algo ha fallado por nuestra parte. Inténtelo de nuevo.',
+    mail_failed: 'No se ha podido enviar el correo. Inténtelo dentro de un momento.',
+    busy: 'El palacio está ocupado. Inténtelo dentro de un momento.',
+  },
+};

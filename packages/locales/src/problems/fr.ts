@@ -1,0 +1,46 @@
+import type { problems as english } from './en';
+
+export const problems: typeof english = {
+  field: {
+    required: 'Merci de remplir ce champ.',
+    too_long: 'C’est trop long. Il y a de la place pour {{max}} caractères.',
+    bad_email: 'Saisissez une adresse complète, comme anna@example.com.',
+    bad_code: 'Le code comporte six chiffres.',
+    bad_address: 'Saisissez l’adresse du serveur, comme palais.example.com.',
+    bad_date:
+      'Cette date nous est inconnue. Écrivez par exemple 1962, juillet 1962 ou 14 juillet 1962.',
+    unclear_order:
+      'Chacun des nombres peut être le mois. Écrivez-le en lettres, comme 3 avril 1962.',
+    unclear_century: 'Écrivez l’année en quatre chiffres, comme 1962.',
+  },
+  problem: {
+    network: 'Le palais est injoignable. Vérifiez votre connexion et réessayez.',
+    invalid_input: 'Quelque chose n’a pas été accepté. Vérifiez votre saisie.',
+    sign_in_invalid:
+      'Ce code ou ce lien est erroné, ou a déjà servi. Vérifiez-le ou demandez-en un nouveau.',
+    sign_in_expired: 'Ce code ou ce lien a expiré. Demandez-en un nouveau.',
+    signed_out: 'Votre session est terminée. Reconnectez-vous.',
+    no_access: 'Cela n’existe plus, ou n’a pas été partagé avec vous.',
+    not_allowed: 'Vous ne pouvez pas faire cela ici. Adressez-vous au propriétaire du palais.',
+    not_found: 'C’est introuvable. Cela a peut-être été supprimé.',
+    room_full:
+      'Cette salle est pleine\u00a0: ses {{slots}} places sont prises. Ajoutez une salle ou choisissez-en une autre.',
+    not_empty: 'Des souvenirs y sont accrochés. Il faut la vider avant de la supprimer.',
+    last_wing: 'Un palais a besoin d’une aile\u00a0: celle-ci ne peut pas être supprimée.',
+    version_conflict:
+      'Ce souvenir a changé pendant que vous écriviez. Votre texte est toujours là. Enregistrez à nouveau pour comparer.',
+    upload_incomplete: 'La photo n’est pas arrivée en entier. Enregistrez à nouveau.',
+    quota_exceeded:
+      'Il ne reste pas assez de place pour cette photo. Supprimez un souvenir, ou demandez la formule Keeper à la personne qui gère le serveur.',
+    file_too_large: 'Cette photo dépasse {{megabytes}} Mo. Choisissez une copie plus petite.',
+    file_empty: 'Ce fichier est vide. Choisissez une autre photo.',
+    file_unsupported:
+      'Ce type de fichier ne peut pas être accroché. Choisissez une photo JPEG, PNG ou WebP.',
+    file_damaged: 'Cette photo est abîmée et illisible. Essayez une autre copie.',
+    too_many_pixels: 'Cette photo a trop de pixels. Choisissez une copie plus petite.',
+    rate_limited: 'Cela fait beaucoup d’essais. Patientez quelques minutes, puis réessayez.',
+    internal: 'Un problème est survenu de notre côté. Réessayez.',
+    mail_failed: 'L’e-mail n’a pas pu être envoyé. Réessayez dans un instant.',
+    busy: 'Le palais est occupé. Réessayez dans un instant.',
+  },
+};

@@ -1,0 +1,45 @@
+import type { problems as english } from './en';
+
+export const problems: typeof english = {
+  field: {
+    required: 'Vul dit nog in.',
+    too_long: 'Dit is te lang. Er is plaats voor {{max}} tekens.',
+    bad_email: 'Typ een volledig e-mailadres, zoals anna@example.com.',
+    bad_code: 'De code heeft zes cijfers.',
+    bad_address: 'Typ het adres van de server, zoals paleis.example.com.',
+    bad_date: 'Die datum kennen we niet. Schrijf bijvoorbeeld 1962, juli 1962 of 14 juli 1962.',
+    unclear_order:
+      'Beide getallen kunnen de maand zijn. Schrijf de maand voluit, zoals 3 april 1962.',
+    unclear_century: 'Schrijf het jaar met vier cijfers, zoals 1962.',
+  },
+  problem: {
+    network: 'Het paleis is niet bereikbaar. Controleer uw verbinding en probeer het opnieuw.',
+    invalid_input: 'Iets hier klopt niet. Kijk na wat u hebt getypt.',
+    sign_in_invalid:
+      'Deze code of link klopt niet of is al gebruikt. Kijk hem na of vraag een nieuwe aan.',
+    sign_in_expired: 'Deze code of link is verlopen. Vraag een nieuwe aan.',
+    signed_out: 'U bent uitgelogd. Log opnieuw in.',
+    no_access: 'Dit is er niet meer, of het is niet met u gedeeld.',
+    not_allowed: 'Dat mag u hier niet doen. Vraag het de eigenaar van het paleis.',
+    not_found: 'Dat is niet gevonden. Misschien is het verwijderd.',
+    room_full:
+      'Deze kamer is vol: alle {{slots}} plekken zijn bezet. Voeg een kamer toe of kies een andere.',
+    not_empty: 'Hier hangen herinneringen. Verwijderen kan pas als het leeg is.',
+    last_wing: 'Een paleis heeft een vleugel nodig, dus deze kan niet weg.',
+    version_conflict:
+      'Deze herinnering is gewijzigd terwijl u schreef. Uw tekst is er nog. Bewaar opnieuw om te vergelijken.',
+    upload_incomplete: 'De foto is niet helemaal aangekomen. Bewaar opnieuw.',
+    quota_exceeded:
+      'Het paleis heeft te weinig opslag over voor deze foto. Verwijder een herinnering, of vraag de beheerder van de server om het Keeper-abonnement.',
+    file_too_large: 'Deze foto is groter dan {{megabytes}} MB. Kies een kleinere kopie.',
+    file_empty: 'Dit bestand is leeg. Kies een andere foto.',
+    file_unsupported:
+      'Dit soort bestand kan niet worden opgehangen. Kies een JPEG-, PNG- of WebP-foto.',
+    file_damaged: 'Deze foto is beschadigd en onleesbaar. Probeer een andere kopie.',
+    too_many_pixels: 'Deze foto heeft te veel pixels. Kies een kleinere kopie.',
+    rate_limited: 'Dat waren veel pogingen. Wacht een paar minuten en probeer het opnieuw.',
+    internal: 'Er ging bij ons iets mis. Probeer het opnieuw.',
+    mail_failed: 'De e-mail kon niet worden verstuurd. Probeer het zo opnieuw.',
+    busy: 'Het is druk in het paleis. Probeer het zo opnieuw.',
+  },
+};
