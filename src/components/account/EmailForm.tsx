@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { emailField, type MagicLinkSent } from '@palace/domain';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useLocale } from '@/hooks/use-language';
+import { requestSignInMail } from '@/lib/api/account';
+import { originOf } from '@/lib/links';
+import { ASKS_FOR_ADDRESS, connection, keepAddress } from '@/platform/server';
+
+import { Button } from '../ui/button';
+import { Field } from '../ui/field';
+import { ProblemNotice } from '../ui/notice';
+
+const EMAIL_MAX_CHARS = 254;
+
+const schema = z.object({
+  address: ASKS_FOR_ADDRESS
+    ? z.string().transform(originOf).pipe(z.string('bad_address'))
+    : z.string(),
+  email: emailField,
+});
+
+export type SentMail = MagicLinkSent & { email: string };
+
+interface Props {
+  initialEmail: string;
+  onSent: (mail: SentMail) => void;
+}
+
+export function EmailForm({ initialEmail, onSent }: Props): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { address: '', email: initialEmail },
+  });
+  useEffect(() => {
+    void connection().then(({ address }) => setValue('address', address));
+  }, [setValue]);
+
+  const sending = useMutation({
+    async mutationFn({ address, email }: z.output<typeof schema>): Promise<SentMail> {
+      await keepAddress(address);
+      return { ...(await requestSignInMail(email, locale)), email };
+    },
+    onSuccess: onSent,
+  });
+  const handleSend = handleSubmit(values => sending.isPending || sending.mutate(values));
+
+  return (
+    <>
+      {ASKS_FOR_ADDRESS && (
+        <Field
+          control={control}
+          name="address"
+          label={t('welcome.address')}
+          hint={t('welcome.addressHint')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+      <Field
+        control={control}
+        name="email"
+        label={t('welcome.email')}
+        hint={t('welcome.emailHint')}
+        maxChars={EMAIL_MAX_CHARS}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => handleSend()}
+      />
+      <ProblemNotice error={sending.error} />
+      <Button label={t('welcome.send')} busy={sending.isPending} onPress={handleSend} />
+    </>
+  );
+}

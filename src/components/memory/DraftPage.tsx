@@ -1,0 +1,84 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsWide } from '@/hooks/use-layout';
+import { askBeforeUnload } from '@/platform/page';
+
+import { Button } from '../ui/button';
+import { Confirm } from '../ui/confirm';
+import { Page } from '../ui/page';
+
+interface Props {
+  title: string;
+  photo: ReactNode;
+  /** Progress and problems, which stay in view beside Save. */
+  status: ReactNode;
+  isChanged: boolean;
+  isSaving: boolean;
+  isSaved: boolean;
+  onSave: () => void;
+  /** Called once it is saved and may be left without a question. */
+  onDone: () => void;
+  children: ReactNode;
+}
+
+/** The page on which a memory is written. Leaving it with changes asks first. */
+export function DraftPage({
+  title,
+  photo,
+  status,
+  isChanged,
+  isSaving,
+  isSaved,
+  onSave,
+  onDone,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  const isAtRisk = isChanged && !isSaved;
+
+  usePreventRemove(isAtRisk, ({ data }) => setLeaving(data.action));
+  useEffect(() => (isAtRisk ? askBeforeUnload() : undefined), [isAtRisk]);
+
+  const handleSaved = useEffectEvent(onDone);
+  useEffect(() => {
+    if (isSaved) handleSaved();
+  }, [isSaved]);
+
+  const footer = (
+    <View className={isWide ? 'flex-row items-center gap-10' : undefined}>
+      <View className={isWide ? 'flex-1' : undefined}>
+        {status && <View className={isWide ? undefined : 'pb-3'}>{status}</View>}
+      </View>
+      <Button
+        label={t('common.save')}
+        busy={isSaving || isSaved}
+        onPress={onSave}
+        className={isWide ? 'min-w-60' : undefined}
+      />
+    </View>
+  );
+  return (
+    <Page wide={isWide} title={title} onBack={navigation.goBack} footer={footer}>
+      <View className={isWide ? 'flex-row items-start gap-10' : 'gap-6'}>
+        <View className={isWide ? 'flex-[2] gap-4' : 'gap-4'}>{photo}</View>
+        <View className={isWide ? 'flex-[3] gap-6' : 'gap-6'}>{children}</View>
+      </View>
+      {leaving && (
+        <Confirm
+          question={t('form.leaveQuestion')}
+          consequence={t(isSaving ? 'form.leaveSaving' : 'form.leaveConsequence')}
+          confirmLabel={t('form.leave')}
+          keepLabel={t('form.stay')}
+          onConfirm={() => navigation.dispatch(leaving)}
+          onKeep={() => setLeaving(undefined)}
+        />
+      )}
+    </Page>
+  );
+}

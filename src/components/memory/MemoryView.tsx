@@ -1,0 +1,99 @@
+import { type Memory, PICTURE_SIDE_PX } from '@palace/domain';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useIsWide } from '@/hooks/use-layout';
+import { useMemoryText } from '@/hooks/use-memory-text';
+
+import { Button } from '../ui/button';
+import { Heading, Text } from '../ui/text';
+import { Photo } from './Photo';
+
+const STORY_COLUMN_PX = 440;
+/** A copy that is enlarged by less than this still looks sharp. */
+const SHARP_ENOUGH = 1.25;
+
+interface Props {
+  memory: Memory;
+  /** The wing and the room. */
+  place?: string;
+  actions: ReactNode;
+  onBack: () => void;
+}
+
+/** The picture whole on a dark ground, with its story beside or below it. */
+export function MemoryView({ memory, place, actions, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { title, date } = useMemoryText()(memory);
+  const screen = useWindowDimensions();
+  const isBeside = useIsWide() && screen.width > screen.height;
+  const box = isBeside
+    ? { width: screen.width - STORY_COLUMN_PX, height: screen.height }
+    : { width: screen.width, height: screen.height * 0.62 };
+  const fit = Math.min(box.width / memory.width, box.height / memory.height);
+  const pixels = Math.max(memory.width, memory.height) * Math.min(1, fit * screen.scale);
+  const size = pixels > PICTURE_SIDE_PX.near * SHARP_ENOUGH ? 'full' : 'near';
+
+  const photo = <Photo whole memoryId={memory.id} size={size} label={title} className="flex-1" />;
+  const back = (
+    <Button
+      kind="plain"
+      icon={ChevronLeft}
+      label={t('common.back')}
+      onPress={onBack}
+      className="mx-1 my-2 self-start"
+    />
+  );
+  const words = (
+    <View className="w-full max-w-reading grow gap-4 self-center p-5">
+      <View className="gap-1">
+        <Heading level={1} selectable>
+          {title}
+        </Heading>
+        {!!date && (
+          <Text bold size="lead" tone="primary">
+            {date}
+          </Text>
+        )}
+      </View>
+      {!!memory.story && (
+        <Text selectable size="lead">
+          {memory.story}
+        </Text>
+      )}
+      <View className="border-t border-border pt-4">
+        {!!place && <Text tone="subtle">{place}</Text>}
+        {!!memory.authorName && (
+          <Text tone="subtle">{t('memory.author', { name: memory.authorName })}</Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+
+  if (isBeside) {
+    return (
+      <SafeAreaView role="main" className="flex-1 flex-row bg-background">
+        <View className="flex-1 bg-stage p-6">{photo}</View>
+        <View className="px-3" style={{ width: STORY_COLUMN_PX }}>
+          {back}
+          <ScrollView>{words}</ScrollView>
+        </View>
+      </SafeAreaView>
+    );
+  }
+  return (
+    <SafeAreaView role="main" className="flex-1 bg-background">
+      {back}
+      <ScrollView>
+        <View className="bg-stage" style={{ height: memory.height * fit }}>
+          {photo}
+        </View>
+        {words}
+      </ScrollView>
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,121 @@
+import type { Palace } from '@palace/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { useTextWidth } from '@/hooks/use-layout';
+import { useUser } from '@/hooks/use-user';
+import { type OverviewRow, overviewRows } from '@/lib/palace/overview-rows';
+import { corridorOf } from '@/lib/palace/sites';
+
+import type { BuildJob } from '../palace/BuildDialog';
+import { Button } from '../ui/button';
+import { Grid } from '../ui/grid';
+import { Tinted } from '../ui/tinted';
+import { DailyCard } from './DailyCard';
+import { PalaceHeader } from './PalaceHeader';
+import { AddTile, RoomTile } from './RoomTile';
+import { WingBanner } from './WingBanner';
+
+const ROOM_TILE_MIN_PX = 370;
+
+interface Props {
+  palaces: Palace[];
+  onEnterHall: (palaceId: string) => void;
+  onEnterRoom: (roomId: string) => void;
+  onHang: (roomId: string, idea: string) => void;
+  onBuild: (job: BuildJob) => void;
+}
+
+function OverviewEntry({
+  row,
+  columns,
+  ...props
+}: Props & { row: OverviewRow; columns: number }): ReactElement {
+  const { t } = useTranslation();
+  const { palaces, onEnterHall, onEnterRoom, onHang, onBuild } = props;
+  const { palace } = row;
+  const editing = (spaceId: string) =>
+    row.isOwner ? () => onBuild({ verb: 'edit', spaceId }) : undefined;
+  const addingTo = (spaceId: string) => () => onBuild({ verb: 'add-to', spaceId });
+
+  switch (row.kind) {
+    case 'palace':
+      return (
+        <View className="pt-8">
+          <PalaceHeader
+            palace={palace}
+            onEnter={() => onEnterHall(palace.id)}
+            onRename={editing(palace.id)}
+          />
+          {palace === palaces[0] && <DailyCard palaces={palaces} onHang={onHang} />}
+        </View>
+      );
+    case 'wing':
+      return (
+        <Tinted theme={row.wing.theme} className="pt-8">
+          <WingBanner
+            wing={row.wing}
+            onEnter={() => onEnterRoom(corridorOf(row.wing).id)}
+            onEdit={editing(corridorOf(row.wing).id)}
+          />
+        </Tinted>
+      );
+    case 'rooms':
+      return (
+        <Tinted theme={row.wing.theme} className="pt-3">
+          <Grid columns={columns}>
+            {row.cells.map(room =>
+              room ? (
+                <RoomTile
+                  key={room.id}
+                  room={room}
+                  onEnter={() => onEnterRoom(room.id)}
+                  onEdit={editing(room.id)}
+                />
+              ) : (
+                <AddTile
+                  key="add"
+                  label={t('build.addRoom')}
+                  name={t('build.addRoomTo', { wing: row.wing.title })}
+                  onPress={addingTo(corridorOf(row.wing).id)}
+                />
+              ),
+            )}
+          </Grid>
+        </Tinted>
+      );
+    case 'add-wing':
+      return (
+        <Button
+          kind="soft"
+          icon={Plus}
+          label={t('build.addWing')}
+          onPress={addingTo(palace.id)}
+          className="my-8"
+        />
+      );
+  }
+}
+
+export function OverviewList(props: Props): ReactElement {
+  const user = useUser();
+  const columns = Math.min(3, Math.max(1, Math.floor(useTextWidth() / ROOM_TILE_MIN_PX)));
+  const rows = useMemo(
+    () => overviewRows(props.palaces, user.id, columns),
+    [props.palaces, user.id, columns],
+  );
+  return (
+    <FlatList
+      data={rows}
+      initialNumToRender={12}
+      windowSize={9}
+      renderItem={({ item }) => (
+        <View className="w-full max-w-page self-center px-5">
+          <OverviewEntry {...props} row={item} columns={columns} />
+        </View>
+      )}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { Palace } from '@palace/domain';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsWide } from '@/hooks/use-layout';
+import { memoryCountOf } from '@/lib/palace/sites';
+
+import { Button } from '../ui/button';
+import { Heading, Text } from '../ui/text';
+
+interface Props {
+  palace: Palace;
+  onEnter: () => void;
+  onRename?: () => void;
+}
+
+export function PalaceHeader({ palace, onEnter, onRename }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const memories = palace.wings.reduce((count, wing) => count + memoryCountOf(wing), 0);
+  return (
+    <View className={isWide ? 'flex-row items-center justify-between gap-6' : 'gap-4'}>
+      <View className="shrink">
+        <View className="flex-row items-center gap-1">
+          <Heading level={1} size="display">
+            {palace.name}
+          </Heading>
+          {onRename && (
+            <Button
+              kind="plain"
+              iconOnly
+              icon={Pencil}
+              label={t('build.renamePalace')}
+              onPress={onRename}
+            />
+          )}
+        </View>
+        <Text tone="subtle">
+          {t('count.wings', { count: palace.wings.length })} ·{' '}
+          {t('count.memories', { count: memories })}
+        </Text>
+      </View>
+      <Button icon={DoorOpen} label={t('overview.enter')} onPress={onEnter} />
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { WING_THEMES, type WingTheme } from '@palace/domain';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useWingTexts } from '@/hooks/use-language';
+
+import { Choice } from '../ui/choice';
+import { Grid } from '../ui/grid';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { Tinted } from '../ui/tinted';
+import { WingPicture } from './WingPicture';
+
+interface Props {
+  label: string;
+  theme: WingTheme;
+  onChange: (theme: WingTheme) => void;
+  columns: number;
+}
+
+export function WingPicker({ label, theme: chosen, onChange, columns }: Props): ReactElement {
+  const texts = useWingTexts();
+  return (
+    <Grid role="radiogroup" aria-label={label} columns={columns}>
+      {WING_THEMES.map(theme => (
+        <Tinted key={theme} theme={theme} className="grow">
+          <Choice
+            label={`${texts[theme].name}, ${texts[theme].blurb}`}
+            chosen={theme === chosen}
+            onChoose={() => onChange(theme)}
+            className="grow"
+          >
+            <WingPicture theme={theme} className={columns > 1 ? 'aspect-[8/5]' : 'aspect-[5/2]'} />
+            <View className="gap-0.5 px-4 py-3">
+              <View className="flex-row items-center justify-between gap-2">
+                <Text bold size="lead">
+                  {texts[theme].name}
+                </Text>
+                <Icon
+                  of={theme === chosen ? CircleCheck : Circle}
+                  tone={theme === chosen ? 'primary' : 'subtle'}
+                />
+              </View>
+              <Text tone="subtle">{texts[theme].blurb}</Text>
+            </View>
+          </Choice>
+        </Tinted>
+      ))}
+    </Grid>
+  );
+}

@@ -1,0 +1,59 @@
+import { clsx } from 'clsx';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Button } from './button';
+import { Heading } from './text';
+
+interface Props {
+  title?: string;
+  onBack?: () => void;
+  /** Stays in view under the scrolling part, and above the keyboard. */
+  footer?: ReactNode;
+  wide?: boolean;
+  centred?: boolean;
+  children: ReactNode;
+}
+
+export function Page({ title, onBack, footer, wide, centred, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const column = clsx('w-full self-center px-5', wide ? 'max-w-page' : 'max-w-reading');
+  return (
+    <SafeAreaView role="main" className="flex-1 bg-background">
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        {onBack && (
+          <View className={clsx(column, 'items-start py-2')}>
+            <Button
+              kind="plain"
+              icon={ChevronLeft}
+              label={t('common.back')}
+              onPress={onBack}
+              className="-ml-4"
+            />
+          </View>
+        )}
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+          <View
+            className={clsx(
+              column,
+              'grow gap-6 pb-8',
+              !onBack && 'pt-8',
+              centred && 'justify-center',
+            )}
+          >
+            {!!title && <Heading level={1}>{title}</Heading>}
+            {children}
+          </View>
+        </ScrollView>
+        {footer && (
+          <View className="border-t border-border bg-card py-3">
+            <View className={clsx(column, 'gap-3')}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Stop } from '@palace/scene/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useMemoryText } from '@/hooks/use-memory-text';
+import type { Visit } from '@/hooks/use-spaces';
+import { ADD_DOOR_ID, doorsOf } from '@/lib/walk/spaces';
+import { useWalk } from '@/stores/walk';
+
+import { Glass } from '../ui/glass';
+import { Text } from '../ui/text';
+
+interface Caption {
+  title: string;
+  detail?: string;
+  action: string;
+}
+
+function useCaption(stop: Stop | null, { space, memories }: Visit): Caption | undefined {
+  const { t } = useTranslation();
+  const describe = useMemoryText();
+  if (!stop) return undefined;
+  if (stop.kind === 'vacancy')
+    return { title: stop.prompt ?? t('walk.vacancy'), action: t('walk.hangHere') };
+  if (stop.kind === 'door') {
+    const door = doorsOf(space).find(({ id }) => id === stop.id);
+    return (
+      door && {
+        title: door.sign,
+        action: t(door.id === ADD_DOOR_ID ? 'walk.open' : 'walk.goThrough'),
+      }
+    );
+  }
+  const memory = memories.find(({ id }) => id === stop.id);
+  const text = memory && describe(memory);
+  return text && { title: text.title, detail: text.date, action: t('walk.open') };
+}
+
+/** Names what the visitor stands before. Only this is drawn again as they walk. */
+export function FacingCaption({
+  visit,
+  onChoose,
+}: {
+  visit: Visit;
+  onChoose: (stop: Stop) => void;
+}): ReactElement {
+  const stop = useWalk(walk => walk.facing);
+  const caption = useCaption(stop, visit);
+  return (
+    <View aria-live="polite" pointerEvents="box-none" className="max-w-full shrink items-center">
+      {stop && caption && (
+        <Glass className="max-w-full">
+          <Pressable
+            role="button"
+            aria-label={[caption.title, caption.detail, caption.action].filter(Boolean).join(', ')}
+            onPress={() => onChoose(stop)}
+            className="min-h-14 max-w-dialog items-center justify-center rounded-float px-6 py-2 hover:bg-pressed active:bg-pressed"
+          >
+            <Text bold size="label" numberOfLines={2} className="max-w-full text-center">
+              {caption.title}
+            </Text>
+            <Text size="label" numberOfLines={1} className="max-w-full">
+              {caption.detail ? `${caption.detail} · ` : ''}
+              <Text size="label" className="underline">
+                {caption.action}
+              </Text>
+            </Text>
+          </Pressable>
+        </Glass>
+      )}
+    </View>
+  );
+}

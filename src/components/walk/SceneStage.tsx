@@ -1,0 +1,122 @@
+import type { SceneEvent, SceneSettings, Space, Stop } from '@palace/scene/protocol';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import type { Visit } from '@/hooks/use-spaces';
+import type { Director } from '@/lib/walk/director';
+import { exhibitsOf } from '@/lib/walk/spaces';
+import { Tour } from '@/lib/walk/tour';
+import { SceneView } from '@/platform/SceneView';
+import type { ScenePort } from '@/platform/scene-view-props';
+import { stopTour, takeControl, useWalk } from '@/stores/walk';
+
+export type SceneFailure = Extract<SceneEvent, { type: 'failed' }>['reason'];
+
+interface Props extends Omit<SceneSettings, 'reducedMotion'> {
+  director: Director;
+  /** While the next one is on its way, the scene keeps showing the last. */
+  visit?: Visit;
+  fetchAhead: (doorId: string) => Promise<Space | undefined>;
+  onChosen: (stop: Stop) => void;
+  onFailed: (reason: SceneFailure) => void;
+}
+
+/** One life of the scene: it passes the app's state in as commands, and the scene's events out. */
+export function SceneStage({
+  director,
+  visit,
+  fetchAhead,
+  onChosen,
+  onFailed,
+  active,
+  fixedResolution,
+  joystick,
+}: Props): ReactElement {
+  const port = useRef<ScenePort>(null);
+  const tour = useRef<Tour>(null);
+  // A count, because a WebView may start its page again by itself.
+  const [starts, setStarts] = useState(0);
+  const reducedMotion = useReducedMotion();
+  const awaitedId = useWalk(walk => walk.awaitedMemoryId);
+  const isTouring = useWalk(walk => walk.isTouring);
+  const spaceId = visit?.space.id;
+
+  useEffect(() => () => director.attach(null), [director]);
+
+  useEffect(() => {
+    if (starts > 0)
+      director.send({
+        type: 'settings',
+        settings: { active, fixedResolution, joystick, reducedMotion },
+      });
+  }, [director, starts, active, fixedResolution, joystick, reducedMotion]);
+
+  useEffect(() => {
+    useWalk.setState({ facing: null });
+  }, [spaceId]);
+
+  useEffect(() => stopTour, [active, visit]);
+
+  useEffect(() => {
+    if (starts === 0 || !visit) return;
+    const awaited = active ? exhibitsOf(visit.space).find(({ id }) => id === awaitedId) : undefined;
+    director.show(visit.space, visit.site.room?.coverMemoryId, awaited?.id);
+    if (awaited) useWalk.setState({ awaitedMemoryId: null });
+  }, [director, starts, visit, active, awaitedId]);
+
+  const startTour = useEffectEvent(
+    () =>
+      new Tour(
+        visit ? exhibitsOf(visit.space) : [],
+        useWalk.getState().facing,
+        command => director.send(command),
+        stopTour,
+      ),
+  );
+  useEffect(() => {
+    if (!isTouring || starts === 0) return;
+    const started = (tour.current = startTour());
+    return () => started.stop();
+  }, [isTouring, starts]);
+
+  async function prepare(doorId: string): Promise<void> {
+    const space = await fetchAhead(doorId);
+    if (space) director.send({ type: 'prepare', space });
+  }
+
+  function handleEvent(event: SceneEvent): void {
+    switch (event.type) {
+      case 'ready':
+        director.attach(command => port.current?.send(command));
+        return setStarts(count => count + 1);
+      case 'need-pictures':
+        return director.supply(event.pictures, event.size);
+      case 'shown':
+        if (visit?.space.id === event.spaceId && visit.space.kind !== 'hall')
+          void prepare(visit.space.exit.id);
+        return;
+      case 'approaching':
+        void prepare(event.doorId);
+        return;
+      case 'facing':
+        return useWalk.setState({ facing: event.stop });
+      case 'arrived':
+        return tour.current?.arrived();
+      case 'chosen':
+        return active ? onChosen(event.stop) : undefined;
+      case 'touched':
+        return takeControl();
+      case 'rested':
+        return director.rest(event.spaceId, event.pose);
+      case 'failed':
+        return onFailed(event.reason);
+    }
+  }
+
+  return (
+    <View className="absolute inset-0 bg-stage">
+      <SceneView ref={port} onEvent={handleEvent} />
+    </View>
+  );
+}

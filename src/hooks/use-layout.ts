@@ -1,0 +1,13 @@
+import { WIDE_FROM_PX } from '@palace/theme';
+import { useWindowDimensions } from 'react-native';
+
+import { textScale } from '@/platform/device';
+
+/** The window's width as text feels it: larger text makes the same window narrower. */
+export function useTextWidth(): number {
+  return useWindowDimensions().width / textScale();
+}
+
+export function useIsWide(): boolean {
+  return useTextWidth() >= WIDE_FROM_PX;
+}

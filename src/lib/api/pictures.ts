@@ -1,0 +1,35 @@
+import type { PictureSize } from '@palace/domain';
+import type { QueryObserverOptions } from '@tanstack/query-core';
+
+import { releaseUrl, urlOfBlob } from '@/platform/blob-url';
+
+import { ApiProblem, codeOf, isPassing, unreachable } from './problem';
+import { queryClient } from './query-client';
+import { request, route } from './request';
+
+const PICTURE_KEY = 'picture';
+const STILL_PREPARING = 202;
+const KEPT_UNUSED_MS: Record<PictureSize, number> = { wall: 300_000, near: 60_000, full: 10_000 };
+
+async function fetchPicture(memoryId: string, size: PictureSize): Promise<string> {
+  const reply = await request('GET', route`/memories/${memoryId}/media?size=${size}`);
+  if (reply.status === STILL_PREPARING) throw new ApiProblem('busy');
+  return urlOfBlob(await reply.blob().catch(unreachable));
+}
+
+/** A memory's picture as a local URL, which needs no session to read. */
+export function pictureQuery(memoryId: string, size: PictureSize): QueryObserverOptions<string> {
+  return {
+    queryKey: [PICTURE_KEY, memoryId, size],
+    queryFn: () => fetchPicture(memoryId, size),
+    staleTime: Infinity,
+    gcTime: KEPT_UNUSED_MS[size],
+    retry: (failures, error) => isPassing(error) && failures < (codeOf(error) === 'busy' ? 40 : 2),
+    retryDelay: failures => Math.min(200 * 2 ** failures, 2000),
+  };
+}
+
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type === 'removed' && query.queryKey[0] === PICTURE_KEY && query.state.data)
+    releaseUrl(query.state.data);
+});

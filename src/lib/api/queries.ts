@@ -1,0 +1,46 @@
+import type { Memory, Palace, User } from '@palace/domain';
+
+import { connection } from '@/platform/server';
+
+import { codeOf } from './problem';
+import { adoptUser, ME_KEY } from './query-client';
+import { requestJson, route } from './request';
+
+export interface Query<Data> {
+  queryKey: string[];
+  queryFn: () => Promise<Data>;
+}
+
+async function fetchMe(): Promise<User | null> {
+  if (!(await connection()).headers) return null;
+  const user = await requestJson<User>('GET', '/me').catch(error => {
+    if (codeOf(error) === 'signed_out') return null;
+    throw error;
+  });
+  adoptUser(user);
+  return user;
+}
+
+export const meQuery = {
+  queryKey: ME_KEY,
+  queryFn: fetchMe,
+  // The mail's link may have been opened in another tab.
+  refetchOnWindowFocus: 'always' as const,
+};
+
+export const palacesQuery: Query<Palace[]> = {
+  queryKey: ['palaces'],
+  queryFn: () => requestJson('GET', '/palaces'),
+};
+
+export const ROOM_MEMORIES_KEY = ['room-memories'];
+
+export const roomMemoriesQuery = (roomId: string): Query<Memory[]> => ({
+  queryKey: [...ROOM_MEMORIES_KEY, roomId],
+  queryFn: () => requestJson('GET', route`/rooms/${roomId}/memories`),
+});
+
+export const memoryQuery = (memoryId: string): Query<Memory> => ({
+  queryKey: ['memory', memoryId],
+  queryFn: () => requestJson('GET', route`/memories/${memoryId}`),
+});

@@ -1,0 +1,60 @@
+import {
+  DISPLAY_FORMS,
+  type Locale,
+  type Memory,
+  type MemoryChanges,
+  parseTypedDate,
+  storyField,
+  titleField,
+} from '@palace/domain';
+import { z } from 'zod';
+
+import { formatCalendarText } from '../text/format';
+
+/** Turns a memory as it is typed into the details that the server takes. */
+export function draftSchema(locale: Locale) {
+  return z.object({
+    title: titleField,
+    story: storyField,
+    dateValue: z.string().transform((typed, context) => {
+      if (!typed.trim()) return null;
+      const date = parseTypedDate(typed, locale);
+      if ('value' in date) return date.value;
+      context.addIssue(date.problem);
+      return z.NEVER;
+    }),
+    displayForm: z.enum(DISPLAY_FORMS),
+    inCorridor: z.boolean(),
+  });
+}
+
+export type Draft = z.input<ReturnType<typeof draftSchema>>;
+export type DraftDetails = z.output<ReturnType<typeof draftSchema>>;
+
+export const BLANK_DRAFT: Draft = {
+  title: '',
+  story: '',
+  dateValue: '',
+  displayForm: 'frame',
+  inCorridor: false,
+};
+
+export function draftOf(memory: Memory, locale: Locale): Draft {
+  const { title, story, dateValue, displayForm, inCorridor } = memory;
+  return {
+    title,
+    story,
+    dateValue: formatCalendarText(dateValue, locale),
+    displayForm,
+    inCorridor,
+  };
+}
+
+/** Only what this writer changed, so that another's changes to the rest are kept. */
+export function changesSince(start: Memory, details: DraftDetails): Omit<MemoryChanges, 'version'> {
+  return Object.fromEntries(
+    Object.entries(details).filter(
+      ([field, value]) => value !== start[field as keyof DraftDetails],
+    ),
+  );
+}

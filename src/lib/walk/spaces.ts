@@ -1,0 +1,107 @@
+import { mayHang, type Memory } from '@palace/domain';
+import type { WingTexts } from '@palace/locales';
+import type { Arrival, Door, Exhibit, Space } from '@palace/scene/protocol';
+
+import { corridorOf, idOf, roomsOf, type Site, titleOf } from '../palace/sites';
+
+/** Every other door has the id of the space behind it. */
+export const ADD_DOOR_ID = 'add';
+
+export interface SpaceWords {
+  hall: string;
+  addWing: string;
+  addRoom: string;
+  wings: WingTexts;
+}
+
+function exhibitOf(memory: Memory, slot: number): Exhibit {
+  const { id, displayForm, title, width, height, mediaType } = memory;
+  return {
+    id,
+    slot,
+    form: displayForm,
+    caption: title,
+    width,
+    height,
+    picture: id,
+    playable: mediaType === 'video',
+  };
+}
+
+/** What the scene is told to show for a site. */
+export function spaceOf(
+  site: Site,
+  memories: readonly Memory[],
+  userId: string,
+  words: SpaceWords,
+): Space {
+  const { palace, wing, room } = site;
+  const named = { id: idOf(site), title: titleOf(site) };
+  const addDoor = (sign: string): Door | undefined =>
+    palace.ownerId === userId ? { id: ADD_DOOR_ID, sign } : undefined;
+
+  if (!room) {
+    const doors = palace.wings.map(each => ({
+      id: corridorOf(each).id,
+      sign: each.title,
+      theme: each.theme,
+    }));
+    return { ...named, kind: 'hall', doors, addDoor: addDoor(words.addWing) };
+  }
+  if (room.isCorridor) {
+    return {
+      ...named,
+      kind: 'corridor',
+      theme: wing.theme,
+      exhibits: memories.map(exhibitOf),
+      doors: roomsOf(wing).map(({ id, title }) => ({ id, sign: title })),
+      exit: { id: palace.id, sign: words.hall },
+      addDoor: addDoor(words.addRoom),
+    };
+  }
+  // Neighbouring rooms, and one room as it fills, start at different prompts.
+  const { prompts } = words.wings[wing.theme];
+  const first = (room.dressing * 3 + memories.length) % prompts.length;
+  return {
+    ...named,
+    kind: 'room',
+    theme: wing.theme,
+    dressing: room.dressing,
+    exhibits: memories
+      .map(memory => exhibitOf(memory, memory.slotIndex))
+      .sort((a, b) => a.slot - b.slot),
+    exit: { id: corridorOf(wing).id, sign: wing.title },
+    canHang: mayHang(room.role),
+    prompts: [...prompts.slice(first), ...prompts.slice(0, first)],
+  };
+}
+
+export const exhibitsOf = (space: Space): Exhibit[] =>
+  space.kind === 'hall' ? [] : space.exhibits;
+
+/** The doors that lead further in, then the one that adds a place, then the way out. */
+export function doorsOf(space: Space): Door[] {
+  return [
+    ...(space.kind === 'room' ? [] : [...space.doors, space.addDoor ?? []].flat()),
+    ...(space.kind === 'hall' ? [] : [space.exit]),
+  ];
+}
+
+export const facingExhibit = (id: string): Arrival => ({
+  at: 'stop',
+  stop: { kind: 'exhibit', id },
+});
+
+/** Out of the door that one came through, or else facing a room's newest memory. */
+export function arrivalIn(
+  space: Space,
+  newestId: string | null | undefined,
+  cameFromId?: string,
+): Arrival {
+  if (space.kind !== 'room') {
+    const door = space.doors.find(({ id }) => id === cameFromId);
+    return door ? { at: 'door', id: door.id } : { at: 'entrance' };
+  }
+  const newest = space.exhibits.find(({ id }) => id === newestId);
+  return newest ? facingExhibit(newest.id) : { at: 'entrance' };
+}

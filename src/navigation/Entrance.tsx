@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { lazy, type ReactElement, Suspense, useEffect } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { MessagePage, Unloaded, Waiting } from '@/components/ui/states';
+import { UserContext } from '@/hooks/use-user';
+import { meQuery } from '@/lib/api/queries';
+import { signInTokenOf } from '@/lib/links';
+import { reloadPage } from '@/platform/page';
+import { SignInLinkScreen } from '@/screens/welcome/SignInLinkScreen';
+import { useLink } from '@/stores/link';
+import { usePreferences } from '@/stores/preferences';
+
+import { RootStack } from './RootStack';
+
+const Welcome = lazy(async () => ({
+  default: (await import('@/screens/welcome/WelcomeScreen')).WelcomeScreen,
+}));
+
+/** Signing in happens outside the navigator, so the address that was opened is still there after. */
+function Doorway(): ReactElement {
+  const { data: user, error, refetch } = useQuery(meQuery);
+  const token = useLink(({ path }) => signInTokenOf(path ?? ''));
+  const locale = user?.locale;
+  useEffect(() => {
+    if (locale) usePreferences.setState({ locale });
+  }, [locale]);
+
+  if (token !== null) return <SignInLinkScreen key={token} token={token} />;
+  if (user === undefined) return <Unloaded error={error} onRetry={refetch} />;
+  if (user === null) return <Welcome />;
+  return (
+    <UserContext value={user}>
+      <RootStack key={user.id} />
+    </UserContext>
+  );
+}
+
+function Mishap({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MessagePage icon={CloudOff} title={t('common.failed')} text={t('common.mishap')}>
+      <Button label={t('common.retry')} onPress={resetErrorBoundary} />
+    </MessagePage>
+  );
+}
+
+export function Entrance(): ReactElement {
+  return (
+    <ErrorBoundary FallbackComponent={Mishap} onReset={reloadPage}>
+      <Suspense fallback={<Waiting />}>
+        <Doorway />
+      </Suspense>
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+  useIsFocused,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, type ReactElement, type ReactNode, Suspense, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Waiting } from '@/components/ui/states';
+import { usePalette } from '@/components/ui/tinted';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { WalkScreen } from '@/screens/walk/WalkScreen';
+
+import { linking } from './linking';
+import type { StackRoutes } from './routes';
+import { asksFixedResolution, spaceIdOf } from './walk-routes';
+
+// The walk is what links open, so it comes with the app. All else is fetched when first needed.
+const Tabs = lazy(async () => ({ default: (await import('./Tabs')).Tabs }));
+const Memory = lazy(async () => ({
+  default: (await import('@/screens/memory/MemoryScreen')).MemoryScreen,
+}));
+const AddMemory = lazy(async () => ({
+  default: (await import('@/screens/memory/AddMemoryScreen')).AddMemoryScreen,
+}));
+const EditMemory = lazy(async () => ({
+  default: (await import('@/screens/memory/EditMemoryScreen')).EditMemoryScreen,
+}));
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** The tabs lie under every linked screen, where they should cost nothing until they are seen. */
+function TabsOnceSeen(): ReactElement | null {
+  const isFocused = useIsFocused();
+  const [wasSeen, setWasSeen] = useState(false);
+  if (isFocused && !wasSeen) setWasSeen(true);
+  return wasSeen ? <Tabs /> : null;
+}
+
+/** A hall's or a room's route only holds its place in the history. */
+const PlaceHolder = (): null => null;
+
+/**
+ * Every space has a route, which gives it an address and makes Back work. But one walk is drawn
+ * for all of them, beside the stack, so that its scene outlives each door and each screen on top.
+ */
+function withWalk({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactElement {
+  const spaceId = state.routes.map(spaceIdOf).filter(Boolean).pop();
+  const isWalking = spaceIdOf(state.routes[state.index]) !== undefined;
+  return (
+    <View className="flex-1">
+      <View aria-hidden={isWalking} className="z-10 flex-1">
+        {children}
+      </View>
+      {spaceId && (
+        <WalkScreen
+          spaceId={spaceId}
+          isOnTop={isWalking}
+          fixedResolution={asksFixedResolution(state)}
+        />
+      )}
+    </View>
+  );
+}
+
+function withSuspense({ children }: { children: ReactNode }): ReactElement {
+  return <Suspense fallback={<Waiting />}>{children}</Suspense>;
+}
+
+export function RootStack(): ReactElement {
+  const { t } = useTranslation();
+  const { background } = usePalette();
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      // No names here: titles stay in the browser's history after signing out.
+      documentTitle={{ formatter: () => t('common.product') }}
+    >
+      <Stack.Navigator
+        layout={withWalk}
+        screenLayout={withSuspense}
+        screenOptions={{ headerShown: false, animation }}
+      >
+        <Stack.Screen name="Tabs" component={TabsOnceSeen} />
+        <Stack.Group screenOptions={{ animation: 'none', gestureEnabled: false }}>
+          <Stack.Screen name="Hall" component={PlaceHolder} />
+          <Stack.Screen name="Room" component={PlaceHolder} />
+        </Stack.Group>
+        <Stack.Screen name="Memory" component={Memory} />
+        <Stack.Screen name="AddMemory" component={AddMemory} />
+        <Stack.Screen name="EditMemory" component={EditMemory} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

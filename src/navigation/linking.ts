@@ -1,0 +1,32 @@
+import { SLOTS_PER_ROOM } from '@palace/domain';
+import type { LinkingOptions } from '@react-navigation/native';
+
+import { useLink } from '@/stores/link';
+
+import type { StackRoutes } from './routes';
+
+/** Links reach the navigator as bare paths, whatever address they came under. */
+const PREFIX = 'link://';
+
+function parseSlot(text: string): number | undefined {
+  return /^\d+$/.test(text) && Number(text) < SLOTS_PER_ROOM ? Number(text) : undefined;
+}
+
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: [PREFIX],
+  // These two serve the phone. On the web the navigator reads the address bar.
+  getInitialURL: () => PREFIX + useLink.getState().path,
+  subscribe: listener => useLink.subscribe(({ path }) => listener(PREFIX + path)),
+  config: {
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Palace: '', People: 'people', Record: 'record', Settings: 'settings' } },
+      Hall: 'palaces/:palaceId/hall',
+      Room: 'rooms/:roomId',
+      AddMemory: { path: 'rooms/:roomId/add', parse: { slot: parseSlot } },
+      Memory: 'memories/:memoryId',
+      EditMemory: 'memories/:memoryId/edit',
+    },
+  },
+};

@@ -1,0 +1,23 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = Record<'Palace' | 'People' | 'Record' | 'Settings', undefined>;
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Hall: { palaceId: string; resolution?: string };
+  /** A room or a corridor. */
+  Room: { roomId: string; resolution?: string };
+  Memory: { memoryId: string };
+  /** From a corridor, the memory goes to a room of its wing. */
+  AddMemory: { roomId: string; slot?: number; idea?: string };
+  EditMemory: { memoryId: string };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,12 @@
+import { PixelRatio } from 'react-native';
+import { getTotalMemorySync, isLowRamDevice } from 'react-native-device-info';
+
+const LOW_MEMORY_BYTES = 1.2e9;
+
+export const isLowOnMemory = (): boolean =>
+  isLowRamDevice() || getTotalMemorySync() < LOW_MEMORY_BYTES;
+
+export const hasTouchScreen = (): boolean => true;
+
+/** 1 at the usual text size. */
+export const textScale = (): number => PixelRatio.getFontScale();

@@ -1,0 +1,29 @@
+/** A file as the picker hands it over. */
+export interface PickedFile {
+  name: string;
+  bytes: number;
+  /** Shows it, and on phones also reads it. */
+  uri: string;
+  /** In a browser. */
+  blob?: Blob;
+}
+
+export type PhotoSource = 'library' | 'camera';
+
+export type PickOutcome = PickedFile | 'cancelled' | 'denied' | 'unavailable';
+
+export interface Transfer {
+  file: PickedFile;
+  /** Of a tus upload that exists already. */
+  url: string;
+  headers: Record<string, string>;
+  onProgress: (sentBytes: number) => void;
+}
+
+/** What the server said when it would not take the file. */
+export interface Refusal {
+  status: number;
+  body: string;
+}
+
+export const PART_BYTES = 4 * 2 ** 20;

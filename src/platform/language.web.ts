@@ -1,0 +1,8 @@
+export function deviceLanguages(): readonly string[] {
+  return navigator.languages;
+}
+
+/** Screen readers and hyphenation go by this. */
+export function declareLanguage(locale: string): void {
+  document.documentElement.lang = locale;
+}

@@ -1,0 +1,10 @@
+import { Linking } from 'react-native';
+
+/** Reports the link that opened the app, or null, and then each later one. */
+export function watchLinks(onLink: (url: string | null) => void): () => void {
+  void Linking.getInitialURL().then(onLink);
+  const subscription = Linking.addEventListener('url', ({ url }) => onLink(url));
+  return () => subscription.remove();
+}
+
+export function showPath(_path: string): void {}

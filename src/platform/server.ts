@@ -1,0 +1,49 @@
+import * as Keychain from 'react-native-keychain';
+
+import { storage } from './storage';
+
+const ADDRESS_KEY = 'server-address';
+const KEYCHAIN = { service: 'memory-palace.session' };
+
+/** A phone is told where its family's server is. A page was served by it. */
+export const ASKS_FOR_ADDRESS: boolean = true;
+
+/** The token lives in the keychain alone, never in the system's cookie jar. */
+export const COOKIES: 'omit' | 'same-origin' = 'omit';
+
+export interface Connection {
+  address: string;
+  /** Null when it is certain that nobody is signed in. */
+  headers: Record<string, string> | null;
+}
+
+let known: Connection | undefined;
+
+/** A locked keychain makes this throw, which is not taken for being signed out. */
+export async function connection(): Promise<Connection> {
+  if (!known) {
+    const address = (await storage.getItem(ADDRESS_KEY)) ?? '';
+    const kept = await Keychain.getGenericPassword(KEYCHAIN);
+    // A token goes only to the server that gave it.
+    const token = kept && kept.username === address ? kept.password : null;
+    known = { address, headers: token ? { Authorization: `Bearer ${token}` } : null };
+  }
+  return known;
+}
+
+export async function keepAddress(address: string): Promise<void> {
+  await storage.setItem(ADDRESS_KEY, address);
+  known = undefined;
+}
+
+export async function keepToken(token: string | null): Promise<void> {
+  if (token) {
+    await Keychain.setGenericPassword((await connection()).address, token, {
+      ...KEYCHAIN,
+      accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
+  } else {
+    await Keychain.resetGenericPassword(KEYCHAIN);
+  }
+  known = undefined;
+}

@@ -1,0 +1,46 @@
+import BlobUtil, { type FetchBlobResponse } from 'react-native-blob-util';
+import uuid from 'react-native-uuid';
+
+import { PART_BYTES, type Refusal, type Transfer } from './files';
+
+function offsetOf(reply: FetchBlobResponse): number {
+  const headers: [string, string][] = Object.entries(reply.info().headers);
+  return Number(headers.find(([name]) => name.toLowerCase() === 'upload-offset')?.[1]);
+}
+
+/**
+ * Sends what the server still lacks, and rejects if the network fails. It goes part by part,
+ * because tus-js-client would hold the whole file in memory on a phone.
+ */
+export async function sendFile({
+  file,
+  url,
+  headers,
+  onProgress,
+}: Transfer): Promise<Refusal | null> {
+  const path = decodeURIComponent(file.uri.replace(/^file:\/\//, ''));
+  const part = `${BlobUtil.fs.dirs.CacheDir}/upload-${uuid.v4()}`;
+  const tus = { ...headers, 'Tus-Resumable': '1.0.0' };
+
+  let reply = await BlobUtil.fetch('HEAD', url, tus);
+  while (reply.info().status < 300 && offsetOf(reply) < file.bytes) {
+    const offset = offsetOf(reply);
+    await BlobUtil.fs.slice(path, part, offset, Math.min(offset + PART_BYTES, file.bytes));
+    try {
+      reply = await BlobUtil.fetch(
+        'PATCH',
+        url,
+        {
+          ...tus,
+          'Upload-Offset': String(offset),
+          'Content-Type': 'application/offset+octet-stream',
+        },
+        BlobUtil.wrap(part),
+      ).uploadProgress({ interval: 250 }, sent => onProgress(offset + Number(sent)));
+    } finally {
+      await BlobUtil.fs.unlink(part);
+    }
+  }
+  const { status } = reply.info();
+  return status < 300 ? null : { status, body: await reply.text() };
+}

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { NAME_MAX_CHARS, palaceInput, WING_THEMES } from '@palace/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { WingPicker } from '@/components/palace/WingPicker';
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { Grid } from '@/components/ui/grid';
+import { ProblemNotice } from '@/components/ui/notice';
+import { Page } from '@/components/ui/page';
+import { Heading, Text } from '@/components/ui/text';
+import { useIsWide } from '@/hooks/use-layout';
+import { useUser } from '@/hooks/use-user';
+import { createPalace } from '@/lib/api/building';
+import { roomsOf } from '@/lib/palace/sites';
+
+export function CreatePalaceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(palaceInput),
+    defaultValues: { name: '', displayName: useUser().displayName, theme: WING_THEMES[0] },
+  });
+  const theme = useController({ control, name: 'theme' }).field;
+  const creating = useMutation({
+    mutationFn: createPalace,
+    onSuccess: palace => navigation.navigate('Room', { roomId: roomsOf(palace.wings[0])[0].id }),
+  });
+
+  const footer = (
+    <>
+      <ProblemNotice error={creating.error} />
+      <Button
+        label={t('create.submit')}
+        busy={creating.isPending}
+        onPress={handleSubmit(input => creating.mutate(input))}
+        className={isWide ? 'min-w-80 self-end' : undefined}
+      />
+    </>
+  );
+  return (
+    <Page wide title={t('create.title')} footer={footer}>
+      <Grid columns={isWide ? 2 : 1}>
+        <Field
+          control={control}
+          name="name"
+          label={t('create.name')}
+          placeholder={t('create.nameExample')}
+          maxChars={NAME_MAX_CHARS}
+        />
+        <Field
+          control={control}
+          name="displayName"
+          label={t('create.yourName')}
+          hint={t('settings.nameHint')}
+          autoComplete="name"
+          maxChars={NAME_MAX_CHARS}
+        />
+      </Grid>
+      <View className="gap-1">
+        <Heading level={2}>{t('create.firstWing')}</Heading>
+        <Text tone="subtle">{t('create.firstWingHint')}</Text>
+      </View>
+      <WingPicker
+        label={t('create.firstWing')}
+        theme={theme.value}
+        onChange={theme.onChange}
+        columns={isWide ? 3 : 1}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { OverviewList } from '@/components/overview/OverviewList';
+import { BuildDialog, type BuildJob } from '@/components/palace/BuildDialog';
+import { Unloaded } from '@/components/ui/states';
+import { palacesQuery } from '@/lib/api/queries';
+
+import { CreatePalaceScreen } from './CreatePalaceScreen';
+
+export function OverviewScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { data: palaces, error, refetch } = useQuery(palacesQuery);
+  const [job, setJob] = useState<BuildJob>();
+
+  if (!palaces) return <Unloaded error={error} onRetry={refetch} />;
+  if (palaces.length === 0) return <CreatePalaceScreen />;
+  return (
+    <SafeAreaView role="main" edges={['top', 'left', 'right']} className="flex-1 bg-background">
+      <OverviewList
+        palaces={palaces}
+        onEnterHall={palaceId => navigation.navigate('Hall', { palaceId })}
+        onEnterRoom={roomId => navigation.navigate('Room', { roomId })}
+        onHang={(roomId, idea) => navigation.navigate('AddMemory', { roomId, idea })}
+        onBuild={setJob}
+      />
+      {job && <BuildDialog job={job} onClose={() => setJob(undefined)} />}
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,106 @@
+import { QUOTA_BYTES } from '@palace/domain';
+import { LANGUAGE_NAMES } from '@palace/locales';
+import { useMutation } from '@tanstack/react-query';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Languages from 'lucide-react-native/icons/languages';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import Sun from 'lucide-react-native/icons/sun';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageDialog } from '@/components/account/LanguageDialog';
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { Meter } from '@/components/ui/meter';
+import { NameForm } from '@/components/ui/name-form';
+import { ProblemNotice } from '@/components/ui/notice';
+import { Page } from '@/components/ui/page';
+import { InfoRow, Row, RowGroup, SwitchRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
+import { useLocale } from '@/hooks/use-language';
+import { useUser } from '@/hooks/use-user';
+import { changeAccount, signOut } from '@/lib/api/account';
+import { HOME_PATH } from '@/lib/links';
+import { formatBytes } from '@/lib/text/format';
+import { replaceLink } from '@/stores/link';
+import { usePreferences } from '@/stores/preferences';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const locale = useLocale();
+  const showsDailyCard = usePreferences(preferences => preferences.showsDailyCard);
+  const [dialog, setDialog] = useState<'name' | 'language'>();
+  const handleClose = (): void => setDialog(undefined);
+  const changing = useMutation({ mutationFn: changeAccount, onSuccess: handleClose });
+  const leaving = useMutation({ mutationFn: signOut, onSuccess: () => replaceLink(HOME_PATH) });
+  const quota = QUOTA_BYTES[user.plan];
+  const usage = t('settings.used', {
+    used: formatBytes(user.storageUsedBytes, locale),
+    total: formatBytes(quota, locale),
+  });
+
+  return (
+    <Page title={t('tabs.Settings')}>
+      <RowGroup title={t('settings.you')}>
+        <Row
+          icon={UserRound}
+          label={t('settings.name')}
+          detail={user.displayName || t('settings.noName')}
+          onPress={() => setDialog('name')}
+        />
+        <Row
+          icon={Languages}
+          label={t('settings.language')}
+          detail={LANGUAGE_NAMES[locale]}
+          onPress={() => setDialog('language')}
+        />
+        <InfoRow icon={Mail} label={t('welcome.email')} detail={user.email} />
+      </RowGroup>
+      <RowGroup title={t('settings.palace')}>
+        <SwitchRow
+          icon={Sun}
+          label={t('settings.daily')}
+          detail={t('settings.dailyHint')}
+          on={showsDailyCard}
+          onChange={on => usePreferences.setState({ showsDailyCard: on })}
+        />
+        <InfoRow icon={HardDrive} label={t('settings.storage')} detail={usage}>
+          <Meter label={t('settings.storage')} share={user.storageUsedBytes / quota} />
+        </InfoRow>
+      </RowGroup>
+      <ProblemNotice error={leaving.error} />
+      <Button
+        kind="soft"
+        icon={LogOut}
+        label={t('settings.signOut')}
+        busy={leaving.isPending}
+        onPress={leaving.mutate}
+      />
+
+      {dialog === 'language' && (
+        <LanguageDialog
+          onChoose={chosen => changing.mutate({ locale: chosen })}
+          onClose={handleClose}
+          error={changing.error}
+        />
+      )}
+      {dialog === 'name' && (
+        <Dialog title={t('settings.name')} onClose={handleClose}>
+          <Text tone="subtle">{t('settings.nameHint')}</Text>
+          <NameForm
+            optional
+            autoFocus
+            label={t('settings.name')}
+            submitLabel={t('build.saveName')}
+            initial={user.displayName}
+            save={displayName => changeAccount({ displayName })}
+            onSaved={handleClose}
+          />
+        </Dialog>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,165 @@
+import type { Stop } from '@palace/scene/protocol';
+import { clsx } from 'clsx';
+import { lazy, type ReactElement, Suspense, useEffect, useRef, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Unloaded, Waiting } from '@/components/ui/states';
+import { Tinted } from '@/components/ui/tinted';
+import { MovingHint } from '@/components/walk/MovingHint';
+import { RoomsDialog } from '@/components/walk/RoomsDialog';
+import { SceneStage } from '@/components/walk/SceneStage';
+import { SpaceList } from '@/components/walk/SpaceList';
+import { WalkFooter } from '@/components/walk/WalkFooter';
+import { WalkHeader } from '@/components/walk/WalkHeader';
+import { useSceneHealth } from '@/hooks/use-scene-health';
+import { useSpaces } from '@/hooks/use-spaces';
+import { useWalkActions } from '@/hooks/use-walk-actions';
+import { useWalkLayout } from '@/hooks/use-walk-layout';
+import { Director } from '@/lib/walk/director';
+import { rememberFocus } from '@/platform/page';
+import { usePreferences } from '@/stores/preferences';
+import { stopTour, useWalk } from '@/stores/walk';
+
+const BuildDialog = lazy(async () => ({
+  default: (await import('@/components/palace/BuildDialog')).BuildDialog,
+}));
+
+interface Props {
+  spaceId: string;
+  /** False under another screen, where it waits at the same spot. */
+  isOnTop: boolean;
+  fixedResolution: boolean;
+}
+
+export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [director] = useState(() => new Director());
+  const [dialog, setDialog] = useState<'rooms' | 'add'>();
+  const { site, visit, error, retry, fetchAhead } = useSpaces(spaceId);
+  const { goTo, goOut, leave, choose, hang } = useWalkActions(site, visit, () => setDialog('add'));
+  const { life, fallback, handleFailure, tryAgain } = useSceneHealth();
+  const { joystick } = useWalkLayout();
+  const showsList = usePreferences(preferences => preferences.prefersList) || !!fallback;
+  const restoreFocus = useRef<() => void>(null);
+
+  useEffect(() => setDialog(undefined), [spaceId, isOnTop]);
+
+  useEffect(() => {
+    if (!isOnTop || !showsList) return;
+    director.passThrough(spaceId);
+    useWalk.setState({ awaitedMemoryId: null });
+    restoreFocus.current?.();
+  }, [director, spaceId, isOnTop, showsList]);
+
+  function handleChooseInList(stop: Stop): void {
+    restoreFocus.current = rememberFocus();
+    choose(stop);
+  }
+
+  function handleToggleList(): void {
+    tryAgain();
+    usePreferences.setState({ prefersList: !showsList });
+  }
+
+  function handleJump(targetId: string): void {
+    setDialog(undefined);
+    goTo(targetId);
+  }
+
+  function handleRooms(): void {
+    stopTour();
+    setDialog('rooms');
+  }
+
+  const header = site && (
+    <WalkHeader
+      site={site}
+      showsList={showsList}
+      onBack={goOut}
+      onRooms={handleRooms}
+      onToggleList={handleToggleList}
+    />
+  );
+  const list = (
+    <SafeAreaView className="flex-1 bg-background">
+      <View className="z-10 p-3">{header}</View>
+      {visit ? (
+        <SpaceList
+          visit={visit}
+          reason={fallback && t(`walk.fallback.${fallback}`)}
+          onChoose={handleChooseInList}
+          onHang={hang && (() => hang())}
+        />
+      ) : (
+        <Waiting />
+      )}
+    </SafeAreaView>
+  );
+  const scene = (
+    <>
+      <ErrorBoundary key={life} fallback={null} onError={() => handleFailure('load')}>
+        <SceneStage
+          director={director}
+          visit={visit}
+          active={isOnTop && !dialog}
+          fixedResolution={fixedResolution}
+          joystick={joystick}
+          fetchAhead={fetchAhead}
+          onChosen={choose}
+          onFailed={handleFailure}
+        />
+      </ErrorBoundary>
+      {site && (
+        <SafeAreaView pointerEvents="box-none" className="flex-1">
+          <View pointerEvents="box-none" className="flex-1 justify-between p-3">
+            <View pointerEvents="box-none">
+              {header}
+              <MovingHint />
+            </View>
+            <WalkFooter
+              director={director}
+              visit={visit}
+              onChoose={choose}
+              onHang={hang && (() => hang(useWalk.getState().facing))}
+            />
+          </View>
+        </SafeAreaView>
+      )}
+    </>
+  );
+
+  return (
+    <View
+      aria-hidden={!isOnTop}
+      className={clsx('absolute inset-0', isOnTop ? 'z-20' : 'z-0 web:invisible')}
+    >
+      {error ? (
+        <Unloaded error={error} onRetry={retry} onLeave={leave} />
+      ) : (
+        <Tinted role="main" theme={site?.wing?.theme} className="flex-1">
+          {showsList ? list : scene}
+          {site && dialog === 'rooms' && (
+            <RoomsDialog
+              palace={site.palace}
+              spaceId={spaceId}
+              onJump={handleJump}
+              onOverview={leave}
+              onClose={() => setDialog(undefined)}
+            />
+          )}
+          {dialog === 'add' && (
+            <Suspense>
+              <BuildDialog
+                job={{ verb: 'add-to', spaceId }}
+                onClose={addedId => (addedId ? handleJump(addedId) : setDialog(undefined))}
+              />
+            </Suspense>
+          )}
+        </Tinted>
+      )}
+    </View>
+  );
+}

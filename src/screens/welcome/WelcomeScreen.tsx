@@ -1,0 +1,38 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CodeForm } from '@/components/account/CodeForm';
+import { EmailForm, type SentMail } from '@/components/account/EmailForm';
+import { WelcomeFrame } from '@/components/account/WelcomeFrame';
+import { Button } from '@/components/ui/button';
+import { useLink } from '@/stores/link';
+import { usePreferences } from '@/stores/preferences';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [email, setEmail] = useState('');
+  const [delivery, setDelivery] = useState<SentMail['delivery']>();
+
+  function handleSent(mail: SentMail): void {
+    usePreferences.setState({ pathAfterSignIn: useLink.getState().path });
+    setEmail(mail.email);
+    setDelivery(mail.delivery);
+  }
+
+  if (!delivery) {
+    return (
+      <WelcomeFrame title={t('common.product')} text={t('welcome.promise')}>
+        <EmailForm initialEmail={email} onSent={handleSent} />
+      </WelcomeFrame>
+    );
+  }
+  return (
+    <WelcomeFrame
+      title={t(`welcome.${delivery}Title`)}
+      text={t(`welcome.${delivery}Text`, { email })}
+    >
+      <CodeForm email={email} />
+      <Button kind="soft" label={t('welcome.again')} onPress={() => setDelivery(undefined)} />
+    </WelcomeFrame>
+  );
+}

@@ -1,0 +1,33 @@
+import { fileURLToPath } from 'node:url';
+
+import tailwind from 'tailwindcss';
+import { defineConfig } from 'vite';
+
+const inProject = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+const extensions = ['.tsx', '.ts', '.mjs', '.js'].flatMap(ending => [`.web${ending}`, ending]);
+
+export default defineConfig(({ mode }) => ({
+  root: inProject('web'),
+  base: '/app/',
+  define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
+  resolve: {
+    extensions: [...extensions, '.json'],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^@\//, replacement: inProject('src/') },
+    ],
+  },
+  oxc: { jsx: { runtime: 'automatic', importSource: 'nativewind' } },
+  css: { postcss: { plugins: [tailwind(inProject('tailwind.config.js'))] } },
+  build: {
+    outDir: inProject('dist/web'),
+    emptyOutDir: true,
+    // Old tablets stop at this Safari.
+    target: ['safari15.4', 'chrome100', 'firefox100'],
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 800,
+    // Some React Native libraries ship JSX in .js files.
+    rolldownOptions: { moduleTypes: { '.js': 'jsx' }, checks: { moduleLevelDirective: false } },
+  },
+}));
