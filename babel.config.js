@@ -1,7 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
   plugins: [
-    ['module-resolver', { cwd: 'packagejson', alias: { '^@/(.+)': `${__dirname}/src/\\1` } }],
+    ['module-resolver', { cwd: __dirname, alias: { '@': './src' } }],
     // zod re-exports namespaces, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
   ],
