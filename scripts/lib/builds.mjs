@@ -1,5 +1,5 @@
-import { readFile, readdir, writeFile } from 'node:fs/promises';
 import { readdirSync } from 'node:fs';
+import { readFile, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
@@ -13,19 +13,10 @@ const SHARED_INPUTS = [
   'scripts',
 ];
 
-/**
- * @param {string} command A package's command, as a path in node_modules.
- * @param {string[]} args
- */
-function runBundler(command, ...args) {
-  run(process.execPath, [join('node_modules', command), ...args], {
-    env: { ...process.env, NODE_ENV: 'production' },
-  });
-}
-
 /** @param {string} config */
 function runVite(config) {
-  runBundler('vite/bin/vite.js', 'build', '--config', config, '--logLevel', 'warn');
+  const args = ['node_modules/vite/bin/vite.js', 'build', '--config', config, '--logLevel', 'warn'];
+  run(process.execPath, args, { env: { ...process.env, NODE_ENV: 'production' } });
 }
 
 /**
@@ -51,7 +42,7 @@ export const BUILDS = {
     output: 'dist/server/main.js',
     make() {
       announce('Building the server');
-      runBundler('rolldown/bin/cli.mjs', '--config', 'scripts/server-bundle.config.mjs');
+      run(process.execPath, ['scripts/bundle-server.mjs']);
     },
   },
   web: {

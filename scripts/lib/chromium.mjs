@@ -29,3 +29,15 @@ export async function ensureChromium() {
   if (!findChromium()) await installSystemProgram('Chromium');
   chromiumPath();
 }
+
+/** For Playwright's `launch`: WebGL in software, so that every machine draws alike, and no network but loopback. */
+export function chromiumLaunch() {
+  return {
+    executablePath: chromiumPath(),
+    args: [
+      '--use-angle=swiftshader',
+      '--enable-unsafe-swiftshader',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    ],
+  };
+}

@@ -1,6 +1,6 @@
 import { isBuiltin } from 'node:module';
 import { isAbsolute } from 'node:path';
-import { defineConfig } from 'rolldown';
+import { build } from 'rolldown';
 import { manifest } from './lib/commands.mjs';
 
 /**
@@ -16,7 +16,7 @@ function isExternal(id, importer) {
   throw new Error(`${importer} imports ${name}, which is not in "dependencies" of package.json.`);
 }
 
-export default defineConfig({
+await build({
   input: { main: 'server/src/cli/main.ts' },
   platform: 'node',
   external: isExternal,
