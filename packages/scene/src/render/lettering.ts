@@ -1,0 +1,86 @@
+import type { Label } from '../forms/furnishing';
+import { distance } from '../kit/maths';
+import type { SheetItem } from './sheet';
+
+const TYPEFACE = 'Georgia, "Noto Serif", "Liberation Serif", serif';
+const LINE_HEIGHT = 1.12;
+/** Sizes are shares of the label's height. */
+const VOICES = {
+  caption: { style: '600', largest: 0.6, lines: 2, pixelsPerMetre: 760 },
+  sign: { style: '500', largest: 0.7, lines: 2, pixelsPerMetre: 340 },
+  prompt: { style: 'italic 500', largest: 0.3, lines: 4, pixelsPerMetre: 520 },
+};
+const MAX_WIDTH_PX = 1280;
+
+const letters = (text: string): string[] =>
+  Array.from(new Intl.Segmenter().segment(text), ({ segment }) => segment);
+
+/** Breaks between words, and inside one only if `breakWords`. Null if a word is too wide. */
+function wrap(text: string, fits: (line: string) => boolean, breakWords: boolean): string[] | null {
+  const lines = [''];
+  for (const word of text.split(' ')) {
+    if (!fits(word) && !breakWords) return null;
+    const parts = fits(word) ? [word] : letters(word);
+    parts.forEach((part, i) => {
+      const last = lines.length - 1;
+      const longer = lines[last] && !i ? `${lines[last]} ${part}` : lines[last] + part;
+      if (fits(longer)) lines[last] = longer;
+      else lines.push(part);
+    });
+  }
+  return lines;
+}
+
+/** The largest type at which the text fits a box; at the smallest, its end gives way to an ellipsis. */
+export function fitText(
+  text: string,
+  box: { width: number; height: number; largest: number; lines: number },
+  widthAt: (line: string, size: number) => number,
+): { size: number; lines: string[] } {
+  const tidy = text.trim().replace(/\s+/g, ' ');
+  const smallest = (box.height / box.lines / LINE_HEIGHT) * 0.8;
+  for (let size = box.largest; size > smallest; size *= 0.93) {
+    const lines = wrap(tidy, line => widthAt(line, size) <= box.width, false);
+    if (lines && lines.length <= box.lines && lines.length * size * LINE_HEIGHT <= box.height)
+      return { size, lines };
+  }
+  const fits = (line: string) => widthAt(line, smallest) <= box.width;
+  const lines = wrap(tidy, fits, true) ?? [];
+  if (lines.length > box.lines) {
+    const kept = letters(lines[box.lines - 1]);
+    while (kept.length && !fits(`${kept.join('')}…`)) kept.pop();
+    lines.splice(box.lines - 1, Infinity, `${kept.join('').trimEnd()}…`);
+  }
+  return { size: smallest, lines };
+}
+
+export function labelItem({ text, corners, ink, voice }: Label): SheetItem {
+  const { style, largest, lines: maxLines, pixelsPerMetre } = VOICES[voice];
+  const [wide, high] = [distance(corners[0], corners[1]), distance(corners[1], corners[2])];
+  const width = Math.min(MAX_WIDTH_PX, Math.round(wide * pixelsPerMetre));
+  const height = Math.round((width * high) / wide);
+  return {
+    key: `${voice} ${ink} ${width} ${height} ${text}`,
+    width,
+    height,
+    draw(canvas) {
+      const setSize = (size: number) => (canvas.font = `${style} ${size}px ${TYPEFACE}`);
+      setSize(100);
+      const { size, lines } = fitText(
+        text,
+        { width, height, largest: height * largest, lines: maxLines },
+        (line, at) => (canvas.measureText(line).width * at) / 100,
+      );
+      setSize(size);
+      Object.assign(canvas, { fillStyle: ink, textAlign: 'center', textBaseline: 'middle' });
+      lines.forEach((line, i) =>
+        canvas.fillText(
+          line,
+          width / 2,
+          height / 2 + (i - (lines.length - 1) / 2 + 0.05) * size * LINE_HEIGHT,
+          width,
+        ),
+      );
+    },
+  };
+}

@@ -1,0 +1,211 @@
+import type { Arrival, SceneCommand, SceneEvent, SceneSettings, Space } from '../protocol';
+import { Screen } from '../render/screen';
+import { Controls, type Intents } from '../walk/controls';
+import type { Station } from '../space/stations';
+import type { Steering, WalkerHost } from '../walk/walker';
+import { Pacer, type PacerHost } from './pacer';
+import { Pictures } from './pictures';
+import { picturesOf, Visit } from './visit';
+import { Yard } from './yard';
+
+const DOOR_FADE_MS = 650;
+const JUMP_FADE_MS = 400;
+/** A drag across an upright phone should turn one well round, though its view is narrow. */
+const LEAST_TURN_A_SCREEN = 1.5;
+
+/** Takes the host's commands and the visitor's input, and runs the visits. */
+export class Director implements PacerHost, WalkerHost {
+  visit: Visit | null = null;
+  settings: SceneSettings = {
+    reducedMotion: false,
+    fixedResolution: false,
+    active: true,
+    joystick: null,
+  };
+  readonly screen: Screen;
+  private readonly pacer: Pacer;
+  private readonly controls: Controls;
+  private readonly pictures: Pictures;
+  private readonly yard = new Yard();
+  private readonly resizing: ResizeObserver;
+  /** The last `show`, until it has been carried out. */
+  private awaited: { space: Space; arrival?: Arrival } | null = null;
+  private over = false;
+
+  constructor(container: HTMLElement, private readonly onEvent: (event: SceneEvent) => void) {
+    this.screen = new Screen(container);
+    this.screen.measure();
+    this.screen.canvas.addEventListener('webglcontextlost', () => this.end('context-lost'));
+    this.pacer = new Pacer(this, this.screen);
+    this.controls = new Controls(container, this.screen.canvas, this.intents());
+    this.pictures = new Pictures(
+      event => this.emit(event),
+      size => (size === 'wall' ? this.pacer.wallPictureArrived() : this.pacer.lookAgain()),
+    );
+    this.resizing = new ResizeObserver(() => this.screen.measure() && this.pacer.redraw());
+    this.resizing.observe(container);
+  }
+
+  /** After the present task's work, so that a host which answers at once finds the scene in order. */
+  emit(event: SceneEvent): void {
+    if (!this.over) queueMicrotask(() => this.onEvent(event));
+  }
+
+  send(command: SceneCommand): void {
+    if (this.over) return;
+    const walker = this.visit?.walker;
+    switch (command.type) {
+      case 'show':
+        this.show(command.space, command.arrival).catch(error => this.fail(error));
+        break;
+      case 'prepare':
+        // It is only a hint: whatever is wrong will be met again by `show`.
+        this.prepare(command.space).catch(() => undefined);
+        break;
+      case 'picture':
+        this.pictures.receive(command.picture, command.size, command.url);
+        break;
+      case 'go-to':
+        this.goTo(walker?.ground.stationOf(command.stop), false);
+        break;
+      case 'step':
+        walker?.step(command.by);
+        this.setOff();
+        break;
+      case 'halt':
+        walker?.halt();
+        break;
+      case 'settings':
+        this.settings = { ...this.settings, ...command.settings };
+        this.controls.configure(this.settings);
+        if (this.settings.active) this.pacer.wake();
+        else {
+          walker?.halt();
+          this.pacer.pause();
+        }
+    }
+  }
+
+  steering(): Steering {
+    return this.controls.steering;
+  }
+
+  prefersFades(): boolean {
+    return this.settings.reducedMotion;
+  }
+
+  beforeJump(): void {
+    if (this.visit) this.pacer.dissolve(this.visit, JUMP_FADE_MS);
+    this.pacer.redraw();
+  }
+
+  fail(error: unknown): void {
+    console.error(error);
+    this.end(this.screen.renderer.getContext().isContextLost() ? 'context-lost' : 'load');
+  }
+
+  dispose(): void {
+    if (this.over) return;
+    this.over = true;
+    this.pacer.pause();
+    this.resizing.disconnect();
+    this.controls.dispose();
+    this.visit?.dispose();
+    this.visit = null;
+    this.pictures.dispose();
+    this.screen.dispose();
+  }
+
+  private end(reason: 'context-lost' | 'load'): void {
+    this.emit({ type: 'failed', reason });
+    this.dispose();
+  }
+
+  private async show(space: Space, wanted: Arrival | undefined): Promise<void> {
+    // A newer word on the same space must not lose the way in that an older one gave.
+    const arrival =
+      wanted ?? (this.awaited?.space.id === space.id ? this.awaited.arrival : undefined);
+    const request = (this.awaited = { space, arrival });
+    const fetching = this.yard.fetch(space);
+    this.pictures.need(picturesOf(space), 'wall', true);
+    const { plan, assemble } = await fetching;
+    if (this.awaited !== request || this.over) return;
+    this.awaited = null;
+
+    const { visit: left, pacer } = this;
+    const sameSpace = left?.plan.space.id === space.id;
+    if (
+      sameSpace &&
+      !arrival &&
+      JSON.stringify(left.plan.space) === JSON.stringify(space) &&
+      !left.awaitsWallPictures
+    )
+      return;
+    if (left && this.settings.active && (arrival || !sameSpace)) pacer.dissolve(left, DOOR_FADE_MS);
+    if (!sameSpace) this.controls.letGo();
+    const entry = arrival ?? (sameSpace ? undefined : { at: 'entrance' as const });
+    if (left?.canBecome(plan)) left.update(plan, entry);
+    else {
+      this.visit = new Visit(
+        plan,
+        assemble(),
+        entry ?? (left ? { at: 'pose', pose: left.walker.pose } : { at: 'entrance' }),
+        this.screen,
+        this.pictures,
+        this,
+      );
+      // Drawn before the old stage goes, so that the shaders they share need not be compiled again.
+      if (left) this.visit.drawWalking(1);
+      left?.dispose();
+    }
+    pacer.spaceChanged();
+  }
+
+  private async prepare(space: Space): Promise<void> {
+    // Used last, the present space's pictures are the last to be dropped.
+    this.pictures.need(picturesOf(space), 'wall');
+    if (this.visit) this.pictures.need(picturesOf(this.visit.plan.space), 'wall');
+    this.pacer.chore = (await this.yard.fetch(space)).assemble;
+    this.pacer.lookAgain();
+  }
+
+  private goTo(station: Station | undefined, chooses: boolean): void {
+    if (station) this.visit?.walker.goTo(station, chooses);
+    this.setOff();
+  }
+
+  private setOff(): void {
+    const destination = this.visit?.walker.destination;
+    if (destination) this.visit?.needSharpPictures(destination);
+    this.pacer.wake();
+  }
+
+  private intents(): Intents {
+    const pick = (x: number, y: number) =>
+      this.visit?.walker.ground.pick(this.visit.lensAt(this.visit.walker.pose), x, y);
+    return {
+      touch: () => {
+        this.emit({ type: 'touched' });
+        this.pacer.wake();
+      },
+      tap: (x, y) => {
+        const target = pick(x, y);
+        if (target && 'point' in target) this.visit?.walker.walkTo(target.point);
+        this.goTo(target && 'station' in target ? target.station : undefined, true);
+      },
+      drag: (dx, dy) => {
+        if (!this.visit) return;
+        const { walker } = this.visit;
+        walker.look(
+          dx *
+            Math.max(LEAST_TURN_A_SCREEN, 2 * Math.atan(this.visit.lensAt(walker.pose).halfWidth)),
+          dy,
+        );
+        this.pacer.redraw();
+      },
+      hover: (x, y) => 'station' in (pick(x, y) ?? {}),
+      choose: () => this.goTo(this.visit?.walker.facing ?? undefined, true),
+      step: by => this.send({ type: 'step', by }),
+    };
+  }
+}

@@ -1,0 +1,168 @@
+import type { SceneEvent, SceneSettings } from '../protocol';
+import { Resolution } from '../render/resolution';
+import type { Screen } from '../render/screen';
+import type { Steering } from '../walk/walker';
+import type { Visit } from './visit';
+
+const REST_AFTER_MS = 200;
+const REST_FADE_MS = 250;
+/** How long a resting frame waits for sharp pictures, and a wall for the rest of its pictures. */
+const PATIENCE_MS = 500;
+/** A stall must not throw a glide forward. */
+const LONGEST_FRAME_MS = 200;
+/** While walking, one frame in this many also polishes. */
+const POLISH_EVERY = 4;
+
+export interface PacerHost {
+  visit: Visit | null;
+  settings: SceneSettings;
+  steering(): Steering;
+  emit(event: SceneEvent): void;
+  fail(error: unknown): void;
+}
+
+/** Decides when to draw: cheap frames while anything moves, then one full frame, and then nothing. */
+export class Pacer {
+  /** Work that would be felt while walking, done once the picture has settled. */
+  chore: (() => void) | null = null;
+  private readonly resolution = new Resolution();
+  private frameRequest = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private lastFrameAt = 0;
+  private frames = 0;
+  private stale = false;
+  private moving = false;
+  private stoppedAt = 0;
+  private wallChangedAt: number | null = null;
+  private shownOwed = false;
+  private restingOnScreen = false;
+
+  constructor(private readonly host: PacerHost, private readonly screen: Screen) {}
+
+  /** Something may have moved. */
+  wake(): void {
+    clearTimeout(this.timer);
+    if (!this.frameRequest && this.host.settings.active)
+      this.frameRequest = requestAnimationFrame(now =>
+        this.guarded(visit => this.frame(visit, now)),
+      );
+  }
+
+  /** Something has changed that shows. */
+  redraw(): void {
+    this.stale = true;
+    this.wake();
+  }
+
+  spaceChanged(): void {
+    this.shownOwed = true;
+    this.redraw();
+  }
+
+  wallPictureArrived(): void {
+    if (!this.shownOwed) return;
+    this.wallChangedAt ??= performance.now();
+    this.wake();
+  }
+
+  /** For when a sharp picture or a chore has come. */
+  lookAgain(): void {
+    if (!this.frameRequest) this.later(0);
+  }
+
+  /** Puts the present picture on the canvas and begins to fade it. */
+  dissolve(visit: Visit, ms: number): void {
+    visit.drawWalking(this.scale);
+    this.screen.dissolve(ms);
+    this.restingOnScreen = false;
+  }
+
+  pause(): void {
+    cancelAnimationFrame(this.frameRequest);
+    clearTimeout(this.timer);
+    this.frameRequest = 0;
+    this.moving = false;
+  }
+
+  private get scale(): number {
+    return this.host.settings.fixedResolution ? 1 : this.resolution.scale;
+  }
+
+  private guarded(work: (visit: Visit) => void): void {
+    this.frameRequest = 0;
+    try {
+      if (this.host.visit) work(this.host.visit);
+    } catch (error) {
+      this.host.fail(error);
+    }
+  }
+
+  private later(ms: number): void {
+    clearTimeout(this.timer);
+    if (this.host.settings.active)
+      this.timer = setTimeout(() => this.guarded(visit => this.idle(visit)), ms);
+  }
+
+  private frame(visit: Visit, now: number): void {
+    const elapsed = this.moving ? now - this.lastFrameAt : 1000 / 60;
+    const moved = visit.walker.advance(
+      Math.min(elapsed, LONGEST_FRAME_MS) / 1000,
+      this.host.steering(),
+    );
+    if (moved && this.moving && visit.isPolished) this.resolution.record(elapsed);
+    if (moved && this.restingOnScreen) this.screen.endDissolve();
+    if (moved && !visit.isPolished && ++this.frames % POLISH_EVERY === 0) visit.polishOneStep();
+    this.lastFrameAt = now;
+    this.moving = moved;
+
+    const complete = !visit.awaitsWallPictures;
+    if (
+      this.wallChangedAt !== null &&
+      (complete || performance.now() - this.wallChangedAt > PATIENCE_MS)
+    ) {
+      visit.hangWallPictures();
+      this.wallChangedAt = null;
+      this.stale = true;
+    }
+    if (moved || this.stale) {
+      visit.drawWalking(this.scale);
+      this.stale = this.restingOnScreen = false;
+      this.stoppedAt = performance.now();
+    }
+    if (this.shownOwed && complete) {
+      this.shownOwed = false;
+      this.host.emit({ type: 'shown', spaceId: visit.plan.space.id });
+    }
+    if (moved) this.wake();
+    else this.later(0);
+  }
+
+  private idle(visit: Visit): void {
+    const { pose } = visit.walker;
+    const spaceId = visit.plan.space.id;
+    const still = performance.now() - this.stoppedAt;
+    // The family's pictures come before the building's finish.
+    if (this.shownOwed && still < PATIENCE_MS * 4) return this.later(PATIENCE_MS);
+    const copies = visit.needSharpPictures(pose);
+    if (!visit.isPolished) {
+      visit.polishOneStep();
+      return this.later(0);
+    }
+    if (still < REST_AFTER_MS) return this.later(REST_AFTER_MS - still);
+    const sharp = visit.hasAll(copies);
+    if (!sharp && this.restingOnScreen) return;
+    if (!sharp && still < PATIENCE_MS) return this.later(PATIENCE_MS - still);
+
+    if (visit.hangSharpPictures(copies) || !this.restingOnScreen) {
+      if (!this.restingOnScreen) this.dissolve(visit, REST_FADE_MS);
+      visit.drawResting();
+      this.restingOnScreen = true;
+      this.host.emit({ type: 'rested', spaceId, pose });
+    }
+    if (!sharp || this.shownOwed) return;
+    this.host.emit({ type: 'settled', spaceId });
+    const { chore } = this;
+    this.chore = null;
+    chore?.();
+  }
+}

@@ -1,0 +1,151 @@
+import { furnish } from '../forms/furnish';
+import type { Furnishing } from '../forms/furnishing';
+import type { Arrival, Pose, Space } from '../protocol';
+import { Lens } from '../render/lens';
+import type { Screen } from '../render/screen';
+import { pictureItem, type SheetItem } from '../render/sheet';
+import { Stage } from '../render/stage';
+import { MAX_BUILT_BAYS, type Plan } from '../space/plan';
+import { Ground } from '../walk/ground';
+import { Walker, type WalkerHost } from '../walk/walker';
+import type { Pictures } from './pictures';
+import { sharpCopies, SIDE_PX, type SharpCopy } from './sharpness';
+import type { Site } from './yard';
+
+export const picturesOf = (space: Space): string[] =>
+  space.kind === 'hall' ? [] : space.exhibits.map(exhibit => exhibit.picture);
+const isMisty = ({ gallery }: Plan): boolean => (gallery?.bays ?? 0) > MAX_BUILT_BAYS;
+
+/** A stay in one building: the visitor, the stage, and the pictures on its walls. */
+export class Visit {
+  readonly walker: Walker;
+  private readonly stage: Stage;
+  private polishing: Generator<void, void> | null;
+  private furnishing!: Furnishing;
+  private furnishedFrom = 0;
+  /** Names what each sheet holds, to tell when it must be painted again. */
+  private readonly painted = { wall: '', sharp: '' };
+
+  constructor(
+    public plan: Plan,
+    private readonly site: Site,
+    arrival: Arrival,
+    private readonly screen: Screen,
+    private readonly pictures: Pictures,
+    host: WalkerHost,
+  ) {
+    this.stage = new Stage(screen.renderer, site.building, plan.forms, isMisty(plan));
+    this.polishing = this.stage.polish();
+    const ground = new Ground(plan, site.building, site.floor);
+    this.walker = new Walker(ground, ground.arrive(arrival), host);
+    this.walker.reground(ground, this.walker.pose);
+    this.refurnish();
+    this.hangWallPictures();
+  }
+
+  /** Whether `update` can show this plan without a new stage. */
+  canBecome(plan: Plan): boolean {
+    return plan.buildingKey === this.plan.buildingKey && isMisty(plan) === isMisty(this.plan);
+  }
+
+  update(plan: Plan, arrival: Arrival | undefined): void {
+    const { walker, site } = this;
+    this.plan = plan;
+    const ground = new Ground(plan, site.building, site.floor);
+    const placed = ground.arrive(arrival ?? { at: 'pose', pose: walker.pose });
+    const stays =
+      !arrival && placed.x === walker.pose.x && Math.abs(placed.z - walker.pose.z) < 1e-6;
+    walker.reground(ground, stays ? walker.pose : placed);
+    this.refurnish();
+    this.hangWallPictures();
+  }
+
+  get isPolished(): boolean {
+    return !this.polishing;
+  }
+
+  polishOneStep(): void {
+    if (this.polishing?.next().done) this.polishing = null;
+  }
+
+  get awaitsWallPictures(): boolean {
+    return picturesOf(this.plan.space).some(picture => this.pictures.awaits(picture, 'wall'));
+  }
+
+  hangWallPictures(): void {
+    const items = [...new Set(picturesOf(this.plan.space))].flatMap(picture => {
+      const bitmap = this.pictures.get(picture, 'wall');
+      return bitmap ? [pictureItem(picture, bitmap, SIDE_PX.wall)] : [];
+    });
+    this.paintIfChanged('wall', items);
+  }
+
+  /** Asks for sharp copies of what is large on screen from a pose. */
+  needSharpPictures(pose: Pose): SharpCopy[] {
+    const copies = sharpCopies(
+      this.furnishing,
+      this.lensInBuilding(pose),
+      this.screen.size.height * this.screen.restingDensity,
+    );
+    for (const size of ['near', 'full'] as const)
+      this.pictures.need(
+        copies.filter(copy => size === 'near' || copy.size === size).map(copy => copy.picture),
+        size,
+      );
+    return copies;
+  }
+
+  /** False while some of them are still on their way. */
+  hasAll(copies: SharpCopy[]): boolean {
+    return !copies.some(
+      ({ picture, size }) =>
+        this.pictures.awaits(picture, size) || this.pictures.awaits(picture, 'near'),
+    );
+  }
+
+  /** False if they were up already. */
+  hangSharpPictures(copies: SharpCopy[]): boolean {
+    const items = copies.flatMap(({ picture, size, side }) => {
+      const bitmap = this.pictures.get(picture, size) ?? this.pictures.get(picture, 'near');
+      return bitmap ? [pictureItem(picture, bitmap, side)] : [];
+    });
+    return this.paintIfChanged('sharp', items);
+  }
+
+  lensAt(pose: Pose): Lens {
+    return new Lens(pose, this.screen.size.width / this.screen.size.height);
+  }
+
+  drawWalking(scale: number): void {
+    const { ground, pose } = this.walker;
+    ground.follow(pose);
+    if (ground.firstBay !== this.furnishedFrom) this.refurnish();
+    this.screen.drawWalking(this.stage, this.lensInBuilding(pose), scale);
+  }
+
+  drawResting(): void {
+    this.screen.drawResting(this.stage, this.lensInBuilding(this.walker.pose));
+  }
+
+  dispose(): void {
+    this.stage.dispose();
+  }
+
+  private lensInBuilding(pose: Pose): Lens {
+    return this.lensAt({ ...pose, z: pose.z + this.walker.ground.shift });
+  }
+
+  private refurnish(): void {
+    this.furnishedFrom = this.walker.ground.firstBay;
+    this.furnishing = furnish(this.plan, this.site.building, this.furnishedFrom);
+    this.stage.display.furnish(this.furnishing);
+  }
+
+  private paintIfChanged(sheet: keyof Visit['painted'], items: SheetItem[]): boolean {
+    const contents = items.map(({ key, width }) => `${key} ${width}`).join();
+    if (contents === this.painted[sheet]) return false;
+    this.painted[sheet] = contents;
+    this.stage.display.paint(sheet, items);
+    return true;
+  }
+}

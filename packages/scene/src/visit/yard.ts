@@ -1,0 +1,47 @@
+import { fetchBake, type Bake } from '../light/bakes';
+import type { Space } from '../protocol';
+import { prepareBuilding, type PreparedBuilding } from '../render/prepared';
+import { layoutHash } from '../space/building';
+import { planSpace, bakeName, type Plan } from '../space/plan';
+import { FloorMap } from '../walk/floor-map';
+
+export interface Site {
+  building: PreparedBuilding;
+  floor: FloorMap;
+}
+
+/** The space one is in, the one behind, and two that may come next. */
+const KEPT = 4;
+
+function remember<T>(cache: Map<string, T>, key: string, make: () => T): T {
+  const value = cache.get(key) ?? make();
+  cache.delete(key);
+  cache.set(key, value);
+  for (const old of [...cache.keys()].slice(0, -KEPT)) cache.delete(old);
+  return value;
+}
+
+/** Where buildings are fetched and put together ahead of need. Nothing here is on the GPU. */
+export class Yard {
+  private readonly bakes = new Map<string, Promise<Bake>>();
+  private readonly sites = new Map<string, Site>();
+
+  /** Gives the plan, and the work that is left, which takes long enough to be felt while walking. */
+  async fetch(space: Space): Promise<{ plan: Plan; assemble(): Site }> {
+    const name = bakeName(space.kind, space.kind === 'hall' ? undefined : space.theme);
+    const fetching = remember(this.bakes, name, () => fetchBake(name));
+    fetching.catch(() => this.bakes.delete(name));
+    const [plan, bake] = await Promise.all([planSpace(space), fetching]);
+    const assemble = () =>
+      remember(this.sites, plan.buildingKey, () => {
+        const building = plan.build();
+        if (layoutHash(building) !== bake.layout)
+          throw new Error(`The light of ${name} was baked for another building`);
+        return {
+          building: prepareBuilding(building, bake.lightmap),
+          floor: new FloorMap(building),
+        };
+      });
+    return { plan, assemble };
+  }
+}

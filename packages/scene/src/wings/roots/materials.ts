@@ -1,0 +1,26 @@
+import { material, type Profile } from '../../kit';
+
+export const PLASTER = material(0xe0d5c2, 'plaster');
+export const STONE = material(0xd3c5ac, 'ashlar');
+export const TRIM = material(0xddd2ba, 'plaster');
+export const WHITE = material(0xe8e2d2, 'paint');
+export const OAK = material(0x81644a, 'wood');
+export const WALNUT = material(0x6c4d36, 'wood');
+export const BOARDS = material(0xdcd2c0, 'boards', { texel: 0.13 });
+export const PARQUET = material(0x957352, 'wood', { texel: 0.05 });
+export const GILT_INK = '#f4d48a';
+
+const dressing = (silk: number, leather: number) => ({
+  silk: material(silk, 'cloth'),
+  leather: material(leather, 'leather'),
+});
+export const DRESSINGS = [
+  dressing(0x43584e, 0x7a4c34),
+  dressing(0x6a4440, 0x46523e),
+  dressing(0x445468, 0x8a6a44),
+];
+
+// prettier-ignore
+export const CORNICE: Profile = [[0, 0], [0, 0.05], [0.2, 0.05], [0.24, 0.1], [0.33, 0.1], [0.33, 0.22], [0.38, 0.22], [0.47, 0.33], [0.5, 0.33], [0.5, 0]];
+// prettier-ignore
+export const ARCHITRAVE: Profile = [[0, 0], [0, 0.04], [0.08, 0.04], [0.1, 0.07], [0.13, 0.07], [0.13, 0]];
