@@ -7,6 +7,12 @@ body,
 body {
   overflow: hidden;
   overscroll-behavior: none;
+  /* Only for words so long that they might not fit a phone. */
+  -webkit-hyphens: auto;
+  hyphens: auto;
+  -webkit-hyphenate-limit-before: 7;
+  -webkit-hyphenate-limit-after: 7;
+  hyphenate-limit-chars: 15 4 4;
 }
 
 #root {
@@ -18,9 +24,11 @@ body {
   outline-offset: 2px;
 }
 
-h1,
-h2 {
-  -webkit-hyphens: auto;
-  hyphens: auto;
-  hyphenate-limit-chars: 13 4 4;
+input:focus-visible,
+textarea:focus-visible {
+  outline-offset: -1px;
+}
+
+textarea {
+  field-sizing: content;
 }

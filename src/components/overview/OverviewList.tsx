@@ -11,6 +11,7 @@ import { corridorOf } from '@/lib/palace/sites';
 
 import type { BuildJob } from '../palace/BuildDialog';
 import { Button } from '../ui/button';
+import { Clearance } from '../ui/clearance';
 import { Grid } from '../ui/grid';
 import { Tinted } from '../ui/tinted';
 import { DailyCard } from './DailyCard';
@@ -111,6 +112,7 @@ export function OverviewList(props: Props): ReactElement {
       data={rows}
       initialNumToRender={12}
       windowSize={9}
+      ListFooterComponent={Clearance}
       renderItem={({ item }) => (
         <View className="w-full max-w-page self-center px-5">
           <OverviewEntry {...props} row={item} columns={columns} />

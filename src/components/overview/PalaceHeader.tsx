@@ -25,7 +25,7 @@ export function PalaceHeader({ palace, onEnter, onRename }: Props): ReactElement
     <View className={isWide ? 'flex-row items-center justify-between gap-6' : 'gap-4'}>
       <View className="shrink">
         <View className="flex-row items-center gap-1">
-          <Heading level={1} size="display">
+          <Heading level={1} size={isWide ? 'display' : 'title'}>
             {palace.name}
           </Heading>
           {onRename && (

@@ -1,5 +1,5 @@
 import type { Room } from '@palace/domain';
-import Frame from 'lucide-react-native/icons/frame';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -32,7 +32,7 @@ export function RoomTile({ room, onEnter, onEdit }: Props): ReactElement {
           {room.coverMemoryId ? (
             <Photo memoryId={room.coverMemoryId} size="wall" className="h-20 w-20" />
           ) : (
-            <Icon of={Frame} tone="primary" size={32} />
+            <Icon of={DoorOpen} tone="primary" size={32} />
           )}
         </View>
         <View className="flex-1">
@@ -49,7 +49,7 @@ export function RoomTile({ room, onEnter, onEdit }: Props): ReactElement {
           icon={Pencil}
           label={t('build.editRoom', { title: room.title })}
           onPress={onEdit}
-          className="mr-2"
+          className="mr-1"
         />
       )}
     </View>

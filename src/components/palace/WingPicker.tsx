@@ -30,12 +30,14 @@ export function WingPicker({ label, theme: chosen, onChange, columns }: Props): 
             label={`${texts[theme].name}, ${texts[theme].blurb}`}
             chosen={theme === chosen}
             onChoose={() => onChange(theme)}
-            className="grow"
+            className={columns > 1 ? 'grow' : 'min-h-28 flex-row'}
           >
-            <WingPicture theme={theme} className={columns > 1 ? 'aspect-[8/5]' : 'aspect-[5/2]'} />
-            <View className="gap-0.5 px-4 py-3">
-              <View className="flex-row items-center justify-between gap-2">
-                <Text bold size="lead">
+            <WingPicture theme={theme} className={columns > 1 ? 'aspect-[8/5]' : 'w-2/5'} />
+            <View
+              className={columns > 1 ? 'gap-0.5 px-4 py-3' : 'flex-1 justify-center gap-0.5 p-3'}
+            >
+              <View className="flex-row items-center justify-between gap-1">
+                <Text bold size={columns > 1 ? 'lead' : 'body'}>
                   {texts[theme].name}
                 </Text>
                 <Icon
@@ -43,7 +45,9 @@ export function WingPicker({ label, theme: chosen, onChange, columns }: Props): 
                   tone={theme === chosen ? 'primary' : 'subtle'}
                 />
               </View>
-              <Text tone="subtle">{texts[theme].blurb}</Text>
+              <Text size="label" tone="subtle">
+                {texts[theme].blurb}
+              </Text>
             </View>
           </Choice>
         </Tinted>

@@ -7,12 +7,20 @@ import { Pressable, type PressableProps, StyleSheet, View, type ViewProps } from
 import { Icon } from './icon';
 import { Text } from './text';
 
-/** A floating panel. It has no blur, which would cost frames over the scene. */
-export function Glass({ className, ...props }: ViewProps): ReactElement {
+/** A floating panel. It has no blur, which would cost frames, so over text it has to be solid. */
+export function Glass({
+  solid,
+  className,
+  ...props
+}: ViewProps & { solid?: boolean }): ReactElement {
   return (
     <View
       {...props}
-      className={clsx('rounded-float border border-rim bg-glass', className)}
+      className={clsx(
+        'rounded-float border',
+        solid ? 'border-border bg-card' : 'border-rim bg-glass',
+        className,
+      )}
       style={styles.float}
     />
   );

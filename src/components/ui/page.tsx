@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from './button';
+import { Clearance } from './clearance';
 import { Heading } from './text';
 
 interface Props {
@@ -47,6 +48,7 @@ export function Page({ title, onBack, footer, wide, centred, children }: Props):
             {!!title && <Heading level={1}>{title}</Heading>}
             {children}
           </View>
+          {!footer && <Clearance />}
         </ScrollView>
         {footer && (
           <View className="border-t border-border bg-card py-3">

@@ -25,7 +25,9 @@ function MemoryTile({ memory, onOpen }: { memory: Memory; onOpen: () => void }):
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { title, date } = useMemoryText()(memory);
-  const details = [date, t(`displayForm.${memory.displayForm}`)].filter(Boolean);
+  // A frame is the usual form, so only the others are named.
+  const form = memory.displayForm !== 'frame' && t(`displayForm.${memory.displayForm}`);
+  const details = [date, form].filter(Boolean);
   return (
     <Pressable
       role="button"
@@ -39,7 +41,7 @@ function MemoryTile({ memory, onOpen }: { memory: Memory; onOpen: () => void }):
         whole
         memoryId={memory.id}
         size="wall"
-        className={`rounded-button bg-accent ${isWide ? 'aspect-[4/3]' : 'h-28 w-28'}`}
+        className={`rounded-button bg-stage ${isWide ? 'aspect-[4/3]' : 'h-28 w-28'}`}
       />
       <View className={isWide ? 'px-2 pb-2' : 'flex-1'}>
         <Text bold size="lead" numberOfLines={3}>

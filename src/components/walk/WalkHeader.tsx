@@ -40,7 +40,7 @@ export function WalkHeader({
   const padding = isNarrow ? 'px-2.5' : 'px-5';
   return (
     <View pointerEvents="box-none" className="flex-row items-stretch justify-between gap-1.5">
-      <Glass>
+      <Glass solid={showsList}>
         <GlassButton
           icon={ArrowLeft}
           iconOnly={iconsOnly}
@@ -50,7 +50,7 @@ export function WalkHeader({
           className={`grow ${padding}`}
         />
       </Glass>
-      <Glass className={isNarrow ? 'flex-1' : 'max-w-dialog shrink'}>
+      <Glass solid={showsList} className={isNarrow ? 'flex-1' : 'max-w-dialog shrink'}>
         <Pressable
           role="button"
           aria-label={`${title}, ${t('walk.rooms')}`}
@@ -63,7 +63,7 @@ export function WalkHeader({
           <Icon of={ChevronDown} size={20} />
         </Pressable>
       </Glass>
-      <Glass>
+      <Glass solid={showsList}>
         <GlassButton
           icon={showsList ? Box : LayoutGrid}
           iconOnly={iconsOnly}

@@ -6,8 +6,10 @@ import { connection } from '@/platform/server';
 import { sendFile } from '@/platform/upload';
 
 import { changeMemory, showSaved } from '../api/memories';
-import { codeOf, problemFromReply, unreachable } from '../api/problem';
+import { ApiProblem, codeOf, isPassing, problemFromReply, unreachable } from '../api/problem';
 import { requestJson } from '../api/request';
+
+const OFFSET_CONFLICT = 409;
 
 export type HangingDetails = Omit<MemoryInput, 'id' | 'uploadId'>;
 
@@ -19,7 +21,7 @@ export class Hanging {
   private readonly id = uuid.v4();
   private intent?: UploadIntent;
   private isSent = false;
-  /** The server has been asked to make the memory, and may have, whatever we heard back. */
+  /** The server was asked to make the memory, and we never heard whether it did. */
   mayExist = false;
 
   constructor(readonly file: PickedFile, private readonly palaceId: string) {}
@@ -54,6 +56,7 @@ export class Hanging {
       const refusal = await sendFile({ file, url, headers: headers ?? {}, onProgress }).catch(
         unreachable,
       );
+      if (refusal?.status === OFFSET_CONFLICT) throw new ApiProblem('upload_incomplete');
       if (refusal) throw problemFromReply(refusal.status, refusal.body);
       this.isSent = true;
     }
@@ -61,14 +64,15 @@ export class Hanging {
   }
 
   private async create(uploadId: string, details: HangingDetails): Promise<Memory> {
-    const isRepeat = this.mayExist;
-    this.mayExist = true;
     const memory = await requestJson<Memory>('POST', '/memories', {
       ...details,
       id: this.id,
       uploadId,
+    }).catch(error => {
+      this.mayExist ||= isPassing(error);
+      throw error;
     });
-    if (!isRepeat) return showSaved(memory);
+    if (!this.mayExist) return showSaved(memory);
     // An earlier try may have made it, without what has been typed since.
     const { title, story, dateValue, displayForm, inCorridor } = details;
     return changeMemory(memory.id, {

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { NAME_MAX_CHARS, palaceInput, WING_THEMES } from '@palace/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,15 +15,18 @@ import { Grid } from '@/components/ui/grid';
 import { ProblemNotice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Heading, Text } from '@/components/ui/text';
-import { useIsWide } from '@/hooks/use-layout';
+import { useIsWide, useTextWidth } from '@/hooks/use-layout';
 import { useUser } from '@/hooks/use-user';
 import { createPalace } from '@/lib/api/building';
 import { roomsOf } from '@/lib/palace/sites';
+
+const WING_CARD_MIN_PX = 240;
 
 export function CreatePalaceScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWide();
+  const textWidth = useTextWidth();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(palaceInput),
     defaultValues: { name: '', displayName: useUser().displayName, theme: WING_THEMES[0] },
@@ -71,7 +75,16 @@ export function CreatePalaceScreen(): ReactElement {
         label={t('create.firstWing')}
         theme={theme.value}
         onChange={theme.onChange}
-        columns={isWide ? 3 : 1}
+        columns={
+          isWide ? Math.min(WING_THEMES.length, Math.floor(textWidth / WING_CARD_MIN_PX)) : 1
+        }
+      />
+      <Button
+        kind="plain"
+        icon={Settings}
+        label={t('tabs.Settings')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+        className="self-center"
       />
     </Page>
   );

@@ -88,7 +88,7 @@ export function SettingsScreen(): ReactElement {
         />
       )}
       {dialog === 'name' && (
-        <Dialog title={t('settings.name')} onClose={handleClose}>
+        <Dialog title={t('settings.changeName')} onClose={handleClose}>
           <Text tone="subtle">{t('settings.nameHint')}</Text>
           <NameForm
             optional

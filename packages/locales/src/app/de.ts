@@ -23,7 +23,7 @@ export const app: typeof english = {
     idea: 'Eine Idee: {{idea}}',
   },
   count: {
-    memories_zero: 'Noch keine Erinnerung',
+    memories_zero: 'Noch leer',
     memories_one: '{{count}} Erinnerung',
     memories_other: '{{count}} Erinnerungen',
     rooms_one: '{{count}} Raum',
@@ -128,7 +128,7 @@ export const app: typeof english = {
     vacancy: 'Ein freier Platz',
     hangHere: 'Hier aufhängen',
     doors: 'Türen',
-    hintTouch: 'Tippen Sie auf Boden, Tür oder Bild, um hinzugehen. Wischen Sie zum Umsehen.',
+    hintTouch: 'Zum Gehen auf Boden, Tür oder Bild tippen. Zum Umsehen wischen.',
     hintKeys:
       'Klicken Sie auf Boden, Tür oder Bild, um hinzugehen. Ziehen Sie zum Umsehen, oder gehen Sie mit den Pfeiltasten.',
     empty: {
@@ -200,6 +200,7 @@ export const app: typeof english = {
     you: 'Über Sie',
     palace: 'Ihr Palast',
     name: 'Ihr Name',
+    changeName: 'Wie dürfen wir Sie nennen?',
     nameHint: 'Steht bei den Erinnerungen, die Sie aufhängen.',
     noName: 'Noch nicht angegeben',
     language: 'Sprache',

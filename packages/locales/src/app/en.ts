@@ -22,7 +22,7 @@ export const app = {
     idea: 'An idea: {{idea}}',
   },
   count: {
-    memories_zero: 'No memories yet',
+    memories_zero: 'Still empty',
     memories_one: '{{count}} memory',
     memories_other: '{{count}} memories',
     rooms_one: '{{count}} room',
@@ -197,6 +197,7 @@ export const app = {
     you: 'About you',
     palace: 'Your palace',
     name: 'Your name',
+    changeName: 'What shall we call you?',
     nameHint: 'Shown with the memories that you hang.',
     noName: 'Not given yet',
     language: 'Language',

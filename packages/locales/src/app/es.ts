@@ -23,7 +23,7 @@ export const app: typeof english = {
     idea: 'Una idea: {{idea}}',
   },
   count: {
-    memories_zero: 'Aún sin recuerdos',
+    memories_zero: 'Sin recuerdos',
     memories_one: '{{count}} recuerdo',
     memories_other: '{{count}} recuerdos',
     rooms_one: '{{count}} sala',
@@ -198,6 +198,7 @@ export const app: typeof english = {
     you: 'Sobre usted',
     palace: 'Su palacio',
     name: 'Su nombre',
+    changeName: '¿Cómo quiere que le llamemos?',
     nameHint: 'Aparece junto a los recuerdos que cuelga.',
     noName: 'Aún sin indicar',
     language: 'Idioma',

@@ -199,6 +199,7 @@ export const app: typeof english = {
     you: 'À propos de vous',
     palace: 'Votre palais',
     name: 'Votre nom',
+    changeName: 'Comment vous appeler\u00a0?',
     nameHint: 'Affiché avec les souvenirs que vous accrochez.',
     noName: 'Pas encore indiqué',
     language: 'Langue',

@@ -23,7 +23,7 @@ export const app: typeof english = {
     idea: 'Een idee: {{idea}}',
   },
   count: {
-    memories_zero: 'Nog geen herinneringen',
+    memories_zero: 'Nog leeg',
     memories_one: '{{count}} herinnering',
     memories_other: '{{count}} herinneringen',
     rooms_one: '{{count}} kamer',
@@ -198,6 +198,7 @@ export const app: typeof english = {
     you: 'Over u',
     palace: 'Uw paleis',
     name: 'Uw naam',
+    changeName: 'Hoe mogen we u noemen?',
     nameHint: 'Staat bij de herinneringen die u ophangt.',
     noName: 'Nog niet ingevuld',
     language: 'Taal',
