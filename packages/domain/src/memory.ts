@@ -34,12 +34,19 @@ const memoryDetails = z
     dateValue: dateField.nullable(),
     displayForm: z.enum(DISPLAY_FORMS),
     inCorridor: z.boolean(),
-    slotIndex: z.int().min(0).max(SLOTS_PER_ROOM - 1),
+    slotIndex: z
+      .int()
+      .min(0)
+      .max(SLOTS_PER_ROOM - 1),
   })
   .partial();
 
 /** The client's `id` makes creation repeatable. With no `dateValue` key, the file's date is used. */
-export const memoryInput = memoryDetails.extend({ id: idField.optional(), roomId: idField, uploadId: idField });
+export const memoryInput = memoryDetails.extend({
+  id: idField.optional(),
+  roomId: idField,
+  uploadId: idField,
+});
 export type MemoryInput = z.infer<typeof memoryInput>;
 
 export const memoryChanges = memoryDetails.extend({ version: z.int() });
@@ -53,3 +60,7 @@ export const uploadIntentInput = z.object({
 });
 export const uploadIntentSchema = z.object({ uploadId: idField, uploadUrl: z.string() });
 export type UploadIntent = z.infer<typeof uploadIntentSchema>;
+
+export const mediaQuery = z.object({
+  size: z.enum(['wall', 'near', 'full', 'original']).default('full'),
+});

@@ -1,0 +1,1 @@
+export { type Mail, signInMail } from './sign-in-mail';

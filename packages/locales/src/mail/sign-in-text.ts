@@ -1,0 +1,58 @@
+import type { Locale } from '@palace/domain';
+
+export interface SignInText {
+  subject: string;
+  openLink: string;
+  button: string;
+  orTypeCode: string;
+  validFor: (minutes: number) => string;
+  notYou: string;
+}
+
+export const SIGN_IN_TEXT: Record<Locale, SignInText> = {
+  en: {
+    subject: 'Sign in to Family Memory Palace',
+    openLink: 'Welcome. Open this link to sign in:',
+    button: 'Sign in',
+    orTypeCode: 'On another device? Type this code there:',
+    validFor: minutes =>
+      `The link and the code each work once, for ${minutes} minutes. Do not share them with anyone.`,
+    notYou: 'If you did not ask for this mail, you can ignore it.',
+  },
+  nl: {
+    subject: 'Inloggen bij Family Memory Palace',
+    openLink: 'Welkom. Open deze link om in te loggen:',
+    button: 'Inloggen',
+    orTypeCode: 'Gebruikt u een ander apparaat? Typ daar deze code:',
+    validFor: minutes =>
+      `De link en de code werken elk één keer en zijn ${minutes} minuten geldig. Deel ze met niemand.`,
+    notYou: 'Hebt u niet om deze e-mail gevraagd? Dan hoeft u niets te doen.',
+  },
+  de: {
+    subject: 'Bei Family Memory Palace anmelden',
+    openLink: 'Willkommen. Öffnen Sie diesen Link, um sich anzumelden:',
+    button: 'Anmelden',
+    orTypeCode: 'Sie nutzen ein anderes Gerät? Geben Sie dort diesen Code ein:',
+    validFor: minutes =>
+      `Link und Code gelten je einmal und ${minutes} Minuten lang. Geben Sie sie an niemanden weiter.`,
+    notYou: 'Wenn Sie diese E-Mail nicht angefordert haben, müssen Sie nichts tun.',
+  },
+  fr: {
+    subject: 'Connexion à Family Memory Palace',
+    openLink: 'Bienvenue. Ouvrez ce lien pour vous connecter\u00a0:',
+    button: 'Se connecter',
+    orTypeCode: 'Vous utilisez un autre appareil\u00a0? Saisissez-y ce code\u00a0:',
+    validFor: minutes =>
+      `Le lien et le code ne servent qu’une fois chacun et sont valables ${minutes} minutes. Ne les communiquez à personne.`,
+    notYou: 'Si vous n’avez pas demandé cet e-mail, vous pouvez l’ignorer.',
+  },
+  es: {
+    subject: 'Entrar en Family Memory Palace',
+    openLink: 'Le damos la bienvenida. Abra este enlace para entrar:',
+    button: 'Entrar',
+    orTypeCode: '¿Usa otro dispositivo? Escriba allí este código:',
+    validFor: minutes =>
+      `El enlace y el código sirven una sola vez cada uno, durante ${minutes} minutos. No los comparta con nadie.`,
+    notYou: 'Si no ha pedido este correo, puede ignorarlo.',
+  },
+};

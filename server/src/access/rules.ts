@@ -1,0 +1,22 @@
+import { mayChangeMemory, mayHang, type Role } from '@palace/domain';
+
+import { Refusal } from '../infra/refusal';
+
+const RULES = {
+  see: () => true,
+  hang: mayHang,
+  /** Add, rename, reorder and delete wings and rooms. */
+  build: role => role === 'owner',
+  change: mayChangeMemory,
+  /** An original may hold a GPS position. */
+  takeOriginal: (role, isAuthor) => role === 'owner' || isAuthor,
+} satisfies Record<string, (role: Role, isAuthor: boolean) => boolean>;
+
+export type Action = keyof typeof RULES;
+
+/** Having no role refuses every action. */
+export function demand(role: Role | null, action: Action, isAuthor = false): void {
+  if (!role) throw new Refusal('no_access', 'You have no access to this.');
+  if (!RULES[action](role, isAuthor))
+    throw new Refusal('not_allowed', 'You may see this, but not do that.');
+}

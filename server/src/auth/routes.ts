@@ -1,0 +1,66 @@
+import { magicLinkInput, magicLinkSentSchema, sessionSchema, verifyInput } from '@palace/domain';
+import { signInMail } from '@palace/locales/mail';
+
+import type { Addresses } from '../http/addresses';
+import type { Api } from '../http/api';
+import { sessionTokenOf } from '../http/guards';
+import type { Services } from '../services';
+import { endSession } from './sessions';
+import { offerSignIn, signInByCode, signInByLink, withdrawSignIn } from './sign-in';
+
+/** The longest that browsers keep a cookie. The server ends the session sooner if it lies unused. */
+const COOKIE_LIFE_SECONDS = 400 * 24 * 60 * 60;
+const TRIES_PER_MINUTE = 120;
+
+export function authRoutes(api: Api, services: Services, addresses: Addresses): void {
+  const { cookieName } = services.config;
+  const config = { isPublic: true, rateLimit: { max: TRIES_PER_MINUTE } };
+
+  api.post(
+    '/auth/magic-link',
+    { config, schema: { body: magicLinkInput, response: { 202: magicLinkSentSchema } } },
+    async (request, reply) => {
+      const { email, locale = 'en' } = request.body;
+      const offer = await offerSignIn(services, {
+        email,
+        locale,
+        networkAddress: request.ip,
+        origin: addresses.originFor(request.host),
+      });
+      try {
+        await services.mailer.send(email, signInMail(locale, offer));
+      } catch (error) {
+        // A mail that never left should not count against the limit.
+        await withdrawSignIn(services, offer.id);
+        throw error;
+      }
+      return reply.code(202).send({ delivery: services.mailer.delivery });
+    },
+  );
+
+  api.post(
+    '/auth/magic-link/verify',
+    { config, schema: { body: verifyInput, response: { 200: sessionSchema } } },
+    async ({ body, host }, reply) => {
+      const session =
+        'token' in body
+          ? await signInByLink(services, body.token)
+          : await signInByCode(services, body.email, body.code);
+      reply.setCookie(cookieName, session.token, {
+        path: '/',
+        httpOnly: true,
+        sameSite: 'lax',
+        secure: addresses.originFor(host).startsWith('https:'),
+        maxAge: COOKIE_LIFE_SECONDS,
+      });
+      return session;
+    },
+  );
+
+  // Public, so that a session which has already ended can still clear its cookie.
+  api.post('/auth/sign-out', { config }, async (request, reply) => {
+    const token = sessionTokenOf(request, cookieName);
+    if (token) await endSession(services, token);
+    return reply.clearCookie(cookieName, { path: '/' }).code(204).send();
+  });
+}

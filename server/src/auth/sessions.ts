@@ -1,0 +1,58 @@
+import { randomBytes } from 'node:crypto';
+
+import { DAY_MS } from '../infra/clock';
+import type { UserRow } from '../infra/tables';
+import type { Services } from '../services';
+
+/** A session ends after this long without use. */
+const SESSION_IDLE_MS = 180 * DAY_MS;
+
+export const randomToken = (): string => randomBytes(32).toString('base64url');
+
+export async function beginSession(
+  { db, keyring, now }: Services,
+  userId: string,
+): Promise<string> {
+  const token = randomToken();
+  await db
+    .insertInto('sessions')
+    .values({
+      tokenHash: keyring.lookupHash('session', token),
+      userId,
+      expiresAt: now() + SESSION_IDLE_MS,
+    })
+    .execute();
+  return token;
+}
+
+export async function userOfSession(
+  { db, keyring, now }: Services,
+  token: string,
+): Promise<UserRow | undefined> {
+  const tokenHash = keyring.lookupHash('session', token);
+  const user = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('expiresAt')
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now())
+    .executeTakeFirst();
+  const expiresAt = now() + SESSION_IDLE_MS;
+  // Renewed at most daily, so that reading costs no write.
+  if (user && user.expiresAt < expiresAt - DAY_MS) {
+    await db
+      .updateTable('sessions')
+      .set({ expiresAt })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return user;
+}
+
+export async function endSession({ db, keyring }: Services, token: string): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('tokenHash', '=', keyring.lookupHash('session', token))
+    .execute();
+}

@@ -1,0 +1,39 @@
+import { renderANSI } from 'uqr';
+
+import type { HomeNetwork } from '../lan/home-network';
+import type { RunningServer } from '../server';
+
+export function homeNetworkNotice({
+  origins: [origin],
+  certificateUrl,
+  fingerprint,
+}: HomeNetwork): string {
+  return `
+On a tablet or phone on the same Wi-Fi, scan this or open ${origin}
+
+${renderANSI(origin, { border: 2 })}
+
+The first time, the device warns that it does not know this computer. To end that,
+install ${certificateUrl} on it and trust it (docs/hosting.md has the steps).
+Its SHA-256 fingerprint is ${fingerprint}`;
+}
+
+export function startNotice({
+  url,
+  homeNetwork,
+  isFirstStart,
+  services: { config, mailer },
+}: RunningServer): string {
+  return [
+    `Family Memory Palace is open at ${
+      config.publicUrl ? `${config.publicUrl} (through ${url})` : url
+    }`,
+    `  Data: ${config.dataDir}\n  Key:  ${config.keyFile}`,
+    isFirstStart && 'The data can be read only with that key. Back up both, and keep them apart.',
+    mailer.delivery === 'terminal' &&
+      'No mail server is set (SMTP_URL), so sign-in mails are printed here.',
+    homeNetwork && homeNetworkNotice(homeNetwork),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}

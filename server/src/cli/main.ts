@@ -1,0 +1,65 @@
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+
+import manifest from '../../../package.json';
+import { readConfig } from '../infra/config';
+import { SetupError } from '../infra/refusal';
+import { processTerminal as terminal } from '../infra/terminal';
+import { privateAddresses } from '../lan/private-addresses';
+import { startNotice } from './announce';
+
+const HELP = `Usage: memory-palace [demo] [--lan]
+
+  memory-palace        Serve your palace at http://localhost:4780
+  memory-palace demo   Serve a throw-away palace of generated pictures
+
+  --lan                Also serve the home network, over TLS
+  --help, --version
+
+Settings are environment variables, and each is optional:
+  PORT                 The port (4780)
+  PALACE_DATA_DIR      The folder for the data
+  PALACE_KEY_FILE      The master key, outside that folder
+  SMTP_URL, MAIL_FROM  The mail server and the sender; without them, mail is printed here
+  PUBLIC_URL           The https address of a proxy in front of this server`;
+
+const OPTIONS = {
+  lan: { type: 'boolean' },
+  help: { type: 'boolean', short: 'h' },
+  version: { type: 'boolean', short: 'v' },
+} as const;
+
+/** The web build lies beside the folder of the bundled server. */
+const BUILT_WEB_DIR = fileURLToPath(new URL('../web', import.meta.url));
+
+function closeOnSignal(close: () => Promise<void>): void {
+  let closing: Promise<void> | undefined;
+  // Under npm, Ctrl-C arrives twice: from the terminal, and passed on by npm.
+  const handleSignal = (): void => {
+    closing ??= close().finally(() => process.exit());
+  };
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, handleSignal);
+}
+
+async function main(): Promise<void> {
+  const { values: flags, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  if (flags.help) return terminal.say(HELP);
+  if (flags.version) return terminal.say(manifest.version);
+  const command = positionals.join(' ');
+  if (command && command !== 'demo')
+    throw new SetupError(`Unknown command "${command}".\n\n${HELP}`);
+
+  const lanAddresses = flags.lan ? privateAddresses() : undefined;
+  const { startServer } = await import('../server');
+  const server = await startServer(readConfig(process.env, BUILT_WEB_DIR), { lanAddresses });
+  closeOnSignal(server.close);
+  terminal.say(startNotice(server));
+}
+
+main().catch(error => {
+  if (error instanceof SetupError || error.syscall) process.stderr.write(`${error.message}\n`);
+  else if (error.code?.startsWith('ERR_PARSE_ARGS'))
+    process.stderr.write(`${error.message.split('. ')[0]}.\n\n${HELP}\n`);
+  else terminal.fault('starting', error);
+  process.exit(1);
+});

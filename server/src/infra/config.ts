@@ -1,0 +1,82 @@
+import { isAbsolute, join, relative, resolve, sep } from 'node:path';
+
+import envPaths from 'env-paths';
+import { z } from 'zod';
+
+import { SetupError } from './refusal';
+
+export interface Config {
+  port: number;
+  listenHost: string;
+  dataDir: string;
+  keyFile: string;
+  webDir: string;
+  cookieName: string;
+  publicUrl?: string;
+  smtpUrl?: string;
+  mailFrom: string;
+}
+
+const notSupported = z
+  .never('is not supported by this version, which keeps its data in SQLite and a folder')
+  .optional();
+
+const settingsSchema = z
+  .object({
+    PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(4780),
+    PALACE_DATA_DIR: z.string().optional(),
+    PALACE_KEY_FILE: z.string().optional(),
+    PALACE_WEB_DIR: z.string().optional(),
+    PALACE_LISTEN_HOST: z.string().optional(),
+    PUBLIC_URL: z
+      .url({ protocol: /^https$/, error: 'must start with https://', abort: true })
+      .refine(url => new URL(url).pathname === '/', 'must have no path')
+      .transform(url => new URL(url).origin)
+      .optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
+      .optional(),
+    MAIL_FROM: z.email('must be an e-mail address').optional(),
+    DATABASE_URL: notSupported,
+    S3_URL: notSupported,
+  })
+  .refine(settings => settings.PUBLIC_URL || !settings.PALACE_LISTEN_HOST, {
+    path: ['PALACE_LISTEN_HOST'],
+    error: 'needs PUBLIC_URL, the address of the proxy that adds TLS',
+  });
+
+function isInside(folder: string, path: string): boolean {
+  const route = relative(folder, path);
+  return route.split(sep)[0] !== '..' && !isAbsolute(route);
+}
+
+export function readConfig(env: NodeJS.ProcessEnv, builtWebDir: string): Config {
+  const filled = Object.entries(env).filter(([, value]) => value);
+  const { data: settings, error } = settingsSchema.safeParse(Object.fromEntries(filled));
+  if (error) {
+    throw new SetupError(
+      error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'),
+    );
+  }
+
+  const home = envPaths('family-memory-palace', { suffix: '' });
+  const dataDir = resolve(settings.PALACE_DATA_DIR ?? home.data);
+  const keyFile = resolve(settings.PALACE_KEY_FILE ?? join(home.config, 'master.key'));
+  if (isInside(dataDir, keyFile)) {
+    throw new SetupError(
+      'PALACE_KEY_FILE: must be outside the data folder, or a copy of that folder could be read',
+    );
+  }
+  return {
+    port: settings.PORT,
+    listenHost: settings.PALACE_LISTEN_HOST ?? 'localhost',
+    dataDir,
+    keyFile,
+    webDir: resolve(settings.PALACE_WEB_DIR ?? builtWebDir),
+    cookieName: 'palace_session',
+    publicUrl: settings.PUBLIC_URL,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom:
+      settings.MAIL_FROM ?? `palace@${new URL(settings.PUBLIC_URL ?? 'http://localhost').hostname}`,
+  };
+}

@@ -1,0 +1,51 @@
+import { isCalendarText } from '@palace/domain';
+import ExifReader from 'exifreader';
+
+import { DAY_MS, isoTime } from '../infra/clock';
+
+const FIRST_PHOTOGRAPH_YEAR = '1826';
+
+/** EXIF writes `1962:07:14 15:00:00`; XMP writes `1962-07-14T15:00`, and may stop after the year or month. */
+const WRITTEN_DATE = /^\s*(\d{4})(?:[:/.-](\d\d)(?:[:/.-](\d\d))?)?(?!\d)/;
+/** `IMG-20190714-WA0007`, `20190714153000`, `Scan 1962-07-14`; not digits in the middle of a longer number. */
+const DATE_IN_NAME =
+  /(?<!\d)((?:18|19|20)\d\d)([-_. ]?)(\d\d)\2(\d\d)(?=\D|$|\d{6}(?:\d{3})?(?!\d))/g;
+
+/** When it was taken comes before when it was scanned. When it was last edited is no date of the photo's. */
+function writtenDates(file: Buffer): (string | undefined)[] {
+  try {
+    const { exif, xmp } = ExifReader.load(file, {
+      expanded: true,
+      includeTags: { exif: true, xmp: true },
+    });
+    return [
+      exif?.DateTimeOriginal,
+      xmp?.DateTimeOriginal,
+      xmp?.DateCreated,
+      exif?.DateTimeDigitized,
+      xmp?.CreateDate,
+    ].map(tag => tag?.description);
+  } catch {
+    // Missing or broken metadata is no reason to refuse a whole picture.
+    return [];
+  }
+}
+
+/** The day as the camera's clock showed it, never moved to another time zone. */
+export function dateTaken(file: Buffer, fileName: string, now: number): string | null {
+  const fromTags = writtenDates(file).map(written =>
+    (WRITTEN_DATE.exec(written ?? '') ?? [])
+      .slice(1)
+      .filter(part => Number(part))
+      .join('-'),
+  );
+  const fromName = [...fileName.matchAll(DATE_IN_NAME)].map(
+    ([, year, , month, day]) => `${year}-${month}-${day}`,
+  );
+  const tomorrow = isoTime(now + DAY_MS);
+  return (
+    [...fromTags, ...fromName].find(
+      date => isCalendarText(date) && date >= FIRST_PHOTOGRAPH_YEAR && date <= tomorrow,
+    ) ?? null
+  );
+}

@@ -1,0 +1,113 @@
+import type { Readable } from 'node:stream';
+
+import { ERROR_STATUS, type ErrorBody, type ErrorCode } from '@palace/domain';
+import { DataStore, ERRORS, MemoryLocker, Server, Upload } from '@tus/server';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import { permitUpload } from '../access/permit';
+import { describeFailure } from '../http/errors';
+import { Refusal } from '../infra/refusal';
+import type { Caller } from '../services';
+import { abandonUpload, appendToUpload, UPLOADS_PATH } from './uploads';
+
+const PART_BYTES = 4 * 1024 * 1024;
+/** Each part is a blob and a row, so a file can't be sent a byte at a time. */
+const PARTS_PER_UPLOAD = 10_000;
+
+const TUS_CODES: Partial<Record<number, ErrorCode>> = {
+  404: 'not_found',
+  409: 'version_conflict',
+  413: 'file_too_large',
+};
+
+/** Gathers the stream into parts. When the connection drops, what did arrive is still handed on. */
+async function* inParts(stream: Readable): AsyncGenerator<Buffer> {
+  let chunks: Buffer[] = [];
+  let bytes = 0;
+  try {
+    for await (const chunk of stream) {
+      chunks.push(chunk);
+      bytes += chunk.length;
+      if (bytes < PART_BYTES) continue;
+      const part = Buffer.concat(chunks);
+      [chunks, bytes] = [[], 0];
+      yield part;
+    }
+  } finally {
+    if (bytes) yield Buffer.concat(chunks);
+  }
+}
+
+/** One caller's uploads, as tus sees them. Nothing reaches the disk unsealed. */
+class SealingStore extends DataStore {
+  override extensions = ['termination'];
+
+  constructor(private readonly caller: Caller, private readonly key: Buffer) {
+    super();
+  }
+
+  override async getUpload(id: string): Promise<Upload> {
+    const { upload } = await permitUpload(this.caller, id);
+    return new Upload({ id, size: upload.bytes, offset: upload.receivedBytes });
+  }
+
+  override async write(stream: Readable, id: string, start: number): Promise<number> {
+    const tooMany = await this.caller.db
+      .selectFrom('fileParts')
+      .select('start')
+      .where('fileId', '=', id)
+      .limit(1)
+      .offset(PARTS_PER_UPLOAD)
+      .executeTakeFirst();
+    if (tooMany)
+      throw new Refusal('invalid_input', 'The file came in too many pieces. Send larger ones.');
+    let offset = start;
+    for await (const part of inParts(stream)) {
+      if (!(await appendToUpload(this.caller, this.key, id, offset, part)))
+        throw ERRORS.INVALID_OFFSET;
+      offset += part.length;
+    }
+    return offset;
+  }
+
+  override remove(id: string): Promise<void> {
+    return abandonUpload(this.caller, id);
+  }
+}
+
+function tusFailure(
+  error: Error | { status_code: number; body: string },
+  { terminal }: Caller,
+): { status_code: number; body: string } {
+  if ('status_code' in error) {
+    const body: ErrorBody = {
+      code: TUS_CODES[error.status_code] ?? 'invalid_input',
+      message: error.body.trim(),
+    };
+    return { status_code: error.status_code, body: JSON.stringify(body) };
+  }
+  const body = describeFailure(error, 'an upload', terminal);
+  return { status_code: ERROR_STATUS[body.code], body: JSON.stringify(body) };
+}
+
+/** Shared, so that a resuming request displaces the stalled one before it. */
+const locker = new MemoryLocker();
+
+export async function handleTus(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  id: string,
+): Promise<void> {
+  const { caller } = request;
+  const { key } = await permitUpload(caller, id);
+  const tus = new Server({
+    path: UPLOADS_PATH,
+    datastore: new SealingStore(caller, key),
+    locker,
+    allowedOrigins: [],
+    getFileIdFromRequest: () => id,
+    onResponseError: (_, error) => tusFailure(error, caller),
+  });
+  reply.hijack();
+  await tus.handle(request.raw, reply.raw);
+}

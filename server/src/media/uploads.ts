@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+
+import { PHOTO_MAX_BYTES, type UploadIntent, type uploadIntentInput } from '@palace/domain';
+import type { z } from 'zod';
+
+import { permitPalace, type Upload } from '../access/permit';
+import { adjustBytes, reserveBytes } from '../account/quota';
+import { DAY_MS } from '../infra/clock';
+import type { Db } from '../infra/database';
+import { cancelJob, queueJob } from '../infra/jobs';
+import { Refusal } from '../infra/refusal';
+import { sealRow } from '../infra/sealed-text';
+import { type Caller, type Services, transact } from '../services';
+import { dropFile, stagePart } from './files';
+
+export const UPLOADS_PATH = '/media/uploads';
+
+/** An upload that receives nothing for this long is dropped, and gives its bytes back. */
+const UPLOAD_IDLE_MS = DAY_MS;
+
+export function beginUpload(
+  caller: Caller,
+  { palaceId, type, bytes, fileName }: z.infer<typeof uploadIntentInput>,
+): Promise<UploadIntent> {
+  return transact(caller, async inside => {
+    const { db, user, now } = inside;
+    const { key } = await permitPalace(inside, palaceId, 'hang');
+    if (type !== 'photo')
+      throw new Refusal(
+        'file_unsupported',
+        'Only photos can be hung. Video and voice are not supported.',
+      );
+    if (bytes === 0) throw new Refusal('file_empty', 'The file is empty.');
+    if (bytes > PHOTO_MAX_BYTES)
+      throw new Refusal('file_too_large', `A photo may be at most ${PHOTO_MAX_BYTES / 1e6} MB.`);
+    await reserveBytes(db, palaceId, bytes);
+
+    const id = randomUUID();
+    const expiresAt = now() + UPLOAD_IDLE_MS;
+    await db
+      .insertInto('files')
+      .values({
+        id,
+        palaceId,
+        originalId: id,
+        size: 'original',
+        contentType: 'application/octet-stream',
+        bytes,
+        sealed: sealRow(key, 'files', id, { fileName }),
+      })
+      .execute();
+    await db
+      .insertInto('uploads')
+      .values({ id, userId: user.id, receivedBytes: 0, expiresAt })
+      .execute();
+    await queueJob(db, 'expire-upload', id, expiresAt);
+    return { uploadId: id, uploadUrl: `${UPLOADS_PATH}/${id}` };
+  });
+}
+
+/** False when the upload is no longer at `start`, because another request got there first or ended it. */
+export async function appendToUpload(
+  services: Services,
+  key: Buffer,
+  id: string,
+  start: number,
+  bytes: Buffer,
+): Promise<boolean> {
+  const part = await stagePart(services.blobs, key, { fileId: id, start }, bytes);
+  return transact(services, async ({ db, now }) => {
+    const { numUpdatedRows } = await db
+      .updateTable('uploads')
+      .set({ receivedBytes: start + bytes.length, expiresAt: now() + UPLOAD_IDLE_MS })
+      .where(eb => eb.and({ id, receivedBytes: start }))
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows) await db.insertInto('fileParts').values(part).execute();
+    else await queueJob(db, 'erase-blob', part.blobName, now());
+    return numUpdatedRows > 0;
+  });
+}
+
+/** Whoever removes the row settles the reservation, so that happens exactly once. */
+async function closeUpload(trx: Db, id: string): Promise<boolean> {
+  await cancelJob(trx, 'expire-upload', id);
+  const { numDeletedRows } = await trx
+    .deleteFrom('uploads')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
+
+/** Turns the reserved bytes into used ones. */
+export async function keepUpload(
+  trx: Db,
+  { id, palaceId, bytes }: Upload,
+  contentType: string,
+): Promise<void> {
+  if (!(await closeUpload(trx, id))) throw new Refusal('not_found', 'There is no such upload.');
+  await trx.updateTable('files').set({ contentType }).where('id', '=', id).execute();
+  await adjustBytes(trx, palaceId, { used: bytes, reserved: -bytes });
+}
+
+export function abandonUpload(services: Services, id: string): Promise<void> {
+  return transact(services, async inside => {
+    if (!(await closeUpload(inside.db, id))) return;
+    const { palaceId, bytes } = await inside.db
+      .selectFrom('files')
+      .select(['palaceId', 'bytes'])
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    await adjustBytes(inside.db, palaceId, { reserved: -bytes });
+    await dropFile(inside, id);
+  });
+}
+
+export async function expireUpload(services: Services, id: string): Promise<number | void> {
+  const upload = await services.db
+    .selectFrom('uploads')
+    .select('expiresAt')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return upload && upload.expiresAt > services.now()
+    ? upload.expiresAt
+    : abandonUpload(services, id);
+}
