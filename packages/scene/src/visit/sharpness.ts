@@ -18,7 +18,7 @@ export interface SharpCopy {
   side: number;
 }
 
-/** The pictures in view that are larger on screen than their wall copies, largest first. `height` is the screen's, in pixels. */
+/** The pictures in view that are larger on screen than their wall copies, from the middle out. `height` is the screen's, in pixels. */
 export function sharpCopies({ prints, orbs }: Furnishing, lens: Lens, height: number): SharpCopy[] {
   const focal = height / 2 / lens.halfHeight;
   const measure = (exhibit: Exhibit, centre: Vec3, metres: number) => {
@@ -47,7 +47,7 @@ export function sharpCopies({ prints, orbs }: Furnishing, lens: Lens, height: nu
   let budget = BUDGET_PIXELS;
   return seen
     .filter(({ shown }) => shown > SIDE_PX.wall * 0.8)
-    .sort((a, b) => b.shown * (1 - b.aside) - a.shown * (1 - a.aside))
+    .sort((a, b) => a.aside - b.aside)
     .slice(0, MOST_AT_ONCE)
     .map(({ exhibit, shown }, rank): SharpCopy => {
       const side = Math.ceil(

@@ -25,6 +25,8 @@ import { apart, route, slide } from './routes';
 export type Target = { station: Station } | { point: Vec2 };
 
 const AT_THE_DOOR = 1.5;
+/** In a corner one cannot stand squarely before a slot. */
+const SIDESTEPS = [0, 0.15, -0.15, 0.3, -0.3];
 const STATION_DEPTH = 0.3;
 const FURTHEST_TAP = 26;
 /** Shifts a memory up the screen, clear of the controls below. */
@@ -69,7 +71,9 @@ export class Ground {
 
   isBuilt({ frame }: Station): boolean {
     const z = frame.origin[2] + this.shift;
-    return !this.building.bays || (z >= this.building.bounds.min[2] - 0.01 && (z <= 0 || !this.firstBay));
+    return (
+      !this.building.bays || (z >= this.building.bounds.min[2] - 0.01 && (z <= 0 || !this.firstBay))
+    );
   }
 
   stationOf(stop: Stop): Station | undefined {
@@ -87,17 +91,20 @@ export class Ground {
   }
 
   /** Facing a station, from as near `standOff` as the floor allows. It must be built. */
-  poseBefore(station: Station, standOff = station.standOff): Pose {
-    const out = (metres: number) => this.inBuilding(onPlan(toWorld(station.frame, [0, 0, metres])));
+  poseBefore({ frame, standOff: usual }: Station, standOff = usual): Pose {
+    const before = (aside: number, metres: number) =>
+      this.inBuilding(onPlan(toWorld(frame, [aside, 0, metres])));
+    const openAt = (metres: number) =>
+      SIDESTEPS.map(aside => before(aside, metres)).find(point => this.floor.isOpen(point));
     let metres = standOff;
-    while (metres > 1 && !this.floor.isOpen(out(metres))) metres -= CELL;
-    const [x, z] = this.fromBuilding(this.floor.nearestOpen(out(metres)));
+    while (metres > 1 && !openAt(metres)) metres -= CELL;
+    const [x, z] = this.fromBuilding(openAt(metres) ?? this.floor.nearestOpen(before(0, metres)));
     return {
       x,
       z,
-      yaw: yawInto(station.frame),
+      yaw: yawTowards([x, z], onPlan(frame.origin)),
       rise: CLOSE_RISE,
-      zoom: ease(0.6, 1, metres / station.standOff),
+      zoom: ease(0.6, 1, metres / usual),
     };
   }
 

@@ -55,7 +55,12 @@ export async function bakeLight(subject: string, rays: number): Promise<string> 
       new Worker(WORKER, { eval: true, workerData: { subject, thread, threads, maps } }),
   );
   const pass = (count: number) =>
-    Promise.all(workers.map(worker => (worker.postMessage(count), once(worker, 'message'))));
+    Promise.all(
+      workers.map(worker => {
+        worker.postMessage(count);
+        return once(worker, 'message');
+      }),
+    );
 
   const light = new Float32Array(width * height * 3);
   await pass(0);
