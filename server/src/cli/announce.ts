@@ -3,15 +3,14 @@ import { renderANSI } from 'uqr';
 import type { HomeNetwork } from '../lan/home-network';
 import type { RunningServer } from '../server';
 
-export function homeNetworkNotice({
-  origins: [origin],
-  certificateUrl,
-  fingerprint,
-}: HomeNetwork): string {
+function homeNetworkNotice(
+  { origins: [origin], certificateUrl, fingerprint }: HomeNetwork,
+  link = origin,
+): string {
   return `
-On a tablet or phone on the same Wi-Fi, scan this or open ${origin}
+On a tablet or phone on the same Wi-Fi, scan this or open ${link}
 
-${renderANSI(origin, { border: 2 })}
+${renderANSI(link, { border: 2 })}
 
 The first time, the device warns that it does not know this computer. To end that,
 install ${certificateUrl} on it and trust it (docs/hosting.md has the steps).
@@ -36,4 +35,19 @@ export function startNotice({
   ]
     .filter(Boolean)
     .join('\n');
+}
+
+export function demoNotice(
+  { homeNetwork }: RunningServer,
+  [link, tabletLink]: string[],
+  email: string,
+): string {
+  return `The demo palace is open. Its pictures are generated, and its titles and dates are made up.
+All that is in it, and all that you add, is removed when you stop it (Ctrl-C).
+
+  ${link}
+
+That link signs in once. To come in again, enter ${email}; the mail is printed here.${
+    homeNetwork ? `\n${homeNetworkNotice(homeNetwork, tabletLink)}` : ''
+  }`;
 }

@@ -6,7 +6,8 @@ import { readConfig } from '../infra/config';
 import { SetupError } from '../infra/refusal';
 import { processTerminal as terminal } from '../infra/terminal';
 import { privateAddresses } from '../lan/private-addresses';
-import { startNotice } from './announce';
+import type { ServerOptions } from '../server';
+import { demoNotice, startNotice } from './announce';
 
 const HELP = `Usage: memory-palace [demo] [--lan]
 
@@ -17,7 +18,7 @@ const HELP = `Usage: memory-palace [demo] [--lan]
   --help, --version
 
 Settings are environment variables, and each is optional:
-  PORT                 The port (4780)
+  PORT                 The port (4780; 4781 for the demo)
   PALACE_DATA_DIR      The folder for the data
   PALACE_KEY_FILE      The master key, outside that folder
   SMTP_URL, MAIL_FROM  The mail server and the sender; without them, mail is printed here
@@ -32,13 +33,34 @@ const OPTIONS = {
 /** The web build lies beside the folder of the bundled server. */
 const BUILT_WEB_DIR = fileURLToPath(new URL('../web', import.meta.url));
 
-function closeOnSignal(close: () => Promise<void>): void {
+function onStopSignal(close: () => Promise<void>): void {
   let closing: Promise<void> | undefined;
   // Under npm, Ctrl-C arrives twice: from the terminal, and passed on by npm.
   const handleSignal = (): void => {
     closing ??= close().finally(() => process.exit());
   };
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, handleSignal);
+}
+
+// The server is imported only here, so that --help and a mistyped option answer at once.
+async function serve(options: ServerOptions): Promise<void> {
+  const config = readConfig(process.env, BUILT_WEB_DIR);
+  const { startServer } = await import('../server');
+  const server = await startServer(config, options);
+  onStopSignal(server.close);
+  terminal.say(startNotice(server));
+}
+
+async function serveDemo(options: ServerOptions): Promise<void> {
+  const { DEMO_EMAIL, openDemo, startDemoServer } = await import('../demo/demo');
+  const server = await startDemoServer(process.env, BUILT_WEB_DIR, options);
+  onStopSignal(server.close);
+  terminal.say('Painting the demo’s pictures…');
+  const links = await openDemo(server, [
+    server.url,
+    ...(server.homeNetwork?.origins.slice(0, 1) ?? []),
+  ]);
+  terminal.say(demoNotice(server, links, DEMO_EMAIL));
 }
 
 async function main(): Promise<void> {
@@ -50,10 +72,7 @@ async function main(): Promise<void> {
     throw new SetupError(`Unknown command "${command}".\n\n${HELP}`);
 
   const lanAddresses = flags.lan ? privateAddresses() : undefined;
-  const { startServer } = await import('../server');
-  const server = await startServer(readConfig(process.env, BUILT_WEB_DIR), { lanAddresses });
-  closeOnSignal(server.close);
-  terminal.say(startNotice(server));
+  return (command === 'demo' ? serveDemo : serve)({ lanAddresses });
 }
 
 main().catch(error => {
