@@ -1,15 +1,36 @@
 import { fileURLToPath } from 'node:url';
 
 import tailwind from 'tailwindcss';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 
 const inProject = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js'].flatMap(ending => [`.web${ending}`, ending]);
 
+const BASE = '/app/';
+
+/** The entry imports the app lazily, so that it can run first. This has both fetched at once. */
+const preloadApp: Plugin = {
+  name: 'preload-app',
+  transformIndexHtml: (_, { bundle = {} }) =>
+    Object.values(bundle)
+      .filter(file => file.type === 'chunk' && file.name === 'mount')
+      .map(({ fileName }) => ({
+        tag: 'link',
+        attrs: {
+          rel: 'modulepreload',
+          crossorigin: true,
+          fetchpriority: 'low',
+          href: BASE + fileName,
+        },
+        injectTo: 'head',
+      })),
+};
+
 export default defineConfig(({ mode }) => ({
   root: inProject('web'),
-  base: '/app/',
+  base: BASE,
+  plugins: [preloadApp],
   define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
   resolve: {
     extensions: [...extensions, '.json'],

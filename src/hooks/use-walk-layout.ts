@@ -10,7 +10,7 @@ import { useTextWidth } from './use-layout';
 export const WALK_MARGIN_PX = 12;
 
 const ONE_BAR_FROM_PX = 640;
-const LABELS_FROM_PX = 330;
+const LABELS_FROM_PX = 315;
 const TALL_FROM_PX = 520;
 
 export interface WalkLayout {

@@ -12,17 +12,16 @@ import { View } from 'react-native';
 import { Waiting } from '@/components/ui/states';
 import { usePalette } from '@/components/ui/tinted';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { MemoryScreen } from '@/screens/memory/MemoryScreen';
 import { WalkScreen } from '@/screens/walk/WalkScreen';
 
 import { linking } from './linking';
 import type { StackRoutes } from './routes';
 import { asksFixedResolution, spaceIdOf } from './walk-routes';
 
-// The walk is what links open, so it comes with the app. All else is fetched when first needed.
+// Links open the walk and a memory, so those come with the app. The rest is fetched when needed.
 const Tabs = lazy(async () => ({ default: (await import('./Tabs')).Tabs }));
-const Memory = lazy(async () => ({
-  default: (await import('@/screens/memory/MemoryScreen')).MemoryScreen,
-}));
+
 const AddMemory = lazy(async () => ({
   default: (await import('@/screens/memory/AddMemoryScreen')).AddMemoryScreen,
 }));
@@ -97,7 +96,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Hall" component={PlaceHolder} />
           <Stack.Screen name="Room" component={PlaceHolder} />
         </Stack.Group>
-        <Stack.Screen name="Memory" component={Memory} />
+        <Stack.Screen name="Memory" component={MemoryScreen} />
         <Stack.Screen name="AddMemory" component={AddMemory} />
         <Stack.Screen name="EditMemory" component={EditMemory} />
       </Stack.Navigator>

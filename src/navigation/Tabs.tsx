@@ -1,10 +1,12 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { clsx } from 'clsx';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Mic from 'lucide-react-native/icons/mic';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -12,8 +14,9 @@ import { FloatingBarHeight } from '@/components/ui/clearance';
 import { Glass } from '@/components/ui/glass';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useTextWidth } from '@/hooks/use-layout';
+import { useIsCramped } from '@/hooks/use-layout';
 import { palacesQuery } from '@/lib/api/queries';
+import { spaceKeyProps } from '@/platform/page';
 import { OverviewScreen } from '@/screens/palace/OverviewScreen';
 import { PeopleScreen } from '@/screens/people/PeopleScreen';
 import { RecordScreen } from '@/screens/record/RecordScreen';
@@ -24,7 +27,6 @@ import type { TabRoutes } from './routes';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const ICONS = { Palace: Landmark, People: Users, Record: Mic, Settings };
-const ONE_ROW_FROM_PX = 355;
 
 function TabButton({
   name,
@@ -36,24 +38,31 @@ function TabButton({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const isCramped = useTextWidth() < ONE_ROW_FROM_PX;
+  const isCramped = useIsCramped();
   return (
     <Pressable
       role="tab"
       aria-selected={isChosen}
       onPress={onPress}
-      className={`min-h-14 grow items-center rounded-card py-1 active:opacity-70 ${
-        isCramped ? 'min-w-[45%]' : ''
-      }`}
+      {...spaceKeyProps(onPress)}
+      className={clsx(
+        'grow items-center justify-center rounded-card py-1 active:opacity-70',
+        isCramped ? ['min-h-12 min-w-[33%] px-1', isChosen && 'bg-primary'] : 'min-h-14',
+      )}
     >
-      <View
-        className={`h-8 w-14 items-center justify-center rounded-full ${
-          isChosen ? 'bg-primary' : ''
-        }`}
-      >
-        <Icon of={ICONS[name]} tone={isChosen ? 'inverse' : 'foreground'} size={22} />
-      </View>
-      <Text size="label">{t(`tabs.${name}`)}</Text>
+      {!isCramped && (
+        <View
+          className={clsx(
+            'h-8 w-14 items-center justify-center rounded-full',
+            isChosen && 'bg-primary',
+          )}
+        >
+          <Icon of={ICONS[name]} tone={isChosen ? 'inverse' : 'foreground'} size={22} />
+        </View>
+      )}
+      <Text size="label" tone={isCramped && isChosen ? 'inverse' : 'foreground'}>
+        {t(`tabs.${name}`)}
+      </Text>
     </Pressable>
   );
 }
@@ -89,6 +98,15 @@ function TabBar({
   );
 }
 
+/** In a browser the other tabs stay in the page, where the Tab key would still reach them. */
+function HiddenWhenAway({ children }: { children: ReactNode }): ReactElement {
+  return <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
+}
+
+const withHiding = ({ children }: { children: ReactNode }): ReactElement => (
+  <HiddenWhenAway>{children}</HiddenWhenAway>
+);
+
 export function Tabs(): ReactElement {
   const [barHeight, setBarHeight] = useState(0);
   const renderBar = useCallback(
@@ -99,7 +117,7 @@ export function Tabs(): ReactElement {
     <FloatingBarHeight value={barHeight}>
       <Tab.Navigator
         tabBar={renderBar}
-        detachInactiveScreens
+        screenLayout={withHiding}
         screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Palace" component={OverviewScreen} />

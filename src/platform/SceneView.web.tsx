@@ -10,6 +10,8 @@ export function SceneView({ ref, onEvent }: SceneViewProps): ReactElement {
 
   const handleEvent = useEffectEvent((event: SceneEvent) => {
     if (event.type === 'shown') performance.mark('room-shown');
+    // A button that was clicked earlier would otherwise keep Enter from the scene.
+    if (event.type === 'touched') (document.activeElement as HTMLElement | null)?.blur();
     onEvent(event);
   });
 

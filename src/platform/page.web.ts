@@ -36,8 +36,10 @@ export function keepPoseForReload(spaceId: string, pose: Pose): void {
 }
 
 const [load] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
-let beforeReload: { spaceId: string; pose: Pose } | null =
-  load?.type === 'reload' ? JSON.parse(sessionStorage.getItem(POSE_KEY) ?? 'null') : null;
+const wasWalking = load?.type === 'reload' && /\/(rooms|palaces)\//.test(location.pathname);
+let beforeReload: { spaceId: string; pose: Pose } | null = wasWalking
+  ? JSON.parse(sessionStorage.getItem(POSE_KEY) ?? 'null')
+  : null;
 
 /** Where the visitor stood in this space before the page was reloaded. It answers once. */
 export function takePoseAfterReload(spaceId: string): Pose | undefined {

@@ -18,4 +18,6 @@ export const COLUMN_PX = { dialog: 560, reading: 680, page: 1120 } as const;
 /** From this width on, screens lay out in columns. */
 export const WIDE_FROM_PX = 760;
 
+export const CRAMPED_BELOW_PX = 300;
+
 export const FLOAT_SHADOW = '0 4px 14px rgba(0, 0, 0, 0.16)';

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLocale } from '@/hooks/use-language';
-import { useIsWide } from '@/hooks/use-layout';
+import { useIsCramped, useIsWide } from '@/hooks/use-layout';
 import type { Draft, DraftDetails } from '@/lib/memory/draft';
 import { formatCalendarText } from '@/lib/text/format';
 
@@ -51,6 +51,7 @@ function DateField({ control, dateHint }: Props): ReactElement {
 export function DraftFields({ control, dateHint }: Props): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const phoneColumns = useIsCramped() ? 1 : 2;
   const form = useController({ control, name: 'displayForm' }).field;
   const inCorridor = useController({ control, name: 'inCorridor' }).field;
   return (
@@ -67,7 +68,7 @@ export function DraftFields({ control, dateHint }: Props): ReactElement {
       <DateField control={control} dateHint={dateHint} />
       <View className="gap-2">
         <Text bold>{t('form.shownAs')}</Text>
-        <Grid role="radiogroup" aria-label={t('form.shownAs')} columns={isWide ? 4 : 2}>
+        <Grid role="radiogroup" aria-label={t('form.shownAs')} columns={isWide ? 4 : phoneColumns}>
           {DISPLAY_FORMS.map(each => (
             <Choice
               key={each}

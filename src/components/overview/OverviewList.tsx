@@ -94,7 +94,7 @@ function OverviewEntry({
           icon={Plus}
           label={t('build.addWing')}
           onPress={addingTo(palace.id)}
-          className="my-8"
+          className={columns > 1 ? 'my-8 self-start' : 'my-8'}
         />
       );
   }

@@ -36,7 +36,7 @@ export function RoomTile({ room, onEnter, onEdit }: Props): ReactElement {
           )}
         </View>
         <View className="flex-1">
-          <Text bold size="lead" numberOfLines={3}>
+          <Text bold numberOfLines={3}>
             {room.title}
           </Text>
           <Text tone="subtle">{count}</Text>

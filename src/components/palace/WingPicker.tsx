@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWingTexts } from '@/hooks/use-language';
+import { useIsCramped } from '@/hooks/use-layout';
 
 import { Choice } from '../ui/choice';
 import { Grid } from '../ui/grid';
@@ -22,6 +23,7 @@ interface Props {
 
 export function WingPicker({ label, theme: chosen, onChange, columns }: Props): ReactElement {
   const texts = useWingTexts();
+  const isStacked = useIsCramped() || columns > 1;
   return (
     <Grid role="radiogroup" aria-label={label} columns={columns}>
       {WING_THEMES.map(theme => (
@@ -30,14 +32,12 @@ export function WingPicker({ label, theme: chosen, onChange, columns }: Props): 
             label={`${texts[theme].name}, ${texts[theme].blurb}`}
             chosen={theme === chosen}
             onChoose={() => onChange(theme)}
-            className={columns > 1 ? 'grow' : 'min-h-28 flex-row'}
+            className={isStacked ? 'grow' : 'min-h-28 flex-row'}
           >
-            <WingPicture theme={theme} className={columns > 1 ? 'aspect-[8/5]' : 'w-2/5'} />
-            <View
-              className={columns > 1 ? 'gap-0.5 px-4 py-3' : 'flex-1 justify-center gap-0.5 p-3'}
-            >
+            <WingPicture theme={theme} className={isStacked ? 'aspect-[8/5]' : 'w-2/5'} />
+            <View className={isStacked ? 'gap-0.5 px-4 py-3' : 'flex-1 justify-center gap-0.5 p-3'}>
               <View className="flex-row items-center justify-between gap-1">
-                <Text bold size={columns > 1 ? 'lead' : 'body'}>
+                <Text bold size={isStacked ? 'lead' : 'body'}>
                   {texts[theme].name}
                 </Text>
                 <Icon

@@ -49,7 +49,7 @@ export function Dialog({ title, onClose, footer, holdsList, children }: Props): 
           <View
             className={clsx(
               'w-full max-w-dialog shrink bg-background',
-              isWide ? 'mb-6 rounded-card' : 'rounded-t-card',
+              isWide ? 'mb-6 rounded-card border border-border' : 'rounded-t-card',
             )}
             style={{ paddingBottom: insets.bottom }}
           >

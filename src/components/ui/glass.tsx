@@ -57,7 +57,7 @@ export function GlassButton({
         className,
       )}
     >
-      <Icon of={icon} tone={tone} size={22} />
+      <Icon of={icon} tone={tone} size={iconOnly ? 32 : 22} />
       {!iconOnly && (
         <Text size="label" tone={tone} className="text-center">
           {label}

@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsCramped } from '@/hooks/use-layout';
 import { spaceKeyProps } from '@/platform/page';
 
 import { Icon, IconDisc } from './icon';
@@ -46,9 +47,10 @@ const ROW = 'min-h-14 flex-row items-center gap-3 rounded-button px-3 py-2';
 const PRESSABLE_ROW = `${ROW} hover:bg-accent active:bg-accent`;
 
 function RowBody({ label, detail, icon }: RowText): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <>
-      {icon && <IconDisc of={icon} />}
+      {icon && !isCramped && <IconDisc of={icon} />}
       <View className="flex-1">
         <Text bold={!!detail}>{label}</Text>
         {!!detail && <Text tone="subtle">{detail}</Text>}

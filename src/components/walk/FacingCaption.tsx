@@ -60,7 +60,7 @@ export function FacingCaption({
             <Text bold size="label" numberOfLines={2} className="max-w-full text-center">
               {caption.title}
             </Text>
-            <Text size="label" numberOfLines={1} className="max-w-full">
+            <Text size="label" className="max-w-full text-center">
               {caption.detail ? `${caption.detail} · ` : ''}
               <Text size="label" className="underline">
                 {caption.action}

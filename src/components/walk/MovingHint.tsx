@@ -21,7 +21,7 @@ export function MovingHint(): ReactElement | null {
   if (!isFirstVisit || hasMoved) return null;
   return (
     <View pointerEvents="none" className="items-center pt-2">
-      <Glass role="note" className="max-w-reading px-5 py-2">
+      <Glass role="note" className="max-w-dialog px-5 py-2">
         <Text size="label" className="text-center">
           {t(hasTouchScreen() ? 'walk.hintTouch' : 'walk.hintKeys')}
         </Text>

@@ -1,4 +1,4 @@
-import type { Palace } from '@palace/domain';
+import type { Palace, Room, Wing } from '@palace/domain';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
@@ -7,6 +7,7 @@ import { FlatList, View } from 'react-native';
 
 import { Dialog } from '../ui/dialog';
 import { Row, RowGroup } from '../ui/rows';
+import { Heading } from '../ui/text';
 
 interface Props {
   palace: Palace;
@@ -22,10 +23,32 @@ export function RoomsDialog({ palace, spaceId, onJump, onOverview, onClose }: Pr
     current: id === spaceId || undefined,
     onPress: () => onJump(id),
   });
+
+  function renderPlace({ wing, room }: { wing: Wing; room: Room }): ReactElement {
+    if (!room.isCorridor) {
+      return (
+        <Row
+          label={room.title}
+          detail={t('count.memories', { count: room.memoryCount })}
+          {...jumping(room.id)}
+        />
+      );
+    }
+    return (
+      <View className="gap-1 pt-5">
+        <Heading level={3} tone="primary" className="mx-3 border-b border-border pb-2">
+          {wing.title}
+        </Heading>
+        <Row label={t('walk.back.corridor')} detail={wing.title} {...jumping(room.id)} />
+      </View>
+    );
+  }
+
   return (
     <Dialog holdsList title={t('walk.rooms')} onClose={onClose}>
       <FlatList
-        data={palace.wings}
+        data={palace.wings.flatMap(wing => wing.rooms.map(room => ({ key: room.id, wing, room })))}
+        initialNumToRender={16}
         contentContainerClassName="px-5 pb-5 pt-1"
         ListHeaderComponent={
           <RowGroup>
@@ -33,22 +56,7 @@ export function RoomsDialog({ palace, spaceId, onJump, onOverview, onClose }: Pr
             <Row icon={DoorOpen} label={t('walk.entranceHall')} {...jumping(palace.id)} />
           </RowGroup>
         }
-        renderItem={({ item: wing }) => (
-          <View className="pt-4">
-            <RowGroup title={wing.title}>
-              {wing.rooms.map(room => (
-                <Row
-                  key={room.id}
-                  label={room.isCorridor ? t('walk.back.corridor') : room.title}
-                  detail={
-                    room.isCorridor ? wing.title : t('count.memories', { count: room.memoryCount })
-                  }
-                  {...jumping(room.id)}
-                />
-              ))}
-            </RowGroup>
-          </View>
-        )}
+        renderItem={({ item }) => renderPlace(item)}
       />
     </Dialog>
   );

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
-import { useIsWide, useTextWidth } from '@/hooks/use-layout';
+import { useIsCramped, useIsWide, useTextWidth } from '@/hooks/use-layout';
 import { useMemoryText } from '@/hooks/use-memory-text';
 import type { Visit } from '@/hooks/use-spaces';
 import { ADD_DOOR_ID, doorsOf, exhibitsOf } from '@/lib/walk/spaces';
@@ -24,6 +24,7 @@ const TILE_MIN_PX = 250;
 function MemoryTile({ memory, onOpen }: { memory: Memory; onOpen: () => void }): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isStacked = useIsCramped() || isWide;
   const { title, date } = useMemoryText()(memory);
   // A frame is the usual form, so only the others are named.
   const form = memory.displayForm !== 'frame' && t(`displayForm.${memory.displayForm}`);
@@ -34,16 +35,16 @@ function MemoryTile({ memory, onOpen }: { memory: Memory; onOpen: () => void }):
       aria-label={[title, ...details].join(', ')}
       onPress={onOpen}
       className={`grow gap-3 rounded-card border border-border bg-card p-2 hover:bg-accent active:bg-accent ${
-        isWide ? '' : 'flex-row items-center'
+        isStacked ? '' : 'flex-row items-center'
       }`}
     >
       <Photo
         whole
         memoryId={memory.id}
         size="wall"
-        className={`rounded-button bg-stage ${isWide ? 'aspect-[4/3]' : 'h-28 w-28'}`}
+        className={`rounded-field ${isStacked ? 'aspect-[4/3]' : 'h-28 w-28'}`}
       />
-      <View className={isWide ? 'px-2 pb-2' : 'flex-1'}>
+      <View className={isStacked ? 'px-2 pb-2' : 'flex-1'}>
         <Text bold size="lead" numberOfLines={3}>
           {title}
         </Text>
@@ -106,16 +107,18 @@ export function SpaceList({
             ))}
           </Grid>
         )}
-        <RowGroup title={t('walk.doors')}>
-          {doorsOf(space).map(({ id, sign }) => (
-            <Row
-              key={id}
-              icon={id === ADD_DOOR_ID ? Plus : DoorOpen}
-              label={sign}
-              onPress={() => onChoose({ kind: 'door', id })}
-            />
-          ))}
-        </RowGroup>
+        <View className="max-w-reading">
+          <RowGroup title={t('walk.doors')}>
+            {doorsOf(space).map(({ id, sign }) => (
+              <Row
+                key={id}
+                icon={id === ADD_DOOR_ID ? Plus : DoorOpen}
+                label={sign}
+                onPress={() => onChoose({ kind: 'door', id })}
+              />
+            ))}
+          </RowGroup>
+        </View>
       </View>
     </ScrollView>
   );

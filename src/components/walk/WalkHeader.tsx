@@ -37,7 +37,7 @@ export function WalkHeader({
   const { iconsOnly, isNarrow } = useWalkLayout();
   const back = wayBackFrom(site);
   const title = titleOf(site);
-  const padding = isNarrow ? 'px-2.5' : 'px-5';
+  const padding = isNarrow ? 'px-2.5' : 'min-w-32 px-5';
   return (
     <View pointerEvents="box-none" className="flex-row items-stretch justify-between gap-1.5">
       <Glass solid={showsList}>

@@ -124,7 +124,7 @@ export const app: typeof english = {
     stopTour: 'Rundgang anhalten',
     hang: 'Aufhängen',
     open: 'Öffnen',
-    goThrough: 'Hineingehen',
+    goThrough: 'Hindurchgehen',
     vacancy: 'Ein freier Platz',
     hangHere: 'Hier aufhängen',
     doors: 'Türen',

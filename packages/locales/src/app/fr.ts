@@ -123,7 +123,7 @@ export const app: typeof english = {
     stopTour: 'Arrêter la visite',
     hang: 'Accrocher',
     open: 'Ouvrir',
-    goThrough: 'Entrer',
+    goThrough: 'Franchir',
     vacancy: 'Une place libre',
     hangHere: 'Accrocher ici',
     doors: 'Portes',

@@ -123,7 +123,7 @@ export const app: typeof english = {
     stopTour: 'Rondgang stoppen',
     hang: 'Ophangen',
     open: 'Openen',
-    goThrough: 'Naar binnen',
+    goThrough: 'Erdoor gaan',
     vacancy: 'Een lege plek',
     hangHere: 'Hier ophangen',
     doors: 'Deuren',
