@@ -1,0 +1,82 @@
+// A little horseshoe theatre at night, with the memories where the stalls would be.
+import { rectangle, unit, type Kit, type RoomDesign } from '../../kit';
+import { box, pictureWall, pier } from './boxes';
+import { chequer } from './chequer';
+import { domeHeight, gore, rose } from './dome';
+import { doorway } from './door';
+import { chandelier, sconce } from './lights';
+import { DRESSINGS, MARBLE, type Dressing } from './materials';
+import { lakeView, MOONLIGHT, NIGHT } from './night';
+import { PATTERNS } from './patterns';
+import { BAYS, DOORWAY, INSIDE_WALLS, LEVEL, PROSCENIUM, STAGE, type Bay } from './plan';
+import { proscenium, RECESS_DEPTH } from './proscenium';
+import { stage } from './stage';
+
+/** The nearest bay that is in view from the entrance. */
+const FIRST_BAY = 5;
+const HALF_WIDTH = Math.max(...BAYS.map(({ origin }) => origin[0]));
+
+/** A ring of brass rays round the stage. */
+const RAYS = /* glsl */ `
+  vec2 fromStage = at - vec2(0., ${STAGE.z});
+  look.colour = mix(look.colour, ivory, inside(starDistance(fromStage, 3.12, 32., .74), blur));`;
+
+function doorWall(kit: Kit, { wall }: Dressing): void {
+  kit.face(rectangle(-DOORWAY.half, DOORWAY.half, 0, LEVEL.soffit + 0.02), [], 0, wall);
+  kit.wayOut();
+  doorway(kit);
+  for (const x of [-1.25, 1.25]) sconce(kit, [x, 1.95, 0.02], 0.3);
+  kit.lamp([0, 2.1, 2], [1.8, 1.45, 1]);
+}
+
+function wallOf(kit: Kit, bay: Bay, dressing: Dressing): void {
+  gore(kit, bay);
+  if (bay === PROSCENIUM) return proscenium(kit, dressing);
+  if (bay === DOORWAY) doorWall(kit, dressing);
+  else pictureWall(kit, bay, dressing);
+  box(kit, bay, dressing);
+  if (bay.mitres[0] > 0) pier(kit, bay);
+}
+
+function chandeliers(kit: Kit): void {
+  chandelier(kit, [0, 5.75, 0], { radius: 1.15, arms: 16, ceiling: LEVEL.crown, strength: 9 });
+  for (const x of [-3.5, 3.5])
+    for (const z of [-5, 5.6])
+      chandelier(kit, [x, 5.1, z], {
+        radius: 0.58,
+        arms: 8,
+        ceiling: domeHeight(0.5),
+        strength: 4,
+      });
+}
+
+export const room: RoomDesign = {
+  daylight: {
+    ...NIGHT,
+    sun: {
+      direction: unit([0.3, 0.36, -0.88]),
+      colour: MOONLIGHT,
+      veil: ([, y]) => (y < 0.9 ? 1 : 0),
+    },
+  },
+  view: lakeView(0.492),
+  floor: chequer(`min(${INSIDE_WALLS} - .95, distance(at, vec2(0., ${STAGE.z})) - 3.4)`, RAYS),
+  polishedFloor: true,
+  patterns: PATTERNS,
+  dressings: DRESSINGS.length,
+  build(kit, index) {
+    const dressing = DRESSINGS[index];
+    const [back, front] = [PROSCENIUM.origin[2] - RECESS_DEPTH, DOORWAY.origin[2]];
+    kit.floor(-HALF_WIDTH, HALF_WIDTH, back, front, MARBLE);
+    for (const bay of [...BAYS.slice(FIRST_BAY), ...BAYS.slice(0, FIRST_BAY)])
+      kit.at(bay.origin, bay.yaw, () => wallOf(kit, bay, dressing));
+    rose(kit);
+    kit.at([0, 0, STAGE.z], 0, () =>
+      kit.centrepiece(STAGE.radius, STAGE.height, () => {
+        stage(kit, dressing);
+        chandeliers(kit);
+      }),
+    );
+    kit.entrance(0, 8.2, 0);
+  },
+};
