@@ -10,7 +10,7 @@ import { offerSignIn, signInByCode, signInByLink, withdrawSignIn } from './sign-
 
 /** The longest that browsers keep a cookie. The server ends the session sooner if it lies unused. */
 const COOKIE_LIFE_SECONDS = 400 * 24 * 60 * 60;
-const TRIES_PER_MINUTE = 120;
+const TRIES_PER_MINUTE = 200;
 
 export function authRoutes(api: Api, services: Services, addresses: Addresses): void {
   const { cookieName } = services.config;

@@ -61,6 +61,14 @@ export function createApp(services: Services, addresses: Addresses): Api {
   );
   app.decorateRequest('caller');
 
+  // Many clients call every request JSON, a DELETE with no body too.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text ? parseJson(request, text, done) : done(null)),
+  );
+
   app.register(cookie);
   app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },

@@ -7,7 +7,7 @@ import type { Terminal } from '../infra/terminal';
 const RETRY_AFTER_SECONDS = { busy: 5, mail_failed: 30, rate_limited: 60 };
 
 /** Any failure as `{code, message}`. A fault of ours is logged, and the caller learns nothing of it. */
-export function describeFailure(error: unknown, where: string, terminal: Terminal): ErrorBody {
+function describeFailure(error: unknown, where: string, terminal: Terminal): ErrorBody {
   if (error instanceof Refusal) return { code: error.code, message: error.message };
   const { statusCode = 500, message, code } = error as FastifyError;
   if (statusCode === 404)

@@ -1,5 +1,6 @@
 import { isCalendarText } from '@palace/domain';
 import ExifReader from 'exifreader';
+import sharp from 'sharp';
 
 import { DAY_MS, isoTime } from '../infra/clock';
 
@@ -11,29 +12,47 @@ const WRITTEN_DATE = /^\s*(\d{4})(?:[:/.-](\d\d)(?:[:/.-](\d\d))?)?(?!\d)/;
 const DATE_IN_NAME =
   /(?<!\d)((?:18|19|20)\d\d)([-_. ]?)(\d\d)\2(\d\d)(?=\D|$|\d{6}(?:\d{3})?(?!\d))/g;
 
-/** When it was taken comes before when it was scanned. When it was last edited is no date of the photo's. */
-function writtenDates(file: Buffer): (string | undefined)[] {
+const XMP_PACKET_START = '<?xpacket begin="" id="W5M0MpCehiHzreSzNTczkc9d"?>';
+
+function tagsOf(bytes: Buffer, group: 'exif' | 'xmp'): Partial<ExifReader.ExpandedTags> {
   try {
-    const { exif, xmp } = ExifReader.load(file, {
-      expanded: true,
-      includeTags: { exif: true, xmp: true },
-    });
-    return [
-      exif?.DateTimeOriginal,
-      xmp?.DateTimeOriginal,
-      xmp?.DateCreated,
-      exif?.DateTimeDigitized,
-      xmp?.CreateDate,
-    ].map(tag => tag?.description);
+    return ExifReader.load(bytes, { expanded: true, includeTags: { [group]: true } });
   } catch {
     // Missing or broken metadata is no reason to refuse a whole picture.
-    return [];
+    return {};
   }
 }
 
+/** When it was taken comes before when it was scanned. When it was last edited is no date of the photo's. */
+async function writtenDates(file: Buffer): Promise<(string | undefined)[]> {
+  const { exif } = tagsOf(file, 'exif');
+  // libvips finds XMP in more places than ExifReader does, such as a PNG's compressed text.
+  const { xmp: packet = '' } = await sharp(file, { failOn: 'error' }).metadata();
+  const { xmp } = tagsOf(
+    Buffer.from(
+      XMP_PACKET_START +
+        String(packet)
+          .replace(/<\?xml [^>]*>/, '')
+          .trim(),
+    ),
+    'xmp',
+  );
+  return [
+    exif?.DateTimeOriginal,
+    xmp?.DateTimeOriginal,
+    xmp?.DateCreated,
+    exif?.DateTimeDigitized,
+    xmp?.CreateDate,
+  ].map(tag => tag?.description);
+}
+
 /** The day as the camera's clock showed it, never moved to another time zone. */
-export function dateTaken(file: Buffer, fileName: string, now: number): string | null {
-  const fromTags = writtenDates(file).map(written =>
+export async function dateTaken(
+  file: Buffer,
+  fileName: string,
+  now: number,
+): Promise<string | null> {
+  const fromTags = (await writtenDates(file)).map(written =>
     (WRITTEN_DATE.exec(written ?? '') ?? [])
       .slice(1)
       .filter(part => Number(part))

@@ -43,7 +43,7 @@ export async function developPhoto(file: Buffer, fileName: string, now: number):
   return {
     ...facts,
     copies: await makeCopies(file, ['near', 'wall']),
-    dateValue: dateTaken(file, fileName, now),
+    dateValue: await dateTaken(file, fileName, now),
   };
 }
 

@@ -44,8 +44,12 @@ export async function sendSealedFile(
   if (asked)
     reply.code(206).header('content-range', `bytes ${asked.start}-${asked.end}/${file.bytes}`);
   const chunks = method === 'HEAD' ? [] : streamFile(caller, key, file.id, range);
+  const body = Readable.from(chunks, { objectMode: false }).on('error', error => {
+    // Once the reply has begun, the connection is just cut, and the error handler never hears of it.
+    if (reply.raw.headersSent) caller.terminal.fault(`file ${file.id}`, error);
+  });
   return reply
     .type(file.contentType)
     .header('content-length', range.end - range.start)
-    .send(Readable.from(chunks, { objectMode: false }));
+    .send(body);
 }

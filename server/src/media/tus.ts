@@ -1,11 +1,10 @@
 import type { Readable } from 'node:stream';
 
-import { ERROR_STATUS, type ErrorBody, type ErrorCode } from '@palace/domain';
-import { DataStore, ERRORS, MemoryLocker, Server, Upload } from '@tus/server';
+import type { ErrorCode } from '@palace/domain';
+import { DataStore, ERRORS, MemoryLocker, Server, TUS_RESUMABLE, Upload } from '@tus/server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { permitUpload } from '../access/permit';
-import { describeFailure } from '../http/errors';
 import { Refusal } from '../infra/refusal';
 import type { Caller } from '../services';
 import { abandonUpload, appendToUpload, UPLOADS_PATH } from './uploads';
@@ -75,19 +74,10 @@ class SealingStore extends DataStore {
   }
 }
 
-function tusFailure(
-  error: Error | { status_code: number; body: string },
-  { terminal }: Caller,
-): { status_code: number; body: string } {
-  if ('status_code' in error) {
-    const body: ErrorBody = {
-      code: TUS_CODES[error.status_code] ?? 'invalid_input',
-      message: error.body.trim(),
-    };
-    return { status_code: error.status_code, body: JSON.stringify(body) };
-  }
-  const body = describeFailure(error, 'an upload', terminal);
-  return { status_code: ERROR_STATUS[body.code], body: JSON.stringify(body) };
+function asOurError(error: Error | { status_code: number; body: string }): Error {
+  return 'status_code' in error
+    ? new Refusal(TUS_CODES[error.status_code] ?? 'invalid_input', error.body.trim())
+    : error;
 }
 
 /** Shared, so that a resuming request displaces the stalled one before it. */
@@ -106,8 +96,11 @@ export async function handleTus(
     locker,
     allowedOrigins: [],
     getFileIdFromRequest: () => id,
-    onResponseError: (_, error) => tusFailure(error, caller),
+    // Thrown on, so that it is answered like every other refusal.
+    onResponseError: (_, error) => Promise.reject(asOurError(error)),
   });
-  reply.hijack();
+  // These go out only with a refusal, which may leave the body half read.
+  reply.headers({ 'tus-resumable': TUS_RESUMABLE, connection: 'close' });
   await tus.handle(request.raw, reply.raw);
+  reply.hijack();
 }
