@@ -29,6 +29,10 @@ textarea:focus-visible {
   outline-offset: -1px;
 }
 
+[aria-invalid='true']:focus-visible {
+  outline-color: var(--danger);
+}
+
 textarea {
   field-sizing: content;
 }

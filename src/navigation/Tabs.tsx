@@ -47,7 +47,7 @@ function TabButton({
       {...spaceKeyProps(onPress)}
       className={clsx(
         'grow items-center justify-center rounded-card py-1 active:opacity-70',
-        isCramped ? ['min-h-12 min-w-[33%] px-1', isChosen && 'bg-primary'] : 'min-h-14',
+        isCramped ? ['min-h-12 min-w-[34%] px-1', isChosen && 'bg-primary'] : 'min-h-14',
       )}
     >
       {!isCramped && (

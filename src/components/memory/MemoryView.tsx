@@ -1,4 +1,5 @@
 import { type Memory, PICTURE_SIDE_PX } from '@palace/domain';
+import { useQuery } from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +8,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useIsWide } from '@/hooks/use-layout';
 import { useMemoryText } from '@/hooks/use-memory-text';
+import { pictureQuery } from '@/lib/api/pictures';
 
 import { Button } from '../ui/button';
+import { Notice } from '../ui/notice';
 import { Heading, Text } from '../ui/text';
 import { Photo } from './Photo';
 
@@ -37,6 +40,8 @@ export function MemoryView({ memory, place, actions, onBack }: Props): ReactElem
   const pixels = Math.max(memory.width, memory.height) * Math.min(1, fit * screen.scale);
   const size = pixels > PICTURE_SIDE_PX.near * SHARP_ENOUGH ? 'full' : 'near';
 
+  const picture = useQuery(pictureQuery(memory.id, size));
+
   const photo = <Photo whole memoryId={memory.id} size={size} label={title} className="flex-1" />;
   const back = (
     <Button
@@ -49,6 +54,11 @@ export function MemoryView({ memory, place, actions, onBack }: Props): ReactElem
   );
   const words = (
     <View className="w-full max-w-reading grow gap-4 self-center p-5">
+      {picture.isError && (
+        <Notice alarming text={t('memory.noPicture')}>
+          <Button kind="soft" label={t('common.retry')} onPress={picture.refetch} />
+        </Notice>
+      )}
       <View className="gap-1">
         <Heading level={1} selectable>
           {title}

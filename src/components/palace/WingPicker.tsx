@@ -1,6 +1,5 @@
 import { WING_THEMES, type WingTheme } from '@palace/domain';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -36,18 +35,19 @@ export function WingPicker({ label, theme: chosen, onChange, columns }: Props): 
           >
             <WingPicture theme={theme} className={isStacked ? 'aspect-[8/5]' : 'w-2/5'} />
             <View className={isStacked ? 'gap-0.5 px-4 py-3' : 'flex-1 justify-center gap-0.5 p-3'}>
-              <View className="flex-row items-center justify-between gap-1">
-                <Text bold size={isStacked ? 'lead' : 'body'}>
-                  {texts[theme].name}
-                </Text>
-                <Icon
-                  of={theme === chosen ? CircleCheck : Circle}
-                  tone={theme === chosen ? 'primary' : 'subtle'}
-                />
-              </View>
+              <Text bold size={isStacked ? 'lead' : 'body'}>
+                {texts[theme].name}
+              </Text>
               <Text size="label" tone="subtle">
                 {texts[theme].blurb}
               </Text>
+            </View>
+            <View
+              className={`absolute left-2 top-2 h-8 w-8 items-center justify-center rounded-full border-2 ${
+                theme === chosen ? 'border-card bg-primary' : 'border-outline bg-card'
+              }`}
+            >
+              {theme === chosen && <Icon of={Check} tone="inverse" size={18} />}
             </View>
           </Choice>
         </Tinted>

@@ -16,7 +16,7 @@ const buttonClasses = cva(
         soft: 'min-h-14 rounded-button bg-accent px-5 hover:opacity-90',
         plain: 'min-h-12 min-w-12 rounded-button px-3 hover:bg-pressed',
         danger: 'min-h-14 rounded-button bg-danger px-5 hover:opacity-90',
-        caution: 'min-h-14 rounded-button bg-alarm px-5 hover:opacity-90',
+        caution: 'min-h-14 rounded-button border border-danger px-5 hover:bg-alarm',
       },
     },
   },

@@ -38,6 +38,12 @@ export function Field<Values extends FieldValues, Parsed>({
   return (
     <View className="gap-2">
       <Text bold>{label}</Text>
+      {/* Above the field, where neither the keyboard nor the Save bar can hide it. */}
+      {problem && (
+        <Text id={noteId} role="alert" tone="danger">
+          {note}
+        </Text>
+      )}
       <TextInput
         {...input}
         ref={field.ref}
@@ -57,14 +63,9 @@ export function Field<Values extends FieldValues, Parsed>({
           problem ? 'border-2 border-danger' : 'border-outline',
         )}
       />
-      {!!note && (
-        <Text
-          key={problem}
-          id={noteId}
-          role={problem && 'alert'}
-          tone={problem ? 'danger' : 'subtle'}
-        >
-          {note}
+      {!problem && !!hint && (
+        <Text id={noteId} tone="subtle">
+          {hint}
         </Text>
       )}
     </View>

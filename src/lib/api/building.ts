@@ -3,7 +3,7 @@ import type { Palace, Room, Wing, WingTheme } from '@palace/domain';
 import { queryClient } from './query-client';
 import { request, requestJson, route } from './request';
 
-export type PlaceKind = 'wing' | 'room';
+type WingOrRoom = 'wing' | 'room';
 
 /** Resolves once the screens have the changed palace, so that none shows the old one. */
 async function building<Reply>(change: Promise<Reply>): Promise<Reply> {
@@ -30,10 +30,10 @@ export const addRoom = (wingId: string, title: string): Promise<Room> =>
   building(requestJson('POST', '/rooms', { wingId, title }));
 
 export const changePlace = (
-  kind: PlaceKind,
+  kind: WingOrRoom,
   id: string,
   changes: { title?: string; order?: number },
 ): Promise<unknown> => building(request('PATCH', route`/${kind}s/${id}`, changes));
 
-export const deletePlace = (kind: PlaceKind, id: string): Promise<unknown> =>
+export const deletePlace = (kind: WingOrRoom, id: string): Promise<unknown> =>
   building(request('DELETE', route`/${kind}s/${id}`));

@@ -190,6 +190,7 @@ export const app: typeof english = {
   },
   memory: {
     untitled: 'Ohne Titel',
+    noPicture: 'Das Foto ließ sich nicht laden.',
     author: 'Aufgehängt von {{name}}',
     deleteQuestion: 'Diese Erinnerung löschen?',
     deleteConsequence:

@@ -187,6 +187,7 @@ export const app = {
   },
   memory: {
     untitled: 'Untitled',
+    noPicture: 'The photo could not be loaded.',
     author: 'Hung by {{name}}',
     deleteQuestion: 'Delete this memory?',
     deleteConsequence:

@@ -189,6 +189,7 @@ export const app: typeof english = {
   },
   memory: {
     untitled: 'Sin título',
+    noPicture: 'No se ha podido cargar la foto.',
     author: 'Colgado por {{name}}',
     deleteQuestion: '¿Eliminar este recuerdo?',
     deleteConsequence: 'La foto y su historia se quitarán del palacio. No podrá deshacerlo.',

@@ -189,6 +189,7 @@ export const app: typeof english = {
   },
   memory: {
     untitled: 'Sans titre',
+    noPicture: 'La photo n’a pas pu être chargée.',
     author: 'Accroché par {{name}}',
     deleteQuestion: 'Supprimer ce souvenir\u00a0?',
     deleteConsequence:

@@ -188,6 +188,7 @@ export const app: typeof english = {
   },
   memory: {
     untitled: 'Zonder titel',
+    noPicture: 'De foto kon niet worden geladen.',
     author: 'Opgehangen door {{name}}',
     deleteQuestion: 'Deze herinnering verwijderen?',
     deleteConsequence:
