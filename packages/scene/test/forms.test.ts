@@ -42,7 +42,7 @@ test('empty slots are marked and prompted only for those who may hang', async ()
   const { plan, building } = await openSite('roots/room', { fill: 3 });
   const forOwner = furnish(plan, building);
   const forViewer = furnish({ ...plan, space: { ...plan.space, canHang: false } }, building);
-  const marked = ({ washes }) => washes.filter(wash => wash.mark === 'plus').length;
+  const marked = ({ marks }) => marks.filter(mark => mark.shape === 'plus').length;
   const prompted = ({ labels }) =>
     labels.filter(label => plan.space.prompts.includes(label.text)).length;
   expect([marked(forOwner), prompted(forOwner)]).toEqual([37, 3]);

@@ -10,29 +10,47 @@ import { Furnishing, type Wash } from './furnishing';
 import { frame, painting, screen, type FormBuilder } from './hung';
 import { album, orb } from './standing';
 
-const FORMS: Record<ExhibitForm, [FormBuilder, Wash['mark']]> = {
-  frame: [frame, 'shadow'],
-  album: [album, 'shadow'],
-  screen: [screen, 'spill'],
-  orb: [orb, 'glow'],
-};
+const FORMS: Record<ExhibitForm, FormBuilder> = { frame, album, screen, orb };
 const EMPTY_POOL = 0.35;
+const NOTHING: Opening = { halfWidth: 0, halfHeight: 0, centre: 0 };
+const MARK_OUT = SLOT.wallDepth + 0.01;
+
+function castBy(
+  form: ExhibitForm,
+  opening: Opening,
+  { orbGlow }: FormStyle,
+): Omit<Wash, 'corners' | 'extent'> {
+  if (form === 'screen') return { opening, pool: 1, spill: [0.08, 0.1, 0.16] };
+  if (form === 'orb')
+    return {
+      opening: { ...NOTHING, centre: opening.centre },
+      pool: 1,
+      spill: scaled(orbGlow, 0.1),
+    };
+  // The light comes from above.
+  return {
+    opening: {
+      halfWidth: opening.halfWidth - 0.02,
+      halfHeight: opening.halfHeight - 0.02,
+      centre: opening.centre - 0.035,
+    },
+    pool: 1,
+    shadow: 0.6,
+  };
+}
 
 function wash(
   into: Furnishing,
-  mark: Wash['mark'],
-  opening: Opening,
-  pool: number,
-  reach: number,
-  bottom: number,
-  top: number,
+  extent: Wash['extent'],
+  cast: Omit<Wash, 'corners' | 'extent'> = { opening: NOTHING, pool: EMPTY_POOL },
 ): void {
+  const [reach, bottom, top] = extent;
   const corners = into.kit.corners(
-    [0, (bottom + top) / 2, SLOT.wallDepth + 0.006],
+    [0, (bottom + top) / 2, SLOT.wallDepth + 0.005],
     reach * 2,
     top - bottom,
   );
-  into.washes.push({ ...opening, mark, corners, reach, bottom, top, pool });
+  into.washes.push({ ...cast, corners, extent });
 }
 
 function letter(into: Furnishing, signs: Sign[], space: Space, door: string): void {
@@ -46,26 +64,28 @@ function furnishRoom(into: Furnishing, space: RoomSpace, slots: Spot[], style: F
     into.kit.within({ frame: place, probe, topLight: style.lampColour }, () => {
       const exhibit = space.exhibits.find(candidate => candidate.slot === slot);
       const extent = [width / 2 + 0.06, LEDGE.height, SLOT.lamp + 0.02] as const;
-      if (exhibit) {
-        const [build, mark] = FORMS[exhibit.form];
-        return wash(into, mark, build(into, exhibit, width, style), 1, ...extent);
-      }
+      if (exhibit)
+        return wash(
+          into,
+          extent,
+          castBy(exhibit.form, FORMS[exhibit.form](into, exhibit, width, style), style),
+        );
+      wash(into, extent);
       const stop = stops[slot];
-      wash(
-        into,
-        stop ? 'plus' : 'none',
-        { halfWidth: 0.24, halfHeight: 0.3, centre: SLOT.centre + 0.08 },
-        EMPTY_POOL,
-        ...extent,
-      );
-      if (stop?.kind === 'vacancy' && stop.prompt) {
+      if (stop?.kind !== 'vacancy') return;
+      const ink = style.promptInk;
+      into.marks.push({
+        shape: 'plus',
+        corners: into.kit.corners([0, SLOT.centre + 0.08, MARK_OUT], 0.54, 0.66),
+        ink,
+      });
+      if (stop.prompt)
         into.labels.push({
           text: stop.prompt,
-          corners: into.kit.corners([0, 1.27, 0.022], 0.8, 0.26),
-          ink: style.promptInk,
+          corners: into.kit.corners([0, 1.27, MARK_OUT], 0.8, 0.26),
+          ink,
           voice: 'prompt',
         });
-      }
     }),
   );
 }
@@ -78,15 +98,14 @@ function hangPainting(
 ): void {
   const extent = [width / 2, 0.6, PLACE.lamp + 0.02] as const;
   style.pictureLight(into.kit, PLACE.lamp);
-  if (exhibit) wash(into, 'shadow', painting(into, exhibit, width, style), 1, ...extent);
-  else
-    wash(
-      into,
-      'outline',
-      { halfWidth: 0.55, halfHeight: 0.68, centre: PLACE.centre },
-      EMPTY_POOL,
-      ...extent,
-    );
+  if (exhibit)
+    return wash(into, extent, castBy('frame', painting(into, exhibit, width, style), style));
+  wash(into, extent);
+  into.marks.push({
+    shape: 'outline',
+    corners: into.kit.corners([0, PLACE.centre, MARK_OUT], 1.15, 1.4),
+    ink: style.promptInk,
+  });
 }
 
 function furnishGallery(

@@ -1,6 +1,6 @@
 import type { Opening } from '../kit/design';
 import { Kit, type Corners } from '../kit/kit';
-import type { Vec3 } from '../kit/maths';
+import { add, UP, type Vec3 } from '../kit/maths';
 import type { Exhibit } from '../protocol';
 
 export interface Print {
@@ -23,19 +23,24 @@ export interface Label {
   voice: 'caption' | 'sign' | 'prompt';
 }
 
-/** What a wash draws besides its pool of light. The shader knows them by their position here. */
-export const WASH_MARKS = ['plus', 'outline', 'shadow', 'spill', 'glow', 'foot', 'none'] as const;
-
-/** Light and shadow on the wall behind an exhibit. */
-export interface Wash extends Opening {
-  mark: (typeof WASH_MARKS)[number];
+/** A drawn sign that needs no language. */
+export interface Mark {
+  shape: 'plus' | 'outline' | 'play';
   corners: Corners;
-  /** Of the quad, in metres from the exhibit's middle and from the floor. */
-  reach: number;
-  bottom: number;
-  top: number;
-  /** From 0 to 1. */
+  ink: string;
+}
+
+/** Light and shadow on the wall behind an exhibit, or on the ledge under it. */
+export interface Wash {
+  corners: Corners;
+  /** The quad's half width, bottom and top, in the measures of `opening`. */
+  extent: readonly [number, number, number];
+  /** What casts the shadow or spills the light. */
+  opening: Opening;
+  /** The strength of the picture light, from 0 to 1. */
   pool: number;
+  shadow?: number;
+  spill?: Vec3;
 }
 
 /** All that is put into a building and is not baked: exhibits, doors and lettering. */
@@ -44,7 +49,32 @@ export class Furnishing {
   readonly prints: Print[] = [];
   readonly orbs: Orb[] = [];
   readonly labels: Label[] = [];
+  readonly marks: Mark[] = [];
   readonly washes: Wash[] = [];
+
+  /** A video's badge goes in the corner, where it hides no face. */
+  addPrint(
+    exhibit: Exhibit,
+    centre: Vec3,
+    width: number,
+    height: number,
+    up = UP,
+    spread = false,
+  ): void {
+    this.prints.push({ exhibit, corners: this.kit.corners(centre, width, height, up), spread });
+    if (!exhibit.playable) return;
+    const size = Math.min(width, height) * 0.2;
+    const corner = add(
+      add(centre, [size * 0.7 - width / 2, 0, 0.002]),
+      up,
+      size * 0.7 - height / 2,
+    );
+    this.marks.push({
+      shape: 'play',
+      corners: this.kit.corners(corner, size, size, up),
+      ink: '#fff',
+    });
+  }
 }
 
 /** The largest size of this shape within a width and a height. */

@@ -62,11 +62,7 @@ function print(
   z: number,
 ): Opening {
   const [width, height] = fitWithin(exhibit, maxWidth, maxHeight);
-  into.prints.push({
-    exhibit,
-    corners: into.kit.corners([0, centre, z], width, height),
-    spread: false,
-  });
+  into.addPrint(exhibit, [0, centre, z], width, height);
   return { halfWidth: width / 2, halfHeight: height / 2, centre };
 }
 

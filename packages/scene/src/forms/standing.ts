@@ -11,15 +11,11 @@ const PLATE_OUT = LEDGE.depth + 0.025;
 function footShadow({ kit, washes }: Furnishing, z: number): void {
   const corners = kit.corners([0, LEDGE.height + 0.003, z - 0.03], 0.56, 0.38, [0, 0, -1]);
   washes.push({
-    mark: 'foot',
     corners,
-    reach: 1,
-    bottom: -1,
-    top: 1,
+    extent: [0.28, -0.19, 0.19],
+    opening: { halfWidth: 0.1, halfHeight: 0.06, centre: 0 },
     pool: 0,
-    halfWidth: 0,
-    halfHeight: 0,
-    centre: 0,
+    shadow: 0.6,
   });
 }
 
@@ -91,11 +87,7 @@ export const album: FormBuilder = (into, exhibit, width, style) => {
   const spread = exhibit.width / exhibit.height > 1.1;
   const [wide, high] = fitWithin(exhibit, page * (spread ? 1.8 : 0.82), PAGE_HEIGHT * 0.87);
   const middle = spread ? 0 : page * 0.52;
-  into.prints.push({
-    exhibit,
-    corners: kit.corners(onPage(middle, PAGE_HEIGHT / 2, 0.042), wide, high, UP_THE_PAGE),
-    spread,
-  });
+  into.addPrint(exhibit, onPage(middle, PAGE_HEIGHT / 2, 0.042), wide, high, UP_THE_PAGE, spread);
   // The mounts lie under the photo's corners, so that nothing of it is hidden.
   for (const x of [middle - wide / 2 - 0.01, middle + wide / 2 - 0.04]) {
     for (const y of [(PAGE_HEIGHT - high) / 2 - 0.01, (PAGE_HEIGHT + high) / 2 - 0.04])

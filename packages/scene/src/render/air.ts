@@ -1,6 +1,6 @@
-// What hangs in the air: halos, sun shafts and mist.
-import type { Orb } from '../forms/furnishing';
-import { add, dot, ease, lerp, scaled, seeded, times, unit, type Vec3 } from '../kit/maths';
+// Light that is drawn over the building: pools, halos, sun shafts and mist.
+import type { Orb, Wash } from '../forms/furnishing';
+import { add, dot, ease, lerp, ORIGIN, scaled, seeded, times, unit, type Vec3 } from '../kit/maths';
 import { develop } from '../light/film';
 import type { Building } from '../space/building';
 import { MAX_BUILT_BAYS } from '../space/plan';
@@ -10,6 +10,23 @@ const ORB_HALO = 1.9;
 const SHAFT_STREAKS = 8;
 /** From the window to the floor. A shaft is dark at both ends. */
 const SHAFT_STOPS = [0, 0.12, 0.5, 0.9];
+
+export function washQuads(washes: Wash[]): Quads {
+  const quads = new Quads();
+  for (const { corners, extent, opening, pool, shadow = 0, spill = ORIGIN } of washes) {
+    const [reach, bottom, top] = extent;
+    quads.addVaried(corners, corner => ({
+      at: [
+        corner === 1 || corner === 2 ? reach : -reach,
+        (corner < 2 ? bottom : top) - opening.centre,
+      ],
+      box: [opening.halfWidth, opening.halfHeight],
+      spill: [...spill, shadow],
+      pool: [pool],
+    }));
+  }
+  return quads;
+}
 
 function addHalo(quads: Quads, centre: Vec3, colour: Vec3, radius: number, hole = 0): void {
   quads.add([centre, centre, centre, centre], {

@@ -1,17 +1,19 @@
-import type { BufferGeometry, Mesh, Scene } from 'three';
+import type { BufferGeometry, Mesh, Scene, ShaderMaterialParameters } from 'three';
 
-import { WASH_MARKS, type Furnishing } from '../forms/furnishing';
+import type { Furnishing } from '../forms/furnishing';
+import type { Corners } from '../kit/kit';
 import type { Vec3 } from '../kit/maths';
 import { lightVertices } from '../light/vertex-light';
-import type { Exhibit } from '../protocol';
-import { glowQuads } from './air';
+import { glowQuads, washQuads } from './air';
 import { addMesh, Belongings, BOTH_SIDES, LAID_OVER, Quads, SCREENED } from './gpu';
 import { KitGeometry } from './kit-geometry';
 import type { Lens } from './lens';
 import { labelItem } from './lettering';
+import { markItem } from './marks';
 import { BY_VERTEX, cutIntoPieces } from './pieces';
 import type { PreparedBuilding } from './prepared';
-import { orbs, glows, prints, SHEETS, TOUCHES, washes } from './shaders/cards';
+import { orbs, glows, prints, SHEETS, washes } from './shaders/cards';
+import type { ShaderPair } from './shaders/common';
 import { surfaceShader } from './shaders/surface';
 import { byVertex } from './shaders/walking';
 import { paintSheet, type Sheet, type SheetItem } from './sheet';
@@ -26,6 +28,7 @@ export class Display {
   private readonly furniture: Belongings;
   private readonly cards: Belongings;
   private furnishing: Furnishing | null = null;
+  private lettered: { corners: Corners; item: SheetItem }[] = [];
   private bodies: KitGeometry | null = null;
 
   constructor(
@@ -37,17 +40,17 @@ export class Display {
   ) {
     this.furniture = belongings.own(new Belongings(belongings.uniforms));
     this.cards = belongings.own(new Belongings(belongings.uniforms));
-    const inBoth = (...recipe: Parameters<Belongings['material']>) => {
-      const material = belongings.material(...recipe);
-      return [walking, resting].map(scene => addMesh(scene, material));
-    };
+    const inBoth = (shader: (resting: boolean) => ShaderPair, options: ShaderMaterialParameters) =>
+      [walking, resting].map(scene =>
+        addMesh(scene, belongings.material(shader(scene === resting), options)),
+      );
     this.meshes = {
       bodies: [
         addMesh(walking, belongings.material(byVertex)),
         addMesh(resting, belongings.material(surfaceShader(building.setting, 'loose'), BOTH_SIDES)),
       ],
-      washes: inBoth(washes, LAID_OVER),
-      glows: inBoth(glows, SCREENED),
+      washes: inBoth(() => washes, LAID_OVER),
+      glows: inBoth(() => glows, SCREENED),
       // Photos come last, so that no haze or halo tints them.
       prints: inBoth(prints, LAID_OVER),
       orbs: inBoth(orbs, { ...LAID_OVER, depthWrite: true }),
@@ -71,27 +74,15 @@ export class Display {
     );
     this.meshes.bodies[0].geometry = this.bodies.passes[BY_VERTEX];
     this.meshes.bodies[1].geometry = this.bodies.whole(() => true);
-    const washQuads = new Quads();
-    for (const {
-      corners,
-      mark,
-      halfWidth,
-      halfHeight,
-      centre,
-      reach,
-      bottom,
-      top,
-      pool,
-    } of furnishing.washes) {
-      washQuads.add(corners, {
-        shape: [WASH_MARKS.indexOf(mark), halfWidth, halfHeight, centre],
-        lamp: [reach, bottom, top, pool],
-      });
-    }
-    this.use('washes', washQuads.toGeometry(furniture));
+    this.use('washes', washQuads(furnishing.washes).toGeometry(furniture));
     this.use('glows', glowQuads(building, furnishing.orbs, this.orbGlow).toGeometry(furniture));
-    const labels = new Map(furnishing.labels.map(labelItem).map(item => [item.key, item]));
-    this.paint('lettering', [...labels.values()]);
+    this.lettered = [
+      ...furnishing.labels.map(label => ({ corners: label.corners, item: labelItem(label) })),
+      ...furnishing.marks.map(mark => ({ corners: mark.corners, item: markItem(mark) })),
+    ];
+    this.paint('lettering', [
+      ...new Map(this.lettered.map(({ item }) => [item.key, item])).values(),
+    ]);
   }
 
   paint(name: SheetName, items: SheetItem[]): void {
@@ -121,22 +112,21 @@ export class Display {
   private layCards(): void {
     if (!this.furnishing) return;
     const [printQuads, orbQuads] = [new Quads(), new Quads()];
-    const picture = ({ picture: key, width, height }: Exhibit, second: number) => {
-      const { cell, sheet } = this.find(key, 'sharp', 'wall');
-      return { cell, look: [sheet, second, width / height] };
-    };
     for (const { exhibit, corners, spread } of this.furnishing.prints) {
-      printQuads.add(
-        corners,
-        picture(exhibit, exhibit.playable ? TOUCHES.play : spread ? TOUCHES.spine : TOUCHES.none),
-      );
+      const { cell, sheet } = this.find(exhibit.picture, 'sharp', 'wall');
+      printQuads.add(corners, { cell, look: [sheet, Number(spread)] });
     }
-    for (const label of this.furnishing.labels) {
-      const { cell, sheet } = this.find(labelItem(label).key, 'lettering');
-      printQuads.add(label.corners, { cell, look: [sheet, TOUCHES.none, 1] });
+    for (const { corners, item } of this.lettered) {
+      const { cell, sheet } = this.find(item.key, 'lettering');
+      printQuads.add(corners, { cell, look: [sheet, 0] });
     }
-    for (const { exhibit, centre, radius } of this.furnishing.orbs)
-      orbQuads.add([centre, centre, centre, centre], picture(exhibit, radius));
+    for (const { exhibit, centre, radius } of this.furnishing.orbs) {
+      const { cell, sheet } = this.find(exhibit.picture, 'sharp', 'wall');
+      orbQuads.add([centre, centre, centre, centre], {
+        cell,
+        look: [sheet, radius, exhibit.width / exhibit.height],
+      });
+    }
     this.cards.dispose();
     this.use('prints', printQuads.toGeometry(this.cards));
     this.use('orbs', orbQuads.toGeometry(this.cards));

@@ -41,8 +41,13 @@ export function fitText(
   const smallest = (box.height / box.lines / LINE_HEIGHT) * 0.8;
   for (let size = box.largest; size > smallest; size *= 0.93) {
     const lines = wrap(tidy, line => widthAt(line, size) <= box.width, false);
-    if (lines && lines.length <= box.lines && lines.length * size * LINE_HEIGHT <= box.height)
-      return { size, lines };
+    if (!lines || lines.length > box.lines || lines.length * size * LINE_HEIGHT > box.height)
+      continue;
+    // The narrowest setting with as many lines leaves no word alone on the last.
+    const settings = [0.5, 0.6, 0.7, 0.8, 0.9].map(share =>
+      wrap(tidy, line => widthAt(line, size) <= box.width * share, false),
+    );
+    return { size, lines: settings.find(setting => setting?.length === lines.length) ?? lines };
   }
   const fits = (line: string) => widthAt(line, smallest) <= box.width;
   const lines = wrap(tidy, fits, true) ?? [];

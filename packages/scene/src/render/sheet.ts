@@ -1,5 +1,5 @@
 import potpack from 'potpack';
-import { CanvasTexture, type Texture } from 'three';
+import { CanvasTexture, LinearMipmapNearestFilter, type Texture } from 'three';
 
 import type { Size } from '../kit/chart';
 import { blankCanvas } from './canvas';
@@ -43,7 +43,7 @@ export function paintSheet(items: SheetItem[]): Sheet {
   }
   return {
     texture: filtered(new CanvasTexture(canvas.canvas), true, {
-      anisotropy: 4,
+      minFilter: LinearMipmapNearestFilter,
       premultiplyAlpha: true,
     }),
     cells,

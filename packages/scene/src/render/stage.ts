@@ -2,7 +2,6 @@ import {
   Camera,
   Color,
   CubeCamera,
-  LinearMipmapLinearFilter,
   LinearMipmapNearestFilter,
   LinearSRGBColorSpace,
   Matrix4,
@@ -251,7 +250,7 @@ export class Stage {
     const target = this.belongings.own(
       new WebGLCubeRenderTarget(REFLECTION_SIDE, {
         generateMipmaps: true,
-        minFilter: LinearMipmapLinearFilter,
+        minFilter: LinearMipmapNearestFilter,
       }),
     );
     const eye = new CubeCamera(0.15, 70, target);

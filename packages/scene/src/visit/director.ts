@@ -48,7 +48,8 @@ export class Director implements PacerHost, WalkerHost {
 
   /** After the present task's work, so that a host which answers at once finds the scene in order. */
   emit(event: SceneEvent): void {
-    if (!this.over) queueMicrotask(() => this.onEvent(event));
+    if (this.over || (event.type === 'settled' && this.awaited)) return;
+    queueMicrotask(() => this.onEvent(event));
   }
 
   send(command: SceneCommand): void {

@@ -1,9 +1,7 @@
-// The flat things, the same in both frames. All give premultiplied colour.
-import { WASH_MARKS } from '../../forms/furnishing';
+// The flat things. All give premultiplied colour.
 import { fragmentShader, REFLECTION, vertexShader, type ShaderPair } from './common';
 
 export const SHEETS = { blank: 0, wall: 1, sharp: 2, lettering: 3 };
-export const TOUCHES = { none: 0, spine: 1, play: 2 };
 
 /** Lies flat to the screen, so that it is never stretched, and slides towards the eye so that the wall does not cut it. */
 const BILLBOARD = /* glsl */ `
@@ -13,121 +11,115 @@ vec3 billboard(vec2 corner, float radius, float pull) {
   return mix(point, cameraPosition, min(radius * pull / distance(point, cameraPosition), .5));
 }`;
 
-const PHOTO = /* glsl */ `
+/** Anisotropic filtering would double a walking frame's cost, so the resting frame takes four samples instead. */
+const readSheet = (resting: boolean): string => /* glsl */ `
 uniform sampler2D wallSheet, sharpSheet, letteringSheet;
+vec4 read(sampler2D sheet, vec2 at) {
+#if ${Number(resting)}
+  vec2 x = dFdx(at) * .125, y = dFdy(at) * .125;
+  return .25 * (texture(sheet, at + x + 3. * y, -1.5) + texture(sheet, at - x - 3. * y, -1.5) + texture(sheet, at + 3. * x - y, -1.5) + texture(sheet, at - 3. * x + y, -1.5));
+#else
+  return texture(sheet, at, -.7);
+#endif
+}
 vec4 fromSheet(float sheet, vec2 at) {
-  if (sheet > ${SHEETS.sharp}.5) return texture(letteringSheet, at, -.6);
-  if (sheet > ${SHEETS.wall}.5) return texture(sharpSheet, at, -.4);
-  if (sheet > ${SHEETS.blank}.5) return texture(wallSheet, at, -.4);
+  if (sheet > ${SHEETS.sharp}.5) return read(letteringSheet, at);
+  if (sheet > ${SHEETS.wall}.5) return read(sharpSheet, at);
+  if (sheet > ${SHEETS.blank}.5) return read(wallSheet, at);
   return vec4(.72, .69, .63, 1.);
 }`;
 
-/** Photos and lettering, unlit. `look` is the sheet, the touch and the picture's aspect. */
-export const prints: ShaderPair = {
+/** Photos and lettering, unlit. `look` is the sheet, and 1 for a photo that crosses an album's spine. */
+export const prints = (resting: boolean): ShaderPair => ({
   vertexShader: vertexShader(/* glsl */ `
-in vec2 corner;
+in vec2 corner, look;
 in vec4 cell;
-in vec3 look;
-out vec4 vAt;
-out vec3 vLook;
+out vec3 vAt;
+flat out float vSheet;
 void main() {
-  vAt = vec4(cell.xy + vec2(corner.x, 1. - corner.y) * cell.zw, corner);
-  vLook = look;
+  vAt = vec3(cell.xy + vec2(corner.x, 1. - corner.y) * cell.zw, mix(1., corner.x - .5, look.y));
+  vSheet = look.x;
   gl_Position = viewProjection * vec4(position, 1.);
 }`),
-  fragmentShader: fragmentShader(/* glsl */ `${PHOTO}
-in vec4 vAt;
-in vec3 vLook;
+  fragmentShader: fragmentShader(/* glsl */ `${readSheet(resting)}
+in vec3 vAt;
+flat in float vSheet;
 void main() {
-  pixel = fromSheet(vLook.x, vAt.xy);
-  if (vLook.y > ${TOUCHES.spine}.5) {
-    // In the corner, where it hides no face.
-    vec2 at = (vAt.zw * vec2(vLook.z, 1.) / min(vLook.z, 1.) - .14) * 1.35;
-    float blur = fwidth(at.y), ring = length(at) - .125, arrow = max(-at.x - .035, abs(at.y) * .87 + at.x * .5 - .032);
-    pixel.rgb = mix(mix(pixel.rgb, vec3(.05), .5 * ease(blur, -blur, ring)), vec3(1.), max(line(abs(ring), .004, blur), ease(blur, -blur, arrow)));
-  } else if (vLook.y > ${TOUCHES.none}.5) {
-    pixel.rgb *= 1. - .2 * ease(.035, -.01, abs(vAt.z - .5));
-  }
+  pixel = fromSheet(vSheet, vAt.xy);
+  pixel.rgb *= min(.84 + abs(vAt.z) * 8., 1.);
 }`),
-};
+});
 
 /** A glass ball on one quad. `look` is the sheet, the radius and the picture's aspect. */
-export const orbs: ShaderPair = {
+export const orbs = (resting: boolean): ShaderPair => ({
   vertexShader: vertexShader(/* glsl */ `${BILLBOARD}
 in vec2 corner;
 in vec4 cell;
 in vec3 look;
-out vec4 vCell;
-out vec3 vAt, vCentre;
+out vec4 vAt;
+flat out vec4 vCentre;
 void main() {
-  vAt = vec3(corner * 2. - 1., look.x);
-  vCentre = position;
+  vec2 onBall = corner * 2. - 1.;
   // The largest square of the picture. An upright one keeps its top, where the heads are.
   vec2 square = min(vec2(1. / look.z, look.z), 1.);
-  vCell = vec4(cell.xy + cell.zw * vec2(.5, square.y * .5), cell.zw * square * vec2(.5, -.5));
-  gl_Position = viewProjection * vec4(billboard(vAt.xy, look.y, .8), 1.);
+  vAt = vec4(onBall, cell.xy + cell.zw * (vec2(.5, square.y * .5) + onBall * square * vec2(.5, -.5)));
+  vCentre = vec4(position, look.x);
+  gl_Position = viewProjection * vec4(billboard(onBall, look.y, .8), 1.);
 }`),
-  fragmentShader: fragmentShader(/* glsl */ `${PHOTO}${REFLECTION}
+  fragmentShader: fragmentShader(/* glsl */ `${readSheet(resting)}${REFLECTION}
 uniform vec3 orbGlow;
-in vec4 vCell;
-in vec3 vAt, vCentre;
+in vec4 vAt;
+flat in vec4 vCentre;
 void main() {
-  float radius = length(vAt.xy), bulge = sqrt(max(1. - radius * radius, 0.)), rim = 1. - bulge;
-  vec3 c = fromSheet(vAt.z, vCell.xy + clamp(vAt.xy * 1.04, -.99, .99) * vCell.zw).rgb;
-  c = mix(c, orbGlow, ease(.78, 1., radius) * .8);
-  vec3 toEye = normalize(cameraPosition - vCentre), right = normalize(vec3(toEye.z, 0., -toEye.x));
+  float squared = dot(vAt.xy, vAt.xy), rim = max(squared * 2.5 - 1.5, 0.);
+  rim *= rim;
+  pixel = vec4(mix(fromSheet(vCentre.w, vAt.zw).rgb, orbGlow + rim * .25, rim * .9), 1.);
+#if ${Number(resting)}
+  float radius = sqrt(squared), bulge = sqrt(max(1. - squared, 0.));
+  vec3 toEye = normalize(cameraPosition - vCentre.xyz), right = normalize(vec3(toEye.z, 0., -toEye.x));
   vec3 normal = right * vAt.x + cross(toEye, right) * vAt.y + toEye * bulge;
-  c += (reflection(vCentre, reflect(-toEye, normal) + 1e-5, 1.) * .5 + (orbGlow + 1.) * .3 * rim) * rim * rim * rim;
-  c += .5 * ease(.05, 0., abs(radius - .88)) * ease(.86, 1., dot(vAt.xy / max(radius, .01), vec2(-.6, .8)));
-  pixel = vec4(min(c, 1.), 1.) * ease(1., 1. - fwidth(radius) * 1.5, radius);
+  pixel.rgb += reflection(vCentre.xyz, reflect(-toEye, normal) + 1e-5, 1.) * .4 * pow(1. - bulge, 3.);
+  pixel.rgb += .5 * ease(.05, 0., abs(radius - .88)) * ease(.86, 1., dot(vAt.xy / max(radius, .01), vec2(-.6, .8)));
+  pixel = min(pixel, 1.) * ease(1., 1. - fwidth(radius) * 1.5, radius);
+#endif
   // Its corners must not hide an orb behind.
-  if (radius > 1.) discard;
+  if (squared > 1.) discard;
 }`),
-};
-
-const MARKS = WASH_MARKS.map((name, id) => `const int ${name.toUpperCase()} = ${id};`).join('\n');
+});
 
 /**
- * A picture light's pool and the exhibit's shadow. `at` is in metres from the exhibit's middle and
- * from the floor; `shape` is the mark and the opening; `lamp` is the quad's reach, bottom and top, and the pool's strength.
+ * A picture light's pool, and the exhibit's shadow or the light that it spills. `at` is in metres
+ * from the middle of the exhibit, whose half sizes are `box`.
  */
 export const washes: ShaderPair = {
   vertexShader: vertexShader(/* glsl */ `
-in vec2 corner;
-in vec4 shape, lamp;
-out vec4 vShape, vPool;
-out vec2 vAt;
+uniform vec3 lampColour;
+in vec2 corner, at, box;
+in vec4 spill;
+in float pool;
+out vec4 vAt;
+flat out vec4 vSpill;
+flat out vec3 vPool;
+flat out vec2 vBox;
 void main() {
-  vec2 at = vec2((corner.x * 2. - 1.) * lamp.x, mix(lamp.y, lamp.z, corner.y));
-  vAt = at - vec2(0., shape.w);
-  vShape = shape;
-  vPool = vec4(corner.x * 2. - 1., 1. - corner.y, lamp.w, 0.);
+  vAt = vec4(at, corner.x * 2. - 1., 1. - corner.y);
+  vPool = lampColour * vec3(.44, .43, .34) * pool;
+  vSpill = spill;
+  vBox = box;
   gl_Position = viewProjection * vec4(position, 1.);
 }`),
-  fragmentShader: fragmentShader(/* glsl */ `${MARKS}
-uniform vec3 lampColour, orbGlow;
-in vec4 vShape, vPool;
-in vec2 vAt;
+  fragmentShader: fragmentShader(/* glsl */ `
+in vec4 vAt;
+flat in vec4 vSpill;
+flat in vec3 vPool;
+flat in vec2 vBox;
 void main() {
-  int mark = int(vShape.x + .5);
-  float across = vPool.x * vPool.x, fade = ease(1., .3, across), fall = 1. - vPool.y;
-  float pool = ease(0., .1, vPool.y - across * .19) * fall * fall * fade / (1. + across / (.3 + 2.4 * vPool.y));
-  vec3 light = lampColour * vec3(.44, .43, .34) * pool * vPool.z;
-  float shade = 1., edge = boxDistance(vAt, vShape.yz), blur = fwidth(vAt.x) + fwidth(vAt.y);
-  if (mark == SHADOW) {
-    shade = (1. - .55 * ease(.07, -.04, boxDistance(vAt + vec2(0., .05), vShape.yz))) * (1. - .3 * ease(.035, 0., edge));
-  } else if (mark == SPILL) {
-    light += vec3(.1, .13, .2) * ease(.2, -.05, edge) * fade;
-  } else if (mark == GLOW) {
-    light += orbGlow * orbGlow * .33 * ease(.62, 0., dot(vAt, vAt) + .1) * fade;
-  } else if (mark == FOOT) {
-    shade = 1. - .6 * ease(1., .45, length(vAt));
-  } else if (mark != NONE) {
-    float drawn = line(abs(edge - .02), .004, blur) * .6;
-    if (mark == PLUS) drawn += line(min(boxDistance(vAt, vec2(.07, 0.)), boxDistance(vAt, vec2(0., .07))), .007, blur) * 1.3;
-    light += lampColour * .34 * drawn;
-  }
-  pixel = vec4(light * shade, 1. - shade);
+  float across = vAt.z * vAt.z, fade = 1. - across, fall = 1. - vAt.w, lit = clamp(vAt.w * 9. - across * 1.7, 0., 1.);
+  vec2 beyond = max(abs(vAt.xy) - vBox, 0.);
+  float near = max(1. - dot(beyond, beyond) * 40., 0.), close = near * near;
+  float shadow = vSpill.a * close * close * close;
+  vec3 light = vPool * (lit * lit * (3. - 2. * lit) * fall * fall * fade * fade) + vSpill.rgb * (close * fade);
+  pixel = vec4(light * (1. - shadow), shadow);
 }`),
 };
 

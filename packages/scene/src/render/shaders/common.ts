@@ -44,17 +44,23 @@ uniform vec3 boxCentre, boxReach, reflectionEye;
 // In a gallery, the visitor's bay stands in for the one that was captured.
 uniform float reflectionPeriod;
 
-// From sRGB squared back to about linear light.
-vec3 expand(vec3 c) { return .55 * c / (1. - .8 * c); }
+vec3 capturedFrom() {
+  return reflectionEye + vec3(0., 0., reflectionPeriod * floor((cameraPosition.z - reflectionEye.z) / reflectionPeriod + .5));
+}
 
-vec3 reflection(vec3 from, vec3 ray, float level) {
-  vec3 inverse = 1. / ray, steps = (boxCentre - from) * inverse + boxReach * abs(inverse);
-  vec3 hit = from + ray * max(min(steps.x, min(steps.y, steps.z)), 0.) - reflectionEye;
-  hit.z -= reflectionPeriod * floor((cameraPosition.z - reflectionEye.z) / reflectionPeriod + .5);
-  vec3 c = textureLod(reflectionMap, hit, level).rgb;
-  c *= c;
+// In sRGB. "toBox" leads from the ray's start to the box's centre, and "start" from where the cube was captured to it.
+vec3 inCube(vec3 toBox, vec3 start, vec3 ray, float level) {
+  vec3 steps = toBox / ray + boxReach / abs(ray);
+  vec3 c = textureLod(reflectionMap, start + ray * max(min(steps.x, min(steps.y, steps.z)), 0.), level).rgb;
   // Highlights lose their colour, or lawn and sky stain the floor.
-  return expand(mix(c, vec3(1.05, 1., .92) * min(c.g, .93), clamp(c.g * 2.5 - .75, 0., .75)));
+  return mix(c, vec3(1.025, 1., .96) * min(c.g, .965), clamp(c.g * 3.3 - 1.8, 0., .75));
+}
+
+// In about linear light.
+vec3 reflection(vec3 from, vec3 ray, float level) {
+  vec3 c = inCube(boxCentre - from, from - capturedFrom(), ray, level);
+  c *= c;
+  return .55 * c / (1. - .8 * c);
 }`;
 
 /** The cube has no centrepiece, so a drum stands in for it: x, z, radius squared and height. */

@@ -45,44 +45,56 @@ void main() { pixel = vec4(hazy(texture(atlasMap, vAtlas.xy, -.7).rgb, vAtlas.z)
 
 /** The reflected ray comes from the eye's mirror image, so it is linear across the floor. */
 export const asMirror: ShaderPair = {
-  vertexShader: vertexShader(/* glsl */ `${AIR}${DRUM}
+  vertexShader: vertexShader(/* glsl */ `${AIR}${DRUM}${REFLECTION}
 in vec2 atlasUv;
 out vec4 vAtlas;
 out vec2 vAway;
+flat out vec3 vToBox, vStart;
 void main() {
   gl_Position = viewProjection * vec4(position, 1.);
+  vec3 image = cameraPosition * vec3(1., -1., 1.);
+  vToBox = boxCentre - image;
+  vStart = image - capturedFrom();
   vAway = position.xz - cameraPosition.xz;
   float sheen = fresnel(cameraPosition.y / distance(position, cameraPosition));
-  vAtlas = vec4(atlasUv, sheen, (1. - .8 * drumInTheWay(position.xz)) * exposure * .87);
+  vAtlas = vec4(atlasUv, sheen, 1. - .6 * drumInTheWay(position.xz));
 }`),
   fragmentShader: fragmentShader(/* glsl */ `${REFLECTION}
 uniform sampler2D atlasMap;
 in vec4 vAtlas;
 in vec2 vAway;
+flat in vec3 vToBox, vStart;
 void main() {
   vec4 printed = texture(atlasMap, vAtlas.xy, -1.);
-  vec3 seen = reflection(vec3(cameraPosition.x + vAway.x, 0., cameraPosition.z + vAway.y), vec3(vAway.x, cameraPosition.y, vAway.y), 2.);
-  vec3 c = mix(expand(printed.rgb * printed.rgb), seen * vAtlas.w + haze * .05, vAtlas.z * printed.a);
-  pixel = vec4(sqrt(c / (.55 + .8 * c)), 1.);
+  vec3 seen = inCube(vToBox, vStart, vec3(vAway.x, cameraPosition.y, vAway.y), 2.) * vAtlas.w;
+  // Mixing in sRGB undervalues what is bright, so that counts for more.
+  pixel = vec4(mix(printed.rgb, seen, min(vAtlas.z * printed.a * (1.1 - printed.g + 2.2 * seen.g * seen.g), .9)), 1.);
 }`),
 };
 
-/** The view, drawn only on the openings and behind everything. */
+/** The view, drawn only on the openings and behind everything. Its rays are measured from the way one faces. */
 export const outdoors: ShaderPair = {
   vertexShader: vertexShader(/* glsl */ `
+uniform float viewRepeats;
 out vec3 vRay;
+flat out vec2 vTurns;
 void main() {
-  vRay = position - cameraPosition;
+  vec3 ray = position - cameraPosition;
+  vec2 ahead = normalize(vec2(viewProjection[0][3], viewProjection[2][3]) + 1e-6);
+  vRay = vec3(ahead.x * ray.z - ahead.y * ray.x, ray.y, dot(ahead, ray.xz));
+  vTurns = vec2(atan(ahead.x, -ahead.y), 1.) * viewRepeats * .159155;
   gl_Position = viewProjection * vec4(position, 1.);
   gl_Position.z = gl_Position.w * .99999;
 }`),
   fragmentShader: fragmentShader(/* glsl */ `
 uniform sampler2D viewMap;
-uniform float viewRepeats;
 in vec3 vRay;
+flat in vec2 vTurns;
 void main() {
-  vec2 at = vec2(atan(vRay.x, -vRay.z) * viewRepeats * .159155 + .5, ${VIEW_SIZE.horizon} - vRay.y * inversesqrt(dot(vRay, vRay)) * 1.5);
-  pixel = vec4(textureLod(viewMap, at, 0.).rgb, 1.);
+  // Within the lens's field this is nearly the arc tangent, and far cheaper.
+  float aside = vRay.x * vRay.z / (vRay.z * vRay.z + .28 * vRay.x * vRay.x + 1e-6);
+  float down = ${VIEW_SIZE.horizon} - vRay.y * inversesqrt(dot(vRay, vRay)) * 1.5;
+  pixel = vec4(textureLod(viewMap, vec2(vTurns.x + vTurns.y * aside + .5, down), 0.).rgb, 1.);
 }`),
 };
 
