@@ -1,17 +1,9 @@
 // What stands in a porch that has no wing's door.
-import {
-  archOutline,
-  material,
-  seeded,
-  shade,
-  type Kit,
-  type Material,
-  type Profile,
-} from '../kit';
+import { archOutline, material, type Kit } from '../kit';
 import { panelBead } from '../parts/joinery';
-import { foliage } from '../parts/plants';
 import { BLUE, GILT, GILT_INK, LAPIS, WHITE } from './materials';
 import { SURROUND } from './porch';
+import { urn } from './urn';
 
 const LEAF = { half: 0.68, head: 2.4 };
 const DAYLIGHT = material(0xc9b48a, 'glow');
@@ -42,29 +34,11 @@ export function newDoor(kit: Kit): void {
   kit.sign('door', [0, head + 0.41, 0.068], 1.66, 0.46, GILT_INK);
 }
 
-// prettier-ignore
-const PEDESTAL: Profile = [[0.27, 0], [0.27, 0.1], [0.2, 0.16], [0.2, 0.78], [0.26, 0.84], [0.26, 0.9], [0, 0.9]];
-// prettier-ignore
-const URN: Profile = [[0.12, 0.9], [0.1, 0.94], [0.045, 1], [0.06, 1.05], [0.17, 1.12], [0.19, 1.22], [0.16, 1.3], [0.19, 1.44], [0.26, 1.52]];
-const BLOSSOMS: Material[] = [0xf0dcd6, 0xe2a0a4, 0xf2e0a8].map(hex =>
-  material(hex, 'plaster', { single: true }),
-);
-
 /** An urn of flowers before a blue arch. */
 export function ornament(kit: Kit, variant: number): void {
-  const random = seeded(variant + 1);
-  const out = 0.2;
-  kit.face(archOutline(0, 0, 2.25, 0.72), [], 0.012, shade(BLUE, 0.92));
+  kit.face(archOutline(0, 0, 2.25, 0.72), [], 0.012, BLUE);
   kit.arch(0, 0, 2.25, 0.7, SURROUND, WHITE);
   // prettier-ignore
   kit.arch(0, 0, 2.25, 0.6, [[0, 0.012], [0.012, 0.03], [0.024, 0.012]], GILT);
-  kit.lathe(0, out - 0.03, PEDESTAL, WHITE, 12);
-  kit.lathe(0, out, URN, GILT, 12, true);
-  const fruit = { count: 9, radius: 0.055, skin: BLOSSOMS[(variant >> 1) % BLOSSOMS.length] };
-  for (const [x, y] of [
-    [0, 2.02],
-    [-0.24, 1.78],
-    [0.24, 1.78],
-  ])
-    foliage(kit, [x, y, out + 0.08], { radius: 0.25, leaves: 40, leafSize: 0.15, fruit }, random);
+  kit.at([0, 0, 0.2], 0, () => urn(kit, variant));
 }

@@ -5,8 +5,8 @@ export const NOON: Daylight = {
   sun: {
     direction: unit([0.03, 0.95, 0.3]),
     colour: [3.4, 2.6, 1.45],
-    // The doors are not baked, so no sun may fall round them.
-    veil: ([x, y]) => (y > 0.02 && y < 3.3 && Math.abs(x) > 1.9 ? 0 : 1),
+    // None falls round the doors, which are not baked, nor on the palace's name.
+    veil: ([x, y]) => (y > 5 || (y > 0.02 && y < 3.3 && Math.abs(x) > 1.9) ? 0 : 1),
   },
   sky: { zenith: [2.9, 3.15, 3.6], horizon: [3.4, 3.25, 3], ground: [1.5, 1.55, 1.25] },
   exposure: 1.2,

@@ -8,11 +8,11 @@ import {
   type Profile,
   type Vec3,
 } from '../kit';
-import { pottedTree } from '../parts/plants';
 import { archedWindow } from '../parts/windows';
 import { PAVING, ROSE, SASH, WALLING, WHITE } from './materials';
 import { column, entablature } from './orders';
 import {
+  BAND,
   BAY_COFFERS,
   COLUMN_HEIGHT,
   COLUMN_LINE,
@@ -24,6 +24,7 @@ import {
   VESTIBULE_COFFERS,
 } from './plan';
 import { porch, PORCH_HEIGHT, seat, SURROUND } from './porch';
+import { urn } from './urn';
 import { band, barrel } from './vault';
 
 export interface Light {
@@ -37,8 +38,9 @@ export interface Light {
 
 // prettier-ignore
 const SKIRTING: Profile = [[0, 0.05], [0.42, 0.05], [0.5, 0]];
-/** Stands in for the many bounces that light a white vault. */
+// These stand in for the many bounces that light a white room.
 export const VAULT_GLOW: Vec3 = [4, 3.3, 2.3];
+const NAVE_GLOW: Vec3 = [2.2, 2.35, 2.6];
 const WINDOW_STEPS = 12;
 
 /** A marble wall with arched windows in it. */
@@ -93,6 +95,7 @@ export function bay(kit: Kit): void {
   ]);
   kit.at([0, 0, lengthOf(BAY_COFFERS) / 2], 0, () => colonnade(kit));
   for (const side of [-1, 1]) porch(kit, side);
+  kit.lamp([0, 3.4, -1.9], NAVE_GLOW);
 }
 
 const tall = (x: number): Light => ({
@@ -114,7 +117,7 @@ export function vestibule(kit: Kit): void {
     glazedWall(kit, rectangle(-HALF_WIDTH, HALF_WIDTH, 0, SPRING + VAULT_RADIUS + 0.1), [
       { x: 0, sill: 0.7, spring: SPRING, radius: 2.5, columns: 6, rows: 7 },
     ]);
-    band(kit);
-    for (const side of [-1, 1]) pottedTree(kit, side * 3.6, 0.75, 40 + side);
+    kit.at([0, 0, BAND / 2 - 0.02], 0, () => colonnade(kit));
+    for (const x of [-3.25, 3.25]) kit.at([x, 0, 0.6], 0, () => urn(kit, 0));
   });
 }

@@ -59,7 +59,7 @@ export function column(
   const [foot, neck] = [plinth + radius * 0.6, height - radius * 2.15];
   kit.at([x, 0, z], 0, () => {
     kit.box(-plinth, plinth, 0, plinth, -plinth, plinth, WHITE, 'FLRTB');
-    kit.lathe(0, 0, placed(large ? BASE : SMALL_BASE, plinth), FINE_WHITE, sides, true);
+    kit.lathe(0, 0, placed(large ? BASE : SMALL_BASE, plinth), WHITE, sides, true);
     const entasis = times(3, (i): [number, number] => [
       radius * (1 - 0.04 * i * i),
       foot + ((neck - foot) * i) / 2,

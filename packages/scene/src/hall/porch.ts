@@ -20,7 +20,7 @@ const FRONT = { x: 3.1, z: 0.8, half: 1.28 };
 const HEAD = 3.2;
 export const PORCH_HEIGHT = 3.6;
 /** How far the roof comes forward, over the columns. */
-const CANOPY = 0.24;
+const CANOPY = 0.27;
 const PEDIMENT_RISE = 0.54;
 const LAMPLIGHT: Vec3 = [0.8, 0.6, 0.34];
 
@@ -110,7 +110,7 @@ export function porch(kit: Kit, side: number): void {
       kit.at([hand * FRONT.half, 0, -depth / 2], hand * QUARTER_TURN, () =>
         flank(kit, depth, hand === side ? null : -hand * 0.35),
       );
-      column(kit, hand * (FRONT.half - 0.13), 0.13, HEAD, 0.1, ROSE);
+      column(kit, hand * (FRONT.half - 0.13), 0.15, HEAD, 0.1, ROSE);
     }
     roof(kit, depthOf(-1), depthOf(1));
     pediment(kit);

@@ -1,4 +1,4 @@
-// The orangery's long walk: silk-hung recesses on one side, and tall windows on the other.
+// The orangery's long walk: silk-hung recesses, tall windows, and a vine along the ribs.
 import {
   archOutline,
   PLACE,
@@ -6,30 +6,131 @@ import {
   rectangle,
   SLOT,
   unit,
+  vary,
   type GalleryDesign,
   type Kit,
+  type Outline,
+  type Vec3,
 } from '../../kit';
+import { bench } from '../../parts/joinery';
 import { globeLamp } from '../../parts/lamps';
 import { pottedTree } from '../../parts/plants';
 import { archedWindow } from '../../parts/windows';
+import { bookPress } from './book-press';
 import { door } from './door';
-import { entablature, pilaster, Vault } from './masonry';
-import { ARCHITRAVE, DRESSINGS, PARQUET, PLASTER, STONE, TRIM, WHITE } from './materials';
+import { entablature, pilaster, roundel, tallWindow } from './masonry';
+import {
+  ARCHITRAVE,
+  CORNICE,
+  DRESSINGS,
+  PARQUET,
+  PLASTER,
+  STONE,
+  TRIM,
+  WALNUT,
+  WHITE,
+} from './materials';
 import { AFTERNOON, MEADOWS } from './outdoors';
 import { parquet } from './parquet';
+import { signboard } from './signboard';
+import { Vault } from './vault';
+import { vine } from './vine';
 
-const HALF_WIDTH = 2.7;
+const HALF_WIDTH = 2.45;
 const HALF_BAY = 2.4;
 const SPRING = 4.7;
-const RISE = 1.5;
-const WALL = rectangle(-HALF_BAY, HALF_BAY, 0, SPRING + 0.05);
-const GABLE = archOutline(0, 0, SPRING, HALF_WIDTH + 0.05, 24, RISE + 0.05);
+const RISE = 1.6;
+const GLASS_FROM = 0.39;
+/** From the middle of a bay to the middle of a recess or a window. */
+const OFFSET = 1.13;
+const RECESS = { half: 0.93, spring: 3.12, rise: 0.62 };
+const WINDOW = { sill: 0.55, spring: 3.14, radius: 0.78 };
+/** The doors have the windows beside them, and would stand in shade. */
+const DOOR_FILL: Vec3 = [0.7, 0.6, 0.45];
+const GABLE = archOutline(0, 0, SPRING, HALF_WIDTH + 0.05, 20, RISE + 0.05);
+const { silk, leather } = DRESSINGS[0];
 
-function recess(kit: Kit, x: number): void {
-  const half = PLACE.width / 2;
-  kit.face(archOutline(x, 0, PLACE.height, half), [], SLOT.wallDepth, DRESSINGS[0].silk);
-  kit.arch(x, 0, PLACE.height, half, ARCHITRAVE, TRIM);
+const behindRecess = (x: number): Outline => rectangle(x - 0.9, x + 0.9, 0.01, RECESS.spring);
+const windowHole = (x: number): Outline =>
+  archOutline(x, WINDOW.sill, WINDOW.spring, WINDOW.radius);
+
+function archAbove(kit: Kit, x: number): void {
+  const { half, spring, rise } = RECESS;
+  kit.arc(x, spring + 0.06, half - 0.11, rise, ARCHITRAVE, vary(TRIM, { texel: 0.2 }), 12);
+  roundel(kit, x, spring + 0.34, 0.11, 10);
+}
+
+/** Silk over a walnut wainscot, under a blind arch. */
+function place(kit: Kit, x: number): void {
+  const { half, spring } = RECESS;
+  const fine = vary(WALNUT, { texel: 0.3 });
+  kit.box(x - half, x + half, 0.6, spring, 0, SLOT.wallDepth, silk, 'F');
+  kit.box(x - half, x + half, 0, 0.6, 0, SLOT.wallDepth, WALNUT, 'F');
+  kit.box(x - half, x + half, 0, 0.14, 0, 0.028, fine, 'FT');
+  kit.box(x - half, x + half, 0.56, 0.62, 0, 0.03, fine, 'FT');
+  for (const edge of [x - half, x + half])
+    kit.box(edge - 0.02, edge + 0.02, 0, spring, 0, 0.033, fine, 'FLR');
+  kit.box(x - half - 0.04, x + half + 0.04, spring, spring + 0.06, 0, 0.07, fine);
+  archAbove(kit, x);
   kit.place(x, PLACE.width);
+}
+
+/** `side` is -1 on the left and 1 on the right. Each wall has the pilaster at its near end. */
+function wall(
+  kit: Kit,
+  side: number,
+  windows: number[],
+  recesses: number[],
+  furnish: () => void,
+): void {
+  kit.at([side * HALF_WIDTH, 0, 0], -side * QUARTER_TURN, () => {
+    kit.face(
+      rectangle(-HALF_BAY, HALF_BAY, 0, SPRING + 0.05),
+      windows.map(windowHole),
+      0,
+      STONE,
+      recesses.map(behindRecess),
+    );
+    entablature(kit, -HALF_BAY, HALF_BAY, SPRING);
+    pilaster(kit, side * HALF_BAY, SPRING, 0.2);
+    for (const x of windows) tallWindow(kit, x, WINDOW);
+    furnish();
+  });
+}
+
+function floorAndRoof(kit: Kit): void {
+  kit.floor(-HALF_WIDTH, HALF_WIDTH, -HALF_BAY, HALF_BAY, PARQUET);
+  const vault = new Vault(kit, HALF_WIDTH, SPRING, RISE, 16);
+  vault.roof(-HALF_BAY, HALF_BAY, GLASS_FROM, 0.6);
+  vault.mainRib(HALF_BAY, 0.13, 0.26);
+  for (const z of [-0.8, 0.8]) vault.rib(z, 0.05, 0.12);
+  for (const t of [0.2, 0.8]) vault.purlin(t, -HALF_BAY, HALF_BAY);
+  kit.at([0, 0, HALF_BAY], 0, () => vine(kit, vault));
+  globeLamp(kit, [0, 4.75, 0.8], 0.16, [1.7, 1.2, 0.6], SPRING + RISE - 0.1);
+}
+
+function gable(kit: Kit): void {
+  const [sill, spring, radius] = [4.85, 4.95, 0.95];
+  kit.face(GABLE, [archOutline(0, sill, spring, radius)], 0, STONE);
+  archedWindow(kit, 0, sill, spring, radius, { reveal: PLASTER, bars: WHITE, columns: 1, rows: 1 });
+  kit.run(-HALF_WIDTH, SPRING - 0.5, HALF_WIDTH, SPRING - 0.5, CORNICE, TRIM);
+  kit.box(-HALF_WIDTH, HALF_WIDTH, 0, 0.16, 0, 0.008, TRIM, 'F');
+  new Vault(kit, HALF_WIDTH, SPRING, RISE, 16).mainRib(0, 0.125, 0.255);
+  signboard(kit, 'title', 3.68, 3.7, 0.8, 0.01);
+  for (const side of [-1, 1]) pottedTree(kit, side * 1.65, 0.55, 50 + side);
+}
+
+function vestibule(kit: Kit): void {
+  wall(kit, -1, [], [-OFFSET, OFFSET], () => {
+    for (const x of [-OFFSET, OFFSET]) {
+      bookPress(kit, x, RECESS.half, RECESS.spring);
+      archAbove(kit, x);
+    }
+  });
+  wall(kit, 1, [-OFFSET, OFFSET], [], () =>
+    kit.at([-OFFSET, 0, 0.45], 0, () => bench(kit, WALNUT, leather)),
+  );
+  floorAndRoof(kit);
 }
 
 export const corridor: GalleryDesign = {
@@ -38,52 +139,38 @@ export const corridor: GalleryDesign = {
     sun: {
       direction: unit([0.72, 0.68, -0.14]),
       colour: [7.4, 5.4, 3.1],
-      veil: ([x]) => (x < -2.4 ? 0 : 1),
+      // None falls on the paintings, and the roof light is whitewashed.
+      veil: ([x, y]) => (x < -2.1 && y < RECESS.spring + 0.1 ? 0 : y > 2.4 && x < 0 ? 0.2 : 1),
     },
   },
   view: MEADOWS,
-  floor: parquet('2.7 - abs(at.x) - .5'),
+  floor: parquet(`min(${HALF_WIDTH} - abs(at.x) - .5, gridDistance(at.y, ${HALF_BAY * 2}) - .2)`),
   polishedFloor: true,
   bayLength: HALF_BAY * 2,
   nearEnd(kit) {
-    kit.face(GABLE, [], 0, STONE);
-    kit.wayOut();
-    door(kit);
-    kit.entrance(0.6, -1.4, 0.15);
+    kit.at([0, 0, -HALF_BAY], Math.PI, () => vestibule(kit));
+    kit.at([0, 0, -HALF_BAY * 2], 0, () => {
+      gable(kit);
+      kit.wayOut();
+      door(kit);
+    });
+    kit.entrance(0, 3.9, 0.07);
   },
   bay(kit) {
-    kit.floor(-HALF_WIDTH, HALF_WIDTH, -HALF_BAY, HALF_BAY, PARQUET);
-    kit.at([-HALF_WIDTH, 0, 0], QUARTER_TURN, () => {
-      kit.face(WALL, [], 0, STONE);
-      entablature(kit, -HALF_BAY, HALF_BAY, SPRING);
-      pilaster(kit, HALF_BAY, SPRING, 0.22);
-      recess(kit, -1.08);
-      recess(kit, 1.08);
+    wall(kit, -1, [], [-OFFSET, OFFSET], () => [-OFFSET, OFFSET].forEach(x => place(kit, x)));
+    wall(kit, 1, [OFFSET], [-OFFSET], () => {
+      place(kit, -OFFSET);
+      kit.lamp([-OFFSET, 2.1, 1.5], DOOR_FILL);
     });
-    kit.at([HALF_WIDTH, 0, 0], -QUARTER_TURN, () => {
-      kit.face(WALL, [archOutline(1.1, 0.4, 3.14, 0.85)], 0, STONE);
-      entablature(kit, -HALF_BAY, HALF_BAY, SPRING);
-      pilaster(kit, -HALF_BAY, SPRING, 0.22);
-      archedWindow(kit, 1.1, 0.4, 3.14, 0.85, {
-        reveal: PLASTER,
-        bars: WHITE,
-        columns: 3,
-        rows: 5,
-      });
-      kit.arch(1.1, 0.4, 3.14, 0.85, ARCHITRAVE, TRIM);
-      recess(kit, -1.08);
-    });
-    const vault = new Vault(kit, HALF_WIDTH, SPRING, RISE);
-    vault.boards(-HALF_BAY, HALF_BAY, 0, 1);
-    vault.rib(-HALF_BAY, 0.13, 0.26);
-    vault.rib(0, 0.06, 0.13);
-    globeLamp(kit, [0, 4.1, 0], 0.17, [1.6, 1.1, 0.5], SPRING + RISE);
+    floorAndRoof(kit);
   },
   farEnd(kit) {
-    kit.face(GABLE, [], 0, STONE);
-    recess(kit, 0);
+    gable(kit);
+    for (const side of [-1, 1])
+      kit.at([side * HALF_WIDTH, 0, 0], -side * QUARTER_TURN, () => pilaster(kit, 0, SPRING, 0.2));
+    kit.place(0, PLACE.width);
   },
   ornament(kit, variant) {
-    pottedTree(kit, 0, 0.4, variant);
+    pottedTree(kit, 0, 0.36, variant);
   },
 };

@@ -1,5 +1,6 @@
-import { unit, vary, type Kit, type Profile } from '../../kit';
-import { BOARDS, CORNICE, OAK, TRIM } from './materials';
+import { archOutline, vary, type Kit, type Profile } from '../../kit';
+import { archedWindow } from '../../parts/windows';
+import { ARCHITRAVE, CORNICE, PLASTER, TRIM, WHITE } from './materials';
 
 /** The cornice and its dentils, with their top at `top`. */
 export function entablature(kit: Kit, x0: number, x1: number, top: number): void {
@@ -23,7 +24,7 @@ export function pilaster(kit: Kit, x: number, top: number, pedestalDepth: number
     vary(TRIM, { texel: 0.2 }),
   );
   const block = (half: number, y0: number, y1: number, depth: number) =>
-    kit.box(x - half, x + half, y0, y1, 0, depth, TRIM);
+    kit.box(x - half, x + half, y0, y1, 0, depth, TRIM, y0 > 2 ? 'FLRU' : 'FLRT');
   block(0.23, 0, 0.94, pedestalDepth);
   block(0.255, 0, 0.16, pedestalDepth + 0.025);
   block(0.255, 0.94, 1, pedestalDepth + 0.025);
@@ -35,57 +36,30 @@ export function pilaster(kit: Kit, x: number, top: number, pedestalDepth: number
   block(0.27, top - 0.1, top + 0.02, 0.42);
 }
 
-/** An elliptical boarded vault along z, on oak ribs. */
-export class Vault {
-  private readonly timber = vary(OAK, { texel: 0.16, shadow: 'crisp' });
+// prettier-ignore
+const RING: Profile = [[-0.02, 0.01], [0.02, 0.055], [0.05, 0.05], [0.07, 0]];
 
-  constructor(
-    private readonly kit: Kit,
-    private readonly halfWidth: number,
-    private readonly spring: number,
-    private readonly rise: number,
-  ) {}
+export function roundel(kit: Kit, x: number, y: number, radius: number, steps: number): void {
+  kit.arc(x, y, radius, radius, RING, vary(TRIM, { texel: 0.2 }), steps, 0, 2);
+}
 
-  /** `t` runs from 0 at the left springing to 1 at the right. */
-  pointAt(t: number, inset = 0): [number, number] {
-    return [
-      -Math.cos(t * Math.PI) * (this.halfWidth - inset),
-      this.spring + Math.sin(t * Math.PI) * (this.rise - inset),
-    ];
-  }
+/** A plastered arch with a roundel, standing on the picture rail. */
+export function blindArch(kit: Kit, x: number, rail: number, halfWidth: number): void {
+  const rise = 1.08;
+  kit.arc(x, rail + 0.06, halfWidth, rise, ARCHITRAVE, TRIM, 18);
+  kit.face(archOutline(x, rail, rail + 0.06, halfWidth, 18, rise), [], 0.01, PLASTER);
+  roundel(kit, x, rail + 0.58, 0.24, 18);
+}
 
-  boards(z0: number, z1: number, from: number, to: number): void {
-    this.kit.arc(
-      0,
-      this.spring,
-      this.halfWidth,
-      this.rise,
-      [
-        [0, z0],
-        [0, z1],
-      ],
-      BOARDS,
-      Math.ceil((to - from) * 28),
-      from,
-      to,
-    );
-  }
-
-  rib(z: number, half: number, depth: number): void {
-    const section: Profile = [
-      [0, z - half],
-      [0.04 - depth, z - half],
-      [-depth, z - half + 0.04],
-      [-depth, z + half - 0.04],
-      [0.04 - depth, z + half],
-      [0, z + half],
-    ];
-    this.kit.arc(0, this.spring, this.halfWidth, this.rise, section, this.timber, 24);
-  }
-
-  purlin(t: number, z0: number, z1: number): void {
-    const [x, y] = this.pointAt(t, 0.05);
-    const outward = unit([x / this.halfWidth ** 2, (y - this.spring) / this.rise ** 2, 0]);
-    this.kit.bar([x, y, z0], [x, y, z1], 0.12, 0.17, this.timber, outward);
-  }
+/** With its architrave, sill and skirting. */
+export function tallWindow(
+  kit: Kit,
+  x: number,
+  { sill, spring, radius }: Record<'sill' | 'spring' | 'radius', number>,
+): void {
+  const half = radius + 0.14;
+  archedWindow(kit, x, sill, spring, radius, { reveal: PLASTER, bars: WHITE, columns: 3, rows: 5 });
+  kit.arch(x, sill, spring, radius, ARCHITRAVE, TRIM);
+  kit.box(x - half, x + half, sill - 0.07, sill + 0.004, 0, 0.12, TRIM);
+  kit.box(x - half, x + half, 0, 0.16, 0, 0.04, TRIM, 'FLRT');
 }

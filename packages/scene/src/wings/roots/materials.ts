@@ -1,4 +1,4 @@
-import { material, type Profile } from '../../kit';
+import { material, type Material, type Profile } from '../../kit';
 
 export const PLASTER = material(0xe0d5c2, 'plaster');
 export const STONE = material(0xd3c5ac, 'ashlar');
@@ -10,14 +10,33 @@ export const BOARDS = material(0xdcd2c0, 'boards', { texel: 0.13 });
 export const PARQUET = material(0x957352, 'wood', { texel: 0.05 });
 export const GILT_INK = '#f4d48a';
 
-const dressing = (silk: number, leather: number) => ({
-  silk: material(silk, 'cloth'),
-  leather: material(leather, 'leather'),
-});
-export const DRESSINGS = [
-  dressing(0x43584e, 0x7a4c34),
-  dressing(0x6a4440, 0x46523e),
-  dressing(0x445468, 0x8a6a44),
+export interface Dressing {
+  silk: Material;
+  leather: Material;
+  petals: number[];
+  /** What lies on the bench. */
+  leftBehind: 'oranges' | 'books' | 'hat';
+}
+
+export const DRESSINGS: Dressing[] = [
+  {
+    silk: material(0x43584e, 'cloth'),
+    leather: material(0x7a4c34, 'leather'),
+    petals: [0xf2ecdc, 0xf0dc9c],
+    leftBehind: 'oranges',
+  },
+  {
+    silk: material(0x68403e, 'cloth'),
+    leather: material(0x46523e, 'leather'),
+    petals: [0xc8484a, 0xe08a8c],
+    leftBehind: 'books',
+  },
+  {
+    silk: material(0x41526a, 'cloth'),
+    leather: material(0x8a6a44, 'leather'),
+    petals: [0x8490d4, 0xb0a4dc],
+    leftBehind: 'hat',
+  },
 ];
 
 // prettier-ignore

@@ -17,8 +17,9 @@ import { bench, bookcase, cupboard } from '../../parts/joinery';
 import { globeLamp, pictureLight } from '../../parts/lamps';
 import { pottedTree } from '../../parts/plants';
 import { archedWindow } from '../../parts/windows';
+import { clock } from './clock';
 import { door } from './door';
-import { entablature, pilaster, Vault } from './masonry';
+import { blindArch, entablature, pilaster, tallWindow } from './masonry';
 import {
   ARCHITRAVE,
   CORNICE,
@@ -29,10 +30,13 @@ import {
   TRIM,
   WALNUT,
   WHITE,
+  type Dressing,
 } from './materials';
 import { AFTERNOON, MEADOWS } from './outdoors';
 import { parquet } from './parquet';
-import { orangeTree } from './tree';
+import { flowerBed, flowerPot, keepsake } from './props';
+import { orangeTree, treeLabel } from './tree';
+import { Vault } from './vault';
 
 const HALF_WIDTH = 4.5;
 const HALF_LENGTH = 12.6;
@@ -42,7 +46,10 @@ const RISE = 2.7;
 const RAIL = 2.8;
 const BAY_LINES = times(7, i => i * BAY - HALF_LENGTH);
 const BAY_CENTRES = times(6, i => (i + 0.5) * BAY - HALF_LENGTH);
+/** From the entrance, on an upright phone. The first memories hang there. */
+const FIRST_BAY_IN_VIEW = 2;
 const GABLE = archOutline(0, 0, SPRING, HALF_WIDTH + 0.05, 24, RISE + 0.05);
+const WINDOW = { sill: 0.55, spring: 3.14, radius: 0.76 };
 const GLAZING = { reveal: PLASTER, bars: WHITE };
 
 type Span = [number, number];
@@ -99,27 +106,21 @@ function pictureWall(kit: Kit, silk: Material): void {
   BAY_CENTRES.forEach((x, bay) => {
     bookcase(kit, x - 1.85, x + 1.85, WALNUT, 7 + bay);
     hanging(kit, spans[bay], silk);
-    kit.arc(x, RAIL + 0.06, 1.7, 1.08, ARCHITRAVE, TRIM, 24);
-    kit.face(archOutline(x, RAIL, RAIL + 0.06, 1.7, 24, 1.08), [], 0.01, PLASTER);
-    kit.arc(
-      x,
-      3.38,
-      0.24,
-      0.24,
-      [
-        [-0.03, 0.01],
-        [0, 0.03],
-        [0.03, 0.06],
-        [0.07, 0.05],
-        [0.08, 0],
-      ],
-      TRIM,
-      24,
-      0,
-      2,
-    );
-    slots(kit, [x - 1.23, x, x + 1.23], 1.14);
+    blindArch(kit, x, RAIL, 1.7);
   });
+}
+
+const onPictureWall = (kit: Kit, build: () => void): void =>
+  kit.at([-HALF_WIDTH, 0, 0], QUARTER_TURN, build);
+
+function pictureSlots(kit: Kit, centres: number[]): void {
+  onPictureWall(kit, () =>
+    slots(
+      kit,
+      centres.flatMap(x => [x - 1.23, x, x + 1.23]),
+      1.14,
+    ),
+  );
 }
 
 function farWall(kit: Kit, silk: Material): void {
@@ -140,68 +141,55 @@ function farWall(kit: Kit, silk: Material): void {
   );
   cabinets(kit, spans, silk);
   for (const [x0, x1] of spans) kit.run(x0, SPRING - 0.5, x1, SPRING - 0.5, CORNICE, TRIM);
+  for (const x of [-3.1, 3.1]) blindArch(kit, x, RAIL, 1.05);
   for (const x of [-1.15, 1.15]) pottedTree(kit, x, 0.8, 30 + x * 20);
   slots(kit, [-3.5, -2.35, 2.35, 3.5], 1);
 }
 
-function windowWall(kit: Kit, silk: Material): void {
+function windowWall(kit: Kit, dressing: Dressing): void {
   const spans = BAY_CENTRES.flatMap((x): Span[] => [
     [x - 1.9, x - 0.89],
     [x + 0.89, x + 1.9],
   ]);
   longWall(
     kit,
-    BAY_CENTRES.map(x => archOutline(x, 0.55, 3.14, 0.76)),
+    BAY_CENTRES.map(x => archOutline(x, WINDOW.sill, WINDOW.spring, WINDOW.radius)),
     spans.map(behind),
   );
-  cabinets(kit, spans, silk);
+  cabinets(kit, spans, dressing.silk);
   for (const x of BAY_CENTRES) {
-    archedWindow(kit, x, 0.55, 3.14, 0.76, { ...GLAZING, columns: 3, rows: 5 });
-    kit.arch(x, 0.55, 3.14, 0.76, ARCHITRAVE, TRIM);
-    kit.box(x - 0.9, x + 0.9, 0.48, 0.552, 0, 0.12, TRIM);
-    kit.box(x - 0.9, x + 0.9, 0, 0.16, 0, 0.04, TRIM, 'FT');
+    tallWindow(kit, x, WINDOW);
+    flowerPot(kit, x, dressing);
     slots(kit, [x - 1.39, x + 1.39], 0.88);
   }
 }
 
 function doorWall(kit: Kit, silk: Material): void {
   const spans: Span[] = [
-    [-HALF_WIDTH, -1.2],
-    [1.2, HALF_WIDTH],
+    [-HALF_WIDTH, -1.33],
+    [1.33, HALF_WIDTH],
   ];
   kit.face(GABLE, [archOutline(0, 5.05, 5.2, 1.3, 20)], 0, STONE, spans.map(behind));
   archedWindow(kit, 0, 5.05, 5.2, 1.3, { ...GLAZING, columns: 1, rows: 1 }, 20);
   kit.arch(0, 4.7, 5.2, 1.3, ARCHITRAVE, TRIM, 20);
-  kit.run(-HALF_WIDTH, SPRING - 0.5, HALF_WIDTH, SPRING - 0.5, CORNICE, TRIM);
+  entablature(kit, -HALF_WIDTH, HALF_WIDTH, SPRING);
+  for (const side of [-1, 1]) {
+    pilaster(kit, side * 1.14, SPRING, 0.45);
+    blindArch(kit, side * 2.83, RAIL, 1.32);
+  }
+  clock(kit, 3.65);
   kit.wayOut();
   door(kit);
   cabinets(kit, spans, silk);
-  slots(kit, [-3.6, -2.67, -1.75, 1.75, 2.67, 3.6], 0.84);
+  slots(kit, [-3.62, -2.7, -1.78, 1.78, 2.7, 3.62], 0.84);
 }
 
 function roof(kit: Kit): void {
-  const vault = new Vault(kit, HALF_WIDTH, SPRING, RISE);
-  const glassFrom = 0.41;
-  vault.boards(-HALF_LENGTH, HALF_LENGTH, 0, glassFrom);
-  vault.boards(-HALF_LENGTH, HALF_LENGTH, 1 - glassFrom, 1);
-  for (const z of BAY_LINES) vault.rib(z, 0.15, 0.34);
+  const vault = new Vault(kit, HALF_WIDTH, SPRING, RISE, 22);
+  vault.roof(-HALF_LENGTH, HALF_LENGTH, 9 / 22, 0.7);
+  for (const z of BAY_LINES) vault.mainRib(z, 0.15, 0.34);
   for (const z of BAY_CENTRES) for (const offset of [-0.7, 0.7]) vault.rib(z + offset, 0.06, 0.15);
-  for (const t of [0.14, 0.28, glassFrom, 1 - glassFrom, 0.72, 0.86])
-    vault.purlin(t, -HALF_LENGTH, HALF_LENGTH);
-
-  const bars = vary(WHITE, { shadow: 'thin', texel: 0.5 });
-  const [x, y] = vault.pointAt(glassFrom);
-  kit.opening(
-    rectangle(x - 0.05, 0.05 - x, -HALF_LENGTH - 0.1, HALF_LENGTH + 0.1).map(([across, z]) => [
-      across,
-      y,
-      z,
-    ]),
-  );
-  kit.bar([0, y + 0.55, -HALF_LENGTH], [0, y + 0.55, HALF_LENGTH], 0.07, 0.07, bars, [0, 1, 0]);
-  for (let z = 0.35 - HALF_LENGTH; z < HALF_LENGTH; z += 0.7) {
-    for (const side of [-1, 1]) kit.bar([side * x, y, z], [0, y + 0.55, z], 0.05, 0.04, bars);
-  }
+  for (const t of [3, 6, 16, 19]) vault.purlin(t / 22, -HALF_LENGTH, HALF_LENGTH);
 }
 
 export const room: RoomDesign = {
@@ -219,20 +207,27 @@ export const room: RoomDesign = {
   floor: parquet('min(min(4.5 - abs(at.x), 12.6 - abs(at.y)) - .85, length(at) - 2.15)'),
   polishedFloor: true,
   dressings: DRESSINGS.length,
-  build(kit, dressing) {
-    const { silk, leather } = DRESSINGS[dressing];
+  build(kit, variant) {
+    const dressing = DRESSINGS[variant];
+    const { silk, leather } = dressing;
     kit.floor(-HALF_WIDTH, HALF_WIDTH, -HALF_LENGTH, HALF_LENGTH, PARQUET);
-    kit.at([-HALF_WIDTH, 0, 0], QUARTER_TURN, () => pictureWall(kit, silk));
+    onPictureWall(kit, () => pictureWall(kit, silk));
+    pictureSlots(kit, BAY_CENTRES.slice(FIRST_BAY_IN_VIEW));
     kit.at([0, 0, -HALF_LENGTH], 0, () => farWall(kit, silk));
-    kit.at([HALF_WIDTH, 0, 0], -QUARTER_TURN, () => windowWall(kit, silk));
+    kit.at([HALF_WIDTH, 0, 0], -QUARTER_TURN, () => windowWall(kit, dressing));
     kit.at([0, 0, HALF_LENGTH], Math.PI, () => doorWall(kit, silk));
+    pictureSlots(kit, BAY_CENTRES.slice(0, FIRST_BAY_IN_VIEW));
     roof(kit);
     kit.centrepiece(1.42, 0.5, () => {
       orangeTree(kit);
-      for (const z of [-5, 5]) kit.at([0, 0, z], QUARTER_TURN, () => bench(kit, WALNUT, leather));
+      flowerBed(kit, dressing);
+      kit.at([0.06, 0, 1.12], 0.06, () => treeLabel(kit));
+      for (const z of [-5.4, 5.4])
+        kit.at([-0.9, 0, z], QUARTER_TURN, () => bench(kit, WALNUT, leather));
+      kit.at([-0.9, 0, 5.4], QUARTER_TURN, () => keepsake(kit, dressing));
       for (const z of [-8.4, -4.2, 4.2, 8.4])
         for (const x of [-2.6, 2.6]) globeLamp(kit, [x, 3.9, z], 0.17, [0.9, 0.6, 0.28], 6.6);
     });
-    kit.entrance(1.5, 10, 0.26);
+    kit.entrance(0.7, 10.4, 0.27);
   },
 };
