@@ -25,4 +25,6 @@ export const verifyInput = z.union([
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const userChanges = z.object({ displayName: displayNameField, locale: z.enum(LOCALES) }).partial();
+export const userChanges = z
+  .object({ displayName: displayNameField, locale: z.enum(LOCALES) })
+  .partial();

@@ -50,7 +50,11 @@ export const palaceInput = z.object({
 });
 export const palaceChanges = z.object({ name: nameField });
 
-export const wingInput = z.object({ palaceId: idField, theme: z.enum(WING_THEMES), title: nameField.optional() });
+export const wingInput = z.object({
+  palaceId: idField,
+  theme: z.enum(WING_THEMES),
+  title: nameField.optional(),
+});
 export const roomInput = z.object({ wingId: idField, title: nameField });
 
 /** For a wing or a room. `order` is its new place among its siblings, from 0; a corridor takes no place. */
