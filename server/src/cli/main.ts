@@ -33,8 +33,9 @@ const OPTIONS = {
 /** The web build lies beside the folder of the bundled server. */
 const BUILT_WEB_DIR = fileURLToPath(new URL('../web', import.meta.url));
 
+let closing: Promise<void> | undefined;
+
 function onStopSignal(close: () => Promise<void>): void {
-  let closing: Promise<void> | undefined;
   // Under npm, Ctrl-C arrives twice: from the terminal, and passed on by npm.
   const handleSignal = (): void => {
     closing ??= close().finally(() => process.exit());
@@ -76,6 +77,8 @@ async function main(): Promise<void> {
 }
 
 main().catch(error => {
+  // Stopping the demo while it is being filled cuts that work short, which is no fault.
+  if (closing) return;
   if (error instanceof SetupError || error.syscall) process.stderr.write(`${error.message}\n`);
   else if (error.code?.startsWith('ERR_PARSE_ARGS'))
     process.stderr.write(`${error.message.split('. ')[0]}.\n\n${HELP}\n`);

@@ -41,9 +41,20 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+/** Kysely prepares every query anew, which costs more than running most of ours. Values are never in the text. */
+function reuseStatements(database: Sqlite.Database): void {
+  const prepare = database.prepare.bind(database);
+  const statements = new Map<string, Sqlite.Statement>();
+  database.prepare = ((sql: string) => {
+    if (!statements.has(sql)) statements.set(sql, prepare(sql));
+    return statements.get(sql);
+  }) as typeof prepare;
+}
+
 export async function openDatabase(path: string): Promise<Db> {
   const database = new Sqlite(path);
   PRAGMAS.forEach(pragma => database.pragma(pragma));
+  reuseStatements(database);
   const db = new Kysely<Tables>({
     dialect: {
       createDriver: () => new LockingDriver({ database }),

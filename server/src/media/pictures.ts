@@ -21,7 +21,7 @@ sharp.cache(false);
 
 const ENCODERS: Record<PictureSize, (picture: Sharp) => Sharp> = {
   wall: picture => picture.webp({ quality: 66, effort: 3 }),
-  near: picture => picture.webp({ quality: 80, effort: 1 }),
+  near: picture => picture.webp({ quality: 80, effort: 0 }),
   // WebP takes four times as long at this size.
   full: picture => picture.jpeg({ quality: 88 }),
 };
