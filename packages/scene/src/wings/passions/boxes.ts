@@ -14,9 +14,18 @@ import {
 } from '../../kit';
 import { pictureLight } from '../../parts/lamps';
 import { drapes, swags } from './drapes';
-import { bead, entablature, pilaster } from './joinery';
+import { bead, entablature, pilaster, starOutline } from './joinery';
 import { candlelight, sconce } from './lights';
-import { FLAME, GARLANDS, GILT, IVORY, IVORY_TRIM, MIDNIGHT, type Dressing } from './materials';
+import {
+  FILLET,
+  FLAME,
+  GARLANDS,
+  GILT,
+  IVORY,
+  IVORY_TRIM,
+  MIDNIGHT,
+  type Dressing,
+} from './materials';
 import { layPattern } from './patterns';
 import { alongBay, course, LEVEL, SLOT_PITCH, type Bay } from './plan';
 
@@ -44,12 +53,13 @@ export function pictureWall(kit: Kit, bay: Bay, { wall }: Dressing): void {
   // prettier-ignore
   course(kit, bay, [[PICTURE_RAIL + 0.04, 0.03], [LEVEL.soffit + 0.02, 0.03]], IVORY);
   for (const x of times(bay.slots, i => (i - (bay.slots - 1) / 2) * SLOT_PITCH)) {
-    kit.slot(x, SLOT_PITCH - 0.06);
+    kit.slot(x, SLOT_PITCH - 0.1);
     pictureLight(kit, x, SLOT.lamp, GILT);
-    kit.border(x - 0.38, x + 0.38, 0.31, 0.72, bead(DADO_DEPTH, 0.03), GILT);
+    kit.border(x - 0.38, x + 0.38, 0.31, 0.72, bead(DADO_DEPTH, 0.03), FILLET);
+    kit.face(starOutline(x, 0.515, 0.1), [], DADO_DEPTH + 0.008, FILLET);
   }
   // The balcony shades this wall from the chandeliers.
-  kit.lamp([0, 2.1, 2], candlelight(1.25));
+  kit.lamp([0, 2.1, 2], candlelight(1.05));
 }
 
 function balcony(kit: Kit, bay: Bay, { plush }: Dressing): void {
@@ -58,7 +68,7 @@ function balcony(kit: Kit, bay: Bay, { plush }: Dressing): void {
   const band = (profile: Profile, finish: Material) => kit.sweep(bowed, BOW_STEPS, profile, finish);
   const { foot, top, depth } = FRONT;
   // prettier-ignore
-  band([[LEVEL.soffit, 0], [foot - 0.1, depth - 0.08]], IVORY);
+  band([[LEVEL.soffit, 0], [LEVEL.soffit, depth - 0.15], [foot - 0.1, depth - 0.08]], IVORY);
   // prettier-ignore
   band([[foot - 0.1, depth - 0.08], [foot - 0.06, depth + 0.01], [foot, depth]], GILT);
   const belly = (u: number, v: number): Vec3 =>
@@ -77,13 +87,15 @@ function interior(kit: Kit, half: number, { lining }: Dressing): void {
   const [wide, high, deep] = [half * 2, LEVEL.architrave - LEVEL.rail, BOX.depth];
   const corner: Vec3 = [-half, LEVEL.rail, -deep];
   kit.quad(corner, [wide, 0, 0], [0, high, 0], lining);
-  kit.quad(corner, [0, high, 0], [0, 0, deep], lining);
+  kit.quad([-half, LEVEL.rail, 0], [0, 0, -deep], [0, high, 0], lining);
   kit.quad([half, LEVEL.rail, -deep], [0, 0, deep], [0, high, 0], lining);
   kit.quad(corner, [0, 0, deep], [wide, 0, 0], vary(lining, { texel: 0.6 }));
   kit.quad([-half, LEVEL.architrave, -deep], [wide, 0, 0], [0, 0, deep], lining);
-  kit.ball([0, 5.05, -0.62], 0.1, FLAME, 8, 5);
-  kit.rod([0, 5.12, -0.62], [0, LEVEL.architrave, -0.62], 0.012, vary(GILT, { shadow: 'none' }), 4);
-  kit.lamp([0, 5.05, -0.55], [1.5, 1.05, 0.55], 0.42);
+  // prettier-ignore
+  kit.lathe(0, -0.62, [[0, 4.94], [0.07, 4.96], [0.115, 5.01], [0.13, 5.08], [0.1, 5.18]], FLAME, 10, true);
+  // prettier-ignore
+  kit.lathe(0, -0.62, [[0.13, 5.16], [0.1, 5.22], [0.015, 5.3], [0.01, LEVEL.architrave]], FILLET, 6, true);
+  kit.lamp([0, 5.05, -0.62], [1.35, 0.98, 0.55], 0.42);
 }
 
 export function box(kit: Kit, bay: Bay, dressing: Dressing): void {
@@ -96,7 +108,7 @@ export function box(kit: Kit, bay: Bay, dressing: Dressing): void {
     0,
     IVORY,
   );
-  kit.arc(0, spring, half - 0.01, rise - 0.01, bead(0, 0.08), GILT, 12);
+  kit.arc(0, spring, half - 0.01, rise - 0.01, bead(0, 0.08), FILLET, 12);
   interior(kit, half + 0.12, dressing);
   drapes(
     kit,
@@ -129,6 +141,6 @@ export function pier(kit: Kit, { half, mitres: [mitre] }: Bay): void {
     kit.box(-0.21, 0.21, LEDGE.height - 0.05, LEDGE.height + 0.015, 0, 0.5, IVORY_TRIM);
     pilaster(kit, LEDGE.height, LEVEL.soffit + 0.02, 0.15);
     pilaster(kit, LEVEL.rail, LEVEL.architrave, 0.14);
-    sconce(kit, [0, 3.6, FRONT.depth + 0.09], 0.22);
+    sconce(kit, [0, 3.6, FRONT.depth + 0.07], 0.12);
   });
 }

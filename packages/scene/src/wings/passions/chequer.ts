@@ -16,8 +16,8 @@ Look floorAt(vec3 colour, vec2 at, float blur) {
   float luck = hash(vec2(cell.x - cell.y, mod(cell.x + cell.y, 10.)));
   vec2 scale = at / (DIAGONAL * 5.);
   vec4 stone = textureGrad(noiseMap, scale + luck * 9., dFdx(scale), dFdy(scale));
-  vec3 ivory = vec3(.47, .43, .37) * (.74 + .3 * stone.b + .1 * luck);
-  vec3 black = vec3(.03, .032, .048) * (1.7 - 1.1 * stone.b);
+  vec3 ivory = vec3(.53, .5, .45) * (.74 + .3 * stone.b + .1 * luck);
+  vec3 black = vec3(.026, .029, .042) * (1.7 - 1.1 * stone.b);
   float inlay = ${inlay};
   Look look = plain(mix(black, ivory, (.5 + .5 * wave.x * wave.y) * ease(-blur, blur, inlay)));
   look.colour = mix(look.colour, ivory, line(abs(inlay + .17), .035, blur));

@@ -1,10 +1,13 @@
 // The auditorium's night sky, on gilt ribs that rise from every pier to a sun above the stage.
-import { lerp, mix, QUARTER_TURN, toLocal, type Kit, type Vec3 } from '../../kit';
-import { GILT, STARS } from './materials';
+import { lerp, mix, QUARTER_TURN, sub, TAU, toLocal, type Kit, type Vec3 } from '../../kit';
+import { FILLET, GILT, STARS, SUNBURST } from './materials';
 import { layPattern } from './patterns';
 import { LEVEL, STAGE, type Bay } from './plan';
 
-const ROWS = 9;
+const ROWS = 12;
+const ROSE_RADIUS = 1.75;
+/** Half its width. A wider one gets ribs between its edges. */
+const WIDEST_GORE = 3;
 const RISE = LEVEL.crown - LEVEL.cornice;
 
 /** The dome's height at a share of the way from its crown out to the wall. */
@@ -24,25 +27,39 @@ export function gore(kit: Kit, { half, origin }: Bay): void {
     const [from, to] = [place(0, (row - 1) / ROWS), place(0, row / ROWS)];
     unrolled.push(unrolled[row - 1] + Math.hypot(to[1] - from[1], to[2] - from[2]));
   }
-  layPattern(kit, kit.patch(place, 2, ROWS, STARS), (u, v) => [
+  layPattern(kit, kit.patch(place, 1, ROWS, STARS), (u, v) => [
     place(u, v)[0] + origin[0] * 7 + 100,
     unrolled[Math.round(v * ROWS)],
   ]);
-  kit.tube(
-    t => place(0, t * 0.95),
-    t => lerp(0.1, 0.05, t),
-    GILT,
-    4,
-    ROWS,
-    crossing(crown, half),
-  );
+  for (const u of half > WIDEST_GORE ? [0, 1 / 3, 2 / 3] : [0]) {
+    const [x, , z] = sub(crown, place(u, 0));
+    kit.tube(
+      t => place(u, t * (1 - 1 / ROWS)),
+      t => lerp(0.085, 0.05, t),
+      FILLET,
+      4,
+      ROWS - 1,
+      [z, 0, -x],
+    );
+  }
 }
 
-/** Level, and square to the rib from the bay's left end to the crown. */
-const crossing = ([x, , z]: Vec3, half: number): Vec3 => [z, 0, -x - half];
-
+/** The sun from which the great chandelier hangs. */
 export function rose(kit: Kit): void {
-  const y = LEVEL.crown;
-  // prettier-ignore
-  kit.lathe(0, STAGE.z, [[0, y - 0.42], [0.22, y - 0.36], [0.3, y - 0.22], [0.9, y - 0.14], [1, y - 0.2], [1.15, y - 0.14], [1.2, y]], GILT, 20);
+  const y = LEVEL.crown - 0.2;
+  const disc = (u: number, v: number): Vec3 => [
+    v * ROSE_RADIUS * Math.sin(u * TAU),
+    y,
+    v * ROSE_RADIUS * Math.cos(u * TAU),
+  ];
+  kit.at([0, 0, STAGE.z], 0, () => {
+    layPattern(kit, kit.patch(disc, 24, 2, SUNBURST, [0, -1, 0]), (u, v) => [
+      v * 1.25 * Math.sin(u * TAU),
+      v * 1.25 * Math.cos(u * TAU),
+    ]);
+    // prettier-ignore
+    kit.lathe(0, 0, [[ROSE_RADIUS - 0.04, y], [ROSE_RADIUS + 0.04, y - 0.07], [ROSE_RADIUS + 0.14, y], [ROSE_RADIUS + 0.16, y + 0.2]], GILT, 24);
+    // prettier-ignore
+    kit.lathe(0, 0, [[0, y - 0.3], [0.2, y - 0.2], [0.3, y]], GILT, 12, true);
+  });
 }

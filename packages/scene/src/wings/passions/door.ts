@@ -1,15 +1,17 @@
-import { lerp, material, QUARTER_TURN, shade, type Kit, type Vec3 } from '../../kit';
+import { lerp, material, QUARTER_TURN, shade, type Kit, type Vec2, type Vec3 } from '../../kit';
 import { bead } from './joinery';
-import { FINE_GILT, FLAME, GILT, GILT_INK, IVORY, MIDNIGHT } from './materials';
+import { EBONY, FILLET, FINE_GILT, FLAME, GILT, GILT_INK, IVORY, MIDNIGHT } from './materials';
 
 const HALF = 0.7;
 const HEAD = 2.36;
 const LEAF_Z = 0.05;
 const PANE = { foot: 1.08, top: 2.18 };
-const MARQUEE = { half: 0.93, foot: HEAD + 0.06, top: 3.06, z: 0.24 };
+const MARQUEE = { half: 0.95, foot: HEAD + 0.06, top: 3.09, z: 0.24 };
 const BLADE = { x: -0.9, from: 0.32, to: 1.3, foot: 2.56, top: 2.96 };
-const LACQUER = shade(MIDNIGHT, 1.25);
-const AMBER_GLASS = material(0x9c7442, 'glow', { single: true, shadow: 'none' });
+const LACQUER = shade(MIDNIGHT, 1.4);
+const GLASS = [0xb08c58, 0x946a3c].map(hex =>
+  material(hex, 'glow', { single: true, shadow: 'none' }),
+);
 
 /** Its glazing bars fan out from the meeting stile, so that the pair makes a rising sun. */
 function leaf(kit: Kit, side: number): void {
@@ -18,25 +20,39 @@ function leaf(kit: Kit, side: number): void {
   const [inner, outer] = [0.11, HALF - 0.11];
   kit.box(...span(0.005, HALF), 0, HEAD, 0, LEAF_Z, LACQUER, 'F');
   kit.box(...span(0.03, HALF - 0.03), 0.02, 0.17, 0, LEAF_Z + 0.006, GILT, 'F');
-  kit.box(...span(inner, outer), PANE.foot, PANE.top, 0, LEAF_Z + 0.006, AMBER_GLASS, 'F');
+
   kit.border(...span(inner, outer), PANE.foot, PANE.top, bead(LEAF_Z, 0.03), GILT);
   kit.border(...span(inner + 0.02, outer - 0.02), 0.32, 0.8, bead(LEAF_Z, 0.025), GILT);
   const z = LEAF_Z + 0.014;
   const hub: Vec3 = [side * inner, PANE.foot, z];
   // prettier-ignore
-  for (const [x, y] of [[outer, 1.32], [outer, 1.64], [outer, PANE.top], [0.33, PANE.top]])
-    kit.rod(hub, [side * x, y, z], 0.009, LACQUER, 4);
+  const rim: Vec2[] = [[outer, PANE.foot], [outer, 1.32], [outer, 1.64], [outer, PANE.top], [0.33, PANE.top], [inner, PANE.top]];
+  rim.slice(1).forEach(([x, y], i) => {
+    const ray: Vec2[] = [
+      [hub[0], hub[1]],
+      [side * rim[i][0], rim[i][1]],
+      [side * x, y],
+    ];
+    kit.face(ray, [], LEAF_Z + 0.006, GLASS[i % 2]);
+    if (x > inner) kit.rod(hub, [side * x, y, z], 0.008, FINE_GILT, 4);
+  });
   // prettier-ignore
   kit.arc(hub[0], hub[1], 0.001, 0.001, [[0, z + 0.02], [0.17, z + 0.012]], GILT, 5, side < 0 ? 0 : 0.5, side < 0 ? 0.5 : 1);
   kit.rod([side * 0.055, 0.86, 0.1], [side * 0.055, 1.26, 0.1], 0.015, FINE_GILT);
-  kit.box(...span(HALF, HALF + 0.17), 0, HEAD, 0, 0.13, IVORY, 'FLR');
-  kit.box(...span(HALF + 0.06, HALF + 0.11), 0.26, HEAD - 0.08, 0, 0.14, GILT, 'F');
-  kit.box(...span(HALF - 0.01, HALF + 0.19), 0, 0.18, 0, 0.15, MIDNIGHT, 'FLRT');
+  kit.box(...span(HALF, MARQUEE.half), 0, HEAD, 0, 0.13, IVORY, 'FLR');
+  kit.border(
+    ...span(HALF + 0.08, MARQUEE.half - 0.08),
+    0.3,
+    HEAD - 0.12,
+    bead(0.13, 0.022),
+    FILLET,
+  );
+  kit.box(...span(HALF - 0.01, MARQUEE.half + 0.01), 0, 0.18, 0, 0.15, MIDNIGHT, 'FLRT');
 }
 
 function marquee(kit: Kit): void {
   const { half, foot, top, z } = MARQUEE;
-  kit.box(-0.88, 0.88, HEAD, foot, 0, 0.16, IVORY, 'FLRU');
+  kit.box(-half, half, HEAD, foot, 0, 0.17, GILT, 'FLRU');
   kit.box(-half, half, foot, top, 0, z, IVORY);
   kit.box(
     -half + 0.03,
@@ -58,6 +74,7 @@ function marquee(kit: Kit): void {
 /** Two blue leaves with lit panes, under a marquee. */
 export function doorway(kit: Kit): void {
   for (const side of [-1, 1]) leaf(kit, side);
+  kit.box(-0.02, 0.02, 0, HEAD, 0, LEAF_Z - 0.008, EBONY, 'F');
   marquee(kit);
 }
 

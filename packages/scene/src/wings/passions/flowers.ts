@@ -19,9 +19,15 @@ export function flowerStand(kit: Kit, petals: Material, seed: number): void {
     { radius: 0.22, leaves: 70, leafSize: 0.13, greens: GREENS },
     random,
   );
-  for (let rose = 0; rose < 30; rose++) {
-    const [x, y, z] = randomDirection(random);
-    const centre = add([0, 1.52, 0.04], [x, Math.abs(y) * 1.15, z * 0.75], 0.22 + random() * 0.07);
-    kit.ball(centre, 0.036 + random() * 0.014, shade(petals, 0.82 + random() * 0.2), 6, 4);
-  }
+  kit.within({ foliage: true }, () => {
+    for (let rose = 0; rose < 30; rose++) {
+      const [x, y, z] = randomDirection(random);
+      const centre = add(
+        [0, 1.52, 0.04],
+        [x, Math.abs(y) * 1.15, z * 0.75],
+        0.24 + random() * 0.07,
+      );
+      kit.ball(centre, 0.038 + random() * 0.014, shade(petals, 0.75 + random() * 0.2), 6, 4);
+    }
+  });
 }

@@ -11,14 +11,14 @@ import { pictureLight } from '../../parts/lamps';
 import { moulding } from '../../parts/moulding';
 import { EBONY, GILT, MIDNIGHT, SILVER } from './materials';
 
-const SILVER_LEAF = material(0xa4a8b8, 'paint');
+const SILVER_LEAF = material(0xa8a8a6, 'paint');
 
 /** Three steps of silver leaf, with a black line between the outer two. */
 // prettier-ignore
 const STEPS: [Profile, Material][] = [
   [[[0, 0.02], [0.003, 0.04], [0.018, 0.04]], SILVER_LEAF],
   [[[0.018, 0.04], [0.025, 0.056]], SILVER],
-  [[[0.025, 0.056], [0.044, 0.056]], SILVER_LEAF],
+  [[[0.025, 0.056], [0.044, 0.056]], material(0xe4e4dc, 'beaded')],
   [[[0.044, 0.056], [0.051, 0.057]], EBONY],
   [[[0.051, 0.057], [0.058, 0.074]], SILVER],
   [[[0.058, 0.074], [0.075, 0.074]], SILVER_LEAF],

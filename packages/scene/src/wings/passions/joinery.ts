@@ -1,5 +1,13 @@
 // The ivory and gilt architecture that the auditorium and the foyer share.
-import type { Kit, Material, Profile } from '../../kit';
+import {
+  TAU,
+  times,
+  type Kit,
+  type Material,
+  type Outline,
+  type Profile,
+  type Vec2,
+} from '../../kit';
 import { FLUTES, FRIEZE, GILT, IVORY, IVORY_TRIM } from './materials';
 import { layPattern } from './patterns';
 import { alongBay, course, type Span } from './plan';
@@ -7,6 +15,12 @@ import { alongBay, course, type Span } from './plan';
 /** A gilt bead on a surface at `z`. */
 // prettier-ignore
 export const bead = (z: number, width = 0.035): Profile => [[0, z], [width / 2, z + width * 0.6], [width, z]];
+
+export const starOutline = (x: number, y: number, radius: number): Outline =>
+  times(10, (i): Vec2 => {
+    const [angle, reach] = [(i / 10) * TAU, radius * (i % 2 ? 0.42 : 1)];
+    return [x + Math.sin(angle) * reach, y + Math.cos(angle) * reach];
+  });
 
 /** A fluted shaft with a gilt base and a flared capital, about x = 0. */
 export function pilaster(kit: Kit, foot: number, top: number, depth: number, half = 0.15): void {

@@ -10,7 +10,7 @@ import {
   type Kit,
   type Vec3,
 } from '../../kit';
-import { FINE_GILT, FLAME } from './materials';
+import { FILLET, FINE_GILT, FLAME } from './materials';
 import { layPattern, PATTERN } from './patterns';
 
 const UNSHADED = { single: true, shadow: 'none' } as const;
@@ -19,7 +19,7 @@ const CRYSTALS = [0xc8b498, 0x9c94a0, 0xe8d8bc].map(hex => material(hex, 'glow',
 const WAX = material(0xb09c7c, 'glow', UNSHADED);
 
 /** Of warm light, at one metre. */
-export const candlelight = (strength: number): Vec3 => scaled([1, 0.79, 0.54], strength);
+export const candlelight = (strength: number): Vec3 => scaled([1, 0.8, 0.57], strength);
 
 /** A flame or a crystal, from `y` up. */
 function drop(kit: Kit, [x, y, z]: Vec3, size: number, glass = FLAME): void {
@@ -85,13 +85,28 @@ export function chandelier(
           candleArm(kit, [0, tent * 0.42, ring * 0.34], radius * 0.6, candle);
       });
     }
-    kit.lamp([0, 0, 0], candlelight(strength), radius * 1.9);
+    kit.lamp([0, 0, 0], candlelight(strength), radius * 1.45);
   });
 }
 
 /** Two candles on a wall bracket. */
 export function sconce(kit: Kit, at: Vec3, strength: number): void {
-  for (const yaw of [-0.75, 0.75]) kit.at(at, yaw, () => candleArm(kit, [0, 0, 0], 0.2, 0.14));
-  kit.ball(at, 0.045, FINE_GILT, 6, 3);
-  kit.lamp(add(at, [0, 0.22, 0.24]), candlelight(strength), 0.36);
+  for (const yaw of [-0.75, 0.75]) kit.at(at, yaw, () => candleArm(kit, [0, 0, 0], 0.17, 0.12));
+  kit.at(at, 0, () =>
+    kit.arc(
+      0,
+      0,
+      0.001,
+      0.05,
+      [
+        [0, 0.04],
+        [0.05, 0],
+      ],
+      FILLET,
+      8,
+      0,
+      2,
+    ),
+  );
+  kit.lamp(add(at, [0, 0.19, 0.2]), candlelight(strength), 0.3);
 }

@@ -16,10 +16,10 @@ const SHORE_Y = HORIZON_Y + 12;
 const RAIL_Y = HORIZON_Y + 96;
 const LANTERNS = ['#ffd98a', '#ffb27a', '#fff0c8'];
 
-export const MOONLIGHT: Vec3 = [1.7, 2.7, 5];
+export const MOONLIGHT: Vec3 = [1.9, 2.8, 4.4];
 export const NIGHT: Omit<Daylight, 'sun'> = {
   sky: { zenith: [0.35, 0.55, 1.3], horizon: [0.7, 1, 2], ground: [0.2, 0.28, 0.55] },
-  exposure: 1.3,
+  exposure: 1.42,
   haze: [0.3, 0.33, 0.6],
 };
 
@@ -35,7 +35,7 @@ function paintGlow(canvas: Canvas, x: number, y: number, radius: number, colour:
 }
 
 function paintSky(canvas: Canvas, moonX: number, moonY: number, random: Random): void {
-  paintBand(canvas, 0, HORIZON_Y, ['#18245a', '#243a80', '#3c5aa4', '#8088bc']);
+  paintBand(canvas, 0, HORIZON_Y, ['#141e4a', '#1e326c', '#344f94', '#747cb0']);
   for (let star = 0; star < 420; star++) {
     const size = 0.5 + random() ** 3 * 0.9;
     canvas.fillStyle = star % 3 ? '#dfe8ffb0' : '#fff6dc';
@@ -44,7 +44,7 @@ function paintSky(canvas: Canvas, moonX: number, moonY: number, random: Random):
   paintClouds(canvas, 9, '#a8bcf008', random);
   paintGlow(canvas, moonX, moonY, 110, '#bcd0ff');
   canvas.fillStyle = '#fbfaf0';
-  blob(canvas, moonX, moonY, 17, 17.5);
+  blob(canvas, moonX, moonY, 15, 15.5);
   canvas.fillStyle = '#aab4d024';
   for (let sea = 0; sea < 9; sea++)
     blob(canvas, moonX + random() * 18 - 10, moonY + random() * 18 - 10, 4.5, 3.5);
@@ -62,7 +62,7 @@ function paintTown(canvas: Canvas, random: Random): void {
     canvas.fillStyle = house % 2 ? '#222c5e' : '#39407a';
     canvas.fillRect(x, y - tall, tall > 20 ? 4 : 8, tall);
     canvas.fillStyle = LANTERNS[house % 3];
-    canvas.fillRect(x + 1, y - tall + 2, 1.6, 1.8);
+    canvas.fillRect(x + 1, y - tall + 2, 2, 2.2);
     canvas.fillStyle = `${LANTERNS[house % 3]}24`;
     if (y > SHORE_Y - 5) blob(canvas, x, SHORE_Y + 10, 1.2, 5 + random() * 9);
   }
@@ -78,7 +78,7 @@ function paintTerrace(canvas: Canvas): void {
   canvas.fillRect(0, RAIL_Y - 4, width, 13);
   paintBand(canvas, RAIL_Y + 64, height, ['#6672a8', '#3a4678', '#485690']);
   const span = width / 6;
-  const stringAt = (x: number) => HORIZON_Y - 92 + 30 * Math.sin(((x % span) / span) * Math.PI);
+  const stringAt = (x: number) => HORIZON_Y - 56 + 16 * Math.sin(((x % span) / span) * Math.PI);
   canvas.strokeStyle = '#1a2250';
   canvas.beginPath();
   for (let x = 0; x <= width; x += 8) canvas.lineTo(x, stringAt(x));
@@ -96,7 +96,7 @@ export const lakeView = (moonX: number): View => ({
   repeats: 3,
   paint(canvas) {
     const random = seeded(21);
-    paintSky(canvas, moonX * width, HORIZON_Y - 118, random);
+    paintSky(canvas, moonX * width, HORIZON_Y - 80, random);
     paintTown(canvas, random);
     canvas.fillStyle = '#e4ecff70';
     for (let ripple = 0; ripple < 130; ripple++) {

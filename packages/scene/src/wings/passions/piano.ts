@@ -2,7 +2,9 @@
 import {
   lerp,
   material,
-  mix,
+  patterned,
+  scaled,
+  sub,
   times,
   vary,
   type Kit,
@@ -12,23 +14,27 @@ import {
   type Vec3,
 } from '../../kit';
 import { cushion } from '../../parts/joinery';
-import { EBONY, FINE_GILT, GILT } from './materials';
+import { EBONY, FILLET, FINE_GILT } from './materials';
+import { layPattern, PATTERN } from './patterns';
 
 const SPINE = -0.76;
-const [KEYS_X, CASE_X, LID_X] = [-1.22, -0.98, -0.62];
+const [KEYS_X, CASE_X, LID_X, TAIL_X] = [-1.22, -0.98, -0.62, 1.14];
 const [BELLY, KEYBED, RIM] = [0.66, 0.77, 1.02];
+const INLAID_AT = [BELLY + 0.02, RIM - 0.035];
 const LID_ANGLE = 0.62;
 const WHITE_KEYS = 52;
 const KEY_IVORY = material(0xe8e2d2, 'paint', { texel: 0.3 });
 const PAPER = material(0xe6dfcc, 'plaster', { texel: 0.3 });
 const VENEER = material(0x7a4c30, 'wood');
+const LACQUER = patterned(0x1d1b22, PATTERN.lacquer, 0.012);
+const MIRRORING = patterned(0x1d1b22, PATTERN.strings, 0.012);
 const PLATE = material(0xb08c48, 'paint');
 
 /** The case on plan, as [x, z] from the keys along the bent side and round the tail. */
 // prettier-ignore
 const BENT_SIDE: Vec2[] = [
   [CASE_X, 0.76], [LID_X, 0.76], [-0.42, 0.75], [-0.26, 0.69], [-0.12, 0.57], [0.02, 0.41], [0.18, 0.27], [0.38, 0.17],
-  [0.62, 0.12], [0.9, 0.09], [1.12, 0.03], [1.29, -0.1], [1.38, -0.3], [1.38, -0.5], [1.3, -0.68], [1.14, SPINE],
+  [0.62, 0.12], [0.9, 0.09], [1.12, 0.03], [1.29, -0.1], [1.38, -0.3], [1.38, -0.5], [1.3, -0.68], [TAIL_X, SPINE],
 ];
 // prettier-ignore
 const LEG: Profile = [[0.04, 0.07], [0.045, 0.12], [0.075, 0.5], [0.06, 0.54], [0.1, 0.58], [0.1, BELLY]];
@@ -43,17 +49,14 @@ function sheet(
   up: boolean,
   finish: Material,
 ): void {
-  const place = (u: number, v: number): Vec3 => {
-    const [x, z] = pointOf(edge, u);
-    return mix(lift(Math.min(x, 1.13), SPINE), lift(x, z), up ? 1 - v : v);
+  const onPlan = (u: number, v: number): Vec2 => {
+    const [[x, z], out] = [pointOf(edge, u), up ? 1 - v : v];
+    return [lerp(Math.min(x, TAIL_X - 0.01), x, out), lerp(SPINE, z, out)];
   };
-  const [from, to] = [lift(0, 0), lift(0, 1)];
-  const sign = up ? 1 : -1;
-  kit.patch(place, edge.length - 1, 1, finish, [
-    0,
-    sign * (to[2] - from[2]),
-    sign * (from[1] - to[1]),
-  ]);
+  const [, rise, run] = sub(lift(0, 1), lift(0, 0));
+  const normal = scaled([0, run, -rise], up ? 1 : -1);
+  const chart = kit.patch((u, v) => lift(...onPlan(u, v)), edge.length - 1, 1, finish, normal);
+  layPattern(kit, chart, (u, v) => [onPlan(u, v)[0], onPlan(u, v)[1] - SPINE]);
 }
 
 function ribbon(
@@ -67,14 +70,9 @@ function ribbon(
 
 function body(kit: Kit): void {
   const inset = BENT_SIDE.map(([x, z]): Vec2 => [x * 0.965, z * 0.94 - 0.02]);
-  ribbon(kit, BENT_SIDE, (x, z, v) => [x, lerp(BELLY, RIM, v), z], EBONY);
-  for (const y of [BELLY + 0.02, RIM - 0.035])
-    ribbon(
-      kit,
-      BENT_SIDE,
-      (x, z, v) => [x * 1.004, y + v * 0.014, z + 0.005],
-      vary(GILT, { shadow: 'none' }),
-    );
+  ribbon(kit, BENT_SIDE, (x, z, v) => [x, lerp(BELLY, RIM, v), z], LACQUER);
+  for (const y of INLAID_AT)
+    ribbon(kit, BENT_SIDE, (x, z, v) => [x * 1.004, y + v * 0.014, z + 0.005], FILLET);
   kit.patch(
     (u, v) => {
       const [x, z] = pointOf(v ? inset : BENT_SIDE, u);
@@ -87,7 +85,10 @@ function body(kit: Kit): void {
   ribbon(kit, inset, (x, z, v) => [x, lerp(RIM, RIM - 0.1, v), z], VENEER);
   sheet(kit, BENT_SIDE, (x, z) => [x, RIM - 0.08, z], true, PLATE);
   sheet(kit, BENT_SIDE, (x, z) => [x, BELLY, z], false, EBONY);
-  kit.box(CASE_X, 1.14, BELLY, RIM, SPINE, SPINE + 0.04, EBONY, 'FTB');
+  kit.box(CASE_X, TAIL_X, BELLY, RIM, SPINE, SPINE + 0.04, EBONY, 'FT');
+  kit.box(CASE_X, TAIL_X, BELLY, RIM, SPINE, SPINE + 0.04, LACQUER, 'B');
+  for (const y of INLAID_AT)
+    kit.box(CASE_X, TAIL_X, y, y + 0.014, SPINE - 0.005, SPINE, FILLET, 'B');
   kit.box(CASE_X, LID_X, KEYBED, RIM + 0.012, SPINE + 0.004, 0.755, EBONY, 'LRT');
   // prettier-ignore
   for (const [x, z] of [[-0.92, 0.64], [-0.92, -0.64], [1.05, -0.34]]) {
@@ -107,10 +108,10 @@ function lid(kit: Kit): void {
     RIM + (z - SPINE) * Math.sin(LID_ANGLE) + above,
     SPINE + (z - SPINE) * Math.cos(LID_ANGLE),
   ];
-  sheet(kit, edge, raised, false, EBONY);
-  sheet(kit, edge, (x, z) => raised(x, z, 0.035), true, EBONY);
-  ribbon(kit, [[LID_X, SPINE], ...edge], (x, z, v) => raised(x, z, v * 0.035), GILT);
-  kit.rod([-0.3, RIM - 0.02, 0.66], raised(-0.3, 0.55), 0.014, EBONY, 5);
+  sheet(kit, edge, raised, false, MIRRORING);
+  sheet(kit, edge, (x, z) => raised(x, z, 0.035), true, LACQUER);
+  ribbon(kit, [[LID_X, SPINE], ...edge], (x, z, v) => raised(x, z, v * 0.035), EBONY);
+  kit.rod([-0.3, RIM - 0.02, 0.66], raised(-0.3, 0.55), 0.012, FINE_GILT, 5);
 }
 
 function keyboard(kit: Kit): void {

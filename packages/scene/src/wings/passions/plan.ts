@@ -1,8 +1,8 @@
 // The horseshoe: a ring of flat bays from the door round to the proscenium, mirrored about x = 0.
 import { add, mix, type Kit, type Material, type Profile, type Vec3 } from '../../kit';
 
-export const SLOT_PITCH = 1.08;
-const PIERS = 0.5;
+export const SLOT_PITCH = 1.11;
+const PIERS = 0.42;
 const DOOR_BAY = 3.5;
 const DOOR_Z = 11;
 /** The bays of one side from the door on: how many slots each has, and its heading in degrees. */

@@ -4,7 +4,9 @@ import { box, pictureWall, pier } from './boxes';
 import { chequer } from './chequer';
 import { domeHeight, gore, rose } from './dome';
 import { doorway } from './door';
-import { chandelier, sconce } from './lights';
+import { flowerStand } from './flowers';
+import { INSTRUMENTS } from './instruments';
+import { candlelight, chandelier, sconce } from './lights';
 import { DRESSINGS, MARBLE, type Dressing } from './materials';
 import { lakeView, MOONLIGHT, NIGHT } from './night';
 import { PATTERNS } from './patterns';
@@ -12,11 +14,16 @@ import { BAYS, DOORWAY, INSIDE_WALLS, LEVEL, PROSCENIUM, STAGE, type Bay } from 
 import { proscenium, RECESS_DEPTH } from './proscenium';
 import { stage } from './stage';
 
-/** The nearest bay that is in view from the entrance. */
+/** The nearest bay that an upright phone shows from the entrance. */
 const FIRST_BAY = 5;
 const HALF_WIDTH = Math.max(...BAYS.map(({ origin }) => origin[0]));
 
-/** A ring of brass rays round the stage. */
+/** The chequer follows the walls, runs on up to the windows, and leaves a ring round the stage. */
+const INLAY = `min(
+  max(${INSIDE_WALLS} - .95, -boxDistance(at - vec2(0., ${PROSCENIUM.origin[2]}), vec2(3.1, ${RECESS_DEPTH} + .5))),
+  distance(at, vec2(0., ${STAGE.z})) - 3.4)`;
+
+/** Ivory rays in that ring. */
 const RAYS = /* glsl */ `
   vec2 fromStage = at - vec2(0., ${STAGE.z});
   look.colour = mix(look.colour, ivory, inside(starDistance(fromStage, 3.12, 32., .74), blur));`;
@@ -39,14 +46,14 @@ function wallOf(kit: Kit, bay: Bay, dressing: Dressing): void {
 }
 
 function chandeliers(kit: Kit): void {
-  chandelier(kit, [0, 5.75, 0], { radius: 1.15, arms: 16, ceiling: LEVEL.crown, strength: 9 });
+  chandelier(kit, [0, 5.45, 0], { radius: 1.1, arms: 16, ceiling: LEVEL.crown, strength: 8 });
   for (const x of [-3.5, 3.5])
-    for (const z of [-5, 5.6])
-      chandelier(kit, [x, 5.1, z], {
+    for (const z of [-4.2, 4.6])
+      chandelier(kit, [x, 5.7, z], {
         radius: 0.58,
         arms: 8,
         ceiling: domeHeight(0.5),
-        strength: 4,
+        strength: 3.4,
       });
 }
 
@@ -59,8 +66,8 @@ export const room: RoomDesign = {
       veil: ([, y]) => (y < 0.9 ? 1 : 0),
     },
   },
-  view: lakeView(0.492),
-  floor: chequer(`min(${INSIDE_WALLS} - .95, distance(at, vec2(0., ${STAGE.z})) - 3.4)`, RAYS),
+  view: lakeView(0.5455),
+  floor: chequer(INLAY, RAYS),
   polishedFloor: true,
   patterns: PATTERNS,
   dressings: DRESSINGS.length,
@@ -71,12 +78,18 @@ export const room: RoomDesign = {
     for (const bay of [...BAYS.slice(FIRST_BAY), ...BAYS.slice(0, FIRST_BAY)])
       kit.at(bay.origin, bay.yaw, () => wallOf(kit, bay, dressing));
     rose(kit);
+    for (const x of [-2.75, 2.75]) {
+      kit.at([x, 0, PROSCENIUM.origin[2] + 0.05], 0, () =>
+        kit.unbaked([0, 1.5, 0.5], () => flowerStand(kit, dressing.flowers, 3 + x)),
+      );
+    }
     kit.at([0, 0, STAGE.z], 0, () =>
       kit.centrepiece(STAGE.radius, STAGE.height, () => {
-        stage(kit, dressing);
+        stage(kit, dressing, INSTRUMENTS[index]);
         chandeliers(kit);
+        kit.lamp([0, 2.6, 6.6], candlelight(1.6));
       }),
     );
-    kit.entrance(0, 8.2, 0);
+    kit.entrance(-1.5, 8.6, 0.08);
   },
 };

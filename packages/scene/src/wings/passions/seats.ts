@@ -35,16 +35,16 @@ export function chair(kit: Kit, plush: Material, half = 0.25): void {
     return [(half - 0.05) * Math.sin(turn * TAU) * spread, y, -0.21 - (y - SEAT) * 0.16 + out];
   };
   for (const side of [-1, 1]) {
-    kit.patch((u, v) => oval(u * side, v, side * 0.035 * (1 - v * v)), 14, 2, plush);
+    kit.patch((u, v) => oval(u * side, v, side * 0.035 * (1 - v * v)), 18, 2, plush);
     kit.rod([side * half * 0.5, SEAT - 0.03, -0.2], oval(0.5 - side * 0.1, 1, 0), 0.015, FRAME, 4);
     for (const z of [-0.17, 0.17]) kit.lathe(side * half * 0.76, z, LEG, FRAME, 5, true);
   }
   kit.tube(
     t => oval(t, 1, 0),
-    () => 0.02,
+    () => 0.019,
     FRAME,
     4,
-    14,
+    18,
     [0, 0.16, 1],
   );
 }

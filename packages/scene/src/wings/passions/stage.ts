@@ -1,12 +1,12 @@
-import { patterned, TAU, type Kit, type Vec3 } from '../../kit';
+import { patterned, shade, TAU, type Kit, type Vec3 } from '../../kit';
 import { candlelight } from './lights';
-import { FLAME, GILT, IVORY_TRIM, type Dressing } from './materials';
+import { FILLET, FLAME, GILT, IVORY_TRIM, type Dressing } from './materials';
 import { layPattern, PATTERN } from './patterns';
 import { piano } from './piano';
 import { STAGE } from './plan';
 import { chair } from './seats';
 
-const BOARDS = patterned(0xa07c58, PATTERN.boards, 0.012, { texel: 0.06 });
+const BOARDS = patterned(0x927052, PATTERN.boards, 0.012, { texel: 0.06 });
 const STEPS = 36;
 const FOOTLIGHTS = 20;
 const ROW_RADIUS = 4.25;
@@ -36,11 +36,19 @@ function platform(kit: Kit, { curtain }: Dressing): void {
 }
 
 /** About the current origin, with a row of chairs on the side of the door. */
-export function stage(kit: Kit, dressing: Dressing): void {
+export function stage(kit: Kit, dressing: Dressing, instrument: (kit: Kit) => void): void {
   platform(kit, dressing);
-  kit.at([0.15, STAGE.height, 0.1], 0.32, () => piano(kit, dressing.plush));
+  kit.at([0.1, STAGE.height, -0.15], 0.3, () => piano(kit, dressing.plush));
+  kit.at([0.8, STAGE.height, 1.2], -0.5, () => {
+    // The instrument casts no shadow, so a dark mat grounds it.
+    // prettier-ignore
+    kit.lathe(0, -0.05, [[0.5, 0], [0.49, 0.012], [0.46, 0.012]], FILLET, 20);
+    // prettier-ignore
+    kit.lathe(0, -0.05, [[0.46, 0.012], [0, 0.012]], shade(dressing.plush, 0.6), 20);
+    kit.unbaked([0, 0.8, 0.2], () => instrument(kit));
+  });
   // The pool of light.
-  kit.lamp([-0.3, 3, 1.1], [5, 4.3, 3.2]);
+  kit.lamp([-0.3, 3, 1.9], [6.5, 5.6, 4.2]);
   for (const bearing of CHAIR_BEARINGS.flatMap(turn => [-turn, turn]))
     kit.at([0, 0, 0], bearing, () =>
       kit.at([0, 0, ROW_RADIUS], Math.PI, () => chair(kit, dressing.plush)),

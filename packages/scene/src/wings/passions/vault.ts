@@ -1,31 +1,35 @@
 // The promenade's ceiling: a starry sail dome over each bay, between gilt-edged arches.
-import { archOutline, lerp, patterned, type Kit, type Profile, type Vec3 } from '../../kit';
+import { archOutline, TAU, type Kit, type Profile, type Vec3 } from '../../kit';
 import { bead } from './joinery';
-import { GILT, IVORY, STARS } from './materials';
-import { layPattern, PATTERN } from './patterns';
+import { GILT, IVORY, LEAF, STARS, SUNBURST } from './materials';
+import { layPattern } from './patterns';
 
 export const HALF_WIDTH = 2.6;
 export const SPRING = 3.6;
 const ARCH_RISE = 1.4;
-export const CROWN = SPRING + ARCH_RISE * Math.SQRT2;
+export const CROWN = SPRING + ARCH_RISE * 2;
 const STEPS = 12;
-const SUNBURST = patterned(0x2c3866, PATTERN.sunburst, 0.014, { texel: 0.25 });
+const STAR_DENSITY = 1.25;
 
 /** About the current origin, `half` to either end. */
 export function sailDome(kit: Kit, half: number): void {
-  const place = (u: number, v: number): Vec3 => {
-    const [across, along] = [-Math.cos(u * Math.PI), -Math.cos(v * Math.PI)];
-    const y = SPRING + ARCH_RISE * Math.sqrt(Math.max(0, 2 - across ** 2 - along ** 2));
-    return [across * HALF_WIDTH, y, along * half];
+  // One arch slid along another has flat facets, on which the bake leaves no blotches.
+  const place = (u: number, v: number): Vec3 => [
+    -Math.cos(u * Math.PI) * HALF_WIDTH,
+    SPRING + ARCH_RISE * (Math.sin(u * Math.PI) + Math.sin(v * Math.PI)),
+    -Math.cos(v * Math.PI) * half,
+  ];
+  const unrolled = (t: number, reach: number) =>
+    STAR_DENSITY * (ARCH_RISE * t * Math.PI - (reach - ARCH_RISE) * Math.cos(t * Math.PI));
+  layPattern(kit, kit.patch(place, STEPS, STEPS, STARS), (u, v) => [
+    unrolled(u, HALF_WIDTH),
+    unrolled(v, half),
+  ]);
+  const star = (u: number, v: number): Vec3 => {
+    const reach = v * (0.36 + 0.16 * Math.cos(u * TAU * 8));
+    return [reach * Math.sin(u * TAU), CROWN - 0.17 + 0.08 * v, reach * Math.cos(u * TAU)];
   };
-  layPattern(kit, kit.patch(place, STEPS, STEPS, STARS), (u, v) => {
-    const [x, y, z] = place(u, v);
-    // Spreads the stars where the dome is steep, and draws them smaller than in the auditorium.
-    const spread = 1.35 * lerp(1, 1.45, (CROWN - y) / (CROWN - SPRING));
-    return [x * spread + 20, z * spread + 20];
-  });
-  // prettier-ignore
-  kit.lathe(0, 0, [[0, CROWN - 0.16], [0.12, CROWN - 0.08], [0.36, CROWN - 0.07], [0.42, CROWN]], GILT, 12, true);
+  kit.patch(star, 16, 1, LEAF);
 }
 
 /** Fills the arch that a dome leaves on the current wall. */
@@ -40,7 +44,7 @@ export function lunette(kit: Kit, half: number): void {
 /** Across the promenade, at the current origin. */
 export function crossArch(kit: Kit): void {
   const arc = (profile: Profile, finish = IVORY) =>
-    kit.arc(0, SPRING, HALF_WIDTH, ARCH_RISE, profile, finish, 16);
+    kit.arc(0, SPRING, HALF_WIDTH, ARCH_RISE, profile, finish, 20);
   for (const yaw of [0, Math.PI]) {
     kit.at([0, 0, 0], yaw, () => {
       // prettier-ignore
