@@ -1,8 +1,8 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+// All checkouts on a computer share Metro's cache, and a compiled import() holds an absolute path.
+const config = mergeConfig(getDefaultConfig(__dirname), { cacheVersion: __dirname });
+
 // NativeWind's own rem is 14 on phones, which would put all text under our smallest size.
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './global.css',
-  inlineRem: 16,
-});
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
