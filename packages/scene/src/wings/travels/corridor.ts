@@ -7,6 +7,7 @@ import {
   PLACE,
   QUARTER_TURN,
   rectangle,
+  shade,
   SLOT,
   times,
   unit,
@@ -21,7 +22,7 @@ import {
 import { globeLamp } from '../../parts/lamps';
 import { door } from './door';
 import { deckFloor } from './floors';
-import { palm, platformBench } from './furniture';
+import { lifebuoy, palm, platformBench } from './furniture';
 import { column, hoop, railing } from './ironwork';
 import { luggagePile } from './luggage';
 import {
@@ -47,7 +48,7 @@ const RISE = 1.35;
 const CAPITALS = 3.05;
 const SKYLIGHT = 0.9;
 const [LIVERY] = LIVERIES;
-const DECK = material(0x8c7660, 'wood', { texel: 0.07 });
+const DECK = material(0x6c625a, 'wood', { texel: 0.07 });
 const VALANCE = vary(IVORY, { shadow: 'thin', texel: 1.2 });
 // prettier-ignore
 const SURROUND: Profile = [[0, 0], [0, 0.05], [0.11, 0.05], [0.11, 0]];
@@ -106,7 +107,7 @@ function seaSide(kit: Kit, middles: number[]): void {
     for (const x of middles) {
       railing(kit, x - SPAN / 2, x + SPAN / 2, LIVERY, TEAK);
       // prettier-ignore
-      kit.arc(x, CAPITALS, SPAN / 2 - 0.08, EAVES - 0.22 - CAPITALS, [[0.04, -0.03], [0, -0.03], [0, 0.03], [0.04, 0.03]], lattice, 10);
+      kit.arc(x, CAPITALS, SPAN / 2 - 0.08, EAVES - 0.22 - CAPITALS, [[0.04, -0.03], [0, -0.03], [0, 0.03], [0.04, 0.03]], lattice, 12);
     }
   });
   kit.opening(rectangle(-half - 0.05, half + 0.05, 0, EAVES).map(([x, y]) => [x, y, -0.08]));
@@ -117,14 +118,14 @@ function truss(kit: Kit): void {
   const { iron, lattice } = LIVERY;
   const [reach, rise] = [HALF_WIDTH - 0.14, 1.6];
   // prettier-ignore
-  kit.arc(0, CAPITALS, reach, rise, [[0.07, -0.04], [0, -0.04], [0, 0.04], [0.07, 0.04]], lattice, 16);
+  kit.arc(0, CAPITALS, reach, rise, [[0.07, -0.04], [0, -0.04], [0, 0.04], [0.07, 0.04]], lattice, 22);
   hoop(kit, [0, CAPITALS + rise + 0.37, 0], 0.29, 0.04, lattice, 12);
   for (const side of [-1, 1]) {
     kit.bar([side * HALF_WIDTH, EAVES - 0.05, 0], [0, EAVES + RISE - 0.05, 0], 0.12, 0.07, lattice);
     hoop(kit, [side * 0.5, CAPITALS + rise + 0.24, 0], 0.19, 0.03, lattice);
   }
-  column(kit, HALF_WIDTH - 0.1, 0, CAPITALS, vary(iron, { shadow: 'crisp' }), 8);
-  kit.box(HALF_WIDTH - 0.16, HALF_WIDTH - 0.04, CAPITALS, EAVES, -0.06, 0.06, lattice, 'FLB');
+  column(kit, HALF_WIDTH - 0.1, 0, CAPITALS, vary(iron, { shadow: 'crisp' }), 0.66);
+  kit.box(HALF_WIDTH - 0.15, HALF_WIDTH - 0.05, CAPITALS, EAVES, -0.05, 0.05, lattice, 'FLB');
   kit.box(-HALF_WIDTH, 0.1 - HALF_WIDTH, 0, EAVES, -0.06, 0.06, iron, 'FRB');
   kit.box(-HALF_WIDTH, 0.2 - HALF_WIDTH, CAPITALS - 0.1, CAPITALS, -0.09, 0.09, iron, 'FRUB');
 }
@@ -164,18 +165,9 @@ function stretch(kit: Kit, spans: number, places: boolean): void {
   canopy(kit, half);
   for (const z of middles) {
     kit.at([0, 0, z + SPAN / 2], 0, () => truss(kit));
-    kit.lamp([-0.8, 2.9, z], [0.9, 0.62, 0.32]);
+    kit.lamp([-0.8, 2.9, z], [0.8, 0.58, 0.34]);
   }
-  kit.box(
-    -HALF_WIDTH,
-    HALF_WIDTH,
-    0,
-    0.005,
-    half - 0.06,
-    half + 0.06,
-    vary(TEAK, { texel: 0.2 }),
-    'T',
-  );
+  kit.box(-HALF_WIDTH, HALF_WIDTH, 0, 0.005, half - 0.04, half + 0.04, shade(DECK, 0.7), 'T');
   globeLamp(kit, [0, 3.85, half - SPAN], 0.18, [2.2, 1.45, 0.7], CAPITALS + 1.6);
 }
 
@@ -195,13 +187,13 @@ export const corridor: GalleryDesign = {
     ...SUNSET,
     sky: { ...SUNSET.sky, horizon: [2.2, 1.7, 1.35], ground: [1.2, 1.1, 1.15] },
     sun: {
-      direction: unit([0.78, 0.46, -0.42]),
-      colour: [7.6, 4.2, 1.7],
+      direction: unit([0.68, 0.6, -0.42]),
+      colour: [7, 3.7, 1.5],
       // It fades out before it reaches the pictures.
-      veil: ([x, y]) => (x < 0.4 - HALF_WIDTH ? 0.5 * ease(0.6, 0.1, y) : 1),
+      veil: ([x, y]) => ease(0.1, 1.3, x + HALF_WIDTH) * (y > 0.05 ? 0.4 : 1),
     },
   },
-  view: seascape(2, 27),
+  view: seascape(2, 19),
   floor: deckFloor(SPAN * 3),
   polishedFloor: false,
   patterns: PATTERNS,
@@ -209,26 +201,30 @@ export const corridor: GalleryDesign = {
   nearEnd(kit) {
     kit.at([0, 0, -SPAN], Math.PI, () => {
       stretch(kit, 2, false);
-      kit.at([0.42 - HALF_WIDTH, 0, -0.9], QUARTER_TURN, () => platformBench(kit, LIVERY));
-      kit.at([0.36 - HALF_WIDTH, 0, 0.9], QUARTER_TURN, () => luggagePile(kit, 1));
-      kit.at([-HALF_WIDTH, 2.4, -SPAN / 2], QUARTER_TURN, () => nameboard(kit, 'title', 1.8, 0.42));
+      kit.at([0.42 - HALF_WIDTH, 0, -0.3], QUARTER_TURN, () => platformBench(kit, LIVERY));
+      kit.at([0.36 - HALF_WIDTH, 0, 1.35], QUARTER_TURN, () => luggagePile(kit, 1));
+      kit.at([-HALF_WIDTH, 0, SPAN / 2], QUARTER_TURN, () => lifebuoy(kit, [0, 2, 0.07]));
+      kit.at([-HALF_WIDTH, 2, -SPAN / 2], QUARTER_TURN, () => nameboard(kit, 'title', 1.8, 0.42));
     });
     kit.at([0, 0, -SPAN * 2], 0, () => {
       endWall(kit);
-      kit.at([0, 4.3, 0], 0, () => clock(kit, 0.36));
+      kit.at([0, 4.18, 0], 0, () => clock(kit, 0.3));
       kit.wayOut();
       door(kit);
     });
-    kit.entrance(0.7, 2.4, 0.1);
+    kit.entrance(0.3, 3.1, 0.05);
   },
   bay: kit => stretch(kit, 3, true),
   farEnd(kit) {
     endWall(kit);
-    kit.at([0, 4.12, 0], 0, () => nameboard(kit, 'title', 2.9, 0.52));
+    kit.at([0, 0, 0.05], 0, () => truss(kit));
+    kit.at([0, 3.96, 0.02], 0, () => nameboard(kit, 'title', 2.7, 0.44));
     kit.place(0, PLACE.width);
   },
   ornament(kit, variant) {
-    if (variant % 2) kit.at([0, 0, 0.3], 0, () => luggagePile(kit, variant));
-    else kit.at([0, 0, 0.4], 0, () => palm(kit, 2.1, LIVERY.iron, variant));
+    if (variant % 2) {
+      kit.at([0, 0, 0.3], 0, () => luggagePile(kit, variant));
+      lifebuoy(kit, [0, 1.9, 0.08]);
+    } else kit.at([0, 0, 0.4], 0, () => palm(kit, 2.3, LIVERY.iron, variant));
   },
 };

@@ -15,7 +15,7 @@ const HALF = 0.72;
 const HEAD = 2.16;
 const FANLIGHT = { foot: 2.64, rise: 0.36 };
 const LEAF_Z = 0.05;
-const LIT_GLASS = material(0xb98f58, 'glow', { single: true, shadow: 'none' });
+const LIT_GLASS = material(0xb4844a, 'glow', { single: true, shadow: 'none' });
 const VARNISH = shade(TEAK, 1.2);
 // prettier-ignore
 const CASING: Profile = [[0, 0.02], [0, 0.1], [0.06, 0.1], [0.07, 0.13], [0.1, 0.13], [0.1, 0]];

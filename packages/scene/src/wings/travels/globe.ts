@@ -5,7 +5,7 @@ const RADIUS = 1;
 const CENTRE: Vec3 = [0, 2, 0];
 const TILT = 0.41;
 /** In turns: the Atlantic faces the entrance. */
-const SPIN = 0.535;
+const SPIN = 0.5;
 const MAP = patterned(0x5c7478, PATTERN.globe, 0.006, { unitPattern: true });
 const RINGS = vary(BRASS, { texel: 0.25 });
 

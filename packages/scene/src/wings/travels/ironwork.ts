@@ -1,10 +1,10 @@
 import { bezier, lerp, vary, type Kit, type Material, type Profile, type Vec3 } from '../../kit';
 import { globeLamp } from '../../parts/lamps';
-import { FINE_BRASS, type Livery } from './materials';
+import { FLUTED_GILT, type Livery } from './materials';
 
-const LAMPLIGHT: Vec3 = [2.1, 1.35, 0.6];
+const LAMPLIGHT: Vec3 = [1.3, 0.84, 0.38];
 // prettier-ignore
-const PEDESTAL: Profile = [[0.19, 0], [0.19, 0.16], [0.145, 0.22], [0.145, 0.88], [0.17, 0.93], [0.1, 1.04]];
+const PEDESTAL: Profile = [[0.19, 0], [0.19, 0.16], [0.145, 0.22], [0.145, 0.98], [0.17, 1.03], [0.1, 1.14]];
 // prettier-ignore
 const CAPITAL: Profile = [[0.08, 0], [0.115, 0.03], [0.088, 0.07], [0.11, 0.24], [0.19, 0.38]];
 
@@ -15,20 +15,15 @@ export function column(
   z: number,
   top: number,
   iron: Material,
-  sides = 12,
+  girth = 1,
 ): void {
   const neck = top - 0.38;
-  kit.lathe(x, z, PEDESTAL, iron, 8);
+  const slimmed = (profile: Profile, foot = 0): Profile =>
+    profile.map(([radius, y]) => [radius * girth, foot + y]);
+  kit.lathe(x, z, slimmed(PEDESTAL), iron, 8);
   // prettier-ignore
-  kit.lathe(x, z, [[0.1, 1.04], [0.08, neck]], iron, sides);
-  kit.lathe(
-    x,
-    z,
-    CAPITAL.map(([radius, y]) => [radius, neck + y]),
-    FINE_BRASS,
-    10,
-    true,
-  );
+  kit.lathe(x, z, slimmed([[0.1, 1.14], [0.08, neck]]), iron, 10);
+  kit.lathe(x, z, slimmed(CAPITAL, neck), FLUTED_GILT, 10, true);
 }
 
 /** A moulded ring or part of one, `wide` across, standing free about the plane `z`. */
@@ -72,6 +67,11 @@ export function railing(
   for (let i = 1; i < rings * 2; i++) {
     const x = lerp(x0, x1, i / rings / 2);
     kit.box(x - 0.011, x + 0.011, foot, i % 2 ? middle : top, -0.011, 0.011, lattice, 'FLRB');
-    if (i % 2) hoop(kit, [x, (middle + top) / 2, 0], (top - middle) / 2 - 0.02, 0.024, lattice, 8);
+    if (i % 2) {
+      // Flat, to leave triangles for its roundness. The back casts the shadow.
+      const radius = (top - middle) / 2 - 0.008;
+      // prettier-ignore
+      kit.arc(x, (middle + top) / 2, radius, radius, [[-0.024, 0.008], [0, 0.008], [-0.024, -0.008]], lattice, 12, 0, 2);
+    }
   }
 }

@@ -3,6 +3,7 @@ import {
   lerp,
   material,
   mix,
+  shade,
   TAU,
   add,
   type Kit,
@@ -14,7 +15,8 @@ import { FINE_BRASS, SOOT, TEAK } from './materials';
 import { archAt, HALF_WIDTH, RIB_LINES } from './plan';
 
 const silk = (hex: number): Material => material(hex, 'plaster');
-const [CREAM, MADDER, TEAL, OCHRE] = [0xe6d8b8, 0xa04c3a, 0x3f7080, 0xd0a050].map(silk);
+const [CREAM, MADDER, TEAL, OCHRE] = [0xcfc0a0, 0x8c5444, 0x486a76, 0xb89458].map(silk);
+const SILVER = silk(0xc4c8cc);
 const WICKER = material(0x9a7848, 'wood');
 
 /** Hangs from the rib at `z`, `t` of the way up its left (-1) or right (1) half. */
@@ -25,10 +27,10 @@ function hung(kit: Kit, side: number, t: number, z: number, top: number, build: 
 }
 
 // prettier-ignore
-const ENVELOPE: Profile = [[0.16, -2.4], [0.5, -1.95], [0.85, -1.5], [1, -1.05], [0.93, -0.62], [0.7, -0.28], [0.38, -0.07], [0, 0]];
+const ENVELOPE: Profile = [[0.16, -2.35], [0.5, -1.95], [0.82, -1.58], [0.97, -1.25], [1, -0.95], [0.92, -0.6], [0.71, -0.29], [0.38, -0.07], [0, 0]];
 
 function balloon(kit: Kit, radius: number, stripe: Material): void {
-  const gores = 14;
+  const gores = 20;
   for (let gore = 0; gore < gores; gore++) {
     const place = (u: number, v: number): Vec3 => {
       const [out, y] = ENVELOPE[Math.round(v * (ENVELOPE.length - 1))];
@@ -37,6 +39,16 @@ function balloon(kit: Kit, radius: number, stripe: Material): void {
     };
     kit.patch(place, 1, ENVELOPE.length - 1, gore % 2 ? stripe : CREAM);
   }
+  // prettier-ignore
+  const girdles: Profile[] = [[[0.985, -1.25], [1.015, -1.1]], [[0.17, -2.36], [0.27, -2.25]]];
+  for (const girdle of girdles)
+    kit.lathe(
+      0,
+      0,
+      girdle.map(([out, y]) => [out * radius, y * radius]),
+      OCHRE,
+      gores,
+    );
   const [rim, basket] = [-2.85 * radius, 0.19 * radius];
   // prettier-ignore
   kit.lathe(0, 0, [[0, rim - basket * 1.4], [basket * 0.85, rim - basket * 1.4], [basket, rim]], WICKER, 8);
@@ -59,21 +71,24 @@ function balloons(kit: Kit): void {
 
 function airship(kit: Kit): void {
   hung(kit, -1, 0.66, RIB_LINES[3], 5.7, () =>
-    kit.at([0, -0.45, 0], -0.5, () => {
+    kit.at([0, -0.45, 0], 0.15, () => {
       const girth = (t: number) => 0.45 * Math.sqrt(Math.max(0, 1 - (2 * t ** 1.2 - 1) ** 2));
       const nose = (t: number) => (1 - Math.cos(t * Math.PI)) / 2;
-      kit.patch(
-        (u, v) => [
-          lerp(-1.7, 1.5, nose(v)),
-          Math.cos(u * TAU) * girth(nose(v)),
-          Math.sin(u * TAU) * girth(nose(v)),
-        ],
-        14,
-        14,
-        CREAM,
-      );
-      kit.box(-1.65, -1.2, -0.44, 0.44, -0.008, 0.008, MADDER, 'FLRUB');
-      kit.box(-1.65, -1.2, -0.008, 0.008, -0.44, 0.44, MADDER, 'FLRUB');
+      const gores = 16;
+      for (let gore = 0; gore < gores; gore++) {
+        const place = (u: number, v: number): Vec3 => {
+          const [angle, out] = [((gore + u) / gores) * TAU, girth(nose(v))];
+          return [lerp(-1.7, 1.5, nose(v)), Math.cos(angle) * out, Math.sin(angle) * out];
+        };
+        kit.patch(place, 1, 16, gore % 8 === 4 ? TEAL : shade(SILVER, gore % 2 ? 1 : 0.88));
+      }
+      for (let fin = 0; fin < 4; fin++) {
+        const out: Vec3 = [0, Math.cos((fin * TAU) / 4), Math.sin((fin * TAU) / 4)];
+        const place = (u: number, v: number) =>
+          add([lerp(-1.72 + v * 0.08, -0.8 - v * 0.55, u), 0, 0], out, v * 0.52);
+        kit.patch(place, 1, 1, MADDER);
+        kit.patch((u, v) => place(1 - u, v), 1, 1, MADDER);
+      }
       kit.rod([-0.2, -0.52, 0], [0.55, -0.52, 0], 0.075, FINE_BRASS, 8);
       for (const x of [-0.2, 0.55]) kit.ball([x, -0.52, 0], 0.075, FINE_BRASS);
     }),
@@ -81,7 +96,7 @@ function airship(kit: Kit): void {
 }
 
 /** A string of pennants between two points. */
-export function bunting(kit: Kit, from: Vec3, to: Vec3, count: number, sag: number): void {
+function bunting(kit: Kit, from: Vec3, to: Vec3, count: number, sag: number): void {
   const cord = (t: number) => add(mix(from, to, t), [0, -4 * t * (1 - t), 0], sag);
   kit.tube(cord, () => 0.006, SOOT, 4, 10, [0, 1, 0]);
   for (let flag = 0; flag < count; flag++) {

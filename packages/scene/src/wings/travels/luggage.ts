@@ -12,9 +12,7 @@ import {
 import { ledgeTop } from '../../parts/joinery';
 import { FINE_BRASS, PATTERN, TEAK } from './materials';
 
-export const HIDES = [
-  0x8a6242, 0x64432f, 0xa08a66, 0x46584e, 0x744034, 0x7a563a, 0x3e4c5e, 0x94744c,
-];
+const HIDES = [0x8a6242, 0x64432f, 0xa08a66, 0x46584e, 0x744034, 0x7a563a, 0x3e4c5e, 0x94744c];
 const STRAP = material(0x33241a, 'leather', { texel: 0.5 });
 const PLINTH = 0.1;
 
@@ -70,7 +68,7 @@ export function luggageRack(kit: Kit, x0: number, x1: number, seed: number): voi
 }
 
 /** Modelled in full, for where it is seen close or unbaked. It stands at the current origin. */
-export function steamerTrunk(kit: Kit, [long, high, deep]: readonly number[], hex: number): void {
+function steamerTrunk(kit: Kit, [long, high, deep]: readonly number[], hex: number): void {
   const hide = material(hex, 'leather', { texel: 0.12 });
   const [x, z, lid, bevel] = [long / 2, deep / 2, high * 0.7, 0.025];
   kit.box(-x, x, 0, high - bevel, -z, z, hide, 'FLRB');
@@ -116,8 +114,9 @@ export function steamerTrunk(kit: Kit, [long, high, deep]: readonly number[], he
 /** A trunk, a case and a hatbox, about 1 m long and 0.55 deep. */
 export function luggagePile(kit: Kit, seed: number): void {
   const hide = (layer: number) => HIDES[(seed + layer * 3) % HIDES.length];
-  steamerTrunk(kit, [0.98, 0.48, 0.5], hide(0));
-  kit.at([-0.04, 0.485, 0], 0.08, () => steamerTrunk(kit, [0.74, 0.24, 0.42], hide(1)));
+  steamerTrunk(kit, [0.98, 0.42, 0.5], hide(0));
+  kit.at([-0.04, 0.425, 0], 0.08, () => steamerTrunk(kit, [0.74, 0.22, 0.42], hide(1)));
   // prettier-ignore
-  kit.lathe(0.08, 0, [[0.17, 0.73], [0.17, 0.88], [0.18, 0.88], [0.18, 0.93], [0, 0.935]], material(0xb4a384, 'paint', { texel: 0.2 }), 14);
+  kit.lathe(0.08, 0, [[0.16, 0.645], [0.16, 0.77], [0.172, 0.77], [0.172, 0.82], [0, 0.825]], material(0x94805e, 'leather', { texel: 0.2 }), 16);
+  kit.box(0.062, 0.098, 0.645, 0.83, -0.176, 0.176, STRAP, 'FTB');
 }

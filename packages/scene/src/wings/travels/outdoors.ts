@@ -5,10 +5,12 @@ type Canvas = CanvasRenderingContext2D;
 const { width, height } = VIEW_SIZE;
 /** A little above the true horizon, so that the sea shows from the far end of the shed. */
 const SEA_Y = Math.round(HORIZON_Y) - 26;
-const SUN_Y = SEA_Y - 30;
+const SUN_Y = SEA_Y - 24;
+const ZENITH = '#7088b2';
+const DEEP_WATER = '#426482';
 
 export const SUNSET: Omit<Daylight, 'sun'> = {
-  sky: { zenith: [0.5, 0.64, 0.98], horizon: [1.6, 1.2, 0.92], ground: [0.5, 0.5, 0.62] },
+  sky: { zenith: [0.4, 0.56, 0.92], horizon: [1.4, 1.1, 0.92], ground: [0.5, 0.5, 0.62] },
   exposure: 0.95,
   haze: [1, 0.66, 0.44],
 };
@@ -48,15 +50,15 @@ function paintCloudBanks(canvas: Canvas, random: Random): void {
 }
 
 function paintSea(canvas: Canvas, sunX: number, random: Random): void {
-  paintBand(canvas, SEA_Y, height, ['#b9a0a6', '#8490a8', '#62809c', '#4e708e', '#426482']);
+  paintBand(canvas, SEA_Y, height, ['#a094a6', '#7488a4', '#62809c', '#4e708e', DEEP_WATER]);
   canvas.save();
   canvas.beginPath();
   canvas.rect(0, SEA_Y, width, height);
   canvas.clip();
-  glow(canvas, sunX, SEA_Y, 260, 130, '#ffbe88b0');
-  glow(canvas, sunX, SEA_Y, 46, 190, '#ffe0a0d0');
+  glow(canvas, sunX, SEA_Y, 230, 70, '#ffbe8880');
+  glow(canvas, sunX, SEA_Y, 34, 170, '#ffe0a0d0');
   for (let ripple = 0; ripple < 3600; ripple++) {
-    const near = random() ** 1.6;
+    const near = random() ** 1.6 * 0.94;
     const glitter = ripple % 6 === 0;
     const x = glitter ? sunX + (random() - random()) * (30 + near * 90) : random() * width;
     canvas.fillStyle = glitter ? '#fff0c080' : ripple % 2 ? '#2c4c7020' : '#f8ccb024';
@@ -71,6 +73,7 @@ function paintSea(canvas: Canvas, sunX: number, random: Random): void {
   canvas.restore();
 }
 
+const SLOOP = 'M-7 0l-2-3h17l-2 3zM0-4v-21q7 10 8 21zM-1-4v-18l-8 18z';
 /** Outlines as SVG paths about their waterline, placed by their distance from the sun. */
 const SIGHTS = [
   {
@@ -95,27 +98,11 @@ const SIGHTS = [
   {
     x: 190,
     y: 9,
-    colour: '#62586e',
+    colour: '#7c6c82',
     path: 'M-32 0l-4-8h14v-4h8l1-9h4v9h6l1-9h4v9h12v4h18l-3 8zM-27-8v-16h1v16zM22-8v-14h1v14z',
   },
-  {
-    x: -70,
-    y: 26,
-    colour: '#76627a',
-    path: 'M-10 0l-3-4h25l-3 4zM0-5v-30q10 14 11 30zM-2-5v-26l-11 26z',
-  },
-  {
-    x: 330,
-    y: 18,
-    colour: '#f6dcc4',
-    path: 'M-7 0l-2-3h17l-2 3zM0-4v-21q7 10 8 21zM-1-4v-18l-8 18z',
-  },
-  {
-    x: 110,
-    y: -110,
-    colour: '#7c6878',
-    path: 'M0 0q-4-6-10-3q6-1 10 5q4-7 11-7q-7-2-11 5zM30 16q-3-4-7-2q4 0 7 4q3-5 8-5q-5-2-8 3z',
-  },
+  { x: -96, y: 14, colour: '#8c7486', path: SLOOP },
+  { x: 330, y: 18, colour: '#f6dcc4', path: SLOOP },
 ];
 
 /** `bearing` is the sun's, in degrees to the right of -z. Walls must hide its other repeats. */
@@ -125,13 +112,27 @@ export const seascape = (repeats: number, bearing: number): View => ({
     const random = seeded(11);
     const sunX = (0.5 + (bearing / 360) * repeats) * width;
     const squeeze = repeats / Math.PI;
-    paintBand(canvas, 0, SEA_Y, ['#7692c0', '#8a9cc6', '#b4aac6', '#e6b8b0', '#fbc8a0', '#fbc490']);
-    glow(canvas, sunX, SUN_Y, 520 * squeeze, 190, '#ffd9a0d0');
+    paintBand(canvas, 0, SEA_Y, [ZENITH, '#8696be', '#b0a6c2', '#e6b8b0', '#fbc8a0', '#fbc490']);
+    glow(canvas, sunX, SUN_Y, 520 * squeeze, 190, '#ffcc8cc8');
     paintCloudBanks(canvas, random);
-    glow(canvas, sunX, SUN_Y, 120 * squeeze, 90, '#fff2c8f0');
+    glow(canvas, sunX, SUN_Y, 90 * squeeze, 64, '#ffe8b0e0');
     canvas.fillStyle = '#fffdf0';
     blob(canvas, sunX, SUN_Y, 16 * squeeze, 16);
     paintSea(canvas, sunX, random);
+    // The first and last rows are drawn out to the zenith and the nadir, so they must be even.
+    canvas.fillStyle = ZENITH;
+    canvas.fillRect(0, 0, width, 2);
+    canvas.fillStyle = DEEP_WATER;
+    canvas.fillRect(0, height - 2, width, 2);
+    for (let puff = 0; puff < 9; puff++)
+      glow(
+        canvas,
+        sunX + (184 - puff * 8) * squeeze,
+        SEA_Y - 15 - Math.sqrt(puff) * 4,
+        7 + puff * 2,
+        2 + puff * 0.4,
+        '#8c788838',
+      );
     for (const { x, y, colour, path } of SIGHTS) {
       canvas.fillStyle = colour;
       canvas.setTransform(squeeze, 0, 0, 1, sunX + x * squeeze, SEA_Y + y);

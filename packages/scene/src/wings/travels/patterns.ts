@@ -32,9 +32,9 @@ float inland(vec2 at) {
 Look globe(vec2 at, float blur) {
   vec2 degrees = (at - .5) * vec2(360., 180.);
   vec4 rough = noise(at * vec2(4., 2.));
-  float soft = blur * 220., land = inland(degrees) + (rough.g - .5) * 2.4;
-  vec3 sea = mix(srgb(0x2f5468), srgb(0x5d8890), ease(-7., 0., land));
-  vec3 earth = mix(srgb(0xd6bc88), srgb(0xb08a58), ease(.4, .62, rough.r));
+  float soft = blur * 130., land = inland(degrees) + (rough.g - .5) * 2.4;
+  vec3 sea = mix(srgb(0x2c4c62), srgb(0x547c86), ease(-7., 0., land));
+  vec3 earth = mix(srgb(0xc8b488), srgb(0x9c8458), ease(.4, .62, rough.r));
   vec3 colour = mix(sea, earth * (.72 + .28 * ease(0., 2.5, land)), ease(-soft, soft, land));
   colour = mix(colour, srgb(0x40301e), .7 * line(abs(land), .16, soft));
   float grid = min(gridDistance(degrees.x, 15.) * cos(radians(degrees.y)), gridDistance(degrees.y, 15.));
@@ -109,7 +109,7 @@ Look waves(vec2 at, float blur) {
   vec2 p = vec2(fract(at.x / TILE), at.y / TILE) - .5;
   float twist = 5. * max(0., 1. - length(p) / .46), soft = blur / TILE * 2.5;
   float sea = ease(soft, -soft, p.y * cos(twist) + p.x * sin(twist));
-  return Look(mix(srgb(0xd0c4a4), srgb(0x3c6470), sea), .4, vec2(0.), vec3(0.));
+  return Look(mix(srgb(0xb8ae94), srgb(0x3c5c68), sea), .4, vec2(0.), vec3(0.));
 }
 
 Look patternAt(int id, vec3 colour, vec2 at, vec3 place, float blur) {
@@ -118,5 +118,5 @@ Look patternAt(int id, vec3 colour, vec2 at, vec3 place, float blur) {
   if (id == ${PATTERN.dial}) return dial(at * 2. - 1., blur * 2.);
   if (id == ${PATTERN.waves}) return waves(at, blur);
   float stone = ease(-.15, .15, cos((at.x - .5) * 28.27));
-  return plain(mix(srgb(0x8a5a48), srgb(0xd2c3a8), stone) * (.8 + .4 * noise(place.zy + place.x).r));
+  return plain(mix(srgb(0xa0866c), srgb(0xc4b69e), stone) * (.8 + .4 * noise(place.zy + place.x).r));
 }`;

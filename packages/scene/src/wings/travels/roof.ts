@@ -98,6 +98,13 @@ function shed(kit: Kit, livery: Livery): void {
   }
   kit.bar(archAt(1, 0.04, APSE_Z), archAt(1, 0.04, DOOR_WALL_Z), 0.1, 0.1, lattice, UP);
   const edge = archAt(GLASS_FROM)[0] - 0.1;
+  // From the apse one looks out over the ends of the boarding.
+  for (const side of [-1, 1])
+    kit.opening([
+      [side * HALF_WIDTH, SPRING, APSE_Z],
+      [side * (HALF_WIDTH + 0.2), GLASS_HEIGHT + 0.1, APSE_Z],
+      [-side * (edge + 0.2), GLASS_HEIGHT + 0.1, APSE_Z],
+    ]);
   kit.opening(
     rectangle(edge, -edge, APSE_Z, DOOR_WALL_Z + 0.1).map(([x, z]) => [x, GLASS_HEIGHT, z]),
   );

@@ -11,7 +11,7 @@ import {
   type Vec3,
 } from '../../kit';
 import { MARBLE_FLOOR } from './floors';
-import { palm, platformBench, telescope } from './furniture';
+import { palm, platformBench, telescope, trolley } from './furniture';
 import { globe } from './globe';
 import { KEEPSAKES } from './keepsakes';
 import { luggagePile } from './luggage';
@@ -28,14 +28,14 @@ import {
   GLOBE_Z,
   HALF_WIDTH,
   onFacet,
-  RAIL,
   RIB_LINES,
 } from './plan';
 import { roof } from './roof';
 import { bothWays, clock, nameboard } from './signs';
-import { doorWall, pictureFacet, seaFacet, sideBay } from './walls';
+import { doorWall, pictureFacet, seaFacet, sideBay, SILL } from './walls';
 
-const MARBLE = material(0xbcb19c, 'plaster', { texel: 0.07 });
+const SUN = unit([0.12, 0.39, -0.91]);
+const MARBLE = material(0x9d988e, 'plaster', { texel: 0.07 });
 /** The first slots are in this bay of the left wall, where they are seen from the entrance. */
 const FIRST_BAY = 2;
 
@@ -80,27 +80,32 @@ function stationClock(kit: Kit): void {
 function furniture(kit: Kit, livery: Livery): void {
   kit.at([-2.3, 0, 3.9], QUARTER_TURN, () => platformBench(kit, livery));
   kit.at([-2.25, 0, 2.3], QUARTER_TURN - 0.25, () => luggagePile(kit, 0));
-  kit.at([0, 0, -7], Math.PI, () => platformBench(kit, livery));
-  kit.at([0.7, 0, -9.7], -0.6, () => telescope(kit));
+  kit.at([2.55, 0, 2.9], -1.05, () => trolley(kit, livery));
+  kit.at([-0.5, 0, -7.4], Math.PI, () => platformBench(kit, livery));
+  kit.at([-1.5, 0, -9.5], 0.9, () => telescope(kit));
   for (const side of [-1, 1])
-    kit.at([side * 2.55, 0, -9.35], 0, () => palm(kit, 2.7, livery.iron, 3 + side));
+    kit.at([side * 3.05, 0, -9.3], 0, () => palm(kit, 2.4, livery.iron, 3 + side));
+}
+
+/** A golden path down the floor, which fades to the sides and towards the door. None falls on the pictures. */
+function veil([x, y, z]: Vec3): number {
+  if (y > SILL) return 0.11;
+  if (Math.abs(x) > HALF_WIDTH - 0.5 || z > DOOR_WALL_Z - 0.5) return 0;
+  if (y > 0.05) return 0.22;
+  const offPath = Math.abs(x - (SUN[0] / SUN[2]) * (z - APSE_Z + APOTHEM));
+  return lerp(1, 0.08, ease(2.6, 4.6, offPath)) * lerp(1, 0.12, ease(2, 9.5, z));
 }
 
 export const room: RoomDesign = {
   daylight: {
     ...SUNSET,
     sun: {
-      direction: unit([-0.2, 0.36, -0.91]),
-      colour: [9, 4.9, 1.9],
-      // None falls on the pictures, and it fades towards the door.
-      veil: ([x, y, z]) => {
-        const byWall = Math.abs(x) > HALF_WIDTH - 0.2 || z > DOOR_WALL_Z - 0.5;
-        if (y > RAIL) return 0.35;
-        return y > 0.05 && byWall ? 0 : 1 - 0.8 * ease(0, 8, z);
-      },
+      direction: SUN,
+      colour: [15, 7.6, 2.2],
+      veil,
     },
   },
-  view: seascape(3, -11),
+  view: seascape(3, 2),
   floor: MARBLE_FLOOR,
   polishedFloor: true,
   patterns: PATTERNS,
@@ -114,6 +119,10 @@ export const room: RoomDesign = {
     kit.at([0, 0, GLOBE_Z], 0, () => kit.centrepiece(1.1, 0.25, () => globe(kit)));
     kit.within({ layer: 'centrepiece' }, () => furniture(kit, livery));
     kit.unbaked([0, 5, 1], () => KEEPSAKES[dressing](kit));
+    // The sun is behind the globe and passes over the luggage, so both get some light from nowhere.
+    kit.lamp([0.3, 2.8, GLOBE_Z + 3], [2, 1.6, 1.1]);
+    for (const z of [...BAY_CENTRES, APSE_Z - 2])
+      for (const x of [-4.3, 4.3]) kit.lamp([x, 1.3, z], [0.5, 0.36, 0.2]);
     kit.entrance(1.5, 8.2, 0.2);
   },
 };

@@ -32,7 +32,7 @@ import { GLASS_HEIGHT } from './roof';
 
 const SLOT_PITCH = 1.1;
 const FRIEZE = RAIL + 0.1;
-const SILL = FRIEZE + FRIEZE_HEIGHT + 0.07;
+export const SILL = FRIEZE + FRIEZE_HEIGHT + 0.07;
 const LUNETTE = { spring: 3.66, radius: 0.38, steps: 10 };
 // prettier-ignore
 const ARCH_RING: Profile = [[0, -0.16], [0, 0.03], [0.16, 0.03], [0.16, 0]];
