@@ -8,10 +8,11 @@ import { loadText } from '@palace/locales';
 import { meQuery, palacesQuery, roomMemoriesQuery } from '@/lib/api/queries';
 import { pictureQuery } from '@/lib/api/pictures';
 import { queryClient } from '@/lib/api/query-client';
+import { findSite } from '@/lib/palace/sites';
 import { usePreferences } from '@/stores/preferences';
 
 // This entry is small, and asks at once for all that the address will need. Left to the screens,
-// each of these would wait for the one before it.
+// each of these would wait for the one before it. They ask again, and show why if that fails too.
 void import('./mount');
 
 const { locale, prefersList } = usePreferences.getState();
@@ -19,12 +20,24 @@ void loadText(locale);
 void queryClient.prefetchQuery(meQuery);
 void queryClient.prefetchQuery(palacesQuery);
 
-const walk = /^\/app\/(?:rooms\/([\w-]+)|palaces\/[\w-]+\/hall)\/?$/.exec(location.pathname);
-if (walk && !prefersList) void import('@palace/scene');
+const walk = /^\/app\/(?:rooms\/([\w-]+)|palaces\/([\w-]+)\/hall)\/?$/.exec(location.pathname);
+if (walk && !prefersList) void fetchScene(walk[1] ?? walk[2]);
 if (walk?.[1]) void fetchRoom(walk[1]);
 
+async function fetchScene(spaceId: string): Promise<void> {
+  const [scene, palaces] = await Promise.all([
+    import('@palace/scene').catch(() => null),
+    queryClient.fetchQuery(palacesQuery).catch(() => []),
+  ]);
+  const site = findSite(palaces, spaceId);
+  if (site)
+    scene?.preloadSpace(
+      site.room ? (site.room.isCorridor ? 'corridor' : 'room') : 'hall',
+      site.wing?.theme,
+    );
+}
+
 async function fetchRoom(roomId: string): Promise<void> {
-  // The screen asks again, and shows why if that fails too.
   const memories = await queryClient.fetchQuery(roomMemoriesQuery(roomId)).catch(() => []);
   for (const memory of memories) void queryClient.prefetchQuery(pictureQuery(memory.id, 'wall'));
 }

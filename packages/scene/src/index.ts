@@ -1,6 +1,8 @@
 import type { SceneEvent, SceneHandle } from './protocol';
 import { Director } from './visit/director';
 
+export { preloadSpace } from './visit/yard';
+
 /** Fills `container`, which must be positioned, with the palace. Nothing shows until the first `show`. */
 export function mountScene(
   container: HTMLElement,

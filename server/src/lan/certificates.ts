@@ -108,7 +108,7 @@ export async function certifyServer(
       new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
       serversOnly(),
       new x509.SubjectAlternativeNameExtension(
-        names.map(value => ({ type: isIP(value) ? 'ip' : 'dns', value })),
+        names.map((value): x509.JsonGeneralName => ({ type: isIP(value) ? 'ip' : 'dns', value })),
       ),
       await x509.AuthorityKeyIdentifierExtension.create(issuer.publicKey),
     ],

@@ -52,10 +52,7 @@ export class Visit {
     const { walker, site } = this;
     this.plan = plan;
     const ground = new Ground(plan, site.building, site.floor);
-    const placed = ground.arrive(arrival ?? { at: 'pose', pose: walker.pose });
-    const stays =
-      !arrival && placed.x === walker.pose.x && Math.abs(placed.z - walker.pose.z) < 1e-6;
-    walker.reground(ground, stays ? walker.pose : placed);
+    walker.reground(ground, ground.arrive(arrival ?? { at: 'pose', pose: walker.pose }));
     this.refurnish();
     this.hangWallPictures();
   }

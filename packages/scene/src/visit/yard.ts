@@ -2,6 +2,7 @@ import { fetchBake, type Bake } from '../light/bakes';
 import type { Space } from '../protocol';
 import { prepareBuilding, type PreparedBuilding } from '../render/prepared';
 import { layoutHash } from '../space/building';
+import { loadHall, loadWing } from '../space/designs';
 import { planSpace, bakeName, type Plan } from '../space/plan';
 import { FloorMap } from '../walk/floor-map';
 
@@ -21,17 +22,27 @@ function remember<T>(cache: Map<string, T>, key: string, make: () => T): T {
   return value;
 }
 
+const bakes = new Map<string, Promise<Bake>>();
+
+function bakeOf(name: string): Promise<Bake> {
+  const fetching = remember(bakes, name, () => fetchBake(name));
+  fetching.catch(() => bakes.delete(name));
+  return fetching;
+}
+
+/** Starts fetching a design and its light before there is a scene. What fails is met again by `show`. */
+export function preloadSpace(kind: Space['kind'], theme?: string): void {
+  Promise.allSettled([bakeOf(bakeName(kind, theme)), theme ? loadWing(theme) : loadHall()]);
+}
+
 /** Where buildings are fetched and put together ahead of need. Nothing here is on the GPU. */
 export class Yard {
-  private readonly bakes = new Map<string, Promise<Bake>>();
   private readonly sites = new Map<string, Site>();
 
   /** Gives the plan, and the work that is left, which takes long enough to be felt while walking. */
   async fetch(space: Space): Promise<{ plan: Plan; assemble(): Site }> {
     const name = bakeName(space.kind, space.kind === 'hall' ? undefined : space.theme);
-    const fetching = remember(this.bakes, name, () => fetchBake(name));
-    fetching.catch(() => this.bakes.delete(name));
-    const [plan, bake] = await Promise.all([planSpace(space), fetching]);
+    const [plan, bake] = await Promise.all([planSpace(space), bakeOf(name)]);
     const assemble = () =>
       remember(this.sites, plan.buildingKey, () => {
         const building = plan.build();

@@ -124,10 +124,10 @@ export class Ground {
     const fromWayOut = arrival.at === 'door' && station?.frame === this.building.kit.exit;
     if (arrival.at === 'pose' && Object.values(arrival.pose).every(Number.isFinite)) {
       this.follow(arrival.pose);
-      const [x, z] = this.fromBuilding(
-        this.floor.nearestOpen(this.inBuilding([arrival.pose.x, arrival.pose.z])),
-      );
-      return { ...arrival.pose, x, z };
+      const stood: Vec2 = [arrival.pose.x, arrival.pose.z];
+      const [x, z] = this.fromBuilding(this.floor.nearestOpen(this.inBuilding(stood)));
+      // One who has slid along a wall stands just off the open cells.
+      return apart(stood, [x, z]) < 2 * CELL ? arrival.pose : { ...arrival.pose, x, z };
     }
     this.follow({ ...entrance, z: station && !fromWayOut ? station.frame.origin[2] : entrance.z });
     if (!station || fromWayOut) return entrance;
