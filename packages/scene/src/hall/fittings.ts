@@ -6,7 +6,7 @@ import { SURROUND } from './porch';
 import { urn } from './urn';
 
 const LEAF = { half: 0.68, head: 2.4 };
-const DAYLIGHT = material(0xc9b48a, 'glow');
+const DAYLIGHT = material(0xa89468, 'glow');
 
 /** Glazed leaves with daylight behind them and a gilt plus across them. */
 export function newDoor(kit: Kit): void {

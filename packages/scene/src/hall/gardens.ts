@@ -4,12 +4,12 @@ import { blob, HORIZON_Y, paintBand, paintClouds, paintRidge, ridgeLine } from '
 export const NOON: Daylight = {
   sun: {
     direction: unit([0.03, 0.95, 0.3]),
-    colour: [3.4, 2.6, 1.45],
-    // None falls round the doors, which are not baked, nor on the palace's name.
-    veil: ([x, y]) => (y > 5 || (y > 0.02 && y < 3.3 && Math.abs(x) > 1.9) ? 0 : 1),
+    colour: [4.4, 3.15, 1.55],
+    // It keeps to the floor: the doors are not baked, and the palace's name must read.
+    veil: ([x, y]) => (y < (Math.abs(x) < 1.9 ? 0.6 : 0.02) ? 1 : 0),
   },
   sky: { zenith: [2.9, 3.15, 3.6], horizon: [3.4, 3.25, 3], ground: [1.5, 1.55, 1.25] },
-  exposure: 1.2,
+  exposure: 1.08,
   haze: [1.4, 1.28, 1.05],
 };
 

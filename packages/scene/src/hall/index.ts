@@ -8,7 +8,7 @@ import { floor, patterns } from './patterns';
 import { BAY } from './plan';
 
 /** As near the first doors as an upright phone allows, if it is to show both. */
-const ENTRANCE_Z = 6.7;
+const ENTRANCE_Z = 6.77;
 
 export const hall: HallDesign = {
   daylight: NOON,

@@ -8,7 +8,7 @@ export const SASH = material(0xe6e3dc, 'paint');
 export const BLUE = material(0x7898ba, 'plaster', { texel: 0.14 });
 export const LAPIS = material(0x233c5c, 'plaster', { texel: 0.3 });
 export const GILT = material(0xcfae72, 'metal', { texel: 0.8 });
-export const PAVING = material(0xb8b0a2, 'plaster', { texel: 0.07 });
+export const PAVING = material(0xb2a896, 'plaster', { texel: 0.07 });
 
 export const WALLING = patterned(0xd8d0c0, PATTERN.slabs, 0.03, { texel: 0.12 });
 export const CARRARA = patterned(0xdcd6cb, PATTERN.veined, 0.025, { texel: 0.1 });

@@ -39,8 +39,8 @@ export interface Light {
 // prettier-ignore
 const SKIRTING: Profile = [[0, 0.05], [0.42, 0.05], [0.5, 0]];
 // These stand in for the many bounces that light a white room.
-export const VAULT_GLOW: Vec3 = [4, 3.3, 2.3];
-const NAVE_GLOW: Vec3 = [2.2, 2.35, 2.6];
+export const VAULT_GLOW: Vec3 = [4.3, 3.4, 2.1];
+const NAVE_GLOW: Vec3 = [1.9, 2, 2.2];
 const WINDOW_STEPS = 12;
 
 /** A marble wall with arched windows in it. */

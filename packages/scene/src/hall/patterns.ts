@@ -12,13 +12,13 @@ vec3 marble(vec3 colour, vec2 at, float figure) {
 export const floor = /* glsl */ `${MARBLE}
 Look floorAt(vec3 white, vec2 at, float blur) {
   const float BAY = ${BAY}, SLAB = BAY / 6.;
-  vec3 slate = srgb(0x4c6076), rose = srgb(0x94685a), honey = srgb(0xab8f62);
+  vec3 slate = srgb(0x40546a), rose = srgb(0x8a5e50), honey = srgb(0xab8f62);
   // From the middle of the bay, and the same on both sides of it.
   vec2 p = abs(vec2(at.x, mod(at.y, BAY) - BAY / 2.));
   vec2 diagonal = vec2(p.x + p.y, p.x - p.y) / SLAB;
   vec2 wave = sin(diagonal * 3.14159);
   float luck = hash(floor(diagonal) + step(0., at.x) * 7.);
-  vec3 c = mix(white, srgb(0x8c949a), ease(-blur * 3., blur * 3., wave.x * wave.y)) * (.94 + .12 * luck);
+  vec3 c = mix(white, srgb(0x7f878c), ease(-blur * 3., blur * 3., wave.x * wave.y)) * (.94 + .12 * luck);
 
   float border = min(BAY / 2. - p.y, abs(p.x - ${COLUMN_LINE}));
   c = mix(c, slate, ease(.4 + blur, .4 - blur, border));

@@ -2,12 +2,15 @@
 import {
   archOutline,
   lerp,
+  material,
   PLACE,
   QUARTER_TURN,
   rectangle,
+  UP,
   vary,
   type Kit,
   type Material,
+  type Outline,
   type Profile,
   type Vec3,
 } from '../kit';
@@ -23,7 +26,10 @@ export const PORCH_HEIGHT = 3.6;
 const CANOPY = 0.27;
 const PEDIMENT_RISE = 0.54;
 const LAMPLIGHT: Vec3 = [0.8, 0.6, 0.34];
+const SCONCE_LIGHT: Vec3 = [0.75, 0.5, 0.22];
 
+const OPAL = material(0xffdfae, 'glow', { single: true, shadow: 'none' });
+const FINE_GILT = vary(GILT, { shadow: 'none' });
 const TRIM = vary(WHITE, { texel: 0.3 });
 // prettier-ignore
 const SKIRTING: Profile = [[0, 0.04], [0.24, 0.04], [0.3, 0]];
@@ -86,18 +92,43 @@ export function seat(kit: Kit, x: number): void {
     kit.box(leg - 0.08, leg + 0.08, 0, 0.38, 0, 0.38, TRIM, 'FLR');
 }
 
-function flank(kit: Kit, depth: number, seatAt: number | null): void {
-  const half = depth / 2;
-  const panel = seatAt === null ? [] : [archOutline(seatAt, 0.75, 2.25, 0.7, 10)];
-  kit.face(rectangle(-half, half, 0, HEAD), [], 0, WALLING, panel);
-  kit.run(-half, 0, half, 0, SKIRTING, TRIM);
-  if (seatAt === null) return;
-  kit.at([seatAt, 2.25, 0], 0, () =>
-    kit.face(archOutline(0, -1.52, 0, 0.72, 10), [], 0.008, MOSAIC),
+function flank(kit: Kit, depth: number, covered: Outline[]): void {
+  kit.face(rectangle(-depth / 2, depth / 2, 0, HEAD), [], 0, WALLING, covered);
+  kit.run(-depth / 2, 0, depth / 2, 0, SKIRTING, TRIM);
+}
+
+/** The long side, which faces the far end: a seat under a mosaic. */
+function innerFlank(kit: Kit, depth: number, x: number): void {
+  const [sill, spring, radius] = [0.75, 2.2, 0.7];
+  flank(kit, depth, [archOutline(x, sill, spring, radius, 10)]);
+  kit.at([x, spring, 0], 0, () =>
+    kit.face(archOutline(0, sill - spring - 0.02, 0, radius + 0.02, 10), [], 0.008, MOSAIC),
   );
-  kit.arch(seatAt, 0.75, 2.25, 0.7, SURROUND, FINE_WHITE, 10);
-  kit.box(seatAt - 0.88, seatAt + 0.88, 0.67, 0.75, 0, 0.1, FINE_WHITE);
-  seat(kit, seatAt);
+  kit.arch(x, sill, spring, radius, SURROUND, FINE_WHITE, 10);
+  kit.box(x - 0.88, x + 0.88, sill - 0.08, sill, 0, 0.1, FINE_WHITE);
+  seat(kit, x);
+}
+
+// prettier-ignore
+const SCONCE: Profile = [[0, 1.72], [0.03, 1.8], [0.015, 1.9], [0.035, 2.12], [0.085, 2.2]];
+
+/** The short side, which faces the entrance: a lamp on a blue panel. */
+function outerFlank(kit: Kit, depth: number, x: number): void {
+  const [half, foot, head, out] = [0.36, 0.62, 2.86, 0.17];
+  flank(kit, depth, [rectangle(x - half, x + half, foot, head)]);
+  kit.box(x - half, x + half, foot, head, 0, 0.008, BLUE, 'F');
+  kit.border(
+    x - half,
+    x + half,
+    foot,
+    head,
+    SURROUND.map(([aside, z]) => [aside / 2 - 0.01, z * 0.7]),
+    FINE_WHITE,
+  );
+  kit.bar([x, 1.98, 0], [x, 1.98, out], 0.025, 0.04, FINE_GILT, UP);
+  kit.lathe(x, out, SCONCE, FINE_GILT, 6, true);
+  kit.ball([x, 2.3, out], 0.12, OPAL, 10, 6);
+  kit.lamp([x, 2.3, out + 0.1], SCONCE_LIGHT, 0.4);
 }
 
 /** `side` is -1 on the left of the hall and 1 on the right. */
@@ -108,7 +139,7 @@ export function porch(kit: Kit, side: number): void {
     for (const hand of [-1, 1]) {
       const depth = depthOf(hand) + 0.02;
       kit.at([hand * FRONT.half, 0, -depth / 2], hand * QUARTER_TURN, () =>
-        flank(kit, depth, hand === side ? null : -hand * 0.35),
+        hand === side ? outerFlank(kit, depth, -hand * 0.12) : innerFlank(kit, depth, -hand * 0.35),
       );
       column(kit, hand * (FRONT.half - 0.13), 0.15, HEAD, 0.1, ROSE);
     }

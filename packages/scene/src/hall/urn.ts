@@ -20,7 +20,7 @@ export function urn(kit: Kit, variant: number): void {
   flowers(
     kit,
     [0, 1.68, 0],
-    { radius: 0.42, leaves: 70, blooms: 36, bloomSize: 0.17, petals },
+    { radius: 0.42, leaves: 90, blooms: 36, bloomSize: 0.17, petals },
     seeded(variant + 1),
   );
 }

@@ -42,11 +42,16 @@ export function flowers(
   { radius, leaves, blooms, bloomSize, petals }: Bouquet,
   random: Random,
 ): void {
-  foliage(kit, centre, { radius: radius * 0.72, leaves, leafSize: bloomSize * 1.15 }, random);
+  foliage(
+    kit,
+    add(centre, UP, radius * 0.25),
+    { radius: radius * 0.75, leaves, leafSize: bloomSize * 1.15 },
+    random,
+  );
   kit.within({ foliage: true }, () => {
     for (let i = 0; i < blooms; i++) {
       // A golden spiral spreads them evenly.
-      const [rise, angle] = [lerp(1, -0.15, (i + 0.5) / blooms), i * 2.4];
+      const [rise, angle] = [lerp(1, -0.3, (i + 0.5) / blooms), i * 2.4];
       const ring = Math.sqrt(1 - rise * rise);
       const out: Vec3 = [Math.cos(angle) * ring, rise, Math.sin(angle) * ring];
       const facing = unit(add(add(out, randomDirection(random), 0.35), UP, 0.1));

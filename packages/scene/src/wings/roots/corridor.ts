@@ -1,6 +1,7 @@
 // The orangery's long walk: silk-hung recesses, tall windows, and a vine along the ribs.
 import {
   archOutline,
+  BRASS,
   PLACE,
   QUARTER_TURN,
   rectangle,
@@ -10,9 +11,10 @@ import {
   type GalleryDesign,
   type Kit,
   type Outline,
+  type Profile,
   type Vec3,
 } from '../../kit';
-import { bench } from '../../parts/joinery';
+import { bench, panelBead } from '../../parts/joinery';
 import { globeLamp } from '../../parts/lamps';
 import { pottedTree } from '../../parts/plants';
 import { archedWindow } from '../../parts/windows';
@@ -71,6 +73,7 @@ function place(kit: Kit, x: number): void {
   for (const edge of [x - half, x + half])
     kit.box(edge - 0.02, edge + 0.02, 0, spring, 0, 0.033, fine, 'FLR');
   kit.box(x - half - 0.04, x + half + 0.04, spring, spring + 0.06, 0, 0.07, fine);
+  panelBead(kit, x - half + 0.14, x + half - 0.14, 0.25, 0.45, SLOT.wallDepth, WALNUT);
   archAbove(kit, x);
   kit.place(x, PLACE.width);
 }
@@ -85,7 +88,7 @@ function wall(
 ): void {
   kit.at([side * HALF_WIDTH, 0, 0], -side * QUARTER_TURN, () => {
     kit.face(
-      rectangle(-HALF_BAY, HALF_BAY, 0, SPRING + 0.05),
+      rectangle(-HALF_BAY, HALF_BAY, 0, SPRING - 0.46),
       windows.map(windowHole),
       0,
       STONE,
@@ -102,7 +105,7 @@ function floorAndRoof(kit: Kit): void {
   kit.floor(-HALF_WIDTH, HALF_WIDTH, -HALF_BAY, HALF_BAY, PARQUET);
   const vault = new Vault(kit, HALF_WIDTH, SPRING, RISE, 16);
   vault.roof(-HALF_BAY, HALF_BAY, GLASS_FROM, 0.6);
-  vault.mainRib(HALF_BAY, 0.13, 0.26);
+  vault.rib(HALF_BAY, 0.13, 0.26);
   for (const z of [-0.8, 0.8]) vault.rib(z, 0.05, 0.12);
   for (const t of [0.2, 0.8]) vault.purlin(t, -HALF_BAY, HALF_BAY);
   kit.at([0, 0, HALF_BAY], 0, () => vine(kit, vault));
@@ -115,9 +118,16 @@ function gable(kit: Kit): void {
   archedWindow(kit, 0, sill, spring, radius, { reveal: PLASTER, bars: WHITE, columns: 1, rows: 1 });
   kit.run(-HALF_WIDTH, SPRING - 0.5, HALF_WIDTH, SPRING - 0.5, CORNICE, TRIM);
   kit.box(-HALF_WIDTH, HALF_WIDTH, 0, 0.16, 0, 0.008, TRIM, 'F');
-  new Vault(kit, HALF_WIDTH, SPRING, RISE, 16).mainRib(0, 0.125, 0.255);
-  signboard(kit, 'title', 3.68, 3.7, 0.8, 0.01);
-  for (const side of [-1, 1]) pottedTree(kit, side * 1.65, 0.55, 50 + side);
+  new Vault(kit, HALF_WIDTH, SPRING, RISE, 16).rib(0, 0.125, 0.255);
+  signboard(kit, 'title', 3.65, 3.7, 0.76, 0);
+}
+
+// prettier-ignore
+const STANDARD: Profile = [[0.2, 0], [0.19, 0.04], [0.06, 0.12], [0.03, 0.3], [0.05, 0.4], [0.024, 0.5], [0.018, 1.85], [0.04, 1.92], [0.1, 2.02]];
+
+function standardLamp(kit: Kit, x: number, z: number): void {
+  kit.lathe(x, z, STANDARD, vary(BRASS, { texel: 0.4 }), 10, true);
+  globeLamp(kit, [x, 2.14, z], 0.15, [0.7, 0.48, 0.22]);
 }
 
 function vestibule(kit: Kit): void {
@@ -128,7 +138,7 @@ function vestibule(kit: Kit): void {
     }
   });
   wall(kit, 1, [-OFFSET, OFFSET], [], () =>
-    kit.at([-OFFSET, 0, 0.45], 0, () => bench(kit, WALNUT, leather)),
+    kit.at([OFFSET, 0, 0.45], 0, () => bench(kit, WALNUT, leather)),
   );
   floorAndRoof(kit);
 }
@@ -151,6 +161,7 @@ export const corridor: GalleryDesign = {
     kit.at([0, 0, -HALF_BAY], Math.PI, () => vestibule(kit));
     kit.at([0, 0, -HALF_BAY * 2], 0, () => {
       gable(kit);
+      for (const side of [-1, 1]) pottedTree(kit, side * 1.5, 0.55, 50 + side);
       kit.wayOut();
       door(kit);
     });
@@ -168,6 +179,7 @@ export const corridor: GalleryDesign = {
     gable(kit);
     for (const side of [-1, 1])
       kit.at([side * HALF_WIDTH, 0, 0], -side * QUARTER_TURN, () => pilaster(kit, 0, SPRING, 0.2));
+    for (const x of [-1.55, 1.55]) standardLamp(kit, x, 0.4);
     kit.place(0, PLACE.width);
   },
   ornament(kit, variant) {

@@ -79,14 +79,14 @@ export function crown(kit: Kit, fork: Vec3, bark: Material, random: Random): voi
   for (const z of [-1.9, 1.9]) kit.lamp([0.5, 1.7, z], FLOOR_BOUNCE);
   clumps.forEach((clump, i) => {
     const high = i / CLUMPS < random() * 0.7;
-    const fruit = { count: high ? i % 2 : 2, radius: 0.05, skin: ORANGE_PEEL };
+    const fruit = { count: high ? i % 2 : 1 + (i % 2), radius: 0.052, skin: ORANGE_PEEL };
     foliage(
       kit,
       clump,
       {
         radius: lerp(0.42, 0.56, random()),
-        leaves: 62,
-        leafSize: 0.21,
+        leaves: 57,
+        leafSize: 0.215,
         greens: high ? YOUNG : OLD,
         fruit,
       },

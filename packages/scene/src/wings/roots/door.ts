@@ -68,11 +68,11 @@ function fanlight(kit: Kit): void {
 
 /** It hangs below the main sign, so that it hides none of that from the side. */
 function hangingSign(kit: Kit): void {
-  const [x, y, out] = [-HALF - 0.09, 2.39, 0.66];
-  kit.rod([x, y + 0.23, 0.08], [x, y + 0.23, out + 0.52], 0.012, FINE_BRASS, 5);
-  kit.ball([x, y + 0.23, out + 0.53], 0.025, FINE_BRASS, 6, 3);
+  const [x, y, out] = [-HALF - 0.09, 2.45, 0.68];
+  kit.rod([x, y + 0.21, 0.1], [x, y + 0.21, out + 0.52], 0.012, FINE_BRASS, 5);
+  kit.ball([x, y + 0.21, out + 0.53], 0.025, FINE_BRASS, 6, 3);
   for (const z of [out - 0.35, out + 0.35])
-    kit.rod([x, y + 0.16, z], [x, y + 0.23, z], 0.007, FINE_BRASS, 4);
+    kit.rod([x, y + 0.16, z], [x, y + 0.21, z], 0.007, FINE_BRASS, 4);
   for (const side of [-1, 1])
     kit.at([x, 0, out], side * QUARTER_TURN, () => signboard(kit, 'door', y, 0.94, 0.3, 0));
 }

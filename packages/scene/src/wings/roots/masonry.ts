@@ -30,14 +30,13 @@ export function pilaster(kit: Kit, x: number, top: number, pedestalDepth: number
   block(0.255, 0.94, 1, pedestalDepth + 0.025);
   block(0.22, 1, 1.1, 0.2);
   block(0.21, top - 0.78, top - 0.74, 0.18);
-  block(0.22, top - 0.62, top - 0.56, 0.2);
-  block(0.25, top - 0.56, top - 0.5, 0.24);
+  block(0.24, top - 0.6, top - 0.5, 0.24);
   block(0.2, top - 0.5, top - 0.1, 0.26);
   block(0.27, top - 0.1, top + 0.02, 0.42);
 }
 
 // prettier-ignore
-const RING: Profile = [[-0.02, 0.01], [0.02, 0.055], [0.05, 0.05], [0.07, 0]];
+const RING: Profile = [[-0.02, 0.01], [0.035, 0.06], [0.07, 0]];
 
 export function roundel(kit: Kit, x: number, y: number, radius: number, steps: number): void {
   kit.arc(x, y, radius, radius, RING, vary(TRIM, { texel: 0.2 }), steps, 0, 2);
@@ -46,9 +45,9 @@ export function roundel(kit: Kit, x: number, y: number, radius: number, steps: n
 /** A plastered arch with a roundel, standing on the picture rail. */
 export function blindArch(kit: Kit, x: number, rail: number, halfWidth: number): void {
   const rise = 1.08;
-  kit.arc(x, rail + 0.06, halfWidth, rise, ARCHITRAVE, TRIM, 18);
-  kit.face(archOutline(x, rail, rail + 0.06, halfWidth, 18, rise), [], 0.01, PLASTER);
-  roundel(kit, x, rail + 0.58, 0.24, 18);
+  kit.arc(x, rail + 0.06, halfWidth, rise, ARCHITRAVE, TRIM, 16);
+  kit.face(archOutline(x, rail, rail + 0.06, halfWidth, 16, rise), [], 0.01, PLASTER);
+  roundel(kit, x, rail + 0.58, 0.24, 16);
 }
 
 /** With its architrave, sill and skirting. */

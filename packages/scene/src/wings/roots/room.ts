@@ -43,6 +43,8 @@ const HALF_LENGTH = 12.6;
 const BAY = 4.2;
 const SPRING = 4.7;
 const RISE = 2.7;
+/** The cornice covers the rest. */
+const WALL_TOP = SPRING - 0.46;
 const RAIL = 2.8;
 const BAY_LINES = times(7, i => i * BAY - HALF_LENGTH);
 const BAY_CENTRES = times(6, i => (i + 0.5) * BAY - HALF_LENGTH);
@@ -88,7 +90,13 @@ function slots(kit: Kit, xs: number[], width: number): void {
 }
 
 function longWall(kit: Kit, holes: Outline[], covered: Outline[]): void {
-  kit.face(rectangle(-HALF_LENGTH, HALF_LENGTH, 0, SPRING + 0.05), holes, 0, STONE, covered);
+  const behindPilasters = BAY_LINES.slice(1, -1).map(x =>
+    rectangle(x - 0.17, x + 0.17, 0.02, WALL_TOP - 0.03),
+  );
+  kit.face(rectangle(-HALF_LENGTH, HALF_LENGTH, 0, WALL_TOP), holes, 0, STONE, [
+    ...covered,
+    ...behindPilasters,
+  ]);
   entablature(kit, -HALF_LENGTH, HALF_LENGTH, SPRING);
   for (const x of BAY_LINES) pilaster(kit, x, SPRING, 0.45);
 }
@@ -187,7 +195,7 @@ function doorWall(kit: Kit, silk: Material): void {
 function roof(kit: Kit): void {
   const vault = new Vault(kit, HALF_WIDTH, SPRING, RISE, 22);
   vault.roof(-HALF_LENGTH, HALF_LENGTH, 9 / 22, 0.7);
-  for (const z of BAY_LINES) vault.mainRib(z, 0.15, 0.34);
+  for (const z of BAY_LINES) vault.rib(z, 0.15, 0.34);
   for (const z of BAY_CENTRES) for (const offset of [-0.7, 0.7]) vault.rib(z + offset, 0.06, 0.15);
   for (const t of [3, 6, 16, 19]) vault.purlin(t / 22, -HALF_LENGTH, HALF_LENGTH);
 }
@@ -226,8 +234,8 @@ export const room: RoomDesign = {
         kit.at([-0.9, 0, z], QUARTER_TURN, () => bench(kit, WALNUT, leather));
       kit.at([-0.9, 0, 5.4], QUARTER_TURN, () => keepsake(kit, dressing));
       for (const z of [-8.4, -4.2, 4.2, 8.4])
-        for (const x of [-2.6, 2.6]) globeLamp(kit, [x, 3.9, z], 0.17, [0.9, 0.6, 0.28], 6.6);
+        for (const x of [-2.6, 2.6]) globeLamp(kit, [x, 3.9, z], 0.15, [0.9, 0.6, 0.28], 6.6);
     });
-    kit.entrance(0.7, 10.4, 0.27);
+    kit.entrance(0.7, 10.4, 0.255);
   },
 };

@@ -31,8 +31,8 @@ export function orangeTree(kit: Kit): void {
     (t, angle) =>
       (0.2 + 0.24 * Math.exp(-t * 6) - t * 0.03) * (1 + 0.11 * Math.sin(angle * 5 + t * 6)),
     BARK,
-    20,
-    9,
+    15,
+    8,
   );
   for (let root = 0; root < 7; root++) {
     const angle = root * 0.9 + random() * 0.3;

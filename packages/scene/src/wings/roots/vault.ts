@@ -43,11 +43,6 @@ export class Vault {
     }
   }
 
-  mainRib(z: number, half: number, depth: number): void {
-    // prettier-ignore
-    this.arc([[SUNK, z - half], [0.04 - depth, z - half], [-depth, z - half + 0.04], [-depth, z + half - 0.04], [0.04 - depth, z + half], [SUNK, z + half]], TIMBER);
-  }
-
   rib(z: number, half: number, depth: number): void {
     // prettier-ignore
     this.arc([[SUNK, z - half], [-depth, z - half], [-depth, z + half], [SUNK, z + half]], TIMBER);
