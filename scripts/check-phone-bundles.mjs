@@ -6,9 +6,6 @@ import { Failure, ROOT, announce, exitOnFailure, run } from './lib/commands.mjs'
 
 const SAMPLE_COUNT = 50;
 
-// Metro caches in the temporary folder, with absolute paths that break another checkout's build.
-const OWN_TMPDIR = join(ROOT, 'node_modules/.cache/bundling');
-
 /** Stretches from all over the scene's page, of characters that no minifier escapes. */
 function sampleScene() {
   const page = readFileSync(join(ROOT, BUILDS.scene.output), 'utf8');
@@ -22,7 +19,6 @@ function bundle(platform) {
   const folder = join(ROOT, 'out', platform);
   const output = join(folder, 'index.jsbundle');
   mkdirSync(folder, { recursive: true });
-  mkdirSync(OWN_TMPDIR, { recursive: true });
   const args = [
     'node_modules/react-native/cli.js',
     'bundle',
@@ -32,7 +28,7 @@ function bundle(platform) {
     `--bundle-output=${output}`,
     `--assets-dest=${folder}`,
   ];
-  run(process.execPath, args, { env: { ...process.env, TMPDIR: OWN_TMPDIR, TEMP: OWN_TMPDIR } });
+  run(process.execPath, args);
   return readFileSync(output, 'utf8');
 }
 

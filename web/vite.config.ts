@@ -45,7 +45,7 @@ export default defineConfig(({ mode }) => ({
     outDir: inProject('dist/web'),
     emptyOutDir: true,
     // Old tablets stop at this Safari.
-    target: ['safari15.4', 'chrome100', 'firefox100'],
+    target: ['safari15.4', 'chrome100', 'firefox125'],
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 800,
     // Some React Native libraries ship JSX in .js files.

@@ -91,7 +91,7 @@ export class Ground {
   }
 
   /** Facing a station, from as near `standOff` as the floor allows. It must be built. */
-  poseBefore({ frame, standOff: usual }: Station, standOff = usual): Pose {
+  poseBefore({ frame, stop, standOff: usual }: Station, standOff = usual): Pose {
     const before = (aside: number, metres: number) =>
       this.inBuilding(onPlan(toWorld(frame, [aside, 0, metres])));
     const openAt = (metres: number) =>
@@ -103,13 +103,13 @@ export class Ground {
       x,
       z,
       yaw: yawTowards([x, z], onPlan(frame.origin)),
-      rise: CLOSE_RISE,
+      rise: stop.kind === 'door' ? WALKING_RISE : CLOSE_RISE,
       zoom: ease(0.6, 1, metres / usual),
     };
   }
 
   poseAtDoor(station: Station): Pose {
-    return { ...this.poseBefore(station, AT_THE_DOOR), rise: WALKING_RISE };
+    return this.poseBefore(station, AT_THE_DOOR);
   }
 
   /** Also moves the built stretch there. An arrival that is no longer possible leads to the entrance. */

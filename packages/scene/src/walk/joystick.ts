@@ -25,7 +25,7 @@ export class Joystick {
     'inset:0;margin:auto;pointer-events:none;background:rgba(255,248,240,.9);box-shadow:0 2px 8px rgba(0,0,0,.3)',
   );
 
-  constructor(container: HTMLElement, signal: AbortSignal, onMove: () => void) {
+  constructor(container: HTMLElement, signal: AbortSignal, onEngage: () => void) {
     const { base } = this;
     base.dataset.testid = 'joystick';
     base.append(this.knob);
@@ -34,8 +34,9 @@ export class Joystick {
     const follow = ({ pointerId, clientX, clientY }: PointerEvent) => {
       if (!base.hasPointerCapture(pointerId)) return;
       const { left, top, width, height } = base.getBoundingClientRect();
+      const wasIdle = !this.x && !this.y;
       this.tilt((clientX - left - width / 2) / TRAVEL_PX, (top + height / 2 - clientY) / TRAVEL_PX);
-      onMove();
+      if (wasIdle) onEngage();
     };
     base.onpointerdown = event => {
       base.setPointerCapture(event.pointerId);
