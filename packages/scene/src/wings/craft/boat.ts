@@ -6,6 +6,7 @@ import {
   lerp,
   material,
   patterned,
+  scaled,
   shade,
   sub,
   unit,
@@ -21,18 +22,21 @@ const STERN = -2.7;
 const FOREFOOT = 2.15;
 const HALF_BEAM = 1;
 const KEEL = 0.66;
-const STRAKES = 10;
-const PLANKED = 6;
-const PAINTED = 3;
-const RIBS = 17;
+const STRAKES = 11;
+const PLANKED = 7;
+const PAINTED = 4;
+const RIBS = 15;
 const LAP = 0.02;
 const WIDEST = 0.42;
+/** The girth of the rail that carries the thwarts. */
+const RISER = 0.78;
 const SIDES = [-1, 1];
+const AHEAD: Vec3 = [1, 0, 0];
 const ABEAM: Vec3 = [0, 0, 1];
 
-const STEAMED_OAK = material(0xbf9e72, 'wood', { texel: 0.16 });
-const MAHOGANY = material(0x74492f, 'wood', { texel: 0.12 });
-const LARCH = 0xa67e56;
+const STEAMED_OAK = material(0xb4966e, 'wood', { texel: 0.09 });
+const MAHOGANY = material(0x684a38, 'wood', { texel: 0.06 });
+const LARCH = 0xa6845e;
 const planking = (hex: number): Material =>
   patterned(hex, PATTERN.strake, 0.014, { unitPattern: true, texel: 0.07 });
 
@@ -103,41 +107,35 @@ function strake(
   if (course >= PLANKED - 1) kit.patch((u, v) => point(forward(u), 1, v), 18, 1, STEAMED_OAK);
 }
 
+/** A `kit.bar` whose far end is closed. */
+function stick(kit: Kit, from: Vec3, to: Vec3, wide: number, deep: number, wood: Material): void {
+  kit.bar(from, to, wide, deep, wood, AHEAD);
+  const side = unit(cross(AHEAD, sub(to, from)));
+  const corner = add(add(to, side, -wide / 2), AHEAD, -deep / 2);
+  kit.quad(corner, scaled(side, wide), scaled(AHEAD, deep), wood);
+}
+
 function transom(kit: Kit): void {
-  for (const [facing, inset] of [
-    [1, -0.004],
-    [-1, 0.008],
-  ]) {
-    kit.patch(
-      (u, v) => {
-        const [x, y, z] = hull(inset, v, 1, 0.02);
-        return [x, y, z * facing * (2 * u - 1)];
-      },
-      1,
-      8,
-      MAHOGANY,
-    );
+  for (const facing of SIDES) {
+    const place = (u: number, v: number): Vec3 => {
+      const [x, y, z] = hull(0.002 - facing * 0.006, v, 1, 0.04);
+      return [x, y, z * facing * (2 * u - 1)];
+    };
+    const { firstVertex, endVertex } = kit.patch(place, 6, 10, shade(MAHOGANY, 1.25));
+    // Its boards lie level, however it narrows.
+    for (let vertex = firstVertex; vertex < endVertex; vertex++)
+      kit.grain.set([kit.position[vertex * 3 + 2], kit.position[vertex * 3 + 1]], vertex * 2);
   }
-  kit.bar(hull(0.002, 1, -1, 0.03), hull(0.002, 1, 1, 0.03), 0.09, 0.05, MAHOGANY, UP);
+  const [x, y, half] = hull(0.002, 1, 1, 0.05);
+  kit.box(x - 0.05, x + 0.05, y - 0.02, y + 0.04, -half, half, MAHOGANY, 'FLRTUB');
 }
 
 function clamp(kit: Kit, along: number, side: number): void {
   const [x, y, z] = hull(along, PLANKED / STRAKES, side);
-  kit.bar(
-    [x, y - 0.13, z + side * 0.03],
-    [x, y + 0.2, z + side * 0.12],
-    0.04,
-    0.035,
-    tiny(DARK_OAK),
-  );
-  kit.bar(
-    [x, y - 0.06, z - side * 0.09],
-    [x, y + 0.2, z - side * 0.01],
-    0.04,
-    0.035,
-    tiny(DARK_OAK),
-  );
-  kit.rod([x, y + 0.1, z - side * 0.08], [x, y + 0.07, z + side * 0.17], 0.009, tiny(IRON), 4);
+  const at = (up: number, out: number): Vec3 => [x, y + up, z + side * out];
+  stick(kit, at(-0.11, 0.02), at(0.17, 0.11), 0.032, 0.04, tiny(DARK_OAK));
+  stick(kit, at(-0.05, -0.07), at(0.19, 0), 0.032, 0.04, tiny(DARK_OAK));
+  kit.rod(at(0.11, -0.07), at(0.06, 0.14), 0.008, tiny(IRON), 4);
 }
 
 /** Across the current z axis, with its top at `height`. */
@@ -192,17 +190,20 @@ export function boat(kit: Kit, paint: number): void {
       bent(
         kit,
         t => hull(rib / (RIBS + 1.2), lerp(0.12, 1.07, t), side, -0.02),
-        [1, 0, 0],
+        AHEAD,
         0.05,
         0.036,
         STEAMED_OAK,
         7,
       );
     bent(kit, t => hull(t, 0.985, side, 0.02), UP, 0.07, 0.045, MAHOGANY, 18);
+    bent(kit, t => hull(t * 0.9, RISER, side, -0.055), UP, 0.05, 0.035, BEECH, 14);
     for (const along of [0.42, 0.56, 0.7, 0.82]) clamp(kit, along, side);
   }
-  for (const along of [0.2, 0.45, 0.7])
-    kit.bar(hull(along, 0.78, -1, -0.03), hull(along, 0.78, 1, -0.03), 0.24, 0.04, BEECH, UP);
+  for (const along of [0.2, 0.45, 0.7]) {
+    const [x, y, half] = hull(along, RISER, 1, -0.06);
+    kit.box(x - 0.11, x + 0.11, y + 0.02, y + 0.06, -half, half, BEECH, 'FLRTUB');
+  }
   for (const x of [-1.6, 1.3]) {
     trestle(kit, x, KEEL - 0.12, 0.85);
     const along = (x - STERN) / (FOREFOOT + 0.45 - STERN);
@@ -213,7 +214,7 @@ export function boat(kit: Kit, paint: number): void {
         0.06,
         0.07,
         BEECH,
-        [1, 0, 0],
+        AHEAD,
       );
   }
 }

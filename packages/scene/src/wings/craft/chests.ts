@@ -24,7 +24,7 @@ const FRONT = LEDGE.depth - 0.025;
 const STILE = 0.03;
 const { planDrawers, smallDrawers, rolledPlans } = PATTERN;
 const FRONTS = [planDrawers, rolledPlans, planDrawers, planDrawers, smallDrawers].map(id =>
-  patterned(0x78624c, id, 0.009, { unitPattern: true, texel: 0.14 }),
+  patterned(0x7a6046, id, 0.009, { unitPattern: true, texel: 0.14 }),
 );
 
 /** The wall that `chestsAndBoard` hides. */

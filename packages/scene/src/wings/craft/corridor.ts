@@ -1,6 +1,7 @@
 // The rope walk: one tooth of the roof a bay, boards on the west side and tall windows on the east.
 import {
   material,
+  patterned,
   PLACE,
   QUARTER_TURN,
   rectangle,
@@ -10,12 +11,14 @@ import {
 } from '../../kit';
 import { millWindow, pier, PIER_HALF, windowHole, type MillWindow } from './brickwork';
 import { board, type Span } from './chests';
-import { door } from './door';
+import { geranium } from './comforts';
+import { doorway } from './door';
+import { endGrain } from './floor';
 import { drawingBoard, oar, ropeHank, signboard, workbench } from './furniture';
-import { pendant } from './lamps';
+import { pendant, skyFill } from './lamps';
 import { DARK_OAK, DRESSINGS, END_GRAIN, OAK, WHITEWASH } from './materials';
 import { CANAL, MORNING } from './outdoors';
-import { endGrain, patterns } from './patterns';
+import { PATTERN, patterns } from './patterns';
 import { gables, TIE, tooth, VALLEY, valleyBeam } from './roof';
 import { toolRack } from './tools';
 
@@ -23,17 +26,19 @@ const HALF_WIDTH = 2.6;
 const BAY = 4.6;
 const HALF_BAY = BAY / 2;
 const CLEAR = HALF_BAY - PIER_HALF - 0.02;
+const TRUSSES = [-1.15, 1.15];
 const PLACE_X = 1;
 const BOARD_TOP = PLACE.height + 0.06;
 const WINDOW: MillWindow = { x: 1.05, half: 0.8, sill: 0.95, spring: 3.6, rise: 0.32 };
 const END_WALL = rectangle(-HALF_WIDTH, HALF_WIDTH, 0, VALLEY);
 const [{ board: CHARCOAL, enamel: ENAMEL }] = DRESSINGS;
+const CHALKED = patterned(0x343a3e, PATTERN.chalkedBoard, 0.014, { texel: 0.14 });
 const BLADES = [0x9c4c38, 0x47707a, 0xc09a50].map(hex => material(hex, 'paint'));
 
 const hidden = ([x0, x1]: Span) => rectangle(x0 + 0.02, x1 - 0.02, 0.01, BOARD_TOP);
 
-function tallBoard(kit: Kit, span: Span): void {
-  board(kit, span, 0, BOARD_TOP, CHARCOAL);
+function tallBoard(kit: Kit, span: Span, paint = CHARCOAL): void {
+  board(kit, span, 0, BOARD_TOP, paint);
   kit.box(span[0], span[1], 0, 0.14, 0, 0.022, DARK_OAK, 'FT');
 }
 
@@ -45,12 +50,13 @@ function shell(
   east: () => void,
 ): void {
   kit.floor(-HALF_WIDTH, HALF_WIDTH, -HALF_BAY, HALF_BAY, END_GRAIN);
-  kit.at([0, 0, HALF_BAY], 0, () => tooth(kit, -HALF_WIDTH, HALF_WIDTH, BAY, [0]));
-  pendant(kit, [0, 3.4, 0], TIE, ENAMEL);
+  kit.at([0, 0, HALF_BAY], 0, () => tooth(kit, -HALF_WIDTH, HALF_WIDTH, BAY, TRUSSES));
+  for (const x of TRUSSES) pendant(kit, [x, 3.55, 0], TIE, ENAMEL);
+  skyFill(kit, [0.6, 2.1, -0.9], 1.1);
   kit.at([-HALF_WIDTH, 0, 0], QUARTER_TURN, () => {
     kit.face(gables(-HALF_BAY, 1, BAY), [], 0, WHITEWASH, boards.west.map(hidden));
     pier(kit, HALF_BAY, 0.22);
-    boards.west.forEach(span => tallBoard(kit, span));
+    boards.west.forEach(span => tallBoard(kit, span, CHALKED));
     west();
   });
   kit.at([HALF_WIDTH, 0, 0], -QUARTER_TURN, () => {
@@ -63,6 +69,7 @@ function shell(
     );
     pier(kit, -HALF_BAY, 0.22);
     millWindow(kit, WINDOW);
+    geranium(kit, [WINDOW.x - 0.45, WINDOW.sill, -0.04], 7);
     boards.east.forEach(span => tallBoard(kit, span));
     east();
   });
@@ -82,7 +89,7 @@ function vestibule(kit: Kit): void {
     kit.face(END_WALL, [], 0, WHITEWASH);
     valleyBeam(kit, -HALF_WIDTH, HALF_WIDTH);
     kit.wayOut();
-    door(kit);
+    doorway(kit);
   });
 }
 
@@ -96,8 +103,8 @@ export const corridor: GalleryDesign = {
     },
   },
   view: CANAL,
-  floor: endGrain('0.'),
-  polishedFloor: false,
+  floor: endGrain(),
+  polishedFloor: true,
   patterns,
   bayLength: BAY,
   nearEnd(kit) {
@@ -120,7 +127,7 @@ export const corridor: GalleryDesign = {
     kit.face(END_WALL, [], 0, WHITEWASH, [hidden(span)]);
     tallBoard(kit, span);
     kit.place(0, PLACE.width);
-    signboard(kit, 'title', [0, 3.68, 0.06], 2.8, 0.6);
+    signboard(kit, 'title', [0, 3.66, 0.06], 2.4, 0.56);
     for (const x of [-1.7, 1.7]) ropeHank(kit, x, 2.3);
   },
   ornament(kit, variant) {

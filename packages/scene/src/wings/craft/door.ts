@@ -7,8 +7,8 @@ const HEAD = 2.36;
 const LOCK_RAIL = 1.08;
 const STILE = 0.11;
 const FACE = 0.075;
-const PAINT = material(0x47707a, 'paint');
-const PANES = [0xf0c98c, 0xe6b878, 0xd6a468].map(hex => material(hex, 'glow'));
+const PAINT = material(0x587678, 'paint');
+const PANES = [0xa06e48, 0xb48054, 0xc89868].map(hex => material(hex, 'glow'));
 
 function leaf(kit: Kit, side: number): void {
   const [x0, x1] = side < 0 ? [-HALF, -0.005] : [0.005, HALF];
@@ -81,7 +81,7 @@ function hangingSign(kit: Kit): void {
 }
 
 /** Braced workshop doors with lamplight behind their panes. */
-export function door(kit: Kit): void {
+export function doorway(kit: Kit): void {
   for (const side of [-1, 1]) {
     leaf(kit, side);
     const x = side * (HALF + 0.075);
@@ -90,5 +90,10 @@ export function door(kit: Kit): void {
   }
   kit.box(-0.93, 0.93, HEAD, HEAD + 0.14, 0, 0.17, OAK);
   signboard(kit, 'door', [0, HEAD + 0.38, 0.1], 1.58, 0.4);
+}
+
+/** In a gallery, where it is seen at a slant. */
+export function door(kit: Kit): void {
+  doorway(kit);
   hangingSign(kit);
 }

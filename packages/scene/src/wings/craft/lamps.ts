@@ -1,11 +1,25 @@
-import { material, vary, type Kit, type Material, type Profile, type Vec3 } from '../../kit';
+import {
+  material,
+  scaled,
+  vary,
+  type Kit,
+  type Material,
+  type Profile,
+  type Vec3,
+} from '../../kit';
 import { COPPER, IRON, tiny } from './materials';
 
 const BULB = tiny(material(0xffdca4, 'glow'));
 const LIT_ENAMEL = tiny(material(0xe8c898, 'glow'));
+const NORTH_LIGHT: Vec3 = [0.72, 0.9, 1.2];
 const PENDANT_LIGHT: Vec3 = [1.5, 0.98, 0.45];
 // prettier-ignore
 const SHADE: Profile = [[1, 0], [0.93, 0.22], [0.68, 0.48], [0.26, 0.64], [0.2, 0.95]];
+
+/** Cool light from no lamp: north lights alone leave whatever faces south in the gloom. */
+export function skyFill(kit: Kit, position: Vec3, strength: number): void {
+  kit.lamp(position, scaled(NORTH_LIGHT, strength));
+}
 
 /** An enamel shade whose rim is about `centre`, on a flex from `ceiling`. */
 export function pendant(kit: Kit, centre: Vec3, ceiling: number, enamel: Material): void {

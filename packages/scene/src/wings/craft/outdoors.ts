@@ -5,7 +5,7 @@ type Canvas = CanvasRenderingContext2D;
 
 export const MORNING: Omit<Daylight, 'sun'> = {
   sky: { zenith: [3.3, 4.3, 5.8], horizon: [3.7, 4.4, 5.4], ground: [1.4, 1.45, 1.4] },
-  exposure: 1.25,
+  exposure: 1.12,
   haze: [1, 0.86, 0.66],
 };
 

@@ -8,20 +8,22 @@ export const PATTERN = {
   strake: 6,
   boltedPlate: 7,
   linesPlan: 8,
+  chalkedBoard: 9,
 };
 
 const BRICKWORK = /* glsl */ `
 Look whitewash(vec3 lime, vec2 at, float blur) {
   const vec2 BRICK_SIZE = vec2(.25, .085);
-  vec3 brick = blocks(at, BRICK_SIZE, .005, blur);
-  vec4 soft = noise(at * .13), fine = noise(at * 1.1);
+  vec4 soft = noise(at * .13), fine = noise(at * 1.1), rough = noise(at * .6 + .4);
+  at += (rough.rg - .5) * vec2(.022, .013);
+  vec3 brick = blocks(at, BRICK_SIZE, .002 + .007 * fine.r, blur);
   float near = ease(.05, .01, blur);
   // The lime has worn off a few bricks, in drifts.
-  float worn = ease(.78, 1.05, soft.r * .85 + brick.z * .3 + fine.r * .25) * (1. - brick.x);
-  vec3 c = mix(lime, vec3(.42, .24, .16), worn * .5);
-  c *= .88 + .14 * mix(.5, brick.y, near) + .14 * fine.g;
+  float worn = ease(.8, 1., soft.r * .85 + brick.z * .3 + fine.r * .25) * (1. - brick.x);
+  vec3 c = mix(lime, vec3(.42, .24, .16), worn * .4);
+  c *= .78 + .13 * mix(.5, brick.y, near) + .2 * fine.g + .14 * fine.a;
   c *= 1. + .1 * near * (fract(at.y / BRICK_SIZE.y) - .5);
-  return plain(c * (1. - .3 * brick.x));
+  return plain(c * (1. - (.55 * rough.r - .02) * brick.x));
 }
 
 Look voussoirs(vec3 clay, vec2 at, float blur) {
@@ -33,6 +35,9 @@ Look voussoirs(vec3 clay, vec2 at, float blur) {
 // A chest's front runs from 0 to 1 both ways. Its relief is drawn as lit from above.
 const CHESTS = /* glsl */ `
 const vec2 CHEST = vec2(1.1, .7);
+
+// Chests differ by their shade. It is rounded, since a hash would magnify interpolation error.
+float chestNumber(vec3 wood) { return 7. * floor(pow(wood.r, 1. / 2.2) * 255. + .5); }
 
 vec3 withPull(vec3 c, vec2 at, float blur) {
   float shadow = ease(.014 + blur, -.008, boxDistance(at + vec2(0., .014), vec2(.034, .006)));
@@ -50,7 +55,7 @@ vec3 withLabel(vec3 c, vec2 at, float blur) {
 
 Look drawers(vec3 wood, vec2 at, vec2 count, float blur) {
   vec2 size = CHEST / count, drawer = floor(at * count), within = (fract(at * count) - .5) * size;
-  float luck = hash(drawer + wood.rg * 431.), edge = -boxDistance(within, size * .5);
+  float luck = hash(drawer + chestNumber(wood)), edge = -boxDistance(within, size * .5);
   vec3 c = wood * (.8 + .4 * luck) * (.62 + .76 * noise(at * vec2(.16, 1.5) + luck * 5.).g);
   c *= 1. + line(abs(edge - .011), .004, blur) * (within.y > 0. ? .5 : -.3);
   c *= 1. - .88 * line(edge, .006, blur);
@@ -63,7 +68,7 @@ Look drawers(vec3 wood, vec2 at, vec2 count, float blur) {
 
 Look rolledPlans(vec3 wood, vec2 at, float blur) {
   const vec2 COUNT = vec2(4., 3.), SIZE = CHEST / COUNT;
-  vec2 hole = floor(at * COUNT) + wood.rg * 431., within = fract(at * COUNT) * SIZE;
+  vec2 hole = floor(at * COUNT) + chestNumber(wood), within = fract(at * COUNT) * SIZE;
   vec3 c = wood * mix(.3, .04, within.y / SIZE.y);
   for (int i = 0; i < 5; i++) {
     float roll = float(i), luck = hash(hole + roll * 7.);
@@ -83,7 +88,7 @@ Look strake(vec3 wood, vec2 at) {
   vec2 metres = at * vec2(5.8, .16);
   float blur = length(fwidth(metres)) * .45 + 1e-5;
   vec3 c = wood * (.62 + .76 * noise(metres * vec2(.1, 1.7) + wood.r * 40.).g);
-  c *= 1. - .55 * ease(.72, 1., at.y);
+  c *= 1.12 - .75 * ease(.55, .95, at.y);
   float rivet = length(vec2(gridDistance(metres.x, .145), metres.y - .025));
   Look look = plain(mix(c, vec3(.22, .08, .035), line(rivet, .008, blur)));
   look.gloss = .3;
@@ -96,7 +101,7 @@ Look boltedPlate(vec3 iron, vec2 at, float blur) {
 }
 
 // A hull's profile above its waterlines, from 0 to 1 over the sheet.
-Look linesPlan(vec3 paper, vec2 at, float blur) {
+float hullLines(vec2 at, float blur) {
   float along = (at.x - .5) / .42, inHull = step(abs(along), 1.), fullness = max(1. - along * along, 0.);
   float sheer = .8 + .07 * along * along, ink = line(abs(at.y - sheer), .004, blur);
   for (int i = 1; i < 5; i++) {
@@ -105,7 +110,21 @@ Look linesPlan(vec3 paper, vec2 at, float blur) {
     ink += line(abs(abs(at.y - .28) - .17 * share * pow(fullness, 1.1 - .4 * share)), .003, blur);
   }
   ink += .4 * line(gridDistance(at.x - .5, .084), .0012, blur) * step(abs(at.y - .5), .41);
-  ink = ink * inHull + line(abs(boxDistance(at - .5, vec2(.47, .455))), .002, blur);
+  return min(ink * inHull, 1.);
+}
+
+vec3 paintedBoards(vec3 paint, vec2 at, float blur) {
+  float plank = hash(vec2(floor(at.x / .16), 2.)), grain = noise(at * vec2(1.7, .12) + plank).g;
+  return paint * (.82 + .1 * plank + .28 * grain) * (1. - .4 * line(gridDistance(at.x, .16), .003, blur));
+}
+
+Look chalkedBoard(vec3 paint, vec2 at, float blur) {
+  float chalk = hullLines((at - vec2(-.15, .55)) / vec2(4.36, 2.1), blur * .4) * (.3 + noise(at * 2.).a);
+  return plain(mix(paintedBoards(paint, at, blur), vec3(.6), chalk * .09));
+}
+
+Look linesPlan(vec3 paper, vec2 at, float blur) {
+  float ink = hullLines(at, blur) + line(abs(boxDistance(at - .5, vec2(.47, .455))), .002, blur);
   return plain(mix(paper * (.8 + .4 * noise(at * .4).r), vec3(.75, .78, .76), min(ink, 1.) * .85));
 }`;
 
@@ -119,29 +138,6 @@ Look patternAt(int id, vec3 colour, vec2 at, vec3 place, float blur) {
   if (id == ${PATTERN.strake}) return strake(colour, at);
   if (id == ${PATTERN.boltedPlate}) return boltedPlate(colour, at, blur);
   if (id == ${PATTERN.linesPlan}) return linesPlan(colour, at, blur);
-  float plank = hash(vec2(floor(at.x / .16), 2.)), grain = noise(at * vec2(1.7, .12) + plank).g;
-  return plain(colour * (.82 + .1 * plank + .28 * grain) * (1. - .4 * line(gridDistance(at.x, .16), .003, blur)));
-}`;
-
-/**
- * Blocks of end grain, each with its own growth rings. It joins up every 4.6 m along z. `dust` is a
- * GLSL expression of `at`: how thickly sawdust lies, from 0 to 1.
- */
-export const endGrain = (dust: string): string => /* glsl */ `
-Look floorAt(vec3 wood, vec2 at, float blur) {
-  const vec2 BLOCK = vec2(.23, 4.6 / 32.);
-  vec3 block = blocks(at, BLOCK, .0022, blur);
-  vec2 within = (fract(at / BLOCK + vec2(floor(at.y / BLOCK.y) * .5, 0.)) - .5) * BLOCK;
-  vec4 soft = noise(at / 4.6), fine = noise(at * 5. / 4.6);
-  vec2 pith = (vec2(block.z, fract(block.y * 13.)) - .5) * vec2(.3, .26);
-  float radius = length(within - pith) + fine.r * .012;
-  float rings = sin(radius * (240. + 130. * block.y)) * ease(.012, .003, blur);
-  float variety = mix(.5, block.y, ease(.12, .02, blur));
-  vec3 c = wood * (.72 + .42 * variety) * (.8 + .4 * soft.r) * (1. + .13 * rings) * (.84 + .22 * ease(0., .12, radius));
-  c *= mix(vec3(1.), vec3(1.05, .96, .86), block.z) * (1. - .6 * block.x);
-  float dust = ease(.35, 1.1, (${dust}) * (.45 + .6 * noise(at * .5).r + .45 * fine.a));
-  Look look = plain(mix(c, vec3(.5, .37, .21), dust * .75));
-  look.gloss = (.14 + .22 * soft.r) * (1. - dust);
-  look.tilt = (block.yz - .5) * .025;
-  return look;
+  if (id == ${PATTERN.chalkedBoard}) return chalkedBoard(colour, at, blur);
+  return plain(paintedBoards(colour, at, blur));
 }`;

@@ -23,7 +23,7 @@ const BEAM_HALF = 0.14;
 const PANE_WIDTH = 0.56;
 const ACROSS: Vec3 = [1, 0, 0];
 
-export const ZINC = material(0xc4cad0, 'plaster', { texel: 0.9 });
+export const ZINC = material(0x929ca6, 'plaster', { texel: 0.9 });
 const GLAZING_BAR = material(0x4a5356, 'plaster', { single: true, shadow: 'none' });
 const PLATE = patterned(0x35383a, PATTERN.boltedPlate, 0.015, {
   texel: 0.5,
@@ -61,7 +61,9 @@ function northLight(kit: Kit, x0: number, x1: number): void {
       'FU',
     );
   }
-  kit.opening(rectangle(x0, x1, VALLEY, head + 0.02).map(([x, y]): Vec3 => [x, y, -0.02]));
+  kit.opening(
+    rectangle(x0 - 0.15, x1 + 0.15, VALLEY, head + 0.04).map(([x, y]): Vec3 => [x, y, -0.02]),
+  );
 }
 
 function boltedPlates(kit: Kit, x: number, y: number, z: number, half: number): void {

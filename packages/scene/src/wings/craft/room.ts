@@ -1,15 +1,27 @@
 // A boatbuilder's loft on an L-shaped plan, under north lights. North is -z.
-import { QUARTER_TURN, rectangle, shade, unit, type Kit, type RoomDesign } from '../../kit';
+import {
+  material,
+  QUARTER_TURN,
+  rectangle,
+  shade,
+  unit,
+  type Kit,
+  type RoomDesign,
+} from '../../kit';
 import { boat, trestle } from './boat';
 import { millWindow, pier, PIER_HALF, windowHole, type MillWindow } from './brickwork';
 import { behind, chestsAndBoard, type Span } from './chests';
-import { door } from './door';
+import { geranium, seaChest } from './comforts';
+import { doorway } from './door';
+import { endGrain } from './floor';
 import { bunting, drawingBoard, shavings, signboard, stool, workbench } from './furniture';
-import { pendant } from './lamps';
+import { pendant, skyFill } from './lamps';
 import { BEECH, DRESSINGS, END_GRAIN, WHITEWASH, type Dressing } from './materials';
 import { CANAL, MORNING } from './outdoors';
-import { endGrain, patterns } from './patterns';
+import { patterns } from './patterns';
 import { BEAM_FOOT, gables, TIE, tooth, VALLEY, valleyBeam, ZINC } from './roof';
+
+import { stove } from './stove';
 
 const TOOTH = 4.2;
 const [NORTH, SOUTH] = [-2 * TOOTH, 2 * TOOTH];
@@ -27,7 +39,7 @@ const CANAL_WINDOW: MillWindow = {
   rise: 0.5,
 };
 const MORNING_WINDOW: MillWindow = { x: TOOTH / 2, half: 1.5, sill: 1, spring: 4.05, rise: 0.55 };
-const BOAT = { x: 1, z: 0.8, yaw: Math.PI + 0.36 };
+const BOAT = { x: 0.9, z: 1.1, yaw: Math.PI + 0.42 };
 
 /** Between the piers of a side wall, for the tooth that starts at `from`. */
 function betweenPiers(from: number): Span {
@@ -48,8 +60,7 @@ function runs(kit: Kit, spans: Span[], dressing: Dressing): void {
 
 /** Fills the corner at the left end of the current wall, where two ledges would meet. */
 function cornerPier(kit: Kit, x: number): void {
-  kit.box(x, x + CORNER - 0.02, 0, BEAM_FOOT, 0, CORNER - 0.02, WHITEWASH, 'FR');
-  kit.box(x, x + CORNER - 0.02, 0, BEAM_FOOT, 0, CORNER - 0.02, WHITEWASH, 'T');
+  kit.box(x, x + CORNER - 0.02, 0, BEAM_FOOT, 0, CORNER - 0.02, WHITEWASH, 'FRT');
 }
 
 function bayEndWall(kit: Kit, dressing: Dressing): void {
@@ -82,6 +93,10 @@ function northWall(kit: Kit, dressing: Dressing): void {
   );
   cornerPier(kit, WEST);
   millWindow(kit, CANAL_WINDOW);
+  kit.at([CANAL_WINDOW.x, 0, 0], 0, () => {
+    seaChest(kit, dressing.enamel, shade(material(dressing.flags[0], 'leather'), 0.8));
+    for (const x of [-1.25, -0.95, 1.15]) geranium(kit, [x, CANAL_WINDOW.sill, -0.05], 40 + x * 20);
+  });
   runs(kit, spans, dressing);
 }
 
@@ -91,14 +106,16 @@ function eastWall(kit: Kit, dressing: Dressing): void {
   cornerPier(kit, NORTH);
   for (const x of [-TOOTH, 0, TOOTH]) pier(kit, x, 0.42);
   millWindow(kit, MORNING_WINDOW);
+  for (const x of [0.95, 1.3]) geranium(kit, [x, MORNING_WINDOW.sill, -0.05], x * 20);
+  // More dust hangs over the boat, so the beam is drawn again from part of the way in.
+  kit.sunShaft([2.6, 2.2, 2], [2.6, 3.8, 2]);
   kit.at([MORNING_WINDOW.x, 0, 0.48], 0, () => workbench(kit, dressing.enamel));
   runs(kit, spans, dressing);
 }
 
 function southWall(kit: Kit, dressing: Dressing): void {
   const spans: Span[] = [
-    [CORNER - EAST, -3.2],
-    [-3.12, -DOOR_X - 1.15],
+    [CORNER - EAST, -DOOR_X - 1.15],
     [1.15 - DOOR_X, -BAY_WEST - CORNER],
   ];
   kit.face(rectangle(-EAST, -BAY_WEST, 0, VALLEY), [], 0, WHITEWASH, spans.map(behind));
@@ -106,7 +123,7 @@ function southWall(kit: Kit, dressing: Dressing): void {
   valleyBeam(kit, -EAST, -BAY_WEST);
   kit.at([-DOOR_X, 0, 0], 0, () => {
     kit.wayOut();
-    door(kit);
+    doorway(kit);
   });
   runs(kit, spans, dressing);
 }
@@ -136,7 +153,9 @@ function roof(kit: Kit, { enamel, flags }: Dressing): void {
   for (const z of [-6.3, -2.1, 2.1, 6.3])
     for (const x of [TRUSSES[0], TRUSSES[2]]) pendant(kit, [x, 3.3, z], TIE, enamel);
   for (const z of [2.1, 6.3]) pendant(kit, [-5.6, 3.3, z], 5.5, enamel);
-  kit.at([0, 0, 0.14], 0, () => signboard(kit, 'title', [-2.3, 4.26, 0.06], 2.2, 0.5));
+  for (const z of [-5.4, 2.9]) for (const x of [-1.6, 1.9, 5]) skyFill(kit, [x, 2.8, z], 0.9);
+  skyFill(kit, [-5.4, 2.6, 2.9], 1.7);
+  kit.at([0, 0, 0.14], 0, () => signboard(kit, 'title', [-2.3, 4.32, 0.06], 2.2, 0.5));
   bunting(kit, [WEST, BEAM_FOOT, -0.3], [EAST, BEAM_FOOT, -TOOTH], 28, flags);
 }
 
@@ -145,7 +164,7 @@ function furnish(kit: Kit, { paint, enamel }: Dressing): void {
     kit.centrepiece(0.9, 1.4, () => boat(kit, paint));
     kit.at([0.6, 0, -1.2], 0, () => shavings(kit, 1.1, 22, 3));
   });
-  kit.at([2.9, 0, 4], 0.2, () => {
+  kit.at([3, 0, 4.4], 0.12, () => {
     for (const x of [-0.9, 0.9]) trestle(kit, x, 0.6, 0.4);
     [0, 1, 2].forEach(i =>
       kit.box(
@@ -161,23 +180,27 @@ function furnish(kit: Kit, { paint, enamel }: Dressing): void {
     );
   });
   kit.at([5.9, 0, 2.7], 0, () => stool(kit, enamel));
-  kit.at([1.4, 0, -4.6], -0.3, () => drawingBoard(kit));
-  kit.at([1.2, 0, -3.8], 1, () => stool(kit, enamel));
+  kit.at([-0.45, 0, -5], -0.1, () => stove(kit, 5));
+  kit.at([3.4, 0, -4.5], -0.5, () => drawingBoard(kit));
+  kit.at([3, 0, -3.7], 1, () => stool(kit, enamel));
 }
 
 export const room: RoomDesign = {
   daylight: {
     ...MORNING,
     sun: {
-      direction: unit([0.91, 0.35, 0.2]),
+      direction: unit([0.92, 0.36, 0.11]),
       colour: [11.5, 7.8, 3.9],
       // So low a sun would burn out whatever stands upright, and none may reach the pictures.
-      veil: ([x, y]) => (y < 0.02 ? 1 : x < WEST + 0.5 || y > VALLEY ? 0 : 0.6),
+      veil: ([x, y]) => (y < 0.02 ? 1 : x < WEST + 0.5 || y > VALLEY ? 0 : 0.48),
     },
   },
   view: CANAL,
-  floor: endGrain(`ease(3.4, .6, length((at - vec2(${BOAT.x}, ${BOAT.z + 0.5})) * vec2(.8, 1.4)))`),
-  polishedFloor: false,
+  floor: endGrain(
+    `ease(3.4, .6, length((at - vec2(${BOAT.x}, ${BOAT.z + 0.5})) * vec2(.8, 1.4)))`,
+    'mat2(.97, .24, -.24, .97) * (at - vec2(-3.4, 3.3))',
+  ),
+  polishedFloor: true,
   patterns,
   dressings: DRESSINGS.length,
   build(kit, index) {
@@ -186,6 +209,6 @@ export const room: RoomDesign = {
     walls(kit, dressing);
     roof(kit, dressing);
     furnish(kit, dressing);
-    kit.entrance(DOOR_X - 0.3, 7, -0.16);
+    kit.entrance(DOOR_X - 0.3, 7, -0.165);
   },
 };

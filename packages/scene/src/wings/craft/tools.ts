@@ -98,7 +98,7 @@ export function toolRack(
 ): void {
   const tools: Tool[] = [];
   let taken = 0;
-  for (const name of RACKS[variant % RACKS.length]) {
+  for (const name of RACKS.flatMap((_, i) => RACKS[(variant + i) % RACKS.length])) {
     if (taken + TOOLS[name].width + GAP > x1 - x0) continue;
     tools.push(TOOLS[name]);
     taken += TOOLS[name].width + GAP;
