@@ -1,5 +1,15 @@
 // A wide window in a thick wall, with a seat in it and linen curtains.
-import { ease, lerp, rectangle, TAU, vary, type Kit, type Material, type Outline } from '../../kit';
+import {
+  ease,
+  lerp,
+  rectangle,
+  shade,
+  TAU,
+  vary,
+  type Kit,
+  type Material,
+  type Outline,
+} from '../../kit';
 import { squareWindow } from '../../parts/windows';
 import { IRON, LIMEWASH, OAK, PALE_OAK, WHITE, type Dressing } from './materials';
 import { pad } from './seats';
@@ -23,13 +33,13 @@ function curtain(kit: Kit, edge: number, way: number, linen: Material): void {
   const folds = 4;
   kit.patch(
     (u, v) => {
-      const y = lerp(SEAT + 0.06, POLE, v);
+      const y = lerp(SEAT + 0.06, POLE + 0.04, v);
       const spread =
         y > TIE
           ? lerp(0.17, 0.52, Math.sin(((y - TIE) / (POLE - TIE)) * 1.57) ** 0.8)
           : lerp(0.17, 0.26, ease(TIE, 0.6, y));
       const across = way > 0 ? u : 1 - u;
-      return [edge + way * across * spread, y, 0.085 + 0.035 * Math.sin(across * folds * TAU)];
+      return [edge + way * across * spread, y, 0.11 - 0.035 * Math.cos(across * folds * TAU)];
     },
     folds * 4,
     7,
@@ -41,28 +51,24 @@ export function casement(kit: Kit, { x, halfWidth }: Casement, dressing: Dressin
   const [x0, x1] = [x - halfWidth, x + halfWidth];
   const columns = halfWidth > 0.9 ? 6 : 4;
   squareWindow(kit, x0, x1, SEAT, HEAD, {
-    reveal: LIMEWASH,
-    bars: WHITE,
+    reveal: shade(LIMEWASH, 0.8),
+    bars: shade(WHITE, 0.72),
     columns,
     rows: 4,
     depth: REVEAL,
   });
   kit.box(x0 - 0.16, x1 + 0.16, HEAD, HEAD + 0.22, 0, 0.03, OAK);
   kit.box(x0 - 0.06, x1 + 0.06, SEAT - 0.05, SEAT + 0.01, 0, 0.12, PALE_OAK);
-  kit.box(
-    x0 - 0.03,
-    x1 + 0.03,
-    0,
-    SEAT - 0.05,
-    0,
-    0.07,
-    { ...dressing.boards, colour: dressing.paint.colour },
-    'FLR',
+  kit.box(x0 - 0.03, x1 + 0.03, 0, SEAT - 0.05, 0, 0.07, dressing.wainscot, 'FLR');
+  pad(
+    kit,
+    [x, SEAT + 0.05, -0.17],
+    [halfWidth - 0.03, 0.05, 0.27],
+    shade(dressing.upholstery, 0.85),
   );
-  pad(kit, [x, SEAT + 0.05, -0.17], [halfWidth - 0.03, 0.05, 0.27], dressing.upholstery);
   kit.rod(
-    [x0 - 0.14, POLE, 0.085],
-    [x1 + 0.14, POLE, 0.085],
+    [x0 - 0.14, POLE, 0.05],
+    [x1 + 0.14, POLE, 0.05],
     0.013,
     vary(IRON, { shadow: 'none' }),
     4,

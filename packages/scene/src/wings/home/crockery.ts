@@ -10,7 +10,7 @@ import {
   type Profile,
   type Vec3,
 } from '../../kit';
-import { COPPER, CREAMWARE } from './materials';
+import { COPPER, CREAMWARE, IRON, OAK } from './materials';
 import { PATTERN, PLATE_RADIUS } from './patterns';
 
 const PLATES = [0x7c94bc, 0x7c94bc, 0xb88878].map(hex =>
@@ -49,5 +49,20 @@ export function plateRack(kit: Kit, x0: number, x1: number, y: number): void {
       kit.at([x, y + PLATE_RADIUS, 0], 0, () =>
         kit.face(circle(0, 0, PLATE_RADIUS, 18), [], 0.12, pick(PLATES, random)),
       );
+  }
+}
+
+/** Copper pans hung by their handles from a rail, largest first. */
+export function panRail(kit: Kit, x: number, y: number): void {
+  kit.box(x - 0.46, x + 0.46, y - 0.04, y + 0.04, 0, 0.03, OAK);
+  for (const [offset, radius] of [
+    [-0.27, 0.15],
+    [0.03, 0.12],
+    [0.28, 0.095],
+  ]) {
+    const [middle, rim] = [x + offset, y - 0.24];
+    // prettier-ignore
+    kit.arc(middle, rim - radius, radius, radius, [[-radius, 0.085], [-0.025, 0.08], [-0.008, 0.065], [0, 0.01]], COPPER, 14, 0, 2);
+    kit.box(middle - 0.013, middle + 0.013, rim - 0.01, y + 0.01, 0.03, 0.042, IRON, 'FLR');
   }
 }

@@ -1,12 +1,16 @@
 import {
   archOutline,
   BRASS,
+  ease,
+  lerp,
   material,
   QUARTER_TURN,
   rectangle,
   shade,
+  times,
   vary,
   type Kit,
+  type Vec2,
 } from '../../kit';
 import { panelBead } from '../../parts/joinery';
 import { CREAM_INK, IRON, OAK, PALE_OAK } from './materials';
@@ -14,18 +18,39 @@ import { CREAM_INK, IRON, OAK, PALE_OAK } from './materials';
 const HALF = 0.6;
 const HEAD = 2.25;
 const LEAF = 0.06;
-const PAINT = material(0x5f7c84, 'paint');
+const PAINT = material(0x6c8ca0, 'paint');
 const BARS = material(0xd8d0bc, 'paint', { texel: 0.4 });
-const LAMPLIT = material(0xc8904c, 'glow', { single: true, shadow: 'none' });
-const BOARD = material(0x34424a, 'paint');
+const LACE = material(0x80522c, 'glow', { single: true, shadow: 'none' });
+const LAMPLIT = material(0xb47c3c, 'glow', { single: true, shadow: 'none' });
+const BOARD = material(0x364452, 'paint');
 const GLASS = { half: 0.4, sill: 1.25, spring: 1.82, rise: 0.24 };
+
+/** Drawn back behind the panes, as strips that are lit through more or less. */
+function netCurtain(kit: Kit, side: number): void {
+  const { half, sill, spring, rise } = GLASS;
+  const folds = 5;
+  const edge = (fold: number) =>
+    times(8, (i): Vec2 => {
+      const up = i / 7;
+      const x = half * (1 - (fold / folds) * lerp(0.2, 0.97, ease(0.15, 1, up)));
+      return [side * x, lerp(sill, spring + rise * Math.sqrt(1 - (x / half) ** 2), up)];
+    });
+  for (let fold = 0; fold < folds; fold++)
+    kit.face(
+      [...edge(fold), ...edge(fold + 1).reverse()],
+      [],
+      LEAF + 0.009,
+      shade(LACE, fold % 2 ? 1 : 1.13),
+    );
+}
 
 function glazing(kit: Kit): void {
   const { half, sill, spring, rise } = GLASS;
-  kit.face(archOutline(0, sill, spring, half, 10, rise), [], LEAF + 0.005, LAMPLIT);
+  kit.face(archOutline(0, sill, spring, half, 14, rise), [], LEAF + 0.005, LAMPLIT);
+  for (const side of [-1, 1]) netCurtain(kit, side);
   // prettier-ignore
   const bead = [[0, LEAF], [0.008, LEAF + 0.03], [0.04, LEAF + 0.025], [0.05, LEAF]] as const;
-  kit.arc(0, spring, half, rise, bead, BARS, 10);
+  kit.arc(0, spring, half, rise, bead, BARS, 14);
   kit.run(-half, sill, -half, spring, bead, BARS);
   kit.run(half, spring, half, sill, bead, BARS);
   kit.box(-half - 0.07, half + 0.07, sill - 0.05, sill, LEAF, LEAF + 0.05, BARS);
@@ -42,7 +67,7 @@ function leaf(kit: Kit): void {
     kit.face(rectangle(x - 0.16, x + 0.16, 0.28, 0.96), [], LEAF + 0.004, shade(PAINT, 0.84));
     panelBead(kit, x - 0.16, x + 0.16, 0.28, 0.96, LEAF, shade(PAINT, 1.22));
     // prettier-ignore
-    kit.face([[x, 0.42], [x + 0.09, 0.62], [x, 0.82], [x - 0.09, 0.62]], [], LEAF + 0.012, material(0x9a5444, 'paint'));
+    kit.face([[x, 0.42], [x + 0.09, 0.62], [x, 0.82], [x - 0.09, 0.62]], [], LEAF + 0.012, material(0x8c5a50, 'paint'));
   }
   for (const y of [0.16, 1.09, 2.15])
     // prettier-ignore
@@ -68,7 +93,7 @@ function hangingSign(kit: Kit): void {
 
 /** A painted cottage door with lamplight behind its panes, in an oak case under a name board. */
 export function door(kit: Kit): void {
-  const oak = vary(shade(OAK, 1.2), { texel: 0.12 });
+  const oak = vary(shade(OAK, 1.1), { texel: 0.12 });
   leaf(kit);
   for (const side of [-1, 1]) {
     const x = side * (HALF + 0.1);

@@ -16,7 +16,7 @@ import {
 import { ledgeTop } from '../../parts/joinery';
 import { plateRack } from './crockery';
 import { hoodedLight, tableLamp } from './lamps';
-import { PALE_OAK, TURNED_OAK, type Dressing } from './materials';
+import { CREAMWARE, PALE_OAK, type Dressing } from './materials';
 
 export interface Dresser {
   from: number;
@@ -28,7 +28,7 @@ export const RACK = 2.76;
 const FRONT = LEDGE.depth - 0.02;
 const CANOPY = 0.26;
 const CHEEK = 0.05;
-const KNOB = vary(TURNED_OAK, { single: true, shadow: 'none' });
+const KNOB = vary(CREAMWARE, { shadow: 'none' });
 // prettier-ignore
 const CORNICE: Profile = [[-0.07, CANOPY], [-0.06, CANOPY + 0.02], [-0.02, CANOPY + 0.055], [0, CANOPY + 0.055]];
 // prettier-ignore
@@ -38,7 +38,7 @@ const CHEEK_EDGE: Outline = [[0.24, LEDGE.height], [0.23, 1.02], [0.15, 1.1], [0
 export const hiddenBy = ({ from, to }: Dresser): Outline =>
   rectangle(from + 0.02, to - 0.02, 0.01, RACK - 0.01);
 
-/** A field that stands proud of the carcass on a bevel. */
+/** A field that stands proud of the carcass on a bevel. Its shadow would only blotch the narrow stiles. */
 function fielded(
   kit: Kit,
   x: number,
@@ -49,9 +49,14 @@ function fielded(
   edge: Material,
 ): void {
   kit.at([x, y, 0], 0, () => {
-    kit.face(rectangle(-halfWidth, halfWidth, -halfHeight, halfHeight), [], FRONT + 0.016, face);
+    kit.face(
+      rectangle(-halfWidth, halfWidth, -halfHeight, halfHeight),
+      [],
+      FRONT + 0.016,
+      vary(face, { shadow: 'none' }),
+    );
     // prettier-ignore
-    kit.border(-halfWidth, halfWidth, -halfHeight, halfHeight, [[0, FRONT + 0.016], [0.018, FRONT]], vary(edge, { single: true }));
+    kit.border(-halfWidth, halfWidth, -halfHeight, halfHeight, [[0, FRONT + 0.016], [0.018, FRONT]], vary(edge, { texel: 0.5, shadow: 'none' }));
   });
 }
 
@@ -68,7 +73,7 @@ function cupboards(kit: Kit, { from, to, slots }: Dresser, { paint, panel }: Dre
       pitch / 2 - 0.06,
       0.05,
       vary(shade(paint, 1.06), { texel: 0.4 }),
-      shade(paint, 0.85),
+      shade(paint, 0.8),
     );
     for (const side of [-1, 1]) {
       fielded(
@@ -78,9 +83,9 @@ function cupboards(kit: Kit, { from, to, slots }: Dresser, { paint, panel }: Dre
         pitch / 4 - 0.05,
         0.225,
         panel,
-        shade(paint, 1.15),
+        shade(paint, 0.8),
       );
-      kit.ball([x + side * pitch * 0.24, 0.765, FRONT + 0.034], 0.02, KNOB, 6, 3);
+      kit.ball([x + side * pitch * 0.24, 0.765, FRONT + 0.036], 0.017, KNOB, 6, 3);
     }
   }
 }
@@ -141,5 +146,5 @@ export function dresser(kit: Kit, span: Dresser, dressing: Dressing): void {
 export function cornerLamp(kit: Kit, x: number, way: number, side: number): void {
   const [x0, x1] = [Math.min(x, x + way * side), Math.max(x, x + way * side)];
   kit.box(x0, x1, 0, LEDGE.height + 0.03, 0, side, PALE_OAK, way > 0 ? 'FRT' : 'FLT');
-  tableLamp(kit, [x + way * side * 0.55, LEDGE.height + 0.03, side * 0.55], 0.6);
+  tableLamp(kit, [x + way * side * 0.55, LEDGE.height + 0.03, side * 0.55], 0.3);
 }

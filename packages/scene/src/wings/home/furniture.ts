@@ -9,19 +9,23 @@ import {
   shade,
   TAU,
   times,
+  unit,
+  pick,
   vary,
   type Kit,
   type Material,
   type Profile,
   type Vec3,
 } from '../../kit';
-import { foliage } from '../../parts/plants';
+import { foliage, randomDirection } from '../../parts/plants';
 import { jug } from './crockery';
 import { PALE_OAK, TURNED_OAK, type Dressing } from './materials';
 import { PATTERN } from './patterns';
 
 export const TABLE_HEIGHT = 0.74;
 const EVERGREENS = [0x465c3c, 0x3a5038, 0x566a44].map(hex => material(hex, 'leaf'));
+
+const DRIED = [0x606848, 0x505c40, 0x74704c].map(hex => material(hex, 'leaf'));
 
 /** Round, on a turned pillar and three feet. */
 export function tripodTable(kit: Kit, radius: number, height: number): void {
@@ -75,11 +79,35 @@ export function sprigs(kit: Kit, foot: Vec3, berries: Material, seed: number): v
   );
 }
 
+/** Three bunches, hung head down from a beam. */
+export function dryingHerbs(kit: Kit, hook: Vec3, flowers: Material, seed: number): void {
+  const random = seeded(seed);
+  const tips = [DRIED[0], { ...DRIED[0], colour: shade(flowers, 0.62).colour }];
+  for (const offset of [-0.17, 0, 0.17]) {
+    const knot = add(hook, [offset, -0.05 - random() * 0.1, 0]);
+
+    kit.rod(add(hook, [offset, 0, 0]), knot, 0.005, PALE_OAK, 3);
+    kit.within({ foliage: true }, () => {
+      for (let i = 0; i < 70; i++) {
+        const droop = unit(add([0, -1, 0], randomDirection(random), 0.36));
+        const fallen = random();
+        kit.leaf(
+          add(knot, droop, fallen * 0.22),
+          droop,
+          randomDirection(random),
+          0.07,
+          pick(fallen > 0.7 ? tips : DRIED, random),
+        );
+      }
+    });
+  }
+}
+
 export function logBasket(kit: Kit): void {
-  const wicker = material(0x8c7250, 'brick', { texel: 0.15 });
+  const wicker = patterned(0x9c8058, PATTERN.tweed, 0.012, { texel: 0.15 });
   const birch = material(0x9c8c74, 'bark', { texel: 0.3 });
   // prettier-ignore
-  kit.lathe(0, 0, [[0.2, 0], [0.26, 0.34], [0.28, 0.36], [0.25, 0.38], [0, 0.3]], { ...wicker, finish: TURNED_OAK.finish }, 12);
+  kit.lathe(0, 0, [[0.2, 0], [0.26, 0.34], [0.28, 0.36], [0.25, 0.38], [0, 0.3]], wicker, 12);
   for (const i of times(6, n => n)) {
     const [x, z] = [Math.sin(i * 1.05) * 0.13, Math.cos(i * 1.05) * 0.13];
     const top = 0.5 + 0.06 * Math.sin(i * 2.3);

@@ -1,8 +1,25 @@
-import { BRASS, material, TAU, times, vary, type Kit, type Profile, type Vec3 } from '../../kit';
+import {
+  BRASS,
+  QUARTER_TURN,
+  material,
+  patterned,
+  TAU,
+  times,
+  vary,
+  type Kit,
+  type Profile,
+  type Vec3,
+} from '../../kit';
 import { amber, CREAMWARE, IRON, TURNED_OAK } from './materials';
+import { PATTERN } from './patterns';
 
-const PARCHMENT = material(0xe0a860, 'glow', { single: true, shadow: 'none' });
-const FLAME_GLASS = material(0xf4c888, 'glow', { single: true, shadow: 'none' });
+const PARCHMENT = patterned(0xffd090, PATTERN.shade, 0.012, {
+  texel: 0.5,
+  shadow: 'none',
+  unitPattern: true,
+});
+const SMALL_SHADE = material(0xb8803c, 'glow', { single: true, shadow: 'none' });
+const FLAME_GLASS = material(0xf0c080, 'glow', { single: true, shadow: 'none' });
 const BRAID = material(0x8a5230, 'plaster', { single: true, shadow: 'none' });
 const FINE_IRON = vary(IRON, { single: true, shadow: 'none' });
 
@@ -17,13 +34,13 @@ function lampshade(
   const top = radius * 0.52;
   // prettier-ignore
   const bell: Profile = [[radius, y], [radius * 0.72, y + height * 0.5], [top, y + height]];
-  kit.lathe(x, z, bell, PARCHMENT, 14, true);
+  kit.lathe(x, z, bell, PARCHMENT, 18, true);
   // prettier-ignore
-  kit.lathe(x, z, [[0, y + 0.03], [radius, y]], FLAME_GLASS, 14);
+  kit.lathe(x, z, [[0, y + 0.03], [radius, y]], FLAME_GLASS, 18);
   // prettier-ignore
-  kit.lathe(x, z, [[radius + 0.004, y - 0.016], [radius + 0.002, y + 0.006]], BRAID, 14);
+  kit.lathe(x, z, [[radius + 0.004, y - 0.016], [radius + 0.002, y + 0.006]], BRAID, 18);
   // prettier-ignore
-  kit.lathe(x, z, [[top + 0.008, y + height - 0.01], [top + 0.002, y + height + 0.006]], BRAID, 14);
+  kit.lathe(x, z, [[top + 0.008, y + height - 0.01], [top + 0.002, y + height + 0.006]], BRAID, 18);
   kit.lamp([x, y + height * 0.4, z], amber(strength), radius * 2.6);
 }
 
@@ -52,11 +69,27 @@ export function pendant(kit: Kit, [x, y, z]: Vec3, ceiling: number, strength: nu
   kit.rod([x, y + 0.3, z], [x, ceiling, z], 0.008, FINE_IRON, 4);
 }
 
+/** A shaded candle lamp on an iron arm, on the current wall. */
+export function sconce(kit: Kit, x: number, y: number, strength: number): void {
+  const out = 0.22;
+  kit.box(x - 0.025, x + 0.025, y - 0.3, y - 0.08, 0, 0.012, FINE_IRON, 'F');
+  kit.tube(
+    t => [x, y - 0.15 - Math.sin(t * Math.PI) * 0.09, out * Math.sin(t * QUARTER_TURN)],
+    () => 0.01,
+    FINE_IRON,
+    4,
+    6,
+    [1, 0, 0],
+  );
+  kit.rod([x, y - 0.16, out], [x, y + 0.03, out], 0.014, vary(CREAMWARE, { shadow: 'none' }), 5);
+  lampshade(kit, [x, y, out], 0.125, 0.17, strength);
+}
+
 /** A six-sided stable lantern, hung from `hook`. */
 export function lantern(kit: Kit, [x, y, z]: Vec3, hook: number, strength: number): void {
   const [foot, head, narrow, wide] = [y - 0.17, y + 0.15, 0.1, 0.14];
   // prettier-ignore
-  kit.lathe(x, z, [[narrow, foot], [wide, head]], PARCHMENT, 6);
+  kit.lathe(x, z, [[narrow, foot], [(narrow + wide) / 2, (foot + head) / 2], [wide, head]], PARCHMENT, 6, true);
   // prettier-ignore
   kit.lathe(x, z, [[0, foot - 0.06], [narrow + 0.015, foot - 0.015], [narrow + 0.01, foot + 0.01]], FINE_IRON, 6);
   // prettier-ignore
@@ -70,15 +103,14 @@ export function lantern(kit: Kit, [x, y, z]: Vec3, hook: number, strength: numbe
     kit.rod(at(narrow, foot), at(wide, head), 0.009, FINE_IRON, 3);
   }
   kit.rod([x, head, z], [x, hook, z], 0.009, FINE_IRON, 4);
-  kit.lamp([x, y, z], amber(strength), 0.55);
+  kit.lamp([x, y, z], amber(strength), 0.45);
 }
 
-/** A small copper hood on a crook. Its pool of light is drawn with the exhibit. */
+/** A small lit shade on a crook. Its pool of light is drawn with the exhibit. */
 export function hoodedLight(kit: Kit, x: number, height: number, radius = 0.075): void {
-  const copper = material(0xc8905c, 'metal', { single: true, shadow: 'none' });
   const [out, rim] = [0.2, height - 0.04];
   kit.tube(
-    t => [x, height + 0.01 + Math.sin(t * 2.7) * 0.06, t * out],
+    t => [x, rim + radius + Math.sin(t * 3.1) * 0.045, t * out],
     () => 0.007,
     FINE_IRON,
     3,
@@ -86,7 +118,7 @@ export function hoodedLight(kit: Kit, x: number, height: number, radius = 0.075)
     [1, 0, 0],
   );
   // prettier-ignore
-  kit.lathe(x, out, [[radius, rim], [radius * 0.6, rim + 0.05], [0.008, rim + 0.085]], copper, 8, true);
+  kit.lathe(x, out, [[radius, rim], [radius * 0.4, rim + radius]], SMALL_SHADE, 10);
   // prettier-ignore
-  kit.lathe(x, out, [[0, rim - 0.012], [radius * 0.94, rim]], FLAME_GLASS, 8);
+  kit.lathe(x, out, [[0, rim], [radius, rim]], FLAME_GLASS, 10);
 }

@@ -13,12 +13,12 @@ import {
 type Canvas = CanvasRenderingContext2D;
 
 export const BLUE_HOUR: Omit<Daylight, 'sun'> = {
-  sky: { zenith: [0.9, 1.7, 3.8], horizon: [1.7, 2.7, 5], ground: [1.7, 2.8, 5] },
-  exposure: 1.25,
+  sky: { zenith: [0.7, 1.5, 3.4], horizon: [1.2, 2.3, 4.4], ground: [1.3, 2.4, 4.4] },
+  exposure: 1.4,
   haze: [0.62, 0.62, 0.74],
 };
 
-const SNOW = '#dbe6f8';
+const SNOW = '#b4cdec';
 const SNOW_SHADOW = '#7d98cc30';
 
 function polygon(canvas: Canvas, colour: string, ...points: [number, number][]): void {
@@ -86,8 +86,8 @@ function paintBough(
   const tip: [number, number] = [x + Math.sin(lean) * reach, y + Math.cos(lean) * reach];
   canvas.lineWidth = 0.007 * 1.55 ** forks;
   for (const [colour, lift] of [
-    ['#f0f5ff', 0.012],
-    ['#454a68', 0],
+    ['#d8e4fa', 0.009],
+    ['#363c58', 0],
   ] as const) {
     canvas.strokeStyle = colour;
     canvas.beginPath();
@@ -112,19 +112,19 @@ export const ORCHARD: View = {
     const random = seeded(12);
     const { width, height } = VIEW_SIZE;
     canvas.lineCap = 'round';
-    paintBand(canvas, 0, HORIZON_Y - 40, ['#48669f', '#6485bf', '#94aad6', '#e6cbc8']);
+    paintBand(canvas, 0, HORIZON_Y - 40, ['#34528e', '#4c70b0', '#7896cc', '#d4bcc4']);
     paintClouds(canvas, 12, '#e8d4e00c', random);
-    paintRidge(canvas, ridgeLine(HORIZON_Y - 52, 13, 1), '#8fa3d0');
+    paintRidge(canvas, ridgeLine(HORIZON_Y - 52, 13, 1), '#7088bf');
     const woods = ridgeLine(HORIZON_Y - 24, 8, 2);
-    paintRidge(canvas, woods, '#a9bce2');
+    paintRidge(canvas, woods, '#8ea6d8');
     for (let fir = 0; fir < 260; fir++) {
       const x = random() * width;
       if (Math.sin((x / width) * Math.PI * 10) < random() - 0.7) continue;
       standing(canvas, x, woods(x) + 2 + fir * 0.05, 10 + random() * 10, () =>
-        paintFir(canvas, '#56699a'),
+        paintFir(canvas, '#40547f'),
       );
     }
-    paintBand(canvas, HORIZON_Y + 2, height, ['#b4c6ea', SNOW, '#b0c4ea']);
+    paintBand(canvas, HORIZON_Y + 2, height, ['#90b0da', SNOW, '#88acd8']);
     for (let drift = 0; drift < 110; drift++) {
       const below = 8 + random() ** 2 * 180;
       canvas.fillStyle = drift % 2 ? SNOW_SHADOW : '#f4f6ff30';

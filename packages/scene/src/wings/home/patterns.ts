@@ -12,6 +12,9 @@ export const PATTERN = {
   ceiling: 8,
   dial: 9,
   dado: 10,
+  shade: 11,
+  tweed: 12,
+  tabby: 13,
 };
 
 export const STOVE_TILE = 0.2;
@@ -47,7 +50,7 @@ Look tiles(vec2 at, float blur) {
   float cross = max(petal(abs(p), .785, .075, blur), inside(length(p) - .016, blur));
   float blue = mod(cell.x + cell.y, 2.) < .5 ? max(flower, line(abs(length(p) - .064), .003, blur)) : cross;
   blue = max(blue, rosette(corner, 8., .036, blur));
-  Look look = plain(mix(vec3(.68, .66, .58) * (.86 + .2 * hash(cell)), COBALT, blue * (.7 + .3 * noise(at * 2.).r)));
+  Look look = plain(mix(vec3(.74, .74, .7) * (.86 + .2 * hash(cell)), COBALT, blue * (.7 + .3 * noise(at * 2.).r)));
   look.colour *= 1. - .55 * line(min(corner.x, corner.y), .0025, blur);
   look.gloss = .6;
   return look;
@@ -55,7 +58,8 @@ Look tiles(vec2 at, float blur) {
 
 vec3 plate(vec3 glaze, vec2 at, float blur) {
   float r = length(at) / ${PLATE_RADIUS}, soft = blur / ${PLATE_RADIUS};
-  float rim = ease(.7 - soft, .7 + soft, r) * (1. - rosette(at, 14., ${PLATE_RADIUS} * .93, blur));
+  float round = gridDistance(atan(at.y, at.x + 1e-6), .3927) * r;
+  float rim = line(abs(r - .79), .13, soft) * (1. - .9 * inside(length(vec2(round, (r - .79) * 1.5)) - .09, soft));
   float brushed = max(max(rim, line(abs(r - .6), .018, soft)), rosette(at, 6., .058, blur) - inside(r - .09, soft));
   return mix(vec3(.72, .7, .63) * (1. - .25 * line(abs(r - .54), .07, .1)), glaze * glaze * 1.4, brushed * .9);
 }
@@ -79,6 +83,13 @@ vec3 posy(vec3 ground, vec2 at, float blur) {
   return mix(c, OCHRE, max(petal(p - vec2(0., .058), 0., .09, blur), inside(length(p - vec2(.088, -.008)) - .01, blur)));
 }
 
+vec3 stencil(vec3 limewash, vec2 at, float blur) {
+  float side = mod(floor(at.x / .3), 2.) * 2. - 1.;
+  vec3 c = mix(limewash, vec3(.14, .22, .21), .6 * vine(at, .6, blur));
+  c = mix(c, MADDER * 1.3, .65 * rosette(vec2(mod(at.x, .3) - .15, at.y * side - .14), 5., .036, blur));
+  return mix(c, OCHRE, .5 * line(abs(abs(at.y) - .245), .007, blur));
+}
+
 // Boards with a stencilled border, over a darker dado.
 vec3 dado(vec3 colour, vec2 at, float blur) {
   vec3 c = mix(colour, vec3(.13, .19, .2), step(at.y, .62));
@@ -94,7 +105,8 @@ vec3 kilim(vec3 ground, vec2 at, float blur) {
   // The weft makes every slant a flight of steps.
   vec2 stepped = mix((floor(p / .04) + .5) * .04, p, ease(.008, .02, blur));
   float diamond = stepped.x / .4 + stepped.y / .5, soft = blur * 3.;
-  vec3 c = ground * 1.35;
+  ground = ground * 1.4 + .012;
+  vec3 c = ground;
   c = mix(c, CREAM * .7, inside(diamond - .78, soft));
   c = mix(c, INDIGO, inside(diamond - .68, soft));
   c = mix(c, OCHRE * .8, inside(diamond - .42, soft));
@@ -105,7 +117,9 @@ vec3 kilim(vec3 ground, vec2 at, float blur) {
   c = mix(c, border, inside(edge - .44, blur));
   c = mix(c, OCHRE * .8, line(abs(abs(edge - .27) - .155), .018, blur));
   c = mix(c, ground, inside(edge - .08, blur));
-  return c * (.7 + .35 * noise(at * vec2(.1, 1.2)).g + .25 * noise(at * .4).r);
+  // Years of feet have faded it unevenly.
+  c = mix(c, vec3(.22, .15, .11), .05 + .26 * noise(at * .4).r);
+  return c * (.66 + .6 * noise(at * vec2(.1, 1.2)).g);
 }
 
 vec3 ragStripe(vec3 colour, float stripe) {
@@ -120,19 +134,33 @@ vec3 rag(vec3 colour, vec2 at, float blur) {
   return c * (.75 + .5 * noise(vec2(at.x * 1.25, at.y * .7)).a);
 }
 
+// From 0 to 1 over the curtain. The depths of its four folds are shaded here, being too fine for the bake.
+vec3 linen(vec3 colour, vec2 at, float blur) {
+  float border = line(abs(abs(at.y - .12) - .028), .004, blur * .2) + line(abs(at.y - .12), .011, blur * .2);
+  return mix(colour, MADDER, .75 * border) * (.82 - .2 * cos(at.x * 25.13));
+}
+
 float checks(vec2 at, float pitch, float blur) {
   return .5 * (line(gridDistance(at.x, pitch), pitch * .25, blur) + line(gridDistance(at.y, pitch), pitch * .25, blur));
 }`;
 
 const FIRE = /* glsl */ `
+// From 0 to 1 round it and up it. It is brightest level with the bulb.
+Look lampshade(vec2 at, float blur) {
+  float bulb = exp(-pow(abs(at.y - .36) * 2.5, 2.)), pleat = 1. + .12 * cos(at.x * 201.) * ease(.02, .005, blur);
+  Look look = plain(vec3(.1));
+  look.glow = (vec3(.48, .18, .04) + vec3(.9, .56, .18) * bulb) * pleat;
+  return look;
+}
+
 // About the foot of the flames.
 Look fire(vec2 at, float blur) {
   vec3 brick = blocks(at, vec2(.16, .06), .004, blur);
-  Look look = plain(vec3(.03, .018, .012) * (.5 + brick.y) * (1. - .7 * brick.x));
+  Look look = plain(vec3(.012, .008, .006) * (.5 + brick.y) * (1. - .7 * brick.x));
   float sway = at.x + .022 * sin(at.y * 21. + at.x * 11.) * ease(0., .25, at.y);
   float tongues = .62 + .22 * sin(sway * 52. + 1.) + .16 * sin(sway * 23. + 2.);
   float heat = 1. - at.y / max(.56 * tongues * (1. - sway * sway * 10.), .001);
-  look.glow = vec3(.5, .09, .01) * exp(-length(at) * 4.) + vec3(1.3, .26, .02) * ease(0., .25, heat) + vec3(2., 1.2, .2) * ease(.25, .95, heat);
+  look.glow = vec3(.4, .07, .008) * exp(-length(at) * 6.) + vec3(1.3, .26, .02) * ease(0., .25, heat) + vec3(2., 1.2, .2) * ease(.25, .95, heat);
   return look;
 }`;
 
@@ -140,6 +168,7 @@ export const patterns = /* glsl */ `${BRUSHES}${POTTERY}${PAINTWORK}${WEAVING}${
 Look patternAt(int id, vec3 colour, vec2 at, vec3 place, float blur) {
   if (id == ${PATTERN.tiles}) return tiles(at, blur);
   if (id == ${PATTERN.fire}) return fire(at, blur);
+  if (id == ${PATTERN.shade}) return lampshade(at, blur);
   if (id == ${PATTERN.kilim}) return plain(kilim(colour, at, blur));
   if (id == ${PATTERN.rag}) return plain(rag(colour, at, blur));
   vec3 c = colour;
@@ -148,8 +177,10 @@ Look patternAt(int id, vec3 colour, vec2 at, vec3 place, float blur) {
   else if (id == ${PATTERN.dial}) c = dial(at, blur);
   else if (id == ${PATTERN.dado}) c = dado(colour, at, blur);
   else if (id == ${PATTERN.check}) c = mix(CREAM * .85, colour * .9, checks(at, .09, blur));
-  else if (id == ${PATTERN.linen}) c = mix(colour, MADDER, .8 * line(abs(abs(at.y - .26) - .06), .01, blur) + .8 * line(abs(at.y - .26), .025, blur));
-  else c = mix(colour, vec3(.3, .2, .15), .55 * vine(at, .6, blur));
+  else if (id == ${PATTERN.linen}) c = linen(colour, at, blur);
+  else if (id == ${PATTERN.tweed}) c *= .62 + .4 * noise(at * 2.).a + .36 * checks(at, .05, blur);
+  else if (id == ${PATTERN.tabby}) c *= 1. + .3 * sin(place.x * 110. + noise(place.xz * 1.5).r * 7.) * ease(.03, .01, blur);
+  else c = stencil(colour, at, blur);
   return plain(c * (.86 + .28 * noise(at * .3 + place.zx * .031).r));
 }`;
 
@@ -162,10 +193,10 @@ Look floorAt(vec3 clay, vec2 at, float blur) {
   vec4 worn = noise(at * .625 + luck * 5.);
   clay *= (.78 + .36 * luck) * (.72 + .44 * worn.r + .12 * worn.a) * mix(vec3(1.04, .92, .86), vec3(.98, 1.1, 1.1), hash(cell + 7.));
   float joint = fromInset < 0. ? -fromInset : min(fromInset, min(edges.x, edges.y));
-  vec3 c = mix(vec3(.085, .075, .075), clay * (.86 + .14 * ease(0., .04, joint)), ease(-blur, blur, fromInset));
+  vec3 c = mix(vec3(.1, .075, .06), clay * (.86 + .14 * ease(0., .04, joint)), ease(-blur, blur, fromInset));
   float mortar = line(joint, .005, blur);
   Look look = plain(mix(c, vec3(.3, .25, .2), mortar * .8));
-  look.gloss = (.15 + .3 * worn.r) * (1. - mortar);
-  look.tilt = vec2(luck - .5, worn.r - .5) * .07;
+  look.gloss = (.2 + .35 * worn.r) * (1. - mortar);
+  look.tilt = vec2(luck - .5, worn.r - .5) * .04;
   return look;
 }`;

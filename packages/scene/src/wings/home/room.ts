@@ -10,9 +10,12 @@ import {
   type RoomDesign,
 } from '../../kit';
 import { casement, holeFor, type Casement } from './casement';
+import { sleepingCat } from './cat';
+import { panRail } from './crockery';
 import { door, titleBoard } from './door';
 import { cornerLamp, dresser, hiddenBy, type Dresser } from './dresser';
 import {
+  dryingHerbs,
   logBasket,
   longcaseClock,
   spinningWheel,
@@ -21,23 +24,25 @@ import {
   tablecloth,
   tripodTable,
 } from './furniture';
-import { pendant, standardLamp, tableLamp } from './lamps';
+import { pendant, sconce, standardLamp, tableLamp } from './lamps';
 import { DRESSINGS, LIMEWASH, OAK, STENCILLED, TERRACOTTA, type Dressing } from './materials';
 import { BLUE_HOUR, ORCHARD } from './outdoors';
 import { KILIM, patterns, tiledFloor } from './patterns';
 import { armchair, stickChair } from './seats';
 import { stove, STOVE_HALF } from './stove';
-import { baulk, brace, centredQuad, post } from './timber';
+import { baulk, brace, centredQuad, post, wainscot } from './timber';
 
 const HALF_WIDTH = 7.2;
-const HALF_LENGTH = 6.2;
+const HALF_LENGTH = 6.5;
 const CEILING = 3.55;
 const JOIST = { pitch: 0.8, half: 0.075, under: CEILING - 0.15 };
 const BEAM = { wide: 0.34, under: 3.1 };
-const SCREEN = { z: 0.9, half: 0.1, post: 2.4 };
+const SCREEN = { z: 0.6, half: 0.1, post: 2.4 };
 /** The square that two dressers leave in a corner. */
 const CORNER = 0.46;
-const STOVE_Z = -2.2;
+/** The middle of the entry, under its beam. */
+const ENTRY_Z = 3.6;
+const STOVE_Z = -2.5;
 
 interface Wall {
   from: number;
@@ -76,10 +81,11 @@ function screenFace(kit: Kit, side: number, slots: number, dressing: Dressing): 
 function entryScreen(kit: Kit, side: number, dressing: Dressing): void {
   kit.at([0, 0, SCREEN.z + SCREEN.half], 0, () => {
     screenFace(kit, side, 3, dressing);
-    kit.at([side * 6.35, 0, 0], 0, () => {
+    wainscot(kit, side * 6.4 - 0.77, side * 6.4 + 0.77, dressing.wainscot);
+    kit.at([side * 6.35, 0, 0.05], 0, () => {
       if (side < 0) return longcaseClock(kit, dressing);
       kit.at([0, 0, 0.4], 0, () => tripodTable(kit, 0.32, TABLE_HEIGHT));
-      tableLamp(kit, [0, TABLE_HEIGHT, 0.4]);
+      tableLamp(kit, [0, TABLE_HEIGHT, 0.4], 0.5);
     });
   });
 }
@@ -108,6 +114,10 @@ function alcoveWall(kit: Kit, side: number, dressing: Dressing): void {
   const half = (HALF_LENGTH - SCREEN.z - SCREEN.half) / 2;
   kit.at([side * HALF_WIDTH, 0, HALF_LENGTH - half], -side * QUARTER_TURN, () => {
     wall(kit, { from: -half, to: half, windows: [{ x: 0, halfWidth: 1.3 }] }, dressing);
+    for (const x of [-2, 2]) panRail(kit, x, 2.35);
+    wainscot(kit, -half, -1.34, dressing.wainscot);
+    wainscot(kit, 1.34, half, dressing.wainscot);
+    kit.at([side * 1.8, 0, 0.36], -side * 0.25, () => stickChair(kit));
     wallPlate(kit, half);
   });
 }
@@ -134,6 +144,7 @@ function doorWall(kit: Kit, dressing: Dressing): void {
   wall(kit, { from: -HALF_WIDTH, to: HALF_WIDTH, dressers }, dressing);
   wallPlate(kit, HALF_WIDTH);
   for (const side of [-1, 1]) cornerLamp(kit, side * HALF_WIDTH, -side, CORNER);
+  for (const x of [-1.12, 1.12]) sconce(kit, x, 2.05, 0.3);
   kit.wayOut();
   door(kit);
 }
@@ -162,7 +173,7 @@ function ceiling(kit: Kit): void {
       );
   }
   const deep = JOIST.under + 0.05 - BEAM.under;
-  for (const z of [-3.3, SCREEN.z])
+  for (const z of [-3.6, SCREEN.z, ENTRY_Z])
     baulk(
       kit,
       [-HALF_WIDTH, BEAM.under + deep / 2, z],
@@ -173,9 +184,10 @@ function ceiling(kit: Kit): void {
   kit.at([0, 0, SCREEN.z], 0, () => {
     for (const side of [-1, 1]) {
       post(kit, side * SCREEN.post, 0, 0.3, BEAM.under);
+      kit.at([0, 0, 0.15], 0, () => sconce(kit, side * SCREEN.post, 2.2, 0.45));
       brace(kit, side * (SCREEN.post - 0.15), BEAM.under, -side, 0.95, 0.95);
     }
-    titleBoard(kit, BEAM.under + 0.15, BEAM.wide / 2, 0.85);
+    titleBoard(kit, BEAM.under + 0.15, BEAM.wide / 2, 0.76);
   });
 }
 
@@ -190,11 +202,12 @@ function fireside(kit: Kit, dressing: Dressing): void {
       dressing.rug,
     );
     for (const side of [-1, 1])
-      kit.at([side * 1.42, 0, 1.55], -side * 0.85, () => armchair(kit, dressing));
-    standardLamp(kit, -1.75, 0.7);
+      kit.at([side * 1.35, 0, 1.5], -side * 0.85, () => armchair(kit, dressing));
+    standardLamp(kit, -2.05, 1.05);
+    kit.at([-0.2, 0.012, 1.8], -0.25, () => sleepingCat(kit));
     kit.at([1.12, 0, 0.45], 0, () => logBasket(kit));
-    kit.at([1.85, 0, 0.75], 0, () => tripodTable(kit, 0.28, 0.66));
-    tableLamp(kit, [1.85, 0.66, 0.75], 1.1);
+    kit.at([2.15, 0, 1.5], 0, () => tripodTable(kit, 0.28, 0.66));
+    tableLamp(kit, [2.15, 0.66, 1.5], 0.7);
   });
 }
 
@@ -202,6 +215,7 @@ function windowCorners(kit: Kit, dressing: Dressing, seed: number): void {
   kit.at([2.4, 0, 1.15 - HALF_LENGTH], 0, () => {
     tripodTable(kit, 0.52, TABLE_HEIGHT);
     tablecloth(kit, 0.53, dressing.plaid);
+    pendant(kit, [0, 2.15, 0], JOIST.under, 1.1);
     for (const side of [-1, 1])
       kit.at([side * 0.78, 0, 0], -side * QUARTER_TURN, () => stickChair(kit));
     kit.unbaked([0, 1.2, 0], () => sprigs(kit, [0, TABLE_HEIGHT, 0], dressing.berries, seed));
@@ -213,8 +227,8 @@ export const room: RoomDesign = {
   daylight: {
     ...BLUE_HOUR,
     sun: {
-      direction: unit([0.2, 0.42, -0.88]),
-      colour: [1.3, 2.6, 5.6],
+      direction: unit([-0.14, 0.36, -0.92]),
+      colour: [1.1, 3, 6.6],
       veil: ([, y]) => (y > 0.9 ? 0.3 : 1),
     },
   },
@@ -239,9 +253,15 @@ export const room: RoomDesign = {
     ceiling(kit);
     fireside(kit, dressing);
     windowCorners(kit, dressing, variant + 1);
-    centredQuad(kit, [0, 0.012, 3.6], [11, 0, 0], [0, 0, -1.5], dressing.runner);
-    for (const x of [-4, 0, 4]) pendant(kit, [x, 2.5, 3.6], JOIST.under, 2.4);
-    for (const x of [-4, 4]) pendant(kit, [x, 2.5, -2.6], JOIST.under, 2.4);
-    kit.entrance(-1.2, 5.4, 0);
+    for (const x of [-1.25, 1.25])
+      kit.unbaked([x, 2.6, SCREEN.z + 0.3], () =>
+        dryingHerbs(kit, [x, BEAM.under, SCREEN.z + 0.12], dressing.berries, variant),
+      );
+    centredQuad(kit, [0, 0.012, ENTRY_Z], [11, 0, 0], [0, 0, -1.5], dressing.runner);
+    for (const x of [-4, 4]) pendant(kit, [x, 2.35, ENTRY_Z], BEAM.under, 3);
+    // Unseen lamps, where a shade would hang in the way of the view.
+    for (const z of [-0.3, 2.2, 4.8]) kit.lamp([0, 2.1, z], [1.05, 0.82, 0.56]);
+    for (const x of [-4, 4]) pendant(kit, [x, 2.3, -2.8], JOIST.under, 2.7);
+    kit.entrance(-1.25, 5.55, 0.025);
   },
 };

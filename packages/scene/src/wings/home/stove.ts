@@ -22,12 +22,12 @@ const TOWER = { foot: MANTEL + 0.26, height: 4 * STOVE_TILE, radius: (16 * STOVE
 const MOUTH = { radius: 0.38, spring: 0.62, depth: 0.4 };
 
 const TILES = patterned(0xb4b8bc, PATTERN.tiles, 0.006, { texel: 0.07 });
-const GLAZE = material(0x4a6484, 'paint', { texel: 0.15 });
+const GLAZE = material(0x566a80, 'paint', { texel: 0.15 });
 const WHITE_GLAZE = material(0xd4d0c2, 'paint', { texel: 0.15 });
 const FLAMES = patterned(0xe88030, PATTERN.fire, 0.006);
-const FIREBRICK = material(0x4a3428, 'brick');
-const HEARTHSTONE = material(0x7c766c, 'plaster', { texel: 0.06 });
-const CHARRED = material(0x2c2018, 'bark');
+const FIREBRICK = material(0x342620, 'brick');
+const HEARTHSTONE = material(0x68645e, 'plaster', { texel: 0.06 });
+const CHARRED = material(0x1e1814, 'bark');
 const EMBER = material(0xe05a18, 'glow', { single: true, shadow: 'none' });
 
 // prettier-ignore
@@ -64,7 +64,9 @@ function hearth(kit: Kit): void {
       3,
     );
   kit.box(-0.8, 0.8, 0, 0.05, 0, 0.5, HEARTHSTONE, 'FLRT');
-  kit.lamp([0, 0.5, 0.04], [1.5, 0.62, 0.16], 0.7);
+  // A second light stands for the glow that the flames throw along the floor.
+  kit.lamp([0, 0.6, 0.9], [0.8, 0.4, 0.14]);
+  kit.lamp([0, 0.5, 0.04], [1.5, 0.62, 0.16], 0.6);
 }
 
 function tower(kit: Kit, ceiling: number): void {
@@ -83,7 +85,7 @@ function tower(kit: Kit, ceiling: number): void {
     kit.ball(
       [Math.sin(angle) * (r + 0.06), top + 0.2, Math.cos(angle) * (r + 0.06)],
       0.04,
-      vary(WHITE_GLAZE, { single: true }),
+      WHITE_GLAZE,
       6,
       4,
     );
@@ -109,7 +111,7 @@ export function stove(kit: Kit, ceiling: number): void {
       kit.at([0, 0, STOVE_HALF], 0, () => {
         course(kit, BASE);
         course(kit, SHELF);
-        kit.lathe(STOVE_HALF - 0.02, -0.02, COLUMN, WHITE_GLAZE, 8, true);
+        kit.lathe(STOVE_HALF, 0, COLUMN, WHITE_GLAZE, 8, true);
         if (!side) hearth(kit);
       });
     });
@@ -117,5 +119,6 @@ export function stove(kit: Kit, ceiling: number): void {
   const shelf = STOVE_HALF + 0.11;
   kit.box(-shelf, shelf, MANTEL, MANTEL + 0.15, -shelf, shelf, WHITE_GLAZE, 'T');
   jug(kit, [0.62, MANTEL + 0.15, 0.62], COPPER);
+  jug(kit, [-0.64, MANTEL + 0.15, 0.62]);
   tower(kit, ceiling);
 }

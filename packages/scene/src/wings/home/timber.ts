@@ -2,6 +2,7 @@
 import {
   add,
   cross,
+  LEDGE,
   sub,
   unit,
   UP,
@@ -10,7 +11,7 @@ import {
   type Profile,
   type Vec3,
 } from '../../kit';
-import { OAK } from './materials';
+import { OAK, PALE_OAK } from './materials';
 
 const CHAMFER = 0.035;
 
@@ -80,4 +81,11 @@ export function centredQuad(
     kit.grain[vertex * 2] -= chart.lengthU / 2;
     kit.grain[vertex * 2 + 1] -= chart.lengthV / 2;
   }
+}
+
+/** Boards up to the height of the dressers, with a cap and a skirting. */
+export function wainscot(kit: Kit, x0: number, x1: number, boards: Material): void {
+  kit.box(x0, x1, 0, LEDGE.height - 0.04, 0, 0.025, boards, 'FLR');
+  kit.box(x0, x1, LEDGE.height - 0.04, LEDGE.height, 0, 0.05, PALE_OAK, 'FLRT');
+  kit.box(x0, x1, 0, 0.1, 0, 0.04, OAK, 'FLRT');
 }
