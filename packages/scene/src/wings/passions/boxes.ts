@@ -33,7 +33,7 @@ const DADO_DEPTH = LEDGE.depth - 0.02;
 const PICTURE_RAIL = 2.86;
 const BOW_STEPS = 8;
 const FRONT = { foot: LEVEL.soffit + 0.24, top: LEVEL.rail - 0.14, depth: 0.46 };
-const BOX = { spring: 5.3, rise: 0.58, depth: 1.2, pier: 0.36 };
+const BOX = { spring: 5.3, rise: 0.58, depth: 1.2, jamb: 0.36 };
 
 function dado(kit: Kit, bay: Bay): void {
   const slab = LEDGE.height - 0.05;
@@ -99,8 +99,8 @@ function interior(kit: Kit, half: number, { lining }: Dressing): void {
 }
 
 export function box(kit: Kit, bay: Bay, dressing: Dressing): void {
-  const { spring, rise, pier } = BOX;
-  const half = bay.half - pier;
+  const { spring, rise, jamb } = BOX;
+  const half = bay.half - jamb;
   balcony(kit, bay, dressing);
   kit.face(
     rectangle(-bay.half, bay.half, LEVEL.rail - 0.05, LEVEL.architrave),

@@ -53,12 +53,12 @@ export function rose(kit: Kit): void {
     v * ROSE_RADIUS * Math.cos(u * TAU),
   ];
   kit.at([0, 0, STAGE.z], 0, () => {
-    layPattern(kit, kit.patch(disc, 24, 2, SUNBURST, [0, -1, 0]), (u, v) => [
+    layPattern(kit, kit.patch(disc, 36, 2, SUNBURST, [0, -1, 0]), (u, v) => [
       v * 1.25 * Math.sin(u * TAU),
       v * 1.25 * Math.cos(u * TAU),
     ]);
     // prettier-ignore
-    kit.lathe(0, 0, [[ROSE_RADIUS - 0.04, y], [ROSE_RADIUS + 0.04, y - 0.07], [ROSE_RADIUS + 0.14, y], [ROSE_RADIUS + 0.16, y + 0.2]], GILT, 24);
+    kit.lathe(0, 0, [[ROSE_RADIUS - 0.04, y], [ROSE_RADIUS + 0.04, y - 0.07], [ROSE_RADIUS + 0.14, y], [ROSE_RADIUS + 0.16, y + 0.2]], GILT, 36);
     // prettier-ignore
     kit.lathe(0, 0, [[0, y - 0.3], [0.2, y - 0.2], [0.3, y]], GILT, 12, true);
   });

@@ -7,7 +7,7 @@ const HEAD = 2.36;
 const LEAF_Z = 0.05;
 const PANE = { foot: 1.08, top: 2.18 };
 const MARQUEE = { half: 0.95, foot: HEAD + 0.06, top: 3.09, z: 0.24 };
-const BLADE = { x: -0.9, from: 0.32, to: 1.3, foot: 2.56, top: 2.96 };
+const BLADE = { x: -0.9, from: 0.32, to: 1.5, foot: 2.6, top: 2.94 };
 const LACQUER = shade(MIDNIGHT, 1.4);
 const GLASS = [0xb08c58, 0x946a3c].map(hex =>
   material(hex, 'glow', { single: true, shadow: 'none' }),

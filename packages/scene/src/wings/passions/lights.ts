@@ -75,7 +75,7 @@ export function chandelier(
     beadwork(kit, arms * 2, 14, v => [ring * (0.14 + 0.7 * (1 - v) ** 2.2), tent * v]);
     band(ring * 1.03, 0, radius * 0.06);
     band(ring * 0.24, tent, radius * 0.07);
-    kit.rod([0, tent, 0], [0, ceiling - centre[1], 0], radius * 0.018, FINE_GILT, 4);
+    kit.rod([0, tent, 0], [0, ceiling - centre[1], 0], radius * 0.018, FILLET, 4);
     drop(kit, [0, -ring * 0.95 - candle, 0], candle, CRYSTALS[2]);
     for (let arm = 0; arm < arms; arm++) {
       kit.at([0, 0, 0], (arm * TAU) / arms, () => {

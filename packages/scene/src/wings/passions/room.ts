@@ -48,7 +48,7 @@ function wallOf(kit: Kit, bay: Bay, dressing: Dressing): void {
 function chandeliers(kit: Kit): void {
   chandelier(kit, [0, 5.45, 0], { radius: 1.1, arms: 16, ceiling: LEVEL.crown, strength: 8 });
   for (const x of [-3.5, 3.5])
-    for (const z of [-4.2, 4.6])
+    for (const z of [-4.2, 5])
       chandelier(kit, [x, 5.7, z], {
         radius: 0.58,
         arms: 8,
@@ -87,9 +87,11 @@ export const room: RoomDesign = {
       kit.centrepiece(STAGE.radius, STAGE.height, () => {
         stage(kit, dressing, INSTRUMENTS[index]);
         chandeliers(kit);
-        kit.lamp([0, 2.6, 6.6], candlelight(1.6));
+        // Keeps the floor bright where one comes in.
+        kit.lamp([0, 2.8, 6.4], candlelight(2.3));
       }),
     );
-    kit.entrance(-1.5, 8.6, 0.08);
+    // Off the axis, so that the piano does not hide the moon.
+    kit.entrance(-1.6, 9, 0.085);
   },
 };

@@ -40,11 +40,11 @@ export function stage(kit: Kit, dressing: Dressing, instrument: (kit: Kit) => vo
   platform(kit, dressing);
   kit.at([0.1, STAGE.height, -0.15], 0.3, () => piano(kit, dressing.plush));
   kit.at([0.8, STAGE.height, 1.2], -0.5, () => {
-    // The instrument casts no shadow, so a dark mat grounds it.
+    // The instrument casts no shadow, so a velvet mat grounds it.
     // prettier-ignore
     kit.lathe(0, -0.05, [[0.5, 0], [0.49, 0.012], [0.46, 0.012]], FILLET, 20);
     // prettier-ignore
-    kit.lathe(0, -0.05, [[0.46, 0.012], [0, 0.012]], shade(dressing.plush, 0.6), 20);
+    kit.lathe(0, -0.05, [[0.46, 0.012], [0, 0.012]], shade(dressing.plush, 1.15), 20);
     kit.unbaked([0, 0.8, 0.2], () => instrument(kit));
   });
   // The pool of light.
