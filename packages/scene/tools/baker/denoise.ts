@@ -33,7 +33,8 @@ function baySpans(chart: Chart, { kit, bays }: Building): number[] {
 export function denoise(building: Building, { gathered, lamps }: Maps, light: Float32Array): void {
   const { kit, bays, lightmapSize } = building;
   const shared = new Set(bays?.baked[1]);
-  const [wide, tight] = [new Float32Array(5), new Float32Array(5)];
+  // Sums of the gathered light and openness, of the weights, and of the lamps' light.
+  const [wide, tight] = [new Float32Array(8), new Float32Array(8)];
   for (const chart of kit.charts.filter(ownsCell)) {
     const { cell } = chart;
     // A surface that meets itself, round a leg or from bay to bay, blurs across the join.
@@ -54,6 +55,8 @@ export function denoise(building: Building, { gathered, lamps }: Maps, light: Fl
           for (let channel = 0; channel < 4; channel++)
             sum[channel] += gathered[at + channel] * weight;
           sum[4] += weight;
+          for (let channel = 0; channel < 3; channel++)
+            sum[5 + channel] += lamps[(at / 5) * 3 + channel] * weight;
         }
       }
     };
@@ -63,10 +66,12 @@ export function denoise(building: Building, { gathered, lamps }: Maps, light: Fl
         blur(i, j, 4, wide);
         blur(i, j, 1, tight);
         const nearby = tight[3] / tight[4];
-        const open = gathered[texel * 5 + 4] ? (gathered[texel * 5 + 3] + nearby) / 2 : nearby;
-        for (let channel = 0; channel < 3; channel++)
-          light[texel * 3 + channel] =
-            (wide[channel] / wide[3]) * open ** 1.35 + lamps[texel * 3 + channel];
+        const buried = !gathered[texel * 5 + 4];
+        const open = buried ? nearby : (gathered[texel * 5 + 3] + nearby) / 2;
+        for (let channel = 0; channel < 3; channel++) {
+          const lamp = buried ? tight[5 + channel] / tight[4] : lamps[texel * 3 + channel];
+          light[texel * 3 + channel] = (wide[channel] / wide[3]) * open ** 1.35 + lamp;
+        }
       }
     }
   }

@@ -1,5 +1,6 @@
 // One of the threads that trace a bake's rays. Each takes every nth row of texels.
 import { parentPort, workerData } from 'node:worker_threads';
+import { Triangle, Vector3 } from 'three';
 
 import {
   isBaked,
@@ -19,6 +20,7 @@ import {
   mix,
   seeded,
   sub,
+  times,
   toWorld,
   turned,
   unit,
@@ -67,6 +69,28 @@ const trace = buildTracer(kit.position, index, flags);
 const jittered = (v: Vec3, amount: number): Vec3 =>
   add(v, [random() - 0.5, random() - 0.5, random() - 0.5], amount);
 
+const faces = new Map<Chart, Triangle[]>();
+
+/** A face's chart is its bounding box, whose corners may lie outdoors and would let the sky in. */
+function ontoFace(chart: Chart, point: Vec3): Vec3 {
+  const corner = (i: number) =>
+    new Vector3().fromArray(kit.position, kit.index[chart.firstIndex + i] * 3);
+  const triangles =
+    faces.get(chart) ??
+    times(
+      (chart.endIndex - chart.firstIndex) / 3,
+      n => new Triangle(corner(n * 3), corner(n * 3 + 1), corner(n * 3 + 2)),
+    );
+  faces.set(chart, triangles);
+  const [wanted, candidate, best] = [new Vector3(...point), new Vector3(), new Vector3(Infinity)];
+  for (const triangle of triangles) {
+    const away = triangle.closestPointToPoint(wanted, candidate).distanceTo(wanted);
+    if (away < 1e-4) return point;
+    if (away < best.distanceTo(wanted)) best.copy(candidate);
+  }
+  return add(best.toArray(), unit(sub(best.toArray(), point)), 0.012);
+}
+
 /** A texel's point, just off its surface, and its normal. */
 function locate(chart: Chart, i: number, j: number): [Vec3, Vec3] {
   const inset = (at: number, texels: number, metres: number) => {
@@ -78,14 +102,11 @@ function locate(chart: Chart, i: number, j: number): [Vec3, Vec3] {
     inset(j, chart.cell.texelsV, chart.lengthV),
   ];
   const { plane, columns, rows, context } = chart;
-  if (plane)
-    return [
-      toWorld(
-        context.frame,
-        add(add(add(plane.origin, plane.alongU, u), plane.alongV, v), plane.normal, 0.006),
-      ),
-      turned(context.frame, plane.normal),
-    ];
+  if (plane) {
+    const normal = turned(context.frame, plane.normal);
+    const point = toWorld(context.frame, add(add(plane.origin, plane.alongU, u), plane.alongV, v));
+    return [add(chart.lengthU ? ontoFace(chart, point) : point, normal, 0.006), normal];
+  }
   // On the triangles, not the ideal curve: inside an arch, the curve lies behind its own facets.
   const [column, row] = [Math.floor(u * columns), Math.floor(v * rows)];
   const blend = (data: ArrayLike<number>, stride: number) => {

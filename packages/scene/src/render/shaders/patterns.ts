@@ -66,7 +66,7 @@ Look finishAt(int finish, vec3 colour, vec2 at, vec3 place, float blur) {
   } else if (finish == BOOK) {
     float across = fract(at.x), fromLabel = abs(at.y - .66);
     float gilt = line(abs(abs(at.y - .5) - .38), .012, blur) + line(abs(fromLabel - .08), .008, blur);
-    look.colour = mix(colour * (.75 + .5 * hash(floor(at) + colour.rg * 99.)) * (1. - .55 * step(fromLabel, .08)), vec3(.7, .48, .16), gilt);
+    look.colour = mix(colour * (.75 + .5 * hash(floor(at) + round(colour.rg * 999.))) * (1. - .55 * step(fromLabel, .08)), vec3(.7, .48, .16), gilt);
     tone = mix(.25 + 3.4 * across * (1. - across), .8, min(1., blur * 2.));
   } else if (finish == CLOTH) {
     vec2 wave = cos(at * vec2(26., 17.));
