@@ -1,6 +1,7 @@
 import {
   archOutline,
   BRASS,
+  lerp,
   material,
   QUARTER_TURN,
   shade,
@@ -16,6 +17,8 @@ const HEAD = 2.16;
 const FANLIGHT = { foot: 2.64, rise: 0.36 };
 const LEAF_Z = 0.05;
 const LIT_GLASS = material(0xb4844a, 'glow', { single: true, shadow: 'none' });
+const CURTAIN = material(0x966438, 'glow', { single: true, shadow: 'none' });
+const PLEATS = 10;
 const VARNISH = shade(TEAK, 1.2);
 // prettier-ignore
 const CASING: Profile = [[0, 0.02], [0, 0.1], [0.06, 0.1], [0.07, 0.13], [0.1, 0.13], [0.1, 0]];
@@ -40,6 +43,20 @@ function leaf(kit: Kit, side: number): void {
     FINE_BRASS,
     'FT',
   );
+  // A café curtain, lit from behind.
+  for (let pleat = 0; pleat < PLEATS; pleat++) {
+    const x = lerp(middle - radius, middle + radius, pleat / PLEATS);
+    kit.box(
+      x,
+      x + (2 * radius) / PLEATS,
+      sill,
+      1.46,
+      z,
+      z + 0.009,
+      shade(CURTAIN, pleat % 2 ? 1 : 0.88),
+      'F',
+    );
+  }
   kit.box(middle - 0.008, middle + 0.008, sill, spring + radius, z, z + 0.014, VARNISH, 'F');
   for (const y of [1.46, spring])
     kit.box(middle - radius, middle + radius, y - 0.008, y + 0.008, z, z + 0.018, VARNISH, 'F');

@@ -20,7 +20,7 @@ vec3 star(vec3 under, vec2 at, float pitch, float offset, float reach, float slo
 
 Look floorAt(vec3 marble, vec2 at, float blur) {
   const float TILE = .663, ROSE = 2.75;
-  vec3 slate = srgb(0x3a4a56), red = srgb(0x8a5440), ochre = srgb(0xb8965c);
+  vec3 slate = srgb(0x3a4a56), red = srgb(0x6e4638), ochre = srgb(0x94784e);
   vec2 p = vec2(at.x + at.y, at.y - at.x) * .7071 / TILE, toCorner = abs(fract(p + .5) - .5) * TILE;
   float luck = hash(floor(p));
   vec4 soft = noise(at * .21 + luck * 5.);
@@ -29,7 +29,7 @@ Look floorAt(vec3 marble, vec2 at, float blur) {
 
   vec2 fromRose = at - vec2(0., ${glsl(GLOBE_Z)});
   float radius = length(fromRose), inside = fromWalls(at);
-  vec3 rose = mix(srgb(0x4c6672), marble, line(abs(radius - 1.85), .012, blur));
+  vec3 rose = mix(srgb(0x2e4458), marble, line(abs(radius - 1.85), .012, blur));
   rose = star(rose, fromRose, .7854, .3927, 2.1, .2, marble, red, blur);
   rose = star(rose, fromRose, .7854, 0., ROSE - .22, .26, marble * 1.15, ochre * .8, blur);
   float degrees = ease(-blur, blur, gridDistance(atan(fromRose.x, fromRose.y), .19635) * ROSE - .135);

@@ -12,7 +12,7 @@ import {
   type Vec3,
 } from '../../kit';
 import { FINE_BRASS, SOOT, TEAK } from './materials';
-import { archAt, HALF_WIDTH, RIB_LINES } from './plan';
+import { archAt, BAY, RIB_LINES } from './plan';
 
 const silk = (hex: number): Material => material(hex, 'plaster');
 const [CREAM, MADDER, TEAL, OCHRE] = [0xcfc0a0, 0x8c5444, 0x486a76, 0xb89458].map(silk);
@@ -118,8 +118,10 @@ function bunting(kit: Kit, from: Vec3, to: Vec3, count: number, sag: number): vo
 }
 
 function pennants(kit: Kit): void {
-  const [x, y] = archAt(0.36, 0.5);
-  for (const z of RIB_LINES.slice(1, 4)) bunting(kit, [x, y, z], [-x, y, z], HALF_WIDTH * 4, 0.5);
+  const [x, y] = archAt(0.4, 0.5);
+  for (const z of RIB_LINES.slice(1, 3)) bunting(kit, [x, y, z], [-x, y, z], 24, 0.3);
+  for (const z of RIB_LINES.slice(1))
+    for (const side of [-1, 1]) bunting(kit, [side * x, y, z], [side * x, y, z + BAY], 9, 0.45);
 }
 
 export const KEEPSAKES = [balloons, airship, pennants];

@@ -51,8 +51,9 @@ Look trunk(vec3 hide, vec2 at, vec3 place) {
   vec2 size = vec2(length(px * dy.y - py * dx.y), length(py * dx.x - px * dy.x)) / (abs(dx.x * dy.y - dx.y * dy.x) + 1e-12);
   vec2 p = (at - .5) * size, edge = size * .5 - abs(p);
   float blur = (length(px) + length(py)) * .35, luck = hash(floor(hide.rg * 400.));
-  float lid = size.y * .2, strap = abs(abs(p.x) - size.x * .29);
-  vec3 brass = srgb(0xc8a468), dark = hide * .3;
+  // The top has no lid line and no lock.
+  float lid = abs(normalize(cross(px, py)).y) > .5 ? 9. : size.y * .2, strap = abs(abs(p.x) - size.x * .29);
+  vec3 brass = srgb(0xb4945c), dark = hide * .3;
   vec3 colour = hide * (.6 + .9 * noise(p * .8 + luck).r);
 
   vec2 fromLabel = p - vec2((luck - .5) * size.x * .3, -size.y * .2);
@@ -62,7 +63,7 @@ Look trunk(vec3 hide, vec2 at, vec3 place) {
   colour = mix(colour, mix(srgb(0xd8c8a0), ink, ease(-.012 + blur, -.012 - blur, label)), large * ease(blur, -blur, label));
   colour = mix(colour, dark * .5, line(abs(p.y - lid), .004, blur));
   colour = mix(colour, dark, max(large * line(strap, .02, blur), ease(.022 + blur, .022 - blur, min(edge.x, edge.y))));
-  float fittings = min(length(edge) - .055, boxDistance(vec2(p.x, p.y - lid + .008), vec2(.016, .02)) - .006);
+  float fittings = min(length(edge) - .046, boxDistance(vec2(p.x, p.y - lid + .008), vec2(.016, .02)) - .006);
   fittings = min(fittings, boxDistance(vec2(strap, p.y - lid + .04), vec2(.022, .012)) + 1. - large);
   return Look(mix(colour, brass, ease(blur, -blur, fittings)), .3, vec2(0.), vec3(0.));
 }`;

@@ -5,6 +5,7 @@ import {
   turned,
   nested,
   UP,
+  vary,
   WORLD,
   add,
   type Kit,
@@ -56,12 +57,14 @@ function along(
 
 function halfRib(kit: Kit, livery: Livery, lamp: boolean, reach = 1): void {
   const { iron, lattice } = livery;
+  // Its ends are buried in the flanges, so it is lit from its middle.
+  const web = vary(lattice, { single: true });
   along(kit, 0, 1, LATTICE_CELLS, flange(0, 0.06, 0.09), lattice);
   along(kit, 0, 1, LATTICE_CELLS, flange(RIB_DEPTH - 0.07, 0.08, 0.07), lattice);
   for (let cell = 0; cell < LATTICE_CELLS * reach; cell++) {
     const at = (step: number, inset: number) => archAt((cell + step) / LATTICE_CELLS, inset);
-    kit.bar(at(0, 0.06), at(1, RIB_DEPTH - 0.04), 0.036, 0.03, lattice);
-    kit.bar(at(0, RIB_DEPTH - 0.04), at(1, 0.06), 0.036, 0.04, lattice);
+    kit.bar(at(0, 0.06), at(1, RIB_DEPTH - 0.04), 0.036, 0.03, web);
+    kit.bar(at(0, RIB_DEPTH - 0.04), at(1, 0.06), 0.036, 0.04, web);
   }
   kit.at([-HALF_WIDTH, 0, 0], Math.PI / 2, () => {
     column(kit, 0, 0.27, SPRING - 0.3, iron);

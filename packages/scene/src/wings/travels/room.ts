@@ -82,16 +82,16 @@ function furniture(kit: Kit, livery: Livery): void {
   kit.at([-2.25, 0, 2.3], QUARTER_TURN - 0.25, () => luggagePile(kit, 0));
   kit.at([2.55, 0, 2.9], -1.05, () => trolley(kit, livery));
   kit.at([-0.5, 0, -7.4], Math.PI, () => platformBench(kit, livery));
-  kit.at([-1.5, 0, -9.5], 0.9, () => telescope(kit));
+  kit.at([-0.75, 0, -9.8], 0.7, () => telescope(kit));
   for (const side of [-1, 1])
-    kit.at([side * 3.05, 0, -9.3], 0, () => palm(kit, 2.4, livery.iron, 3 + side));
+    kit.at([side * 2.72, 0, -9.55], 0, () => palm(kit, 2.4, livery.iron, 3 + side));
 }
 
 /** A golden path down the floor, which fades to the sides and towards the door. None falls on the pictures. */
 function veil([x, y, z]: Vec3): number {
-  if (y > SILL) return 0.11;
+  if (y > SILL) return 0.11 * ease(SILL, SILL + 0.9, y);
   if (Math.abs(x) > HALF_WIDTH - 0.5 || z > DOOR_WALL_Z - 0.5) return 0;
-  if (y > 0.05) return 0.22;
+  if (y > 0.05) return 0.13;
   const offPath = Math.abs(x - (SUN[0] / SUN[2]) * (z - APSE_Z + APOTHEM));
   return lerp(1, 0.08, ease(2.6, 4.6, offPath)) * lerp(1, 0.12, ease(2, 9.5, z));
 }
@@ -105,7 +105,7 @@ export const room: RoomDesign = {
       veil,
     },
   },
-  view: seascape(3, 2),
+  view: seascape(3, 3.4),
   floor: MARBLE_FLOOR,
   polishedFloor: true,
   patterns: PATTERNS,
@@ -123,6 +123,7 @@ export const room: RoomDesign = {
     kit.lamp([0.3, 2.8, GLOBE_Z + 3], [2, 1.6, 1.1]);
     for (const z of [...BAY_CENTRES, APSE_Z - 2])
       for (const x of [-4.3, 4.3]) kit.lamp([x, 1.3, z], [0.5, 0.36, 0.2]);
+    for (const x of [-3, 0, 3]) kit.lamp([x, 1.5, DOOR_WALL_Z - 1.8], [0.8, 0.58, 0.32]);
     kit.entrance(1.5, 8.2, 0.2);
   },
 };

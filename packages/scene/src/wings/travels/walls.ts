@@ -124,8 +124,8 @@ function glazing(kit: Kit, sill: number, { iron, lattice }: Livery): void {
   kit.box(-HALF_FACET, HALF_FACET, SPRING - 0.15, SPRING - 0.11, 0.08, 0.09, FINE_BRASS, 'F');
   for (const x of [-HALF_FACET, HALF_FACET])
     kit.bar([x, sill, 0], [x, SPRING, 0], 0.1, 0.1, lattice);
-  hoop(kit, [0, TRANSOM, 0], radius, 0.06, lattice, 14, 1);
-  hoop(kit, [0, TRANSOM, 0], radius * 0.36, 0.04, lattice, 8, 1);
+  hoop(kit, [0, TRANSOM, 0], radius, 0.06, lattice, 20, 1);
+  hoop(kit, [0, TRANSOM, 0], radius * 0.36, 0.04, lattice, 10, 1);
   for (let spoke = 1; spoke < 6; spoke++) {
     const [dx, dy] = [
       Math.cos((spoke * Math.PI) / 6) * radius,
@@ -134,7 +134,7 @@ function glazing(kit: Kit, sill: number, { iron, lattice }: Livery): void {
     kit.bar([dx * 0.36, TRANSOM + dy * 0.36, 0], [dx, TRANSOM + dy, 0], 0.026, 0.03, lattice);
   }
   for (const side of [-1, 1])
-    hoop(kit, [side * (HALF_FACET - 0.25), SPRING - 0.46, 0], 0.18, 0.03, lattice);
+    hoop(kit, [side * (HALF_FACET - 0.25), SPRING - 0.46, 0], 0.18, 0.03, lattice, 14);
   kit.opening(
     rectangle(-HALF_FACET - 0.06, HALF_FACET + 0.06, sill - 0.1, GLASS_HEIGHT + 0.1).map(
       ([x, y]) => [x, y, -0.1],
