@@ -1,5 +1,17 @@
 // The auditorium's night sky, on gilt ribs that rise from every pier to a sun above the stage.
-import { lerp, mix, QUARTER_TURN, sub, TAU, toLocal, type Kit, type Vec3 } from '../../kit';
+import {
+  add,
+  cross,
+  lerp,
+  mix,
+  QUARTER_TURN,
+  sub,
+  TAU,
+  toLocal,
+  unit,
+  type Kit,
+  type Vec3,
+} from '../../kit';
 import { FILLET, GILT, STARS, SUNBURST } from './materials';
 import { layPattern } from './patterns';
 import { LEVEL, STAGE, type Bay } from './plan';
@@ -33,15 +45,22 @@ export function gore(kit: Kit, { half, origin }: Bay): void {
   ]);
   for (const u of half > WIDEST_GORE ? [0, 1 / 3, 2 / 3] : [0]) {
     const [x, , z] = sub(crown, place(u, 0));
-    kit.tube(
-      t => place(u, t * (1 - 1 / ROWS)),
-      t => lerp(0.085, 0.05, t),
-      FILLET,
-      4,
-      ROWS - 1,
-      [z, 0, -x],
-    );
+    rib(kit, t => place(u, t * (1 - 1 / ROWS)), unit([z, 0, -x]));
   }
+}
+
+/** An open ridge, since the walking frame would straighten a distant tube. */
+function rib(kit: Kit, curve: (t: number) => Vec3, across: Vec3): void {
+  const place = (u: number, v: number): Vec3 => {
+    const half = lerp(0.08, 0.045, v);
+    const inward = unit(cross(across, sub(curve(v + 0.01), curve(v - 0.01))));
+    return add(
+      add(curve(v), across, (2 * u - 1) * half),
+      inward,
+      half * (0.2 + Math.sin(u * Math.PI)),
+    );
+  };
+  kit.patch(place, 2, ROWS - 1, FILLET);
 }
 
 /** The sun from which the great chandelier hangs. */
