@@ -1,5 +1,5 @@
 // The far end: the palace's name on a screen of columns, and a fountain in the apse behind it.
-import { archOutline, lerp, rectangle, vary, type Kit, type Profile } from '../kit';
+import { archOutline, lerp, ORIGIN, rectangle, vary, type Kit, type Profile } from '../kit';
 import { fountain } from './fountain';
 import { GILT, GILT_INK, LAPIS, MOSAIC, PAVING, ROSE, WHITE } from './materials';
 import { colonnade, glazedWall, VAULT_GLOW } from './nave';
@@ -27,16 +27,12 @@ function sunburst(kit: Kit): void {
 function screen(kit: Kit): void {
   const { half, foot, top, depth } = SCREEN;
   kit.box(-half - 0.2, half + 0.2, foot, top, -depth, depth, STONE, 'FLRUBT');
-  kit.box(
-    -half - 0.1,
-    half + 0.1,
-    top - 0.08,
-    top + 0.04,
-    -depth - 0.12,
-    depth + 0.12,
-    STONE,
-    'FLRUBT',
-  );
+  // prettier-ignore
+  const coping: Profile = [[0, depth], [0.1, depth + 0.12], [0.16, depth + 0.12], [0.16, 0]];
+  for (const yaw of [0, Math.PI])
+    kit.at(ORIGIN, yaw, () =>
+      kit.run(-half - 0.2, top - 0.12, half + 0.2, top - 0.12, coping, STONE),
+    );
   kit.box(-TABLET.half, TABLET.half, TABLET.foot, TABLET.top, 0, depth + 0.02, LAPIS, 'F');
   // prettier-ignore
   const frame: Profile = [[-0.01, depth], [0.02, depth + 0.08], [0.09, depth + 0.1], [0.14, depth]];

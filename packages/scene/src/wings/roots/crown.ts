@@ -32,7 +32,10 @@ const SHADED = leafy([0x46603a, 0x4c6438]);
 function clumpAt(i: number, random: Random): Vec3 {
   const [rise, angle] = [lerp(1, -0.33, (i + 0.5) / CLUMPS), i * GOLDEN_ANGLE];
   const ring = Math.sqrt(1 - rise * rise) * REACH.across;
-  const lobes = 0.93 + 0.09 * Math.sin(angle * 3 + rise * 4) + 0.3 * (random() - 0.5);
+  const lobes =
+    0.93 +
+    0.09 * Math.sin(angle * 3 + rise * 4) +
+    lerp(0.1, 0.32, ring / REACH.across) * (random() - 0.5);
   return add(HEART, [Math.cos(angle) * ring, rise * REACH.up, Math.sin(angle) * ring], lobes);
 }
 
@@ -85,8 +88,8 @@ export function crown(kit: Kit, fork: Vec3, bark: Material, random: Random): voi
       clump,
       {
         radius: lerp(0.42, 0.56, random()),
-        leaves: 57,
-        leafSize: 0.215,
+        leaves: 54,
+        leafSize: 0.22,
         greens: high ? YOUNG : OLD,
         fruit,
       },

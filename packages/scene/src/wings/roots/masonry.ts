@@ -5,7 +5,7 @@ import { ARCHITRAVE, CORNICE, PLASTER, TRIM, WHITE } from './materials';
 /** The cornice and its dentils, with their top at `top`. */
 export function entablature(kit: Kit, x0: number, x1: number, top: number): void {
   kit.run(x0, top - 0.5, x1, top - 0.5, CORNICE, TRIM);
-  for (let x = x0 + 0.09; x < x1 - 0.12; x += 0.3)
+  for (let x = x0 + 0.09; x < x1 - 0.12; x += 0.35)
     kit.box(x, x + 0.12, top - 0.26, top - 0.17, 0.1, 0.2, vary(TRIM, { texel: 0.3 }), 'FLRU');
 }
 

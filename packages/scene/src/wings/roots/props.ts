@@ -7,7 +7,7 @@ import type { Dressing } from './materials';
 const CLAY = material(0xa06e52, 'plaster');
 const WICKER = material(0x9a7c50, 'wood');
 const PAGES = material(0xe2d6bc, 'plaster');
-const BED_PLANTS = 11;
+const BED_PLANTS = 10;
 
 // prettier-ignore
 const POT: Profile = [[0.1, 0], [0.15, 0.24], [0.17, 0.25], [0.17, 0.29], [0, 0.27]];

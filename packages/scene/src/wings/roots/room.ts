@@ -2,6 +2,7 @@
 import {
   archOutline,
   LEDGE,
+  ORIGIN,
   QUARTER_TURN,
   rectangle,
   SLOT,
@@ -193,11 +194,11 @@ function doorWall(kit: Kit, silk: Material): void {
 }
 
 function roof(kit: Kit): void {
-  const vault = new Vault(kit, HALF_WIDTH, SPRING, RISE, 22);
-  vault.roof(-HALF_LENGTH, HALF_LENGTH, 9 / 22, 0.7);
+  const vault = new Vault(kit, HALF_WIDTH, SPRING, RISE, 20);
+  vault.roof(-HALF_LENGTH, HALF_LENGTH, 0.4, 0.7);
   for (const z of BAY_LINES) vault.rib(z, 0.15, 0.34);
   for (const z of BAY_CENTRES) for (const offset of [-0.7, 0.7]) vault.rib(z + offset, 0.06, 0.15);
-  for (const t of [3, 6, 16, 19]) vault.purlin(t / 22, -HALF_LENGTH, HALF_LENGTH);
+  for (const t of [0.14, 0.27, 0.73, 0.86]) vault.purlin(t, -HALF_LENGTH, HALF_LENGTH);
 }
 
 export const room: RoomDesign = {
@@ -229,7 +230,8 @@ export const room: RoomDesign = {
     kit.centrepiece(1.42, 0.5, () => {
       orangeTree(kit);
       flowerBed(kit, dressing);
-      kit.at([0.06, 0, 1.12], 0.06, () => treeLabel(kit));
+      for (const yaw of [0.06, Math.PI])
+        kit.at(ORIGIN, yaw, () => kit.at([0, 0, 1.12], 0, () => treeLabel(kit)));
       for (const z of [-5.4, 5.4])
         kit.at([-0.9, 0, z], QUARTER_TURN, () => bench(kit, WALNUT, leather));
       kit.at([-0.9, 0, 5.4], QUARTER_TURN, () => keepsake(kit, dressing));

@@ -1,6 +1,6 @@
 import { bezier, BRASS, lerp, material, seeded, type Kit, type Vec3 } from '../../kit';
 import { crown } from './crown';
-import { TRIM } from './materials';
+import { TRIM, WALNUT } from './materials';
 import { signboard } from './signboard';
 
 const BARK = material(0x7b6d5c, 'bark');
@@ -54,12 +54,11 @@ export function orangeTree(kit: Kit): void {
   crown(kit, [0.07, 2.1, 0], BARK, random);
 }
 
-/** The room's name, on a gardener's label in the bed. It reads from both sides. */
+/** The room's name, on a gardener's label in the bed. */
 export function treeLabel(kit: Kit): void {
+  const { centre, width, height } = LABEL;
   for (const x of [-0.45, 0.45])
-    kit.rod([x, SOIL_HEIGHT, 0], [x, LABEL.centre - LABEL.height / 2, 0], 0.014, BRASS);
-  for (const yaw of [0, Math.PI])
-    kit.at([0, 0, 0], yaw, () =>
-      signboard(kit, 'title', LABEL.centre, LABEL.width, LABEL.height, 0),
-    );
+    kit.rod([x, SOIL_HEIGHT, 0], [x, centre - height / 2, 0], 0.014, BRASS);
+  signboard(kit, 'title', centre, width, height, 0);
+  kit.box(-width / 2, width / 2, centre - height / 2, centre + height / 2, 0, 0.01, WALNUT, 'B');
 }
