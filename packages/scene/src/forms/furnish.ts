@@ -131,7 +131,7 @@ function furnishGallery(
             forms,
           );
         if (occupant?.kind !== 'door') return gallery.design.ornament(kit, index);
-        gallery.buildDoor(kit, occupant.door.theme);
+        gallery.buildDoor(kit, occupant.door.theme, index < gallery.bays * gallery.placesPerBay);
         letter(into, kit.signs.splice(0), space, occupant.door.sign);
       },
     );

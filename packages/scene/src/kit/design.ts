@@ -102,6 +102,8 @@ export interface WingDesign {
   forms: FormStyle;
   /** A shut door that stands out from the wall within PLACE, with at least one 'door' sign. Also shown in the hall. */
   door(kit: Kit): void;
+  /** A second 'door' sign that stands out above head height, since a corridor's side doors are seen at a slant. */
+  sideSign?(kit: Kit): void;
 }
 
 export interface HallDesign extends GalleryDesign {

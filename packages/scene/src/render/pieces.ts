@@ -189,6 +189,8 @@ export function cutIntoPieces(
       piece.girth =
         Math.max(chart.lengthU / Math.PI, Math.min(chart.lengthV, 0.4) / 4) *
         (columns > 14 ? 1 : 1.5);
+      // A long curved tube keeps its bends.
+      const bends = Math.min(rows, Math.round(chart.lengthV / 0.7));
       const squat = material.single || chart.lengthV < chart.lengthU;
       addLevel(
         piece,
@@ -196,7 +198,7 @@ export function cutIntoPieces(
           kit,
           chart,
           Math.max(Math.min(columns, 5), columns >> 1),
-          rows < 4 ? rows : Math.max(3, rows >> 1),
+          rows < 4 ? rows : Math.max(3, rows >> 1, bends),
         ),
       );
       addLevel(
@@ -205,7 +207,7 @@ export function cutIntoPieces(
           kit,
           chart,
           material.single ? 4 : 3,
-          squat ? Math.min(2, rows) : rows > 4 ? 2 : 1,
+          squat ? Math.min(2, rows) : Math.max(rows > 4 ? 2 : 1, bends),
         ),
       );
     } else if (chart.plane) cut(FLAT, chart.firstIndex, chart.endIndex);

@@ -14,7 +14,7 @@ export interface GalleryPlan {
   occupants: Occupant[];
   placesPerBay: number;
   bays: number;
-  buildDoor(kit: Kit, theme: string | undefined): void;
+  buildDoor(kit: Kit, theme: string | undefined, atSide: boolean): void;
 }
 
 /** How to put up a space, once its designs have been fetched. */
@@ -41,7 +41,11 @@ export async function planSpace(space: Space): Promise<Plan> {
     );
   }
   const wing: WingDesign = await loadWing(space.theme);
-  if (space.kind === 'corridor') return planGallery(space, wing.corridor, wing.forms, wing.door);
+  if (space.kind === 'corridor')
+    return planGallery(space, wing.corridor, wing.forms, (kit, _, atSide) => {
+      wing.door(kit);
+      if (atSide) wing.sideSign?.(kit);
+    });
   const bake = bakeName('room', space.theme);
   return {
     space,

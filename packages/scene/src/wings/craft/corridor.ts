@@ -12,7 +12,7 @@ import {
 import { millWindow, pier, PIER_HALF, windowHole, type MillWindow } from './brickwork';
 import { board, type Span } from './chests';
 import { geranium } from './comforts';
-import { doorway } from './door';
+import { door } from './door';
 import { endGrain } from './floor';
 import { drawingBoard, oar, ropeHank, signboard, workbench } from './furniture';
 import { pendant, skyFill } from './lamps';
@@ -89,7 +89,7 @@ function vestibule(kit: Kit): void {
     kit.face(END_WALL, [], 0, WHITEWASH);
     valleyBeam(kit, -HALF_WIDTH, HALF_WIDTH);
     kit.wayOut();
-    doorway(kit);
+    door(kit);
   });
 }
 

@@ -69,7 +69,7 @@ function leaf(kit: Kit, side: number): void {
 }
 
 /** Read along the wall, from either side. */
-function hangingSign(kit: Kit): void {
+export function sideSign(kit: Kit): void {
   const [x, y, reach] = [-0.9, 2.74, 0.66];
   kit.bar([x, y + 0.28, 0], [x, y + 0.28, 1.2], 0.025, 0.03, IRON, [0, 1, 0]);
   for (const z of [reach - 0.36, reach + 0.36])
@@ -81,7 +81,7 @@ function hangingSign(kit: Kit): void {
 }
 
 /** Braced workshop doors with lamplight behind their panes. */
-export function doorway(kit: Kit): void {
+export function door(kit: Kit): void {
   for (const side of [-1, 1]) {
     leaf(kit, side);
     const x = side * (HALF + 0.075);
@@ -90,10 +90,4 @@ export function doorway(kit: Kit): void {
   }
   kit.box(-0.93, 0.93, HEAD, HEAD + 0.14, 0, 0.17, OAK);
   signboard(kit, 'door', [0, HEAD + 0.38, 0.1], 1.58, 0.4);
-}
-
-/** In a gallery, where it is seen at a slant. */
-export function door(kit: Kit): void {
-  doorway(kit);
-  hangingSign(kit);
 }

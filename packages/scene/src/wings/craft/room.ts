@@ -12,7 +12,7 @@ import { boat, trestle } from './boat';
 import { millWindow, pier, PIER_HALF, windowHole, type MillWindow } from './brickwork';
 import { behind, chestsAndBoard, type Span } from './chests';
 import { geranium, seaChest } from './comforts';
-import { doorway } from './door';
+import { door } from './door';
 import { endGrain } from './floor';
 import { bunting, drawingBoard, shavings, signboard, stool, workbench } from './furniture';
 import { pendant, skyFill } from './lamps';
@@ -123,7 +123,7 @@ function southWall(kit: Kit, dressing: Dressing): void {
   valleyBeam(kit, -EAST, -BAY_WEST);
   kit.at([-DOOR_X, 0, 0], 0, () => {
     kit.wayOut();
-    doorway(kit);
+    door(kit);
   });
   runs(kit, spans, dressing);
 }

@@ -77,7 +77,7 @@ function leaf(kit: Kit): void {
 }
 
 /** A board on an iron bracket, lettered on both faces for those who come along the passage. */
-function hangingSign(kit: Kit): void {
+export function sideSign(kit: Kit): void {
   const [y, half, out] = [2.66, 0.4, 0.62];
   kit.rod([0.86, y + 0.24, 0.1], [0.86, y + 0.24, out + half + 0.04], 0.012, IRON, 4);
   for (const z of [out - 0.3, out + 0.3])
@@ -108,12 +108,6 @@ export function door(kit: Kit): void {
   // prettier-ignore
   kit.border(-0.76, 0.76, HEAD + 0.15, HEAD + 0.53, [[0, 0.16], [0.012, 0.18], [0.035, 0.15]], BARS);
   kit.sign('door', [0, HEAD + 0.34, 0.166], 1.44, 0.34, CREAM_INK);
-}
-
-/** The door with a second sign that stands out from the wall. */
-export function sideDoor(kit: Kit): void {
-  door(kit);
-  hangingSign(kit);
 }
 
 /** The name of the room or the wing, on a painted board at `z`. */

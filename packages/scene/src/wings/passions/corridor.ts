@@ -13,7 +13,7 @@ import {
 } from '../../kit';
 import { archedWindow } from '../../parts/windows';
 import { chequer, TILE_DIAGONAL } from './chequer';
-import { doorway } from './door';
+import { door } from './door';
 import { drapes, swags } from './drapes';
 import { flowerStand } from './flowers';
 import { bead, pilaster, starOutline } from './joinery';
@@ -175,7 +175,7 @@ export const corridor: GalleryDesign = {
     kit.at([0, 0, -HALF_VESTIBULE * 2], 0, () => {
       endWall(kit);
       kit.wayOut();
-      doorway(kit);
+      door(kit);
     });
     kit.at([0, 0, -HALF_VESTIBULE], Math.PI, () => {
       shell(kit, HALF_VESTIBULE);

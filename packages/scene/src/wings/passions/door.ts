@@ -72,17 +72,16 @@ function marquee(kit: Kit): void {
 }
 
 /** Two blue leaves with lit panes, under a marquee. */
-export function doorway(kit: Kit): void {
+export function door(kit: Kit): void {
   for (const side of [-1, 1]) leaf(kit, side);
   kit.box(-0.02, 0.02, 0, HEAD, 0, LEAF_Z - 0.008, EBONY, 'F');
   marquee(kit);
 }
 
-/** With a sign that stands out from the wall, to be read from down the promenade. */
-export function door(kit: Kit): void {
+/** It stands out from the wall, to be read from down the promenade. */
+export function sideSign(kit: Kit): void {
   const { x, from, to, foot, top } = BLADE;
   const half = (to - from) / 2;
-  doorway(kit);
   for (const y of [foot + 0.06, top - 0.06])
     kit.rod([x, y, MARQUEE.z], [x, y, from], 0.012, FINE_GILT, 4);
   for (const yaw of [-QUARTER_TURN, QUARTER_TURN]) {

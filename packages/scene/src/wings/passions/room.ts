@@ -3,7 +3,7 @@ import { rectangle, unit, type Kit, type RoomDesign } from '../../kit';
 import { box, pictureWall, pier } from './boxes';
 import { chequer } from './chequer';
 import { domeHeight, gore, rose } from './dome';
-import { doorway } from './door';
+import { door } from './door';
 import { flowerStand } from './flowers';
 import { INSTRUMENTS } from './instruments';
 import { candlelight, chandelier, sconce } from './lights';
@@ -31,7 +31,7 @@ const RAYS = /* glsl */ `
 function doorWall(kit: Kit, { wall }: Dressing): void {
   kit.face(rectangle(-DOORWAY.half, DOORWAY.half, 0, LEVEL.soffit + 0.02), [], 0, wall);
   kit.wayOut();
-  doorway(kit);
+  door(kit);
   for (const x of [-1.25, 1.25]) sconce(kit, [x, 1.95, 0.02], 0.3);
   kit.lamp([0, 2.1, 2], [1.8, 1.45, 1]);
 }

@@ -91,7 +91,7 @@ function fanlight(kit: Kit): void {
   }
 }
 
-/** A waiting room's glazed teak doors, with a nameboard above and another that hangs out over the platform. */
+/** A waiting room's glazed teak doors, under a nameboard. */
 export function door(kit: Kit): void {
   for (const side of [-1, 1]) {
     const x = side * (HALF + 0.08);
@@ -103,7 +103,10 @@ export function door(kit: Kit): void {
   kit.box(-0.94, 0.94, FANLIGHT.foot - 0.04, FANLIGHT.foot, 0, 0.18, STONE);
   kit.at([0, HEAD + 0.22, 0.13], 0, () => nameboard(kit, 'door', 1.62, 0.34));
   fanlight(kit);
+}
 
+/** It hangs out over the platform. */
+export function sideSign(kit: Kit): void {
   const [x, arm] = [0.9, 3.04];
   kit.rod([x, arm, 0], [x, arm, 1.3], 0.014, FINE_BRASS);
   kit.ball([x, arm, 1.31], 0.03, FINE_BRASS, 6, 4);
