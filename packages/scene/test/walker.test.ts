@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { shortestTurn, times } from '../src/kit/maths';
+import { furnish } from '../src/forms/furnish';
+import { mix, shortestTurn, times } from '../src/kit/maths';
 import { Lens } from '../src/render/lens';
 import { Resolution } from '../src/render/resolution';
 import { openSite } from './site';
@@ -94,4 +95,15 @@ test('the walking resolution drops on a slow device, ignores one stall, and come
   expect(resolution.scale).toBeLessThan(0.7);
   run(300, 17);
   expect(resolution.scale).toBe(1);
+});
+
+test('a tap on the sign that stands out from a door chooses the door', async () => {
+  const { walker, ground, plan, building } = await openSite('craft/corridor');
+  const lens = new Lens(walker.pose, 1.6);
+  const signs = furnish(plan, building).labels.filter(label => label.text === 'Childhood');
+  expect(signs.length).toBeGreaterThan(1);
+  for (const { corners } of signs) {
+    const { station } = ground.pick(lens, ...lens.onScreen(mix(corners[0], corners[2], 0.5)));
+    expect(station?.stop).toEqual({ kind: 'door', id: 'door 0' });
+  }
 });

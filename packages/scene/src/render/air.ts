@@ -1,6 +1,6 @@
 // Light that is drawn over the building: pools, halos, sun shafts and mist.
 import type { Orb, Wash } from '../forms/furnishing';
-import { add, dot, ease, lerp, ORIGIN, scaled, seeded, times, unit, type Vec3 } from '../kit/maths';
+import { add, dot, lerp, ORIGIN, scaled, seeded, times, unit, type Vec3 } from '../kit/maths';
 import { develop } from '../light/film';
 import type { Building } from '../space/building';
 import { MAX_BUILT_BAYS } from '../space/plan';
@@ -99,18 +99,18 @@ export function hazeColour({ setting }: Building, strength: number): Vec3 {
   return [bytes[0] / 255, bytes[1] / 255, bytes[2] / 255];
 }
 
-const MIST_SHEETS = 14;
+const MIST_SHEETS = 18;
 
 /** Hides the ends of the built stretch of a long gallery. The sheets lie too close on screen to show as bands. */
 export function mistQuads(building: Building): Quads {
   const quads = new Quads();
   const { min, max } = building.bounds;
   const opaqueAt = ((MAX_BUILT_BAYS >> 1) - 0.1) * (building.bays?.length ?? 0);
-  const clear = (sheet: number) => 1 - ease(0, MIST_SHEETS, sheet);
+  const clear = (sheet: number) => 1 - (sheet / MIST_SHEETS) ** 1.6;
   for (let sheet = 1; sheet <= MIST_SHEETS; sheet++) {
     const alpha = 1 - clear(sheet) / clear(sheet - 1);
     for (const side of [-1, 1]) {
-      const z = side * opaqueAt * lerp(0.66, 1, sheet / MIST_SHEETS);
+      const z = side * opaqueAt * lerp(0.45, 1, sheet / MIST_SHEETS);
       const [x0, x1] = [min[0] - 0.4, max[0] + 0.4];
       quads.add(
         [

@@ -1,5 +1,7 @@
+import { Box3, Ray, Vector3 } from 'three';
+
 import type { Spot } from '../kit/kit';
-import { add, type Frame } from '../kit/maths';
+import { add, toLocal, type Frame, type Vec3 } from '../kit/maths';
 import { LEDGE, PLACE, SLOT } from '../kit/measures';
 import type { RoomSpace, Stop } from '../protocol';
 import type { Building } from './building';
@@ -19,6 +21,35 @@ export function isSameStop(a: Stop | null, b: Stop | null): boolean {
   if (!a || !b || a.kind !== b.kind) return a === b;
   const name = (stop: Stop) => (stop.kind === 'vacancy' ? stop.slot : stop.id);
   return name(a) === name(b);
+}
+
+const DEPTH = 0.3;
+/** Over a door, where its side sign may hang. */
+const SIGN = { bottom: 2.3, reach: 1.4 };
+
+/** How far a ray from the eye goes before it meets a station. Infinity if it misses. */
+export function distanceAlong(
+  eye: Vec3,
+  direction: Vec3,
+  { stop, frame, halfWidth, bottom, top }: Station,
+): number {
+  const [from, through] = [eye, add(eye, direction)].map(
+    point => new Vector3(...toLocal(frame, point)),
+  );
+  const ray = new Ray(from, through.sub(from).normalize());
+  const toBox = (low: number, depth: number) =>
+    ray
+      .intersectBox(
+        new Box3(new Vector3(-halfWidth, low, 0), new Vector3(halfWidth, top, depth)),
+        new Vector3(),
+      )
+      ?.distanceTo(from) ?? Infinity;
+  return from.z <= 0
+    ? Infinity
+    : Math.min(
+        toBox(bottom, DEPTH),
+        stop.kind === 'door' ? toBox(SIGN.bottom, SIGN.reach) : Infinity,
+      );
 }
 
 /** What each slot of a room holds. The prompts go to the first empty ones. */

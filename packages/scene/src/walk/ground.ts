@@ -1,5 +1,3 @@
-import { Box3, Ray, Vector3 } from 'three';
-
 import {
   add,
   clamp,
@@ -8,7 +6,6 @@ import {
   shortestTurn,
   toLocal,
   toWorld,
-  turned,
   type Frame,
   type Vec2,
   type Vec3,
@@ -17,7 +14,7 @@ import type { Arrival, Pose, Stop } from '../protocol';
 import type { Lens } from '../render/lens';
 import type { Building } from '../space/building';
 import type { Plan } from '../space/plan';
-import { isSameStop, listStations, type Station } from '../space/stations';
+import { distanceAlong, isSameStop, listStations, type Station } from '../space/stations';
 import { CELL, type FloorMap } from './floor-map';
 import { WALKING_RISE, yawTowards } from './glide';
 import { apart, route, slide } from './routes';
@@ -27,7 +24,6 @@ export type Target = { station: Station } | { point: Vec2 };
 const AT_THE_DOOR = 1.5;
 /** In a corner one cannot stand squarely before a slot. */
 const SIDESTEPS = [0, 0.15, -0.15, 0.3, -0.3];
-const STATION_DEPTH = 0.3;
 const FURTHEST_TAP = 26;
 /** Shifts a memory up the screen, clear of the controls below. */
 const CLOSE_RISE = -0.02;
@@ -196,19 +192,8 @@ export class Ground {
     // An exhibit stands on its ledge, or behind a pilaster's corner, so a near miss still counts.
     let nearest = blockedAt * length(ray) + 0.7;
     for (const station of this.stations) {
-      const { frame, halfWidth, bottom, top } = station;
-      const local = new Ray(
-        new Vector3(...toLocal(frame, lens.eye)),
-        new Vector3(...turned({ ...frame, sin: -frame.sin }, ray)).normalize(),
-      );
-      const hit =
-        local.origin.z > 0 &&
-        local.intersectBox(
-          new Box3(new Vector3(-halfWidth, bottom, 0), new Vector3(halfWidth, top, STATION_DEPTH)),
-          new Vector3(),
-        );
-      if (hit && hit.distanceTo(local.origin) < nearest && this.isBuilt(station))
-        [best, nearest] = [{ station }, hit.distanceTo(local.origin)];
+      const away = distanceAlong(lens.eye, ray, station);
+      if (away < nearest && this.isBuilt(station)) [best, nearest] = [{ station }, away];
     }
     return best;
   }

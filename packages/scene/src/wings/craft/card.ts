@@ -1,3 +1,3 @@
 import picture from './picture.jpg';
 
-export const card = { hue: 32, picture };
+export const card = { hue: 42, picture };

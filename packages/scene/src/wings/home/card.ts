@@ -1,3 +1,3 @@
 import picture from './picture.jpg';
 
-export const card = { hue: 8, picture };
+export const card = { hue: 18, picture };
