@@ -98,7 +98,7 @@ test('the walking resolution drops on a slow device, ignores one stall, and come
 });
 
 test('a tap on the sign that stands out from a door chooses the door', async () => {
-  const { walker, ground, plan, building } = await openSite('craft/corridor');
+  const { walker, ground, plan, building } = await openSite('craft/corridor', { doors: 3 });
   const lens = new Lens(walker.pose, 1.6);
   const signs = furnish(plan, building).labels.filter(label => label.text === 'Childhood');
   expect(signs.length).toBeGreaterThan(1);
