@@ -13,15 +13,15 @@ const SCREEN = { half: 3.95, foot: 5.45, top: 7.85, depth: 0.3 };
 const TABLET = { half: 3.6, foot: 5.75, top: 7.55 };
 const STONE = vary(WHITE, { texel: 0.25 });
 
-const WINDOW = { x: 0, sill: 0.7, spring: 5.1, radius: 0.98, columns: 3, rows: 6 };
+const WINDOW = { x: 0, sill: 0.9, spring: 5.1, radius: 0.98, columns: 3, rows: 6 };
 
 /** A dark ground, against which the water shows. */
 function sunburst(kit: Kit): void {
-  const [middle, radius] = [4.1, 1.25];
+  const [foot, middle, radius] = [0.4, 4.1, 1.25];
   kit.at([0, middle, 0], 0, () =>
-    kit.face(archOutline(0, 0.5 - middle, 0, radius + 0.02, 20), [], 0.02, MOSAIC),
+    kit.face(archOutline(0, foot - middle, 0, radius + 0.02, 20), [], 0.02, MOSAIC),
   );
-  kit.arch(0, 0.5, middle, radius, SURROUND, GILT, 20);
+  kit.arch(0, foot, middle, radius, SURROUND, GILT, 20);
 }
 
 function screen(kit: Kit): void {

@@ -62,7 +62,7 @@ function threads(kit: Kit, count: number, from: Vec2, to: Vec2, leap: number): v
       lerp(from[0], landing, t),
     ];
     kit.at([0, 0, 0], ((i + random() * 0.6) / count) * TAU, () =>
-      kit.tube(path, t => girth * (1 - t * 0.6), SPRAY, 3, leap ? 10 : 3, [1, 0, 0]),
+      kit.tube(path, t => girth * (1 - t * 0.6), SPRAY, 4, leap ? 10 : 3, [1, 0, 0]),
     );
   }
 }

@@ -37,7 +37,7 @@ export interface Light {
 }
 
 // prettier-ignore
-const SKIRTING: Profile = [[0, 0.05], [0.42, 0.05], [0.5, 0]];
+const SKIRTING: Profile = [[0, 0.05], [0.34, 0.05], [0.4, 0]];
 // These stand in for the many bounces that light a white room.
 export const VAULT_GLOW: Vec3 = [4.3, 3.4, 2.1];
 const NAVE_GLOW: Vec3 = [1.9, 2, 2.2];
@@ -100,7 +100,7 @@ export function bay(kit: Kit): void {
 
 const tall = (x: number): Light => ({
   x,
-  sill: 0.7,
+  sill: 0.9,
   spring: 5.4,
   radius: 0.95,
   columns: 3,
@@ -115,7 +115,7 @@ export function vestibule(kit: Kit): void {
   });
   kit.at([0, 0, -VESTIBULE], 0, () => {
     glazedWall(kit, rectangle(-HALF_WIDTH, HALF_WIDTH, 0, SPRING + VAULT_RADIUS + 0.1), [
-      { x: 0, sill: 0.7, spring: SPRING, radius: 2.5, columns: 6, rows: 7 },
+      { x: 0, sill: 0.9, spring: SPRING, radius: 2.5, columns: 6, rows: 7 },
     ]);
     kit.at([0, 0, BAND / 2 - 0.02], 0, () => colonnade(kit));
     for (const x of [-3.25, 3.25]) kit.at([x, 0, 0.6], 0, () => urn(kit, 0));

@@ -42,4 +42,4 @@ export const DRESSINGS: Dressing[] = [
 // prettier-ignore
 export const CORNICE: Profile = [[0, 0], [0, 0.05], [0.2, 0.05], [0.24, 0.1], [0.33, 0.1], [0.33, 0.22], [0.38, 0.22], [0.47, 0.33], [0.5, 0.33], [0.5, 0]];
 // prettier-ignore
-export const ARCHITRAVE: Profile = [[0, 0], [0, 0.035], [0.09, 0.045], [0.11, 0.075], [0.135, 0]];
+export const ARCHITRAVE: Profile = [[-0.006, -0.02], [-0.006, 0.035], [0.09, 0.045], [0.11, 0.075], [0.135, 0]];

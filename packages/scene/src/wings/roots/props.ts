@@ -23,7 +23,7 @@ export function flowerBed(kit: Kit, { petals }: Dressing): void {
       flowers(
         kit,
         [Math.cos(angle) * 0.84, 0.52, Math.sin(angle) * 0.84],
-        { radius: 0.23, leaves: 14, blooms: 6, bloomSize: 0.13, petals },
+        { radius: 0.23, leaves: 9, blooms: 5, bloomSize: 0.13, petals },
         random,
       );
     }
@@ -33,11 +33,11 @@ export function flowerBed(kit: Kit, { petals }: Dressing): void {
 /** On the floor below a window of the current wall. */
 export function flowerPot(kit: Kit, x: number, { petals }: Dressing): void {
   kit.unbaked([x, 1, 1], () => {
-    kit.lathe(x, 0.32, POT, CLAY, 10, true);
+    kit.lathe(x, 0.32, POT, CLAY, 9, true);
     flowers(
       kit,
       [x, 0.42, 0.32],
-      { radius: 0.22, leaves: 20, blooms: 8, bloomSize: 0.12, petals },
+      { radius: 0.22, leaves: 16, blooms: 7, bloomSize: 0.12, petals },
       seeded(Math.round(x + 20)),
     );
   });

@@ -16,12 +16,12 @@ export function vine(kit: Kit, vault: Vault): void {
   kit.tube(along, t => lerp(0.035, 0.012, t), STEM, 4, 16, [0.02, 0, 1]);
   for (let spray = 0; spray < SPRAYS; spray++) {
     const t = (spray + random() * 0.6) / SPRAYS;
-    const hang = spray % 3 ? 0 : 0.25;
-    const leaves = Math.round(lerp(21, 10, t));
+    const hang = spray % 3 ? 0 : 0.1;
+    const leaves = Math.round(lerp(23, 13, t));
     foliage(
       kit,
       add(along(t), [0, -0.05 - hang * random(), 0]),
-      { radius: lerp(0.3, 0.18, t), leaves, leafSize: 0.21, greens: GREENS },
+      { radius: lerp(0.24, 0.16, t), leaves, leafSize: 0.21, greens: GREENS },
       random,
     );
   }
