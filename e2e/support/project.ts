@@ -1,0 +1,22 @@
+// These files lie in the root package, which is CommonJS, and import packages that are ES modules.
+// Playwright's loader cannot mix the two, and tsx can.
+import { require as load } from 'tsx/cjs/api';
+
+const fromRoot = (path: string) => load(`../../${path}.ts`, import.meta.url);
+
+export const {
+  readSignInMail,
+  startPalaceServer,
+}: typeof import('../../server/test/palace-server') = fromRoot('server/test/palace-server');
+export const { must }: typeof import('../../server/test/client') = fromRoot('server/test/client');
+export const {
+  colourDistance,
+  QUARTERS,
+  quarters,
+  smallPhoto,
+}: typeof import('../../server/test/photos') = fromRoot('server/test/photos');
+export const { findSite }: typeof import('../../src/lib/palace/sites') =
+  fromRoot('src/lib/palace/sites');
+export const { spaceOf }: typeof import('../../src/lib/walk/spaces') =
+  fromRoot('src/lib/walk/spaces');
+export const { DWELL_MS }: typeof import('../../src/lib/walk/tour') = fromRoot('src/lib/walk/tour');
