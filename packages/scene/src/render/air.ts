@@ -101,11 +101,15 @@ export function hazeColour({ setting }: Building, strength: number): Vec3 {
 
 const MIST_SHEETS = 18;
 
+/** Nothing is seen beyond this. */
+export const mistReach = ({ bays }: Building): number =>
+  ((MAX_BUILT_BAYS >> 1) - 0.1) * (bays?.length ?? 0);
+
 /** Hides the ends of the built stretch of a long gallery. The sheets lie too close on screen to show as bands. */
 export function mistQuads(building: Building): Quads {
   const quads = new Quads();
   const { min, max } = building.bounds;
-  const opaqueAt = ((MAX_BUILT_BAYS >> 1) - 0.1) * (building.bays?.length ?? 0);
+  const opaqueAt = mistReach(building);
   const clear = (sheet: number) => 1 - (sheet / MIST_SHEETS) ** 1.6;
   for (let sheet = 1; sheet <= MIST_SHEETS; sheet++) {
     const alpha = 1 - clear(sheet) / clear(sheet - 1);

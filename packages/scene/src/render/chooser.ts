@@ -21,7 +21,8 @@ export class Chooser {
   private readonly offsets = new Int32Array(PASS_COUNT * SHELLS + 1);
   private last: { lens: Lens; focal: number } | null = null;
 
-  constructor(private readonly pieces: Pieces) {
+  /** `sight` is how far one sees along the building. */
+  constructor(private readonly pieces: Pieces, private readonly sight = Infinity) {
     this.index = new Uint32Array(pieces.indices.length);
     this.chosen = new Int32Array(pieces.list.length * 3);
   }
@@ -59,6 +60,7 @@ export class Chooser {
         dy = piece.y - eyeY,
         dz = piece.z - eyeZ;
       const reach = radius + STEP;
+      if (Math.abs(dz) - reach > this.sight) continue;
       const ahead = dx * forwardX + dz * forwardZ;
       if (Math.abs(dx * forwardZ - dz * forwardX) * cosSpread - ahead * sinSpread > reach) continue;
       if (dy - ahead * up > reach * upSlant || -dy - ahead * down > reach * downSlant) continue;

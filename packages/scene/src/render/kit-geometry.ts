@@ -22,7 +22,7 @@ export class KitGeometry {
     private readonly kit: Kit,
     { light, shown }: VertexLight,
     pieces: Pieces,
-    lightUvs?: Float32Array,
+    { lightUvs, sight }: { lightUvs?: Float32Array; sight?: number } = {},
   ) {
     const used = (
       values: Float32Array | Int8Array | Uint8Array,
@@ -39,7 +39,7 @@ export class KitGeometry {
       colour: used(kit.colour, 4),
       light: used(light, 4, true),
     };
-    this.chooser = new Chooser(pieces);
+    this.chooser = new Chooser(pieces, sight);
     this.chosen = new BufferAttribute(this.chooser.index, 1).setUsage(DynamicDrawUsage);
     const walking = { position, normal, shown: used(shown, 4, true), atlasUv: lightUv };
     this.passes = times(PASS_COUNT, () => belongings.geometry(walking, this.chosen));

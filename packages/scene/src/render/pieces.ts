@@ -36,7 +36,7 @@ export interface Pieces {
   indices: Uint32Array;
 }
 
-const MIN_PIXELS = 3;
+const MIN_PIXELS = 4;
 const PATTERN_PIXELS = { strong: 40, faint: 200 };
 
 /** Whether a surface needs the atlas, or its vertices' colours will do. */

@@ -126,7 +126,8 @@ export class Screen {
       canvas.height !== Math.floor(height * density)
     )
       this.renderer.setDrawingBufferSize(width, height, density);
-    camera.position.fromArray(lens.eye);
+    // An eye exactly in the plane of a wall, as round numbers put it, can smear a triangle across the view.
+    camera.position.fromArray(lens.eye).addScalar(0.0007);
     camera.rotation.y = lens.pose.yaw;
     camera.projectionMatrix.makePerspective(
       -lens.halfWidth * NEAR,

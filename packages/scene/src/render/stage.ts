@@ -16,7 +16,7 @@ import {
 import type { Chart } from '../kit/chart';
 import type { FormStyle } from '../kit/design';
 import { mix, ORIGIN, scaled, sub, type Vec3 } from '../kit/maths';
-import { hazeColour, mistQuads } from './air';
+import { hazeColour, mistQuads, mistReach } from './air';
 import { ATLAS_MIP_LEVELS, layOutAtlas, type PrintMesh } from './atlas';
 import { Display } from './display';
 import { addMesh, Belongings, BOTH_SIDES, floats, LAID_OVER, type Uniforms } from './gpu';
@@ -101,13 +101,10 @@ export class Stage {
     const belongings = (this.belongings = new Belongings(initialUniforms(building, forms)));
     this.draft = belongings.own(byteTexture(building.draft, lightmap));
     belongings.set({ atlasMap: this.draft, viewMap: belongings.own(viewTexture(setting.view)) });
-    this.geometry = new KitGeometry(
-      belongings,
-      kit,
-      building.vertexLight,
-      building.pieces,
-      building.lightUvs,
-    );
+    this.geometry = new KitGeometry(belongings, kit, building.vertexLight, building.pieces, {
+      lightUvs: building.lightUvs,
+      sight: misty ? mistReach(building) : Infinity,
+    });
 
     // The floor is matt until there is something to reflect.
     this.passes = [byVertex, byAtlas, byAtlas].map((shader, pass) =>

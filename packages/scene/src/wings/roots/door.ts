@@ -67,7 +67,7 @@ function fanlight(kit: Kit): void {
 }
 
 /** It hangs below the main sign, so that it hides none of that from the side. */
-function hangingSign(kit: Kit): void {
+export function sideSign(kit: Kit): void {
   const [x, y, out] = [-HALF - 0.09, 2.45, 0.68];
   kit.rod([x, y + 0.21, 0.1], [x, y + 0.21, out + 0.52], 0.012, FINE_BRASS, 5);
   kit.ball([x, y + 0.21, out + 0.53], 0.025, FINE_BRASS, 6, 3);
@@ -91,5 +91,4 @@ export function door(kit: Kit): void {
   kit.box(-0.92, 0.92, LINTEL, 3.06, 0, 0.14, TRIM, 'FLRU');
   kit.box(-0.95, 0.95, 3.06, 3.1, 0, 0.2, TRIM);
   signboard(kit, 'door', 2.85, 1.74, 0.35, 0.14);
-  hangingSign(kit);
 }

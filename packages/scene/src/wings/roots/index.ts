@@ -1,7 +1,7 @@
 import type { WingDesign } from '../../kit';
 import { corridor } from './corridor';
-import { door } from './door';
+import { door, sideSign } from './door';
 import { forms } from './forms';
 import { room } from './room';
 
-export const wing: WingDesign = { room, corridor, forms, door };
+export const wing: WingDesign = { room, corridor, forms, door, sideSign };
