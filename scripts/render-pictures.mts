@@ -31,6 +31,18 @@ async function shoot(
   await context.addCookies([{ name, value, url: server.url }]);
   const page = await context.newPage();
   await watchGraphics(page);
+  // The app shows these pictures in every language, so they hold no words.
+  if (style) {
+    await page.route(/\/(palaces|memories)$/, async route => {
+      const title = route.request().url().endsWith('palaces') ? '❦' : '';
+      const reply = await (await route.fetch()).text();
+      await route.fulfill({
+        json: JSON.parse(reply, (key, value) =>
+          key === 'title' && target.entrance ? title : value,
+        ),
+      });
+    });
+  }
   await page.goto(server.url + target.path);
   await untilShown(page);
   // Having moved once, the visitor is no longer shown how to.

@@ -202,7 +202,7 @@ export class Director implements PacerHost, WalkerHost {
             Math.max(LEAST_TURN_A_SCREEN, 2 * Math.atan(this.visit.lensAt(walker.pose).halfWidth)),
           dy,
         );
-        this.pacer.redraw();
+        this.pacer.wake();
       },
       hover: (x, y) => 'station' in (pick(x, y) ?? {}),
       choose: () => this.goTo(this.visit?.walker.facing ?? undefined, true),

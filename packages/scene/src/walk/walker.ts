@@ -41,6 +41,7 @@ export class Walker {
   private journey: Journey | null = null;
   private approached: Station | null = null;
   private atDoor = false;
+  private hasLooked = false;
 
   constructor(public ground: Ground, public pose: Pose, private readonly host: WalkerHost) {}
 
@@ -69,6 +70,7 @@ export class Walker {
   }
 
   look(yawBy: number, riseBy: number): void {
+    this.hasLooked = true;
     this.journey = null;
     this.pose = {
       ...this.pose,
@@ -123,8 +125,9 @@ export class Walker {
       this.steer(Math.min(seconds, 0.1), { ahead, right, turn });
       return true;
     }
-    const { journey } = this;
-    if (!journey) return false;
+    const { journey, hasLooked } = this;
+    this.hasLooked = false;
+    if (!journey) return hasLooked;
     journey.elapsed += seconds;
     this.pose = journey.glide.poseAt(journey.elapsed / journey.glide.seconds);
     if (journey.elapsed >= journey.glide.seconds)
