@@ -37,8 +37,8 @@ async function shoot(
       const title = route.request().url().endsWith('palaces') ? '❦' : '';
       const reply = await (await route.fetch()).text();
       await route.fulfill({
-        json: JSON.parse(reply, (key, value) =>
-          key === 'title' && target.entrance ? title : value,
+        json: JSON.parse(reply, (key, given) =>
+          key === 'title' && target.entrance ? title : given,
         ),
       });
     });
