@@ -8,6 +8,8 @@ import { pictureQuery } from '@/lib/api/pictures';
 
 interface Props {
   memoryId: string;
+  /** The memory's `pictureVersion`. */
+  version?: number;
   size: PictureSize;
   /** Shown whole. Otherwise it fills its box, as a thumbnail does. */
   whole?: boolean;
@@ -16,8 +18,8 @@ interface Props {
   className?: string;
 }
 
-function Copy({ memoryId, size, whole }: Props): ReactElement | null {
-  const { data: uri } = useQuery(pictureQuery(memoryId, size));
+function Copy({ memoryId, version, size, whole }: Props): ReactElement | null {
+  const { data: uri } = useQuery(pictureQuery(memoryId, size, version));
   if (!uri) return null;
   return (
     <Image

@@ -11,17 +11,25 @@ const PICTURE_KEY = 'picture';
 const STILL_PREPARING = 202;
 const KEPT_UNUSED_MS: Record<PictureSize, number> = { wall: 300_000, near: 60_000, full: 10_000 };
 
-async function fetchPicture(memoryId: string, size: PictureSize): Promise<string> {
-  const reply = await request('GET', route`/memories/${memoryId}/media?size=${size}`);
+/** The version is in the address, so that no cache shows a picture that has been replaced. */
+export const mediaPath = (memoryId: string, size: PictureSize, version: number): string =>
+  route`/memories/${memoryId}/media?size=${size}&v=${String(version)}`;
+
+async function fetchPicture(path: string): Promise<string> {
+  const reply = await request('GET', path);
   if (reply.status === STILL_PREPARING) throw new ApiProblem('busy');
   return urlOfBlob(await reply.blob().catch(unreachable));
 }
 
 /** A memory's picture as a local URL, which needs no session to read. */
-export function pictureQuery(memoryId: string, size: PictureSize): QueryObserverOptions<string> {
+export function pictureQuery(
+  memoryId: string,
+  size: PictureSize,
+  version = 0,
+): QueryObserverOptions<string> {
   return {
-    queryKey: [PICTURE_KEY, memoryId, size],
-    queryFn: () => fetchPicture(memoryId, size),
+    queryKey: [PICTURE_KEY, memoryId, size, version],
+    queryFn: () => fetchPicture(mediaPath(memoryId, size, version)),
     staleTime: Infinity,
     gcTime: KEPT_UNUSED_MS[size],
     retry: (failures, error) => isPassing(error) && failures < (codeOf(error) === 'busy' ? 40 : 2),
