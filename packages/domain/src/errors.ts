@@ -19,6 +19,7 @@ export const ERROR_STATUS = {
   file_empty: 422,
   file_unsupported: 422,
   file_damaged: 422,
+  file_too_long: 422,
   too_many_pixels: 422,
   rate_limited: 429,
   internal: 500,

@@ -19,6 +19,10 @@ export const STORY_MAX_CHARS = 20_000;
 export const QUOTA_BYTES = { free: 1e9, keeper: 50e9 } as const;
 export const PHOTO_MAX_BYTES = 25e6;
 export const PHOTO_MAX_PIXELS = 120e6;
+/** Also the limit for a voice note, which may come uncompressed. */
+export const VIDEO_MAX_BYTES = 500e6;
+export const VIDEO_MAX_SECONDS = 300;
+export const VOICE_MAX_SECONDS = 600;
 
 /** The long side of each derived copy. A smaller photo is never enlarged. */
 export const PICTURE_SIDE_PX = { wall: 320, near: 1280, full: 4096 } as const;

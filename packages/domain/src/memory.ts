@@ -4,6 +4,10 @@ import { DATE_PRECISIONS } from './dates';
 import { dateField, idField, storyField, titleField } from './fields';
 import { DISPLAY_FORMS, SLOTS_PER_ROOM } from './limits';
 
+/** Of the copy that plays everywhere. `original_only` lasts until the server has ffmpeg. */
+const mediaStatus = z.enum(['ready', 'preparing', 'original_only', 'failed']);
+export type MediaStatus = z.infer<typeof mediaStatus>;
+
 export const memorySchema = z.object({
   id: idField,
   roomId: idField,
@@ -16,7 +20,15 @@ export const memorySchema = z.object({
   datePrecision: z.enum(DATE_PRECISIONS).nullable(),
   mediaType: z.enum(['photo', 'video']),
   mediaBytes: z.number(),
-  /** Of the upright original. */
+  mediaStatus,
+  /** Null for a photo. */
+  mediaSeconds: z.number().nullable(),
+  /** Both null with no voice note. */
+  voiceStatus: mediaStatus.nullable(),
+  voiceSeconds: z.number().nullable(),
+  /** Changes whenever the pictures do, so that it can be put in their addresses. */
+  pictureVersion: z.number(),
+  /** Of the upright original, after any `rotateBy`. */
   width: z.number(),
   height: z.number(),
   displayForm: z.enum(DISPLAY_FORMS),
@@ -46,10 +58,19 @@ export const memoryInput = memoryDetails.extend({
   id: idField.optional(),
   roomId: idField,
   uploadId: idField,
+  voiceUploadId: idField.nullish(),
 });
 export type MemoryInput = z.infer<typeof memoryInput>;
 
-export const memoryChanges = memoryDetails.extend({ version: z.int() });
+export const memoryChanges = memoryDetails.extend({
+  version: z.int(),
+  /** Replaces the photo or video. */
+  uploadId: idField.optional(),
+  /** Null removes the voice note. */
+  voiceUploadId: idField.nullish(),
+  /** Degrees clockwise. The original is untouched. */
+  rotateBy: z.literal([90, 180, 270]).optional(),
+});
 export type MemoryChanges = z.infer<typeof memoryChanges>;
 
 export const uploadIntentInput = z.object({
@@ -58,9 +79,11 @@ export const uploadIntentInput = z.object({
   bytes: z.int().min(0),
   fileName: z.string().max(1024),
 });
+export type UploadType = z.infer<typeof uploadIntentInput>['type'];
 export const uploadIntentSchema = z.object({ uploadId: idField, uploadUrl: z.string() });
 export type UploadIntent = z.infer<typeof uploadIntentSchema>;
 
 export const mediaQuery = z.object({
   size: z.enum(['wall', 'near', 'full', 'original']).default('full'),
 });
+export const voiceQuery = z.object({ size: z.enum(['full', 'original']).default('full') });

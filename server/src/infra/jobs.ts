@@ -6,7 +6,7 @@ import type { Terminal } from './terminal';
 import type { JobKind, JobRow } from './tables';
 
 /** May run more than once. Returning a time runs it again then. */
-export type JobHandler = (subject: string) => Promise<number | void>;
+export type JobHandler = (subject: string, stopping: AbortSignal) => Promise<number | void>;
 
 const POLL_MS = 1000;
 const LEASE_MS = 30_000;
@@ -30,24 +30,27 @@ export async function cancelJob(db: Db, kind: JobKind, subject: string): Promise
   await db.deleteFrom('jobs').where('kind', '=', kind).where('subject', '=', subject).execute();
 }
 
-/** Runs due jobs one by one. A claim is a lease, so the job of a killed process falls due again. */
+/**
+ * Runs the due jobs that it has a handler for, one by one, so slow kinds get a runner of their own.
+ * A claim is a lease, so the job of a killed process falls due again.
+ */
 export class JobRunner {
   private timer?: NodeJS.Timeout;
   private round: Promise<void> = Promise.resolve();
-  private isStopped = false;
+  private readonly stopping = new AbortController();
 
   constructor(
     private readonly services: { db: Db; now: Clock; terminal: Terminal },
-    private readonly handlers: Record<JobKind, JobHandler>,
+    private readonly handlers: Partial<Record<JobKind, JobHandler>>,
   ) {}
 
   start(): void {
-    if (this.isStopped) return;
+    if (this.stopping.signal.aborted) return;
     this.timer = setTimeout(() => this.runDue().then(() => this.start()), POLL_MS);
   }
 
   async stop(): Promise<void> {
-    this.isStopped = true;
+    this.stopping.abort();
     clearTimeout(this.timer);
     await this.round;
   }
@@ -64,10 +67,11 @@ export class JobRunner {
 
   private async claim(): Promise<JobRow | undefined> {
     const { db, now } = this.services;
-    if (this.isStopped) return undefined;
+    if (this.stopping.signal.aborted) return undefined;
     const due = await db
       .selectFrom('jobs')
       .selectAll()
+      .where('kind', 'in', Object.keys(this.handlers) as JobKind[])
       .where('runAt', '<=', now())
       .orderBy('runAt')
       .limit(1)
@@ -97,7 +101,7 @@ export class JobRunner {
       LEASE_MS / 3,
     );
     try {
-      const runAt = await this.handlers[kind](subject);
+      const runAt = await this.handlers[kind]?.(subject, this.stopping.signal);
       if (runAt) await update({ runAt, lease: null, attempts: 0 });
       else
         await db

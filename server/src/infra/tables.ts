@@ -1,4 +1,13 @@
-import type { DisplayForm, Locale, Palace, PictureSize, User, WingTheme } from '@palace/domain';
+import type {
+  DisplayForm,
+  Locale,
+  MediaStatus,
+  Palace,
+  PictureSize,
+  UploadType,
+  User,
+  WingTheme,
+} from '@palace/domain';
 
 import type { Sealed } from './sealed-text';
 
@@ -84,6 +93,7 @@ export interface FilePartRow {
 export interface UploadRow {
   id: string;
   userId: string;
+  type: UploadType;
   receivedBytes: number;
   expiresAt: number;
 }
@@ -99,7 +109,17 @@ export interface MemoryRow {
   authorId: string;
   fileId: string;
   mediaType: 'photo' | 'video';
+  /** The quota counts `mediaBytes + voiceBytes`. */
   mediaBytes: number;
+  mediaStatus: MediaStatus;
+  mediaMs: number | null;
+  /** Degrees clockwise that the user has turned the upright original. */
+  rotation: number;
+  pictureVersion: number;
+  voiceFileId: string | null;
+  voiceBytes: number;
+  voiceStatus: MediaStatus | null;
+  voiceMs: number | null;
   width: number;
   height: number;
   displayForm: DisplayForm;
@@ -114,6 +134,8 @@ export interface MemoryRow {
 export type JobKind =
   | 'expire-upload'
   | 'purge-memory'
+  | 'convert-video'
+  | 'convert-voice'
   | 'erase-blob'
   | 'sweep-blobs'
   | 'sweep-sign-ins';

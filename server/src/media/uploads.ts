@@ -51,7 +51,7 @@ export function beginUpload(
       .execute();
     await db
       .insertInto('uploads')
-      .values({ id, userId: user.id, receivedBytes: 0, expiresAt })
+      .values({ id, userId: user.id, type, receivedBytes: 0, expiresAt })
       .execute();
     await queueJob(db, 'expire-upload', id, expiresAt);
     return { uploadId: id, uploadUrl: `${UPLOADS_PATH}/${id}` };

@@ -24,7 +24,9 @@ export function paintingsOf(
   return roomIds === 'all' ? paintings : paintings.where('roomId', 'in', roomIds);
 }
 
-async function showMemories(
+const secondsOf = (ms: number | null): number | null => (ms === null ? null : ms / 1000);
+
+export async function showMemories(
   { db, keyring }: Caller,
   { key }: Permit,
   rows: LiveMemory[],
@@ -50,6 +52,11 @@ async function showMemories(
       datePrecision: text.dateValue ? precisionOf(text.dateValue) : null,
       mediaType: row.mediaType,
       mediaBytes: row.mediaBytes,
+      mediaStatus: row.mediaStatus,
+      mediaSeconds: secondsOf(row.mediaMs),
+      voiceStatus: row.voiceStatus,
+      voiceSeconds: secondsOf(row.voiceMs),
+      pictureVersion: row.pictureVersion,
       width: row.width,
       height: row.height,
       displayForm: row.displayForm,

@@ -30,14 +30,16 @@ export const problems: typeof english = {
     last_wing: 'Ein Palast braucht einen Flügel, darum lässt sich dieser nicht löschen.',
     version_conflict:
       'Diese Erinnerung wurde geändert, während Sie schrieben. Ihr Text ist noch da. Speichern Sie erneut, um zu vergleichen.',
-    upload_incomplete: 'Das Foto kam nicht vollständig an. Speichern Sie noch einmal.',
+    upload_incomplete: 'Die Datei kam nicht vollständig an. Speichern Sie noch einmal.',
     quota_exceeded:
-      'Für dieses Foto reicht der Speicherplatz nicht mehr. Löschen Sie eine Erinnerung, oder fragen Sie den Betreiber des Servers nach dem Keeper-Tarif.',
-    file_too_large: 'Dieses Foto ist größer als {{megabytes}} MB. Wählen Sie eine kleinere Kopie.',
-    file_empty: 'Diese Datei ist leer. Wählen Sie ein anderes Foto.',
+      'Für diese Datei reicht der Speicherplatz nicht mehr. Löschen Sie eine Erinnerung, oder fragen Sie den Betreiber des Servers nach dem Keeper-Tarif.',
+    file_too_large:
+      'Diese Datei ist zu groß. Ein Foto darf bis zu 25 MB haben, ein Video oder eine Sprachnotiz bis zu 500 MB.',
+    file_empty: 'Diese Datei ist leer. Wählen Sie eine andere.',
     file_unsupported:
-      'Diese Art Datei lässt sich nicht aufhängen. Wählen Sie ein JPEG-, PNG- oder WebP-Foto.',
-    file_damaged: 'Dieses Foto ist beschädigt und nicht lesbar. Versuchen Sie eine andere Kopie.',
+      'Diese Art Datei lässt sich hier nicht verwenden. Wählen Sie ein Foto wie JPEG oder HEIC, ein Video wie MP4 oder eine Tonaufnahme für eine Sprachnotiz.',
+    file_damaged: 'Diese Datei ist beschädigt oder unvollständig. Versuchen Sie eine andere Kopie.',
+    file_too_long: 'Das ist zu lang. Ein Video darf 5 Minuten dauern, eine Sprachnotiz 10.',
     too_many_pixels: 'Dieses Foto hat zu viele Bildpunkte. Wählen Sie eine kleinere Kopie.',
     rate_limited: 'Das waren viele Versuche. Warten Sie ein paar Minuten.',
     internal: 'Bei uns ist etwas schiefgegangen. Bitte versuchen Sie es noch einmal.',

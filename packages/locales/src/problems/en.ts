@@ -26,13 +26,16 @@ export const problems = {
     last_wing: 'A palace needs one wing, so this one cannot be deleted.',
     version_conflict:
       'This memory was changed while you were writing. Your text is still here. Save again to compare.',
-    upload_incomplete: 'The photo did not arrive whole. Save again.',
+    upload_incomplete: 'The file did not arrive whole. Save again.',
     quota_exceeded:
-      'The palace has too little storage left for this photo. Make room by deleting a memory, or ask whoever runs the server for the Keeper plan.',
-    file_too_large: 'This photo is larger than {{megabytes}} MB. Choose a smaller copy.',
-    file_empty: 'This file is empty. Choose another photo.',
-    file_unsupported: 'This kind of file can’t be hung. Choose a JPEG, PNG or WebP photo.',
-    file_damaged: 'This photo is damaged and can’t be read. Try another copy of it.',
+      'The palace has too little storage left for this file. Make room by deleting a memory, or ask whoever runs the server for the Keeper plan.',
+    file_too_large:
+      'This file is too large. A photo may be up to 25 MB, and a video or voice note up to 500 MB.',
+    file_empty: 'This file is empty. Choose another.',
+    file_unsupported:
+      'This kind of file can’t be used here. Choose a photo such as a JPEG or HEIC, a video such as an MP4, or a sound recording for a voice note.',
+    file_damaged: 'This file is damaged or cut short. Try another copy of it.',
+    file_too_long: 'This is too long. A video may last 5 minutes, and a voice note 10.',
     too_many_pixels: 'This photo has too many pixels. Choose a smaller copy.',
     rate_limited: 'That was a lot of tries. Wait a few minutes and try again.',
     internal: 'Something went wrong on our side. Please try again.',

@@ -28,13 +28,16 @@ export const problems: typeof english = {
     last_wing: 'Un palacio necesita un ala, así que esta no se puede eliminar.',
     version_conflict:
       'Este recuerdo cambió mientras escribía. Su texto sigue aquí. Guarde de nuevo para comparar.',
-    upload_incomplete: 'La foto no ha llegado entera. Guarde de nuevo.',
+    upload_incomplete: 'El archivo no ha llegado entero. Guarde de nuevo.',
     quota_exceeded:
-      'No queda espacio para esta foto. Elimine un recuerdo o pida el plan Keeper a quien gestiona el servidor.',
-    file_too_large: 'Esta foto ocupa más de {{megabytes}} MB. Elija una copia más pequeña.',
-    file_empty: 'Este archivo está vacío. Elija otra foto.',
-    file_unsupported: 'Este tipo de archivo no se puede colgar. Elija una foto JPEG, PNG o WebP.',
-    file_damaged: 'Esta foto está dañada y no se puede leer. Pruebe con otra copia.',
+      'No queda espacio para este archivo. Elimine un recuerdo o pida el plan Keeper a quien gestiona el servidor.',
+    file_too_large:
+      'Este archivo es demasiado grande. Una foto puede ocupar hasta 25 MB, y un vídeo o una nota de voz hasta 500 MB.',
+    file_empty: 'Este archivo está vacío. Elija otro.',
+    file_unsupported:
+      'Este tipo de archivo no se puede usar aquí. Elija una foto como JPEG o HEIC, un vídeo como MP4 o una grabación de sonido para una nota de voz.',
+    file_damaged: 'Este archivo está dañado o incompleto. Pruebe con otra copia.',
+    file_too_long: 'Es demasiado largo. Un vídeo puede durar 5 minutos, y una nota de voz 10.',
     too_many_pixels: 'Esta foto tiene demasiados píxeles. Elija una copia más pequeña.',
     rate_limited: 'Han sido muchos intentos. Espere unos minutos y vuelva a probar.',
     internal: 'Algo ha fallado por nuestra parte. Inténtelo de nuevo.',

@@ -28,14 +28,16 @@ export const problems: typeof english = {
     last_wing: 'Een paleis heeft een vleugel nodig, dus deze kan niet weg.',
     version_conflict:
       'Deze herinnering is gewijzigd terwijl u schreef. Uw tekst is er nog. Bewaar opnieuw om te vergelijken.',
-    upload_incomplete: 'De foto is niet helemaal aangekomen. Bewaar opnieuw.',
+    upload_incomplete: 'Het bestand is niet helemaal aangekomen. Bewaar opnieuw.',
     quota_exceeded:
-      'Het paleis heeft te weinig opslag over voor deze foto. Verwijder een herinnering, of vraag de beheerder van de server om het Keeper-abonnement.',
-    file_too_large: 'Deze foto is groter dan {{megabytes}} MB. Kies een kleinere kopie.',
-    file_empty: 'Dit bestand is leeg. Kies een andere foto.',
+      'Het paleis heeft te weinig opslag over voor dit bestand. Verwijder een herinnering, of vraag de beheerder van de server om het Keeper-abonnement.',
+    file_too_large:
+      'Dit bestand is te groot. Een foto mag hoogstens 25 MB zijn, een video of spraakbericht 500 MB.',
+    file_empty: 'Dit bestand is leeg. Kies een ander.',
     file_unsupported:
-      'Dit soort bestand kan niet worden opgehangen. Kies een JPEG-, PNG- of WebP-foto.',
-    file_damaged: 'Deze foto is beschadigd en onleesbaar. Probeer een andere kopie.',
+      'Dit soort bestand kan hier niet worden gebruikt. Kies een foto zoals JPEG of HEIC, een video zoals MP4, of een geluidsopname voor een spraakbericht.',
+    file_damaged: 'Dit bestand is beschadigd of onvolledig. Probeer een andere kopie.',
+    file_too_long: 'Dit duurt te lang. Een video mag 5 minuten duren, een spraakbericht 10.',
     too_many_pixels: 'Deze foto heeft te veel pixels. Kies een kleinere kopie.',
     rate_limited: 'Dat waren veel pogingen. Wacht een paar minuten en probeer het opnieuw.',
     internal: 'Er ging bij ons iets mis. Probeer het opnieuw.',

@@ -92,6 +92,7 @@ create table "fileParts" (
 create table "uploads" (
   "id" text primary key not null references "files",
   "userId" text not null references "users",
+  "type" text not null,
   "receivedBytes" bigint not null,
   "expiresAt" bigint not null
 );
@@ -106,6 +107,14 @@ create table "memories" (
   "fileId" text not null unique references "files",
   "mediaType" text not null,
   "mediaBytes" bigint not null,
+  "mediaStatus" text not null,
+  "mediaMs" integer,
+  "rotation" integer not null,
+  "pictureVersion" integer not null,
+  "voiceFileId" text unique references "files",
+  "voiceBytes" bigint not null,
+  "voiceStatus" text,
+  "voiceMs" integer,
   "width" integer not null,
   "height" integer not null,
   "displayForm" text not null,
