@@ -6,17 +6,26 @@ import { Addresses } from '../src/http/addresses';
 import { createApp } from '../src/http/app';
 import { client, must, tusHeaders } from './client';
 import { smallPhoto } from './photos';
+import { voice } from './recordings';
 import { newOwner, outcome, serverForFile } from './with-server';
 
 const server = await serverForFile();
 const photo = await smallPhoto();
+const note = await voice();
 
 async function furnished() {
   const home = await newOwner(server);
   const { owner, palace, room } = home;
+  const deleted = await owner.hang(room);
+  must(await owner.delete(`/memories/${deleted.id}`));
   return {
     ...home,
-    memory: await owner.hang(room, { inCorridor: true }),
+    deleted,
+    neighbour: await owner.hang(room, { title: 'Oma' }),
+    memory: await owner.hang(room, {
+      inCorridor: true,
+      voiceUploadId: await owner.upload(palace.id, note),
+    }),
     spareWing: must(await owner.post('/wings', { palaceId: palace.id, theme: 'home' })),
     spareRoom: must(await owner.post('/rooms', { wingId: room.wingId, title: 'Spare' })),
     uploadId: await owner.upload(palace.id, photo),
@@ -42,6 +51,10 @@ const OWN: Record<string, Call> = {
   'PATCH /me': () => ['/me', { displayName: 'Someone' }],
   'GET /palaces': () => ['/palaces'],
   'POST /palaces': () => ['/palaces', { name: 'Another', theme: 'craft' }],
+  'GET /deleted-memories': () => ['/deleted-memories'],
+  'POST /memories/search': () => ['/memories/search', { query: 'Oma' }],
+  'GET /billing': () => ['/billing'],
+  'POST /billing/receipts': () => ['/billing/receipts', { store: 'local', plan: 'keeper' }],
 };
 
 const OWNED: Record<string, Call> = {
@@ -60,6 +73,17 @@ const OWNED: Record<string, Call> = {
   'PATCH /memories/:id': h => [`/memories/${h.memory.id}`, { version: 1, title: 'Mine' }],
   'DELETE /memories/:id': h => [`/memories/${h.memory.id}`],
   'GET /memories/:id/media': h => [`/memories/${h.memory.id}/media?size=wall`],
+  'GET /memories/:id/voice': h => [`/memories/${h.memory.id}/voice?size=original`],
+  'POST /memories/move': h => [
+    '/memories/move',
+    { memoryIds: [h.memory.id], roomId: h.spareRoom.id },
+  ],
+  'POST /memories/swap': h => ['/memories/swap', { memoryIds: [h.memory.id, h.neighbour.id] }],
+  'POST /memories/form': h => ['/memories/form', { memoryIds: [h.memory.id], displayForm: 'orb' }],
+  'GET /memories/:id/bin-overflow': h => [`/memories/${h.memory.id}/bin-overflow`],
+  'GET /deleted-memories/:id/picture': h => [`/deleted-memories/${h.deleted.id}/picture`],
+  'POST /deleted-memories/:id/restore': h => [`/deleted-memories/${h.deleted.id}/restore`],
+  'DELETE /deleted-memories/:id': h => [`/deleted-memories/${h.deleted.id}`],
   'POST /media/upload-intent': h => [
     '/media/upload-intent',
     { palaceId: h.palace.id, type: 'photo', bytes: 9, fileName: 'a.jpg' },

@@ -1,4 +1,6 @@
 export * from './account';
+export * from './arranging';
+export * from './billing';
 export * from './dates';
 export * from './errors';
 export * from './fields';

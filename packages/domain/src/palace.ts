@@ -17,6 +17,7 @@ export const roomSchema = z.object({
   memoryCount: z.number(),
   /** The newest memory. */
   coverMemoryId: idField.nullable(),
+  coverPictureVersion: z.number().nullable(),
 });
 export type Room = z.infer<typeof roomSchema>;
 

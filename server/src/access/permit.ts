@@ -1,4 +1,4 @@
-import type { Role } from '@palace/domain';
+import { mayChangeMemory, type Role } from '@palace/domain';
 
 import { Refusal } from '../infra/refusal';
 import type { FileRow, MemoryRow, PalaceRow, RoomRow, UploadRow, WingRow } from '../infra/tables';
@@ -20,6 +20,7 @@ export interface Permit {
 }
 
 export type LiveMemory = MemoryRow & { roomId: string; slotIndex: number };
+export type DeletedRow = MemoryRow & { deletedAt: number };
 export type Upload = UploadRow & FileRow;
 
 function found<Row>(row: Row | undefined, what: string): Row {
@@ -102,6 +103,35 @@ export async function permitMemory(
   const memory = found(row, 'memory');
   const permit = await permitPalace(caller, memory.palaceId, 'see');
   demand(permit.roleIn(memory.roomId), action, memory.authorId === caller.user.id);
+  return { ...permit, memory };
+}
+
+/** A memory whose room has gone is left to the owner. */
+function roleOver(permit: Permit, { roomId }: MemoryRow): Role | null {
+  if (roomId) return permit.roleIn(roomId);
+  return permit.role === 'owner' ? 'owner' : null;
+}
+
+/** A deleted memory is shown only to those who may restore it. */
+export function mayRestore({ user }: Caller, permit: Permit, memory: MemoryRow): boolean {
+  const role = roleOver(permit, memory);
+  return !!role && mayChangeMemory(role, memory.authorId === user.id);
+}
+
+export async function permitDeleted(
+  caller: Caller,
+  id: string,
+): Promise<Permit & { memory: DeletedRow }> {
+  const row = await caller.db
+    .selectFrom('memories')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deletedAt', 'is not', null)
+    .$castTo<DeletedRow>()
+    .executeTakeFirst();
+  const memory = found(row, 'deleted memory');
+  const permit = await permitPalace(caller, memory.palaceId, 'see');
+  demand(roleOver(permit, memory), 'change', memory.authorId === caller.user.id);
   return { ...permit, memory };
 }
 

@@ -8,6 +8,8 @@ const RULES = {
   /** Add, rename, reorder and delete wings and rooms. */
   build: role => role === 'owner',
   change: mayChangeMemory,
+  /** Erase deleted memories, whoever hung them, to make room for another. */
+  thinBin: role => role === 'owner',
   /** An original may hold a GPS position. */
   takeOriginal: (role, isAuthor) => role === 'owner' || isAuthor,
 } satisfies Record<string, (role: Role, isAuthor: boolean) => boolean>;

@@ -13,6 +13,8 @@ const HELP = `Usage: memory-palace [demo] [--lan]
 
   memory-palace        Serve your palace at http://localhost:4780
   memory-palace demo   Serve a throw-away palace of generated pictures
+  memory-palace plan EMAIL free|keeper
+                       Set someone’s plan
 
   --lan                Also serve the home network, over TLS
   --help, --version
@@ -68,6 +70,11 @@ async function main(): Promise<void> {
   const { values: flags, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
   if (flags.help) return terminal.say(HELP);
   if (flags.version) return terminal.say(manifest.version);
+  if (positionals[0] === 'plan') {
+    const { setPlanByCommand } = await import('../billing/command');
+    const config = readConfig(process.env, BUILT_WEB_DIR);
+    return terminal.say(await setPlanByCommand(config, positionals.slice(1)));
+  }
   const command = positionals.join(' ');
   if (command && command !== 'demo')
     throw new SetupError(`Unknown command "${command}".\n\n${HELP}`);

@@ -10,7 +10,9 @@ import {
 } from 'fastify-type-provider-zod';
 
 import { accountRoutes } from '../account/routes';
+import { arrangingRoutes } from '../arranging/routes';
 import { authRoutes } from '../auth/routes';
+import { billingRoutes } from '../billing/routes';
 import { Refusal } from '../infra/refusal';
 import { mediaRoutes } from '../media/routes';
 import { memoryRoutes } from '../memories/routes';
@@ -104,6 +106,8 @@ export function createApp(services: Services, addresses: Addresses): Api {
     palaceRoutes(api);
     memoryRoutes(api);
     mediaRoutes(api);
+    arrangingRoutes(api);
+    billingRoutes(api);
   });
   return app;
 }

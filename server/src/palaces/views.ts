@@ -22,9 +22,11 @@ async function showRooms(
         .selectFrom('memories')
         .whereRef('memories.roomId', '=', 'rooms.id')
         .where('deletedAt', 'is', null);
+      const newest = hung.orderBy('createdAt', 'desc').limit(1);
       return [
         hung.select(eb.fn.countAll<number>().as('count')).as('memoryCount'),
-        hung.select('memories.id').orderBy('createdAt', 'desc').limit(1).as('coverMemoryId'),
+        newest.select('memories.id').as('coverMemoryId'),
+        newest.select('pictureVersion').as('coverPictureVersion'),
       ];
     })
     .where(eb => eb.and(match))
@@ -36,7 +38,7 @@ async function showRooms(
     const role = permit.roleIn(row.id);
     if (!role) continue;
     const paintings = row.isCorridor
-      ? await paintingsOf(db, permit, row.wingId).select('id').execute()
+      ? await paintingsOf(db, permit, row.wingId).select(['id', 'pictureVersion']).execute()
       : null;
     rooms.push({
       id: row.id,
@@ -49,6 +51,7 @@ async function showRooms(
       role,
       memoryCount: paintings?.length ?? row.memoryCount ?? 0,
       coverMemoryId: paintings?.[0]?.id ?? row.coverMemoryId,
+      coverPictureVersion: paintings?.[0]?.pictureVersion ?? row.coverPictureVersion,
     });
   }
   return rooms;

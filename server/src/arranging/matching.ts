@@ -1,0 +1,56 @@
+/** Letters that Unicode does not split into a plain letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+const ODD_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+const EXCERPT_WORDS = { before: 5, after: 14 };
+const EXCERPT_MAX_CHARS = 240;
+
+/** Text without its case, accents and apostrophes, and with a space for other punctuation. */
+export const plainText = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}'’‘`]/gu, '')
+    .replace(ODD_LETTER, letter => PLAIN_LETTERS[letter])
+    .replace(/\p{P}/gu, ' ');
+
+export const searchTerms = (query: string): string[] => [
+  ...new Set(plainText(query).split(/\s+/).filter(Boolean)),
+];
+
+/** Null unless every term is somewhere in it. Otherwise, how many are in its title or year. */
+export function searchScore(
+  terms: readonly string[],
+  { title, story, dateValue }: { title: string; story: string; dateValue: string | null },
+): number | null {
+  const heading = `${plainText(title)} ${dateValue?.slice(0, 4) ?? ''}`;
+  const others = terms.filter(term => !heading.includes(term));
+  const body = others.length ? plainText(story) : '';
+  return others.every(term => body.includes(term)) ? terms.length - others.length : null;
+}
+
+/** The words around the first term in a story, as they were written. */
+export function excerptOf(terms: readonly string[], story: string): string {
+  const words = story.trim().split(/\s+/);
+  const hit = words.findIndex(word => {
+    const plain = plainText(word);
+    return terms.some(term => plain.includes(term));
+  });
+  if (hit < 0) return '';
+  const from = Math.max(0, hit - EXCERPT_WORDS.before);
+  const rest = [...words.slice(from).join(' ')];
+  const length = Math.min(
+    EXCERPT_MAX_CHARS,
+    [...words.slice(from, hit + EXCERPT_WORDS.after).join(' ')].length,
+  );
+  return `${from ? '… ' : ''}${rest.slice(0, length).join('')}${length < rest.length ? ' …' : ''}`;
+}

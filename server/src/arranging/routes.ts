@@ -1,0 +1,69 @@
+import {
+  deletedMemorySchema,
+  formInput,
+  memorySchema,
+  moveInput,
+  restoreInput,
+  searchInput,
+  searchResultSchema,
+  swapInput,
+} from '@palace/domain';
+
+import { permitDeleted } from '../access/permit';
+import { type Api, params } from '../http/api';
+import { sendMedia } from '../media/send-media';
+import { eraseDeleted, restoreMemory, showBin } from './bin';
+import { showOverflow } from './bin-size';
+import { changeForms, moveMemories, swapMemories } from './moving';
+import { searchMemories } from './search';
+
+function binRoutes(api: Api): void {
+  const response = { 200: deletedMemorySchema.array() };
+
+  api.get('/deleted-memories', { schema: { response } }, ({ caller }) => showBin(caller));
+  api.get(
+    '/memories/:id/bin-overflow',
+    { schema: { params, response } },
+    ({ caller, params: { id } }) => showOverflow(caller, id),
+  );
+  api.get(
+    '/deleted-memories/:id/picture',
+    { compress: false, schema: { params } },
+    async (request, reply) =>
+      sendMedia(request, reply, await permitDeleted(request.caller, request.params.id), 'wall'),
+  );
+  api.post(
+    '/deleted-memories/:id/restore',
+    { schema: { params, body: restoreInput, response: { 200: memorySchema } } },
+    ({ caller, params: { id }, body }) => restoreMemory(caller, id, body?.roomId),
+  );
+  api.delete(
+    '/deleted-memories/:id',
+    { schema: { params } },
+    async ({ caller, params: { id } }, reply) => {
+      await eraseDeleted(caller, id);
+      return reply.code(204).send();
+    },
+  );
+}
+
+export function arrangingRoutes(api: Api): void {
+  const response = { 200: memorySchema.array() };
+
+  api.post('/memories/move', { schema: { body: moveInput, response } }, ({ caller, body }) =>
+    moveMemories(caller, body),
+  );
+  api.post('/memories/swap', { schema: { body: swapInput, response } }, ({ caller, body }) =>
+    swapMemories(caller, body.memoryIds),
+  );
+  api.post('/memories/form', { schema: { body: formInput, response } }, ({ caller, body }) =>
+    changeForms(caller, body),
+  );
+  // A POST, so that what people look for stays out of addresses and a proxy's log.
+  api.post(
+    '/memories/search',
+    { schema: { body: searchInput, response: { 200: searchResultSchema } } },
+    ({ caller, body }) => searchMemories(caller, body.query),
+  );
+  binRoutes(api);
+}
