@@ -17,16 +17,20 @@ function isExternal(id, importer) {
 }
 
 await build({
-  input: { main: 'server/src/cli/main.ts' },
+  input: {
+    'main.js': 'server/src/cli/main.ts',
+    'heic-worker.mjs': 'server/src/media/heic-worker.mjs',
+    'probe-worker.mjs': 'server/src/media/probe-worker.mjs',
+  },
   platform: 'node',
   external: isExternal,
   transform: { target: 'node20' },
-  output: { dir: 'dist/server', format: 'esm', cleanDir: true },
+  output: { dir: 'dist/server', format: 'esm', entryFileNames: '[name]', cleanDir: true },
   plugins: [
     {
       name: 'node-command',
-      renderChunk: (code, { isEntry }) =>
-        isEntry && !code.startsWith('#!') ? `#!/usr/bin/env node\n${code}` : null,
+      renderChunk: (code, { name }) =>
+        name === 'main.js' && !code.startsWith('#!') ? `#!/usr/bin/env node\n${code}` : null,
       // The root package is CommonJS, for React Native's tools.
       generateBundle() {
         this.emitFile({ type: 'asset', fileName: 'package.json', source: '{"type":"module"}\n' });

@@ -10,12 +10,13 @@ import { openFolderStore } from './infra/blob-store';
 import { type Clock, MINUTE_MS } from './infra/clock';
 import type { Config } from './infra/config';
 import { openDatabase } from './infra/database';
-import { JobRunner, queueJob } from './infra/jobs';
+import { type JobHandler, JobRunner, queueJob } from './infra/jobs';
 import { createMailer } from './infra/mailer';
 import { unlock } from './infra/master-key';
 import { SetupError } from './infra/refusal';
 import { processTerminal, type Terminal } from './infra/terminal';
 import type { HomeNetwork } from './lan/home-network';
+import { convertRecording } from './media/converting';
 import { sweepBlobs } from './media/files';
 import { expireUpload } from './media/uploads';
 import { purgeMemory } from './memories/editing';
@@ -36,6 +37,7 @@ export interface RunningServer {
   app: Api;
   services: Services;
   jobs: JobRunner;
+  conversions: JobRunner[];
   close(): Promise<void>;
 }
 
@@ -52,6 +54,16 @@ async function startJobs(services: Services): Promise<JobRunner> {
   });
   jobs.start();
   return jobs;
+}
+
+/** One video at a time, which holds up neither a voice note nor any other job. */
+function startConversions(services: Services): JobRunner[] {
+  const convert: JobHandler = (fileId, stopping) => convertRecording(services, fileId, stopping);
+  return [{ 'convert-video': convert }, { 'convert-voice': convert }].map(handlers => {
+    const runner = new JobRunner(services, handlers);
+    runner.start();
+    return runner;
+  });
 }
 
 export async function startServer(
@@ -79,7 +91,8 @@ export async function startServer(
       now,
     };
     const jobs = await startJobs(services);
-    closers.push(() => jobs.stop());
+    const conversions = startConversions(services);
+    closers.push(() => Promise.all([jobs, ...conversions].map(runner => runner.stop())));
 
     const addresses = new Addresses(config.publicUrl);
     const app = createApp(services, addresses);
@@ -94,7 +107,7 @@ export async function startServer(
     addresses.add(url);
     const homeNetwork = await lan?.listen(port);
     homeNetwork?.origins.forEach(origin => addresses.add(origin));
-    return { url, homeNetwork, isFirstStart, app, services, jobs, close };
+    return { url, homeNetwork, isFirstStart, app, services, jobs, conversions, close };
   } catch (error) {
     await close();
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;

@@ -50,12 +50,17 @@ export function client(url: string, token?: string) {
   }
   const post = (path: string, body?: object, headers?: HeaderMap) =>
     send('POST', path, body, headers);
-  const intend = (palaceId: string, bytes: number, fileName = 'photo.jpg') =>
-    post('/media/upload-intent', { palaceId, type: 'photo', bytes, fileName });
+  const intend = (palaceId: string, bytes: number, fileName = 'photo.jpg', type = 'photo') =>
+    post('/media/upload-intent', { palaceId, type, bytes, fileName });
 
   /** Sends the whole file, and gives its `uploadId`. */
-  async function upload(palaceId: string, file: Buffer, fileName?: string): Promise<string> {
-    const { uploadId, uploadUrl } = must(await intend(palaceId, file.length, fileName));
+  async function upload(
+    palaceId: string,
+    file: Buffer,
+    fileName?: string,
+    type?: string,
+  ): Promise<string> {
+    const { uploadId, uploadUrl } = must(await intend(palaceId, file.length, fileName, type));
     must(await send('PATCH', uploadUrl, file, tusHeaders()));
     return uploadId;
   }
@@ -65,10 +70,11 @@ export function client(url: string, token?: string) {
     {
       file,
       fileName,
+      type,
       ...fields
-    }: { file?: Buffer; fileName?: string; [field: string]: unknown } = {},
+    }: { file?: Buffer; fileName?: string; type?: string; [field: string]: unknown } = {},
   ) {
-    const uploadId = await upload(room.palaceId, file ?? (await smallPhoto()), fileName);
+    const uploadId = await upload(room.palaceId, file ?? (await smallPhoto()), fileName, type);
     return post('/memories', { roomId: room.id, uploadId, ...fields });
   }
 

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import { must } from './client';
+import { heicPhoto } from './heic';
 import { colourAt, colourDistance, QUARTERS, quarters } from './photos';
 import { newOwner, outcome, serverForFile } from './with-server';
 
@@ -42,8 +43,19 @@ test.each([
     async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
     'file_unsupported',
   ],
-  ['HEIC', async () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), 'file_unsupported'],
-  ['a video', async () => Buffer.from('\0\0\0\x14ftypisom\0\0\0\0mp41'), 'file_unsupported'],
+  ['a cut-off HEIC', async () => (await heicPhoto()).subarray(0, -20), 'file_damaged'],
+  [
+    'a cut-off AVIF',
+    async () => (await quarters().avif().toBuffer()).subarray(0, -9),
+    'file_damaged',
+  ],
+  ['a cut-off TIFF', () => firstPartOf(quarters(900, 600).tiff()), 'file_damaged'],
+  ['a cut-off GIF', () => firstPartOf(quarters(900, 600).gif()), 'file_damaged'],
+  [
+    'a cut-off progressive JPEG',
+    () => firstPartOf(quarters(3000, 2000).jpeg({ progressive: true })),
+    'file_damaged',
+  ],
   ['a JPEG of three bytes', async () => Buffer.from('ffd8ff', 'hex'), 'file_damaged'],
   ['a cut-off JPEG', () => firstPartOf(quarters(3000, 2000).jpeg()), 'file_damaged'],
   ['a cut-off PNG', () => firstPartOf(quarters(900, 600).png()), 'file_damaged'],
@@ -83,6 +95,24 @@ test.each([
   expect(memory).toMatchObject(shape);
   for (const copy of copies) expect(await sharp(copy).metadata()).toMatchObject(shape);
   await expectTopLeft(copies, QUARTERS[colour]);
+});
+
+test.each(['profile', 'named'] as const)(
+  'turns a HEIC once, and keeps its colour (%s)',
+  async colour => {
+    const { memory, copies } = await hang(await heicPhoto(colour), { fileName: 'wrong.jpg' });
+    const shape = { width: 96, height: 128 };
+    expect(memory).toMatchObject({ ...shape, dateValue: '2022-02-16' });
+    for (const copy of copies) expect(await sharp(copy).metadata()).toMatchObject(shape);
+    await expectTopLeft(copies, QUARTERS.blue);
+  },
+);
+
+test('shows a CMYK JPEG in sRGB, as nearly as ink can hold the colour', async () => {
+  const blue = { width: 40, height: 40, channels: 3, background: '#3c96c8' } as const;
+  const file = await sharp({ create: blue }).withIccProfile('cmyk').jpeg().toBuffer();
+  for (const copy of (await hang(file)).copies)
+    expect(colourDistance(await colourAt(copy, 0.5, 0.5), [60, 150, 200])).toBeLessThan(20);
 });
 
 test('shows Display P3 and 16-bit grey in sRGB, and transparency over white', async () => {

@@ -11,6 +11,7 @@ export const ERROR_STATUS = {
   not_found: 404,
   room_full: 409,
   not_empty: 409,
+  bin_full: 409,
   last_wing: 409,
   version_conflict: 409,
   upload_incomplete: 409,

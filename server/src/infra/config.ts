@@ -15,6 +15,7 @@ export interface Config {
   publicUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
+  ffmpegPath: string;
 }
 
 const notSupported = z
@@ -37,6 +38,7 @@ const settingsSchema = z
       .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
       .optional(),
     MAIL_FROM: z.email('must be an e-mail address').optional(),
+    FFMPEG_PATH: z.string().default('ffmpeg'),
     DATABASE_URL: notSupported,
     S3_URL: notSupported,
   })
@@ -75,6 +77,7 @@ export function readConfig(env: NodeJS.ProcessEnv, builtWebDir: string): Config 
     webDir: resolve(settings.PALACE_WEB_DIR ?? builtWebDir),
     cookieName: 'palace_session',
     publicUrl: settings.PUBLIC_URL,
+    ffmpegPath: settings.FFMPEG_PATH,
     smtpUrl: settings.SMTP_URL,
     mailFrom:
       settings.MAIL_FROM ?? `palace@${new URL(settings.PUBLIC_URL ?? 'http://localhost').hostname}`,

@@ -4,7 +4,6 @@ import type {
   MediaStatus,
   Palace,
   PictureSize,
-  UploadType,
   User,
   WingTheme,
 } from '@palace/domain';
@@ -70,6 +69,20 @@ export interface RoomRow {
   sealed: Sealed<{ title: string }>;
 }
 
+/** What it takes to convert a video or a voice note. */
+export interface Recording {
+  /** ffmpeg's name for the container. */
+  demuxer: string;
+  seconds: number;
+  /** Upright. Absent for a voice note. */
+  picture?: { width: number; height: number; transfer?: string };
+}
+
+export interface FileLabel {
+  fileName: string;
+  recording?: Recording;
+}
+
 export interface FileRow {
   id: string;
   palaceId: string;
@@ -78,8 +91,8 @@ export interface FileRow {
   size: PictureSize | 'original';
   contentType: string;
   bytes: number;
-  /** Only an original has a name. */
-  sealed: Sealed<{ fileName: string }> | null;
+  /** Only an original has a label. */
+  sealed: Sealed<FileLabel> | null;
 }
 
 export interface FilePartRow {
@@ -93,7 +106,6 @@ export interface FilePartRow {
 export interface UploadRow {
   id: string;
   userId: string;
-  type: UploadType;
   receivedBytes: number;
   expiresAt: number;
 }
@@ -106,6 +118,8 @@ export interface MemoryRow {
   roomId: string | null;
   /** Null once deleted. */
   slotIndex: number | null;
+  /** Where it hung when it was deleted. */
+  formerSlot: number | null;
   authorId: string;
   fileId: string;
   mediaType: 'photo' | 'video';

@@ -1,7 +1,9 @@
 import { PHOTO_MAX_PIXELS, PICTURE_SIDE_PX, type PictureSize } from '@palace/domain';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 
 import { Refusal } from '../infra/refusal';
+import { boxesIn, isWhole } from './boxes';
+import { openHeic } from './heic';
 
 export interface Copy {
   size: PictureSize;
@@ -26,38 +28,47 @@ const ENCODERS: Record<PictureSize, (picture: Sharp) => Sharp> = {
   full: picture => picture.jpeg({ quality: 88 }),
 };
 
+export const SIGNATURE_BYTES = 12;
+
 /** Checked before libvips sees the bytes, since it would also read SVG and more that is no photo. */
-const SIGNATURES: [contentType: string, start: RegExp][] = [
-  ['image/jpeg', /^ffd8ff/],
-  ['image/png', /^89504e470d0a1a0a/],
-  ['image/webp', /^52494646.{8}57454250/],
-  ['image/gif', /^47494638/],
-  ['image/tiff', /^(49492a00|4d4d002a)/],
-  ['image/avif', /^.{8}66747970617669(66|73)/],
-];
+const SIGNATURE =
+  /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|GIF8|II[*+]\0|MM\0[*+]|.{4}ftyp(avi[fs]|he[iv][cx]|m[is]f1))/s;
 
-const damaged = (): Refusal => new Refusal('file_damaged', 'The photo is damaged or cut short.');
+export const isPicture = (file: Buffer): boolean =>
+  SIGNATURE.test(file.toString('latin1', 0, SIGNATURE_BYTES));
 
-/** Reads the header alone. */
+const damaged = (): Promise<never> =>
+  Promise.reject(new Refusal('file_damaged', 'The photo is damaged or cut short.'));
+
+/** Of the main picture, where a file holds several. */
+async function readHeader(file: Buffer): Promise<Metadata> {
+  const read = (page?: number): Promise<Metadata> =>
+    sharp(file, { limitInputPixels: false, failOn: 'error', page }).metadata().catch(damaged);
+  const header = await read();
+  return header.pagePrimary ? read(header.pagePrimary) : header;
+}
+
+function contentTypeOf({ format, compression }: Metadata): string {
+  if (format !== 'heif') return `image/${format}`;
+  return compression === 'av1' ? 'image/avif' : 'image/heic';
+}
+
+/** Reads the header alone, of a file for which `isPicture` holds. */
 export async function inspectPicture(file: Buffer): Promise<PictureFacts> {
-  const start = file.toString('hex', 0, 12);
-  const contentType = SIGNATURES.find(([, signature]) => signature.test(start))?.[0];
-  if (!contentType) {
-    throw new Refusal(
-      'file_unsupported',
-      'This is not a JPEG, PNG, WebP, AVIF, TIFF or GIF photo. Save it as a JPEG first.',
-    );
-  }
-  const { autoOrient: upright } = await sharp(file, { limitInputPixels: false, failOn: 'error' })
-    .metadata()
-    .catch(() => Promise.reject(damaged()));
-  if (upright.width * upright.height > PHOTO_MAX_PIXELS) {
+  const header = await readHeader(file);
+  if (header.width * header.height > PHOTO_MAX_PIXELS) {
     throw new Refusal(
       'too_many_pixels',
       `A photo may have at most ${PHOTO_MAX_PIXELS / 1e6} megapixels.`,
     );
   }
-  return { contentType, ...upright };
+  if (header.format === 'heif') {
+    const read = async ({ start, end }: { start: number; end: number }): Promise<Buffer> =>
+      file.subarray(start, end);
+    const boxes = await boxesIn(read, { start: 0, end: file.length });
+    if (!isWhole(boxes, file.length)) return damaged();
+  }
+  return { contentType: contentTypeOf(header), ...header.autoOrient };
 }
 
 const shrink = (picture: Sharp, size: PictureSize): Sharp =>
@@ -66,26 +77,37 @@ const shrink = (picture: Sharp, size: PictureSize): Sharp =>
     withoutEnlargement: true,
   });
 
-/** Upright, sRGB, over white and without metadata. The photo is decoded once, for the first and largest size. */
-export async function makeCopies(file: Buffer, sizes: PictureSize[]): Promise<Copy[]> {
+async function openUpright(file: Buffer, size: PictureSize): Promise<Sharp> {
+  const header = await readHeader(file);
+  if (contentTypeOf(header) === 'image/heic')
+    return openHeic(file, header, picture => shrink(picture, size));
   // sharp's default would also refuse whole photos that only raise a warning, as some phones' panoramas do.
   const original = sharp(file, {
     failOn: 'error',
     autoOrient: true,
     limitInputPixels: PHOTO_MAX_PIXELS,
+    page: header.pagePrimary,
   });
-  const { data: pixels, info } = await shrink(original, sizes[0])
-    .flatten({ background: 'white' })
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(() => Promise.reject(damaged()));
+  return shrink(original, size);
+}
+
+/** Upright, sRGB, over white and without metadata. The photo is decoded once, for the first and largest size. */
+export async function makeCopies(
+  file: Buffer,
+  sizes: PictureSize[],
+  rotation = 0,
+): Promise<Copy[]> {
+  const { data: pixels, info } = await openUpright(file, sizes[0])
+    .then(picture =>
+      picture.flatten({ background: 'white' }).raw().toBuffer({ resolveWithObject: true }),
+    )
+    .catch(damaged);
   const raw = { width: info.width, height: info.height, channels: info.channels };
 
   const copies: Copy[] = [];
   for (const size of sizes) {
-    const encoded = await ENCODERS[size](shrink(sharp(pixels, { raw }), size)).toBuffer({
-      resolveWithObject: true,
-    });
+    const turned = shrink(sharp(pixels, { raw }), size).rotate(rotation);
+    const encoded = await ENCODERS[size](turned).toBuffer({ resolveWithObject: true });
     copies.push({ size, contentType: `image/${encoded.info.format}`, bytes: encoded.data });
   }
   return copies;

@@ -1,11 +1,12 @@
-import { mediaQuery, uploadIntentInput, uploadIntentSchema } from '@palace/domain';
+import { mediaQuery, uploadIntentInput, uploadIntentSchema, voiceQuery } from '@palace/domain';
 
 import { permitMemory } from '../access/permit';
 import { type Api, params } from '../http/api';
-import { fileOfSize } from './intake';
-import { sendSealedFile } from './send-file';
+import { sendMedia, sendVoice } from './send-media';
 import { handleTus } from './tus';
 import { beginUpload, UPLOADS_PATH } from './uploads';
+
+const actionFor = (size: string) => (size === 'original' ? 'takeOriginal' : 'see');
 
 export function mediaRoutes(api: Api): void {
   api.post(
@@ -29,21 +30,19 @@ export function mediaRoutes(api: Api): void {
     '/memories/:id/media',
     { compress: false, schema: { params, querystring: mediaQuery } },
     async (request, reply) => {
-      const {
-        caller,
-        query: { size },
-      } = request;
-      const { memory, key } = await permitMemory(
-        caller,
-        request.params.id,
-        size === 'original' ? 'takeOriginal' : 'see',
-      );
-      return sendSealedFile(
-        request,
-        reply,
-        key,
-        await fileOfSize(caller, key, memory.fileId, size),
-      );
+      const { size } = request.query;
+      const permit = await permitMemory(request.caller, request.params.id, actionFor(size));
+      return sendMedia(request, reply, permit, size);
+    },
+  );
+
+  api.get(
+    '/memories/:id/voice',
+    { compress: false, schema: { params, querystring: voiceQuery } },
+    async (request, reply) => {
+      const { size } = request.query;
+      const permit = await permitMemory(request.caller, request.params.id, actionFor(size));
+      return sendVoice(request, reply, permit, size);
     },
   );
 }

@@ -4,7 +4,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
 
 import type { FileRow } from '../infra/tables';
-import { readWholeFile, streamFile } from './files';
+import { openFile } from './files';
 
 /** Up to here a buffer costs less than a stream, and a room asks for forty such files at once. */
 const SMALL_FILE_BYTES = 1024 * 1024;
@@ -35,15 +35,16 @@ export async function sendSealedFile(
   // Several ranges, or ones that can't be parsed, get the whole file, as HTTP allows.
   const asked =
     Array.isArray(ranges) && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
+  const content = await openFile(caller, key, file);
   if (!asked && file.bytes <= SMALL_FILE_BYTES) {
-    const bytes = await readWholeFile(caller, key, file);
+    const bytes = await content.read({ start: 0, end: file.bytes });
     return reply.type(file.contentType).send(bytes);
   }
 
   const range = asked ? { start: asked.start, end: asked.end + 1 } : { start: 0, end: file.bytes };
   if (asked)
     reply.code(206).header('content-range', `bytes ${asked.start}-${asked.end}/${file.bytes}`);
-  const chunks = method === 'HEAD' ? [] : streamFile(caller, key, file.id, range);
+  const chunks = method === 'HEAD' ? [] : content.stream(range);
   const body = Readable.from(chunks, { objectMode: false }).on('error', error => {
     // Once the reply has begun, the connection is just cut, and the error handler never hears of it.
     if (reply.raw.headersSent) caller.terminal.fault(`file ${file.id}`, error);

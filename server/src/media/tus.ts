@@ -7,9 +7,9 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { permitUpload } from '../access/permit';
 import { Refusal } from '../infra/refusal';
 import type { Caller } from '../services';
+import { inParts } from './files';
 import { abandonUpload, appendToUpload, UPLOADS_PATH } from './uploads';
 
-const PART_BYTES = 4 * 1024 * 1024;
 /** Each part is a blob and a row, so a file can't be sent a byte at a time. */
 const PARTS_PER_UPLOAD = 10_000;
 
@@ -18,24 +18,6 @@ const TUS_CODES: Partial<Record<number, ErrorCode>> = {
   409: 'version_conflict',
   413: 'file_too_large',
 };
-
-/** Gathers the stream into parts. When the connection drops, what did arrive is still handed on. */
-async function* inParts(stream: Readable): AsyncGenerator<Buffer> {
-  let chunks: Buffer[] = [];
-  let bytes = 0;
-  try {
-    for await (const chunk of stream) {
-      chunks.push(chunk);
-      bytes += chunk.length;
-      if (bytes < PART_BYTES) continue;
-      const part = Buffer.concat(chunks);
-      [chunks, bytes] = [[], 0];
-      yield part;
-    }
-  } finally {
-    if (bytes) yield Buffer.concat(chunks);
-  }
-}
 
 /** One caller's uploads, as tus sees them. Nothing reaches the disk unsealed. */
 class SealingStore extends DataStore {

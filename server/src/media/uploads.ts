@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { PHOTO_MAX_BYTES, type UploadIntent, type uploadIntentInput } from '@palace/domain';
+import {
+  PHOTO_MAX_BYTES,
+  type UploadIntent,
+  type uploadIntentInput,
+  type UploadType,
+  VIDEO_MAX_BYTES,
+} from '@palace/domain';
 import type { z } from 'zod';
 
 import { permitPalace, type Upload } from '../access/permit';
@@ -10,13 +16,19 @@ import type { Db } from '../infra/database';
 import { cancelJob, queueJob } from '../infra/jobs';
 import { Refusal } from '../infra/refusal';
 import { sealRow } from '../infra/sealed-text';
+import type { Recording } from '../infra/tables';
 import { type Caller, type Services, transact } from '../services';
-import { dropFile, stagePart } from './files';
+import { dropFile, labelOf, stagePart } from './files';
 
 export const UPLOADS_PATH = '/media/uploads';
 
 /** An upload that receives nothing for this long is dropped, and gives its bytes back. */
 const UPLOAD_IDLE_MS = DAY_MS;
+
+const MAX_BYTES = { photo: PHOTO_MAX_BYTES, video: VIDEO_MAX_BYTES, voice: VIDEO_MAX_BYTES };
+
+export const tooLarge = (type: UploadType): Refusal =>
+  new Refusal('file_too_large', `A ${type} file may be at most ${MAX_BYTES[type] / 1e6} MB.`);
 
 export function beginUpload(
   caller: Caller,
@@ -25,14 +37,8 @@ export function beginUpload(
   return transact(caller, async inside => {
     const { db, user, now } = inside;
     const { key } = await permitPalace(inside, palaceId, 'hang');
-    if (type !== 'photo')
-      throw new Refusal(
-        'file_unsupported',
-        'Only photos can be hung. Video and voice are not supported.',
-      );
     if (bytes === 0) throw new Refusal('file_empty', 'The file is empty.');
-    if (bytes > PHOTO_MAX_BYTES)
-      throw new Refusal('file_too_large', `A photo may be at most ${PHOTO_MAX_BYTES / 1e6} MB.`);
+    if (bytes > MAX_BYTES[type]) throw tooLarge(type);
     await reserveBytes(db, palaceId, bytes);
 
     const id = randomUUID();
@@ -51,7 +57,7 @@ export function beginUpload(
       .execute();
     await db
       .insertInto('uploads')
-      .values({ id, userId: user.id, type, receivedBytes: 0, expiresAt })
+      .values({ id, userId: user.id, receivedBytes: 0, expiresAt })
       .execute();
     await queueJob(db, 'expire-upload', id, expiresAt);
     return { uploadId: id, uploadUrl: `${UPLOADS_PATH}/${id}` };
@@ -92,11 +98,14 @@ async function closeUpload(trx: Db, id: string): Promise<boolean> {
 /** Turns the reserved bytes into used ones. */
 export async function keepUpload(
   trx: Db,
-  { id, palaceId, bytes }: Upload,
-  contentType: string,
+  key: Buffer,
+  upload: Upload,
+  { contentType, recording }: { contentType: string; recording?: Recording },
 ): Promise<void> {
+  const { id, palaceId, bytes } = upload;
   if (!(await closeUpload(trx, id))) throw new Refusal('not_found', 'There is no such upload.');
-  await trx.updateTable('files').set({ contentType }).where('id', '=', id).execute();
+  const sealed = sealRow(key, 'files', id, { ...labelOf(key, upload), recording });
+  await trx.updateTable('files').set({ contentType, sealed }).where('id', '=', id).execute();
   await adjustBytes(trx, palaceId, { used: bytes, reserved: -bytes });
 }
 

@@ -1,32 +1,105 @@
-import type { Memory, MemoryChanges } from '@palace/domain';
+import { KEEP_DELETED_DAYS, type Memory, type MemoryChanges } from '@palace/domain';
 
 import { permitMemory } from '../access/permit';
 import { adjustBytes } from '../account/quota';
+import { makeRoomInBin } from '../arranging/bin-size';
 import { DAY_MS } from '../infra/clock';
 import { lockPalace } from '../infra/database';
 import { queueJob } from '../infra/jobs';
 import { Refusal } from '../infra/refusal';
 import { openRow, sealRow } from '../infra/sealed-text';
-import { dropFile } from '../media/files';
+import type { MemoryRow } from '../infra/tables';
+import { queueConversion } from '../media/converting';
+import { dropCopies, dropFile } from '../media/files';
 import { type Caller, type Services, transact } from '../services';
+import {
+  type Attachment,
+  keepAttachment,
+  mediaColumns,
+  prepareAttachment,
+  prepareVoice,
+  voiceColumns,
+} from './attachments';
+import { bytesOf, eraseMemory } from './erasing';
 import { findSlot } from './slots';
 import { showMemory } from './views';
 
-const KEEP_DELETED_MS = 30 * DAY_MS;
+const KEEP_DELETED_MS = KEEP_DELETED_DAYS * DAY_MS;
 
-export function changeMemory(caller: Caller, id: string, changes: MemoryChanges): Promise<Memory> {
+function demandVersion(memory: MemoryRow, version: number): void {
+  if (memory.version !== version)
+    throw new Refusal('version_conflict', 'This memory was changed since you opened it.');
+}
+
+/** An original that its memory no longer names leaves the quota, and is erased. */
+async function release(inside: Caller, palaceId: string, id: string, bytes: number): Promise<void> {
+  await adjustBytes(inside.db, palaceId, { used: -bytes });
+  await dropFile(inside, id);
+}
+
+async function replaceMedia(inside: Caller, old: MemoryRow, media: Attachment): Promise<void> {
+  await keepAttachment(inside, media);
+  await inside.db
+    .updateTable('memories')
+    .set({ ...mediaColumns(media), pictureVersion: old.pictureVersion + 1 })
+    .where('id', '=', old.id)
+    .execute();
+  await release(inside, old.palaceId, old.fileId, old.mediaBytes);
+}
+
+async function replaceVoice(inside: Caller, old: MemoryRow, voice?: Attachment): Promise<void> {
+  if (voice) await keepAttachment(inside, voice);
+  await inside.db
+    .updateTable('memories')
+    .set(voiceColumns(voice))
+    .where('id', '=', old.id)
+    .execute();
+  if (old.voiceFileId) await release(inside, old.palaceId, old.voiceFileId, old.voiceBytes);
+}
+
+/** The copies are made again from the original, so turning never costs quality. */
+async function rotate(inside: Caller, id: string, degrees: number): Promise<void> {
+  const { memory } = await permitMemory(inside, id, 'change');
+  const { fileId, width, height, mediaStatus } = memory;
+  const isVideo = memory.mediaType === 'video';
+  await inside.db
+    .updateTable('memories')
+    .set({
+      ...(degrees !== 180 && { width: height, height: width }),
+      rotation: (memory.rotation + degrees) % 360,
+      pictureVersion: memory.pictureVersion + 1,
+      mediaStatus: isVideo && mediaStatus !== 'original_only' ? 'preparing' : mediaStatus,
+    })
+    .where('id', '=', id)
+    .execute();
+  await dropCopies(inside, fileId);
+  if (isVideo) await queueConversion(inside, 'video', fileId);
+}
+
+/** All of the changes are made, or none. */
+export async function changeMemory(
+  caller: Caller,
+  id: string,
+  { version, uploadId, voiceUploadId, rotateBy, ...details }: MemoryChanges,
+): Promise<Memory> {
+  const { memory: seen } = await permitMemory(caller, id, 'change');
+  // A clash is refused before the costly part, and the uploads are kept for the next try.
+  demandVersion(seen, version);
+  const voice = await prepareVoice(caller, seen.palaceId, { uploadId, voiceUploadId });
+  const media = uploadId && (await prepareAttachment(caller, seen.palaceId, uploadId, 'media'));
+
   return transact(caller, async inside => {
     const { db, now } = inside;
+    await lockPalace(db, seen.palaceId);
     const { memory, key } = await permitMemory(inside, id, 'change');
-    await lockPalace(db, memory.palaceId);
+    demandVersion(memory, version);
     const {
-      version,
       displayForm,
       inCorridor = memory.corridorAt !== null,
       slotIndex = memory.slotIndex,
       ...text
-    } = changes;
-    const { numUpdatedRows } = await db
+    } = details;
+    await db
       .updateTable('memories')
       .set({
         sealed: sealRow(key, 'memories', id, { ...openRow(key, 'memories', memory), ...text }),
@@ -36,26 +109,29 @@ export function changeMemory(caller: Caller, id: string, changes: MemoryChanges)
         slotIndex: await findSlot(db, memory.roomId, slotIndex, memory.slotIndex),
         version: version + 1,
       })
-      .where(eb => eb.and({ id, version, deletedAt: null }))
-      .executeTakeFirstOrThrow();
-    if (!numUpdatedRows)
-      throw new Refusal('version_conflict', 'This memory was changed since you opened it.');
+      .where('id', '=', id)
+      .execute();
+    if (media) await replaceMedia(inside, memory, media);
+    if (voiceUploadId !== undefined) await replaceVoice(inside, memory, voice);
+    if (rotateBy) await rotate(inside, id, rotateBy);
     return showMemory(inside, id);
   });
 }
 
 /** Frees the slot and the quota at once, and keeps the row and the file for 30 days. */
-export function discardMemory(caller: Caller, id: string): Promise<void> {
+export function discardMemory(caller: Caller, id: string, drop = 0): Promise<void> {
   return transact(caller, async inside => {
     const { db, now } = inside;
-    const { memory } = await permitMemory(inside, id, 'change');
-    const { numUpdatedRows } = await db
+    await lockPalace(db, (await permitMemory(inside, id, 'change')).palace.id);
+    const permit = await permitMemory(inside, id, 'change');
+    const { memory } = permit;
+    await makeRoomInBin(inside, permit, drop);
+    await db
       .updateTable('memories')
-      .set({ deletedAt: now(), slotIndex: null })
-      .where(eb => eb.and({ id, deletedAt: null }))
-      .executeTakeFirstOrThrow();
-    if (!numUpdatedRows) return;
-    await adjustBytes(db, memory.palaceId, { used: -memory.mediaBytes });
+      .set({ deletedAt: now(), slotIndex: null, formerSlot: memory.slotIndex })
+      .where('id', '=', id)
+      .execute();
+    await adjustBytes(db, memory.palaceId, { used: -bytesOf(memory) });
     await queueJob(db, 'purge-memory', id, now() + KEEP_DELETED_MS);
   });
 }
@@ -66,13 +142,12 @@ export function purgeMemory(services: Services, id: string): Promise<number | vo
     const { db, now } = inside;
     const memory = await db
       .selectFrom('memories')
-      .select(['fileId', 'deletedAt'])
+      .select(['id', 'fileId', 'voiceFileId', 'deletedAt'])
       .where('id', '=', id)
       .executeTakeFirst();
     if (!memory?.deletedAt) return undefined;
     const dueAt = memory.deletedAt + KEEP_DELETED_MS;
     if (dueAt > now()) return dueAt;
-    await db.deleteFrom('memories').where('id', '=', id).execute();
-    return dropFile(inside, memory.fileId);
+    return eraseMemory(inside, memory);
   });
 }

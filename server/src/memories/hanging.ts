@@ -2,39 +2,35 @@ import { randomUUID } from 'node:crypto';
 
 import type { Memory, MemoryInput } from '@palace/domain';
 
-import { type Permit, permitRoom, permitUpload, type Upload } from '../access/permit';
+import { type Permit, permitRoom } from '../access/permit';
 import { lockPalace } from '../infra/database';
 import { Refusal } from '../infra/refusal';
 import { sealRow } from '../infra/sealed-text';
 import type { RoomRow } from '../infra/tables';
-import { recordCopy, stageCopy } from '../media/files';
-import { developUpload, type Photo } from '../media/intake';
-import { abandonUpload, keepUpload } from '../media/uploads';
+import { abandonUpload } from '../media/uploads';
 import { type Caller, transact } from '../services';
+import {
+  type Attachment,
+  keepAttachment,
+  mediaColumns,
+  prepareAttachment,
+  prepareVoice,
+  voiceColumns,
+} from './attachments';
 import { findSlot } from './slots';
 import { showMemory } from './views';
 
-type HangingPermit = Permit & { room: RoomRow; upload: Upload };
-
-async function permitHanging(
-  caller: Caller,
-  { roomId, uploadId }: MemoryInput,
-): Promise<HangingPermit> {
+async function permitHanging(caller: Caller, roomId: string): Promise<Permit & { room: RoomRow }> {
   const permit = await permitRoom(caller, roomId, 'hang');
-  const { upload } = await permitUpload(caller, uploadId);
   if (permit.room.isCorridor)
     throw new Refusal('not_allowed', 'Hang it in a room, with inCorridor to show it here too.');
-  if (upload.palaceId !== permit.palace.id)
-    throw new Refusal('not_allowed', 'This upload was made for another palace.');
-  if (upload.receivedBytes < upload.bytes)
-    throw new Refusal('upload_incomplete', 'The file has not fully arrived.');
-  return { ...permit, upload };
+  return permit;
 }
 
 /** The memory that this same request made earlier, when its reply was lost. */
 async function earlierResult(
   caller: Caller,
-  { id, uploadId }: MemoryInput,
+  { id, uploadId, voiceUploadId }: MemoryInput,
 ): Promise<Memory | undefined> {
   const earlier = await caller.db
     .selectFrom('memories')
@@ -44,29 +40,30 @@ async function earlierResult(
   if (!earlier) return undefined;
   const memory = await showMemory(caller, earlier.id);
   // A client that lost track may have sent the file a second time.
-  const spare = await caller.db
+  const spares = await caller.db
     .selectFrom('uploads')
     .select('id')
-    .where('id', '=', uploadId)
+    .where('id', 'in', [uploadId, voiceUploadId ?? uploadId])
     .where('userId', '=', caller.user.id)
-    .executeTakeFirst();
-  if (spare) await abandonUpload(caller, spare.id);
+    .execute();
+  for (const spare of spares) await abandonUpload(caller, spare.id);
   return memory;
 }
 
-/** Stores the copies, then makes the memory and counts its bytes in one transaction. */
-export async function hangPhoto(
+/** Makes the memory and counts its bytes in one transaction. */
+export function hangAttachments(
   caller: Caller,
-  key: Buffer,
   input: MemoryInput,
-  photo: Photo,
+  media: Attachment,
+  voice?: Attachment,
 ): Promise<Memory> {
-  const copies = await Promise.all(photo.copies.map(copy => stageCopy(caller.blobs, key, copy)));
   return transact(caller, async inside => {
     const { db, user, now } = inside;
-    const { palace, room, upload } = await permitHanging(inside, input);
+    const { palace, room, key } = await permitHanging(inside, input.roomId);
     await lockPalace(db, palace.id);
-    const { id = randomUUID(), title = '', story = '', dateValue = photo.dateValue } = input;
+    await keepAttachment(inside, media);
+    if (voice) await keepAttachment(inside, voice);
+    const { id = randomUUID(), title = '', story = '', dateValue = media.dateValue } = input;
     await db
       .insertInto('memories')
       .values({
@@ -76,16 +73,10 @@ export async function hangPhoto(
         roomId: room.id,
         slotIndex: await findSlot(db, room.id, input.slotIndex),
         authorId: user.id,
-        fileId: upload.id,
-        mediaType: 'photo',
-        mediaBytes: upload.bytes,
-        mediaStatus: 'ready',
-        rotation: 0,
+        ...mediaColumns(media),
+        ...voiceColumns(voice),
         pictureVersion: 1,
-        voiceBytes: 0,
-        width: photo.width,
-        height: photo.height,
-        displayForm: input.displayForm ?? 'frame',
+        displayForm: input.displayForm ?? (media.recording ? 'screen' : 'frame'),
         sealed: sealRow(key, 'memories', id, { title, story, dateValue }),
         corridorAt: input.inCorridor ? now() : null,
         version: 1,
@@ -93,8 +84,6 @@ export async function hangPhoto(
         deletedAt: null,
       })
       .execute();
-    await keepUpload(db, upload, photo.contentType);
-    for (const copy of copies) await recordCopy(db, upload, copy);
     return showMemory(inside, id);
   });
 }
@@ -104,10 +93,12 @@ export async function hangMemory(caller: Caller, input: MemoryInput): Promise<Me
   const earlier = await earlierResult(caller, input);
   if (earlier) return earlier;
   try {
-    const { key, room, upload } = await permitHanging(caller, input);
+    const { room } = await permitHanging(caller, input.roomId);
     // A full room is refused before the costly part, and the upload is kept for another room.
     await findSlot(caller.db, room.id);
-    return await hangPhoto(caller, key, input, await developUpload(caller, key, upload));
+    const voice = await prepareVoice(caller, room.palaceId, input);
+    const media = await prepareAttachment(caller, room.palaceId, input.uploadId, 'media');
+    return await hangAttachments(caller, input, media, voice);
   } catch (error) {
     // A repeat that ran at the same time may have won.
     const winner = await earlierResult(caller, input);

@@ -1,4 +1,4 @@
-import { memoryChanges, memoryInput, memorySchema } from '@palace/domain';
+import { discardQuery, memoryChanges, memoryInput, memorySchema } from '@palace/domain';
 
 import { type Api, params } from '../http/api';
 import { changeMemory, discardMemory } from './editing';
@@ -26,8 +26,12 @@ export function memoryRoutes(api: Api): void {
     { schema: { params, body: memoryChanges, response } },
     ({ caller, params: { id }, body }) => changeMemory(caller, id, body),
   );
-  api.delete('/memories/:id', { schema: { params } }, async ({ caller, params: { id } }, reply) => {
-    await discardMemory(caller, id);
-    return reply.code(204).send();
-  });
+  api.delete(
+    '/memories/:id',
+    { schema: { params, querystring: discardQuery } },
+    async ({ caller, params: { id }, query }, reply) => {
+      await discardMemory(caller, id, query.drop);
+      return reply.code(204).send();
+    },
+  );
 }

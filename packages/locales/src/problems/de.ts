@@ -27,6 +27,8 @@ export const problems: typeof english = {
     room_full:
       'Dieser Raum ist voll: Alle {{slots}} Plätze sind belegt. Fügen Sie einen Raum hinzu, oder wählen Sie einen anderen.',
     not_empty: 'Hier hängen Erinnerungen. Löschen geht erst, wenn nichts mehr hängt.',
+    bin_full:
+      '„Zuletzt gelöscht“ ist voll. Die ältesten Erinnerungen müssen erst endgültig gelöscht werden, und das kann nur der Eigentümer des Palasts.',
     last_wing: 'Ein Palast braucht einen Flügel, darum lässt sich dieser nicht löschen.',
     version_conflict:
       'Diese Erinnerung wurde geändert, während Sie schrieben. Ihr Text ist noch da. Speichern Sie erneut, um zu vergleichen.',

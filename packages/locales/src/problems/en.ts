@@ -23,6 +23,8 @@ export const problems = {
     room_full:
       'This room is full: all its {{slots}} places are taken. Add a room, or choose another.',
     not_empty: 'Memories hang here. It can be deleted once it is empty.',
+    bin_full:
+      'Recently deleted is full. Its oldest memories must be erased for good first, which only the palace’s owner can do.',
     last_wing: 'A palace needs one wing, so this one cannot be deleted.',
     version_conflict:
       'This memory was changed while you were writing. Your text is still here. Save again to compare.',

@@ -25,6 +25,8 @@ export const problems: typeof english = {
     room_full:
       'Esta sala está llena: sus {{slots}} sitios están ocupados. Añada una sala o elija otra.',
     not_empty: 'Aquí hay recuerdos colgados. Podrá eliminarla cuando esté vacía.',
+    bin_full:
+      '«Eliminados recientemente» está lleno. Antes hay que borrar para siempre los recuerdos más antiguos, y eso solo puede hacerlo el propietario del palacio.',
     last_wing: 'Un palacio necesita un ala, así que esta no se puede eliminar.',
     version_conflict:
       'Este recuerdo cambió mientras escribía. Su texto sigue aquí. Guarde de nuevo para comparar.',

@@ -26,6 +26,8 @@ export const problems: typeof english = {
     room_full:
       'Cette salle est pleine\u00a0: ses {{slots}} places sont prises. Ajoutez une salle ou choisissez-en une autre.',
     not_empty: 'Des souvenirs y sont accrochés. Il faut la vider avant de la supprimer.',
+    bin_full:
+      '« Supprimés récemment » est plein. Il faut d’abord effacer pour de bon les souvenirs les plus anciens, ce que seul le propriétaire du palais peut faire.',
     last_wing: 'Un palais a besoin d’une aile\u00a0: celle-ci ne peut pas être supprimée.',
     version_conflict:
       'Ce souvenir a changé pendant que vous écriviez. Votre texte est toujours là. Enregistrez à nouveau pour comparer.',

@@ -25,6 +25,8 @@ export const problems: typeof english = {
     room_full:
       'Deze kamer is vol: alle {{slots}} plekken zijn bezet. Voeg een kamer toe of kies een andere.',
     not_empty: 'Hier hangen herinneringen. Verwijderen kan pas als het leeg is.',
+    bin_full:
+      'Onlangs verwijderd is vol. De oudste herinneringen moeten eerst voorgoed worden gewist, en dat kan alleen de eigenaar van het paleis.',
     last_wing: 'Een paleis heeft een vleugel nodig, dus deze kan niet weg.',
     version_conflict:
       'Deze herinnering is gewijzigd terwijl u schreef. Uw tekst is er nog. Bewaar opnieuw om te vergelijken.',

@@ -92,7 +92,6 @@ create table "fileParts" (
 create table "uploads" (
   "id" text primary key not null references "files",
   "userId" text not null references "users",
-  "type" text not null,
   "receivedBytes" bigint not null,
   "expiresAt" bigint not null
 );
@@ -103,6 +102,7 @@ create table "memories" (
   "wingId" text references "wings" on delete set null,
   "roomId" text references "rooms" on delete set null,
   "slotIndex" integer,
+  "formerSlot" integer,
   "authorId" text not null references "users",
   "fileId" text not null unique references "files",
   "mediaType" text not null,
