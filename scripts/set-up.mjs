@@ -1,4 +1,4 @@
-// Usage: node scripts/set-up.mjs [chromium] [sqlite] [server] [scene] [web]
+// Usage: node scripts/set-up.mjs [chromium] [ffmpeg | ffmpeg-if-possible] [sqlite] [server] [scene] [web]
 import { exitOnFailure } from './lib/commands.mjs';
 import { setUp } from './lib/needs.mjs';
 

@@ -4,6 +4,12 @@ import sharp from 'sharp';
 
 const PATIENCE_MS = 60_000;
 const POLL_MS = 100;
+/** A WAV of 8,000 one-byte samples. A worker's own file reads it, which the package must hold. */
+const SECOND_OF_SILENCE = Buffer.concat([
+  Buffer.from('RIFF\x64\x1f\0\0WAVEfmt \x10\0\0\0\x01\0\x01\0', 'latin1'),
+  Buffer.from('\x40\x1f\0\0\x40\x1f\0\0\x01\0\x08\0data\x40\x1f\0\0', 'latin1'),
+  Buffer.alloc(8000, 128),
+]);
 
 /**
  * @template T
@@ -31,7 +37,7 @@ async function loadWebApp(origin) {
 }
 
 /**
- * Loads the web app, signs in, creates a palace, hangs a photo and fetches it for the wall.
+ * Loads the web app, signs in, creates a palace, hangs a photo with a voice note and fetches it for the wall.
  * @param {string} origin
  * @param {() => string} printed All that the server has printed, the sign-in mail included.
  */
@@ -61,24 +67,29 @@ export async function doCoreJob(origin, printed) {
   const photo = await sharp({ create: { width: 80, height: 60, channels: 3, background: 'teal' } })
     .jpeg()
     .toBuffer();
-  const { uploadId, uploadUrl } = await post('/media/upload-intent', {
-    palaceId: palace.id,
-    type: 'photo',
-    bytes: photo.length,
-    fileName: 'teal.jpg',
-  });
-  await fetch(new URL(uploadUrl, origin), {
-    method: 'PATCH',
-    headers: {
-      ...headers,
-      'tus-resumable': '1.0.0',
-      'upload-offset': '0',
-      'content-type': 'application/offset+octet-stream',
-    },
-    body: photo,
-  });
+  /** @type {(type: string, file: Buffer<ArrayBuffer>) => Promise<string>} */
+  const upload = async (type, file) => {
+    const intent = { palaceId: palace.id, type, bytes: file.length, fileName: type };
+    const { uploadId, uploadUrl } = await post('/media/upload-intent', intent);
+    await fetch(new URL(uploadUrl, origin), {
+      method: 'PATCH',
+      headers: {
+        ...headers,
+        'tus-resumable': '1.0.0',
+        'upload-offset': '0',
+        'content-type': 'application/offset+octet-stream',
+      },
+      body: file,
+    });
+    return uploadId;
+  };
   const room = await post('/rooms', { wingId: palace.wings[0].id, title: 'The kitchen' });
-  const memory = await post('/memories', { roomId: room.id, uploadId });
+  const memory = await post('/memories', {
+    roomId: room.id,
+    uploadId: await upload('photo', photo),
+    voiceUploadId: await upload('voice', SECOND_OF_SILENCE),
+  });
+  assert.equal(memory.voiceSeconds, 1);
 
   const picture = await waitFor('the wall picture', async () => {
     const reply = await fetch(`${origin}/memories/${memory.id}/media?size=wall`, { headers });

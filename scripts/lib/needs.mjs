@@ -1,12 +1,15 @@
 import { BUILDS } from './builds.mjs';
 import { ensureChromium } from './chromium.mjs';
 import { Failure, ROOT } from './commands.mjs';
+import { ensureFfmpeg, offerFfmpeg } from './ffmpeg.mjs';
 import { buildIfStale } from './freshness.mjs';
 import { ensurePackages, ensureSqlite } from './packages.mjs';
 
 /** @type {Record<string, () => Promise<void>>} */
 const NEEDS = {
   chromium: ensureChromium,
+  ffmpeg: ensureFfmpeg,
+  'ffmpeg-if-possible': offerFfmpeg,
   sqlite: ensureSqlite,
   server: () => buildIfStale(ROOT, 'server', BUILDS.server),
   scene: () => buildIfStale(ROOT, 'scene', BUILDS.scene),

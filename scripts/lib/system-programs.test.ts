@@ -2,6 +2,7 @@ import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'no
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { ensureFfmpeg, offerFfmpeg } from './ffmpeg.mjs';
 import { installSystemProgram } from './system-programs.mjs';
 
 let folder;
@@ -36,6 +37,16 @@ test('a user who cannot be asked gets the command, and nothing is run', async ()
     "sudo sh -c 'apt-get update && apt-get install -y chromium'",
   );
   expect(existsSync(calls())).toBe(false);
+});
+
+test('a missing ffmpeg stops the tests, and only delays the server’s videos', async () => {
+  addStandInAptGet();
+  vi.stubEnv('FFMPEG_PATH', '');
+  vi.spyOn(process, 'getuid').mockReturnValue(1000);
+  const printed = vi.spyOn(console, 'error').mockReturnValue();
+  await expect(ensureFfmpeg()).rejects.toThrow('This needs ffmpeg');
+  await offerFfmpeg();
+  expect(printed.mock.calls.join()).toMatch(/apt-get install .*ffmpeg.*wait to be converted/s);
 });
 
 test('without a known package manager, the program is named', async () => {
