@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { must } from './client';
 import { heicPhoto } from './heic';
 import { colourAt, colourDistance, QUARTERS, quarters } from './photos';
+import { video } from './recordings';
 import { newOwner, outcome, serverForFile } from './with-server';
 
 const server = await serverForFile();
@@ -107,6 +108,17 @@ test.each(['profile', 'named'] as const)(
     await expectTopLeft(copies, QUARTERS.blue);
   },
 );
+
+test('keeps the colour of an AVIF in Display P3, by profile or by name', async () => {
+  const inP3 = () => quarters(128, 96).withIccProfile('p3');
+  const named = await video(
+    '-an -frames:v 1 -pix_fmt yuvj420p -colorspace smpte170m -color_primaries smpte432 -f avif',
+    1,
+    sharp(await inP3().png().toBuffer(), { ignoreIcc: true }),
+  );
+  for (const file of [named, await inP3().avif().toBuffer()])
+    await expectTopLeft((await hang(file)).copies, QUARTERS.red);
+});
 
 test('shows a CMYK JPEG in sRGB, as nearly as ink can hold the colour', async () => {
   const blue = { width: 40, height: 40, channels: 3, background: '#3c96c8' } as const;

@@ -44,6 +44,13 @@ test.each([
   ['a browser’s WebM with no length', () => video('-c:v libvpx -live 1 -f webm'), [128, 96], 'red'],
   ['an old camera’s Motion JPEG', () => video('-c:v mjpeg -c:a pcm_u8 -f mov'), [128, 96], 'red'],
   ['a camcorder’s stream', () => video(`${H264} -f mpegts`), [128, 96], 'red'],
+  [
+    'a 3GP of an early phone',
+    () => video('-c:v h263 -aspect 4:3 -c:a aac -f 3gp'),
+    [128, 96],
+    'red',
+  ],
+  ['sound that ends early', () => video(`-af atrim=end=0.3 ${H264}`), [128, 96], 'red'],
   ['pixels that are not square', () => video(`-vf setsar=2 ${H264}`), [256, 96], 'red'],
 ] as const)('%s plays everywhere, upright and in true colour', async (_, make, shape, colour) => {
   const file = await make();

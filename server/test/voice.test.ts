@@ -51,6 +51,20 @@ test.each([
   expect(must(await owner.post('/memories', hanging)).voiceStatus).toBeNull();
 });
 
+test('a voice note that can’t be decoded says so, and its original is kept', async () => {
+  const own = await serverForTest();
+  const { owner, palace, room } = await newOwner(own);
+  const file = Buffer.from(note).fill(0xff, note.indexOf('mdat') + 4, note.indexOf('moov') - 4);
+  const { id } = await owner.hang(room, { voiceUploadId: await owner.upload(palace.id, file) });
+  await finishConversions(own);
+  expect(must(await owner.get(`/memories/${id}`))).toMatchObject({
+    mediaStatus: 'ready',
+    voiceStatus: 'failed',
+  });
+  expect(outcome(await owner.get(`/memories/${id}/voice`))).toBe('422 file_damaged');
+  expect((await owner.get(`/memories/${id}/voice?size=original`)).bytes).toEqual(file);
+});
+
 test('a voice note is added, changed and removed, and leaves nothing behind', async () => {
   const own = await serverForTest();
   const { owner, palace, room, bytes } = await newOwner(own);

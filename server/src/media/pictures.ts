@@ -3,7 +3,7 @@ import sharp, { type Metadata, type Sharp } from 'sharp';
 
 import { Refusal } from '../infra/refusal';
 import { boxesIn, isWhole } from './boxes';
-import { openHeic } from './heic';
+import { openHeif } from './heif';
 
 export interface Copy {
   size: PictureSize;
@@ -79,14 +79,12 @@ const shrink = (picture: Sharp, size: PictureSize): Sharp =>
 
 async function openUpright(file: Buffer, size: PictureSize): Promise<Sharp> {
   const header = await readHeader(file);
-  if (contentTypeOf(header) === 'image/heic')
-    return openHeic(file, header, picture => shrink(picture, size));
+  if (header.format === 'heif') return openHeif(file, header, picture => shrink(picture, size));
   // sharp's default would also refuse whole photos that only raise a warning, as some phones' panoramas do.
   const original = sharp(file, {
     failOn: 'error',
     autoOrient: true,
     limitInputPixels: PHOTO_MAX_PIXELS,
-    page: header.pagePrimary,
   });
   return shrink(original, size);
 }

@@ -56,7 +56,7 @@ export function playableRecipe({ picture }: Recording, rotation: number): string
   return [
     tracks,
     '-af aresample=48000:async=1:first_pts=0 -ac 2 -c:a aac -b:a 128k',
-    '-map_metadata -1 -map_chapters -1 -max_muxing_queue_size 20000',
+    '-map_metadata -1 -map_chapters -1 -abort_on empty_output -max_muxing_queue_size 20000',
     '-movflags empty_moov+default_base_moof -frag_duration 2000000 -f mp4',
   ].flatMap(words);
 }

@@ -30,18 +30,25 @@ function withProfile(png: Buffer, profile: Buffer): Buffer {
   return Buffer.concat([png.subarray(0, PNG_HEADER_BYTES), chunk, png.subarray(PNG_HEADER_BYTES)]);
 }
 
+async function decodeHeic(file: Buffer, page: number): Promise<Sharp> {
+  const { data, ...shape } = await runWorker<Pixels>('heic-worker', { file, page });
+  return sharp(data, { raw: { ...shape, channels: 4 } });
+}
+
 /**
- * sharp can't decode HEIC, and the decoder that can drops the colour profile. sharp takes a profile
- * only from a file, so the pixels return to it as a PNG. They are upright already, whatever EXIF says.
+ * Opens a HEIC or AVIF photo, upright whatever EXIF says. The HEIC decoder drops the colour profile,
+ * and sharp takes one only from a file, so the shrunk pixels return to it as a PNG.
  */
-export async function openHeic(
+export async function openHeif(
   file: Buffer,
   header: Metadata,
   shrink: (picture: Sharp) => Sharp,
 ): Promise<Sharp> {
   const page = header.pagePrimary ?? 0;
-  const { data, ...shape } = await runWorker<Pixels>('heic-worker', { file, page });
-  const decoded = sharp(data, { raw: { ...shape, channels: 4 } });
+  const decoded =
+    header.compression === 'av1'
+      ? sharp(file, { page, failOn: 'error', ignoreIcc: true })
+      : await decodeHeic(file, page);
   const picture = shrink(header.hasAlpha ? decoded : decoded.removeAlpha());
   const profile = await profileOf(file, header);
   if (!profile) return picture;
