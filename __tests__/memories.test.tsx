@@ -74,7 +74,7 @@ test('each mistake is explained, and what was typed stays', async () => {
   await type('Date', '');
   await choosePhoto(Buffer.from('This is a letter, not a photo.'));
   await press('Save');
-  expect(await screen.findByText(/This kind of file can’t be hung/)).toBeOnTheScreen();
+  expect(await screen.findByText(/This kind of file can’t be used/)).toBeOnTheScreen();
 
   await press('Back');
   await press('Keep writing');

@@ -39,5 +39,6 @@ async function fetchScene(spaceId: string): Promise<void> {
 
 async function fetchRoom(roomId: string): Promise<void> {
   const memories = await queryClient.fetchQuery(roomMemoriesQuery(roomId)).catch(() => []);
-  for (const memory of memories) void queryClient.prefetchQuery(pictureQuery(memory.id, 'wall'));
+  for (const { id, pictureVersion } of memories)
+    void queryClient.prefetchQuery(pictureQuery(id, 'wall', pictureVersion));
 }

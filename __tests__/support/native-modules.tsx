@@ -19,6 +19,26 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
 }));
 
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  keepLocalCopy: async ({ files }) =>
+    files.map(({ uri }) => ({ status: 'success', localUri: uri.replace('content:', 'file:') })),
+  types: {},
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: error => 'code' in error,
+}));
+
+jest.mock('react-native-compressor', () => ({
+  Image: { compress: jest.fn() },
+  Video: { compress: jest.fn() },
+}));
+
+jest.mock('react-native-nitro-sound', () => ({ createSound: () => require('./sound').recorder }));
+
+jest.mock('react-native-video', () => require('./sound').Video);
+
+jest.mock('@react-native-community/slider', () => require('react-native').View);
+
 jest.mock('react-native-keychain', () => {
   let kept = false;
   return {
@@ -32,7 +52,7 @@ jest.mock('react-native-keychain', () => {
 jest.mock('react-native-webview', () => ({ WebView: require('./web-view').WebView }));
 
 jest.mock('react-native-blob-util', () => {
-  const { readFile, unlink, writeFile } = require('node:fs/promises');
+  const { readFile, stat, unlink, writeFile } = require('node:fs/promises');
   async function send(method, url, headers, file) {
     const reply = await fetch(url, { method, headers, body: file && (await readFile(file.path)) });
     const text = await reply.text();
@@ -51,6 +71,7 @@ jest.mock('react-native-blob-util', () => {
       dirs: { CacheDir: require('node:os').tmpdir() },
       slice: async (from, to, start, end) =>
         writeFile(to, (await readFile(from)).subarray(start, end)),
+      stat,
       unlink,
     },
   };

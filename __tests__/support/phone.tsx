@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   act,
   cleanup,
@@ -38,6 +39,7 @@ afterEach(async () => {
   await queryClient.cancelQueries();
   queryClient.clear();
   await keepToken(null);
+  await AsyncStorage.clear();
   await keepAddress('');
   for (const store of [useLink, usePreferences, useWalk])
     store.setState(store.getInitialState(), true);

@@ -1,5 +1,10 @@
-/** A file as the picker hands it over. */
+export type MediaKind = 'photo' | 'video';
+
+/** A file as the picker or the recorder hands it over. */
 export interface PickedFile {
+  kind: MediaKind | 'voice';
+  /** Of a recording, whose file may not say. */
+  seconds?: number;
   name: string;
   bytes: number;
   /** Shows it, and on phones also reads it. */
@@ -8,7 +13,8 @@ export interface PickedFile {
   blob?: Blob;
 }
 
-export type PhotoSource = 'library' | 'camera';
+/** `files` needs no permission, so it stands in when the library is denied. */
+export type FileSource = 'library' | 'camera' | 'files';
 
 export type PickOutcome = PickedFile | 'cancelled' | 'denied' | 'unavailable';
 

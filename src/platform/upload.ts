@@ -1,7 +1,7 @@
 import BlobUtil, { type FetchBlobResponse } from 'react-native-blob-util';
-import uuid from 'react-native-uuid';
 
 import { PART_BYTES, type Refusal, type Transfer } from './files';
+import { pathOf, scratchPath } from './local-files';
 
 function offsetOf(reply: FetchBlobResponse): number {
   const headers: [string, string][] = Object.entries(reply.info().headers);
@@ -18,8 +18,8 @@ export async function sendFile({
   headers,
   onProgress,
 }: Transfer): Promise<Refusal | null> {
-  const path = decodeURIComponent(file.uri.replace(/^file:\/\//, ''));
-  const part = `${BlobUtil.fs.dirs.CacheDir}/upload-${uuid.v4()}`;
+  const path = pathOf(file.uri);
+  const part = scratchPath('part');
   const tus = { ...headers, 'Tus-Resumable': '1.0.0' };
 
   let reply = await BlobUtil.fetch('HEAD', url, tus);

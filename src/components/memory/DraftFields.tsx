@@ -1,9 +1,6 @@
 import { DISPLAY_FORMS, parseTypedDate, STORY_MAX_CHARS, TITLE_MAX_CHARS } from '@palace/domain';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Image from 'lucide-react-native/icons/image';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import TvMinimal from 'lucide-react-native/icons/tv-minimal';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,8 +16,7 @@ import { Grid } from '../ui/grid';
 import { Icon } from '../ui/icon';
 import { RowGroup, SwitchRow } from '../ui/rows';
 import { Text } from '../ui/text';
-
-const FORM_ICONS = { frame: Image, album: BookOpen, screen: TvMinimal, orb: Sparkles };
+import { FormSample } from './FormSample';
 
 interface Props {
   control: Control<Draft, unknown, DraftDetails>;
@@ -48,7 +44,13 @@ function DateField({ control, dateHint }: Props): ReactElement {
   );
 }
 
-export function DraftFields({ control, dateHint }: Props): ReactElement {
+interface FieldsProps extends Props {
+  voice: ReactNode;
+  /** Fills its parent, to show the memory in each form. */
+  thumbnail: ReactNode;
+}
+
+export function DraftFields({ control, dateHint, voice, thumbnail }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const phoneColumns = useIsCramped() ? 1 : 2;
@@ -65,6 +67,7 @@ export function DraftFields({ control, dateHint }: Props): ReactElement {
         maxChars={STORY_MAX_CHARS}
         multiline
       />
+      {voice}
       <DateField control={control} dateHint={dateHint} />
       <View className="gap-2">
         <Text bold>{t('form.shownAs')}</Text>
@@ -75,13 +78,12 @@ export function DraftFields({ control, dateHint }: Props): ReactElement {
               label={t(`displayForm.${each}`)}
               chosen={each === form.value}
               onChoose={() => form.onChange(each)}
-              className="grow items-center gap-1 px-1 py-3"
+              className="grow items-center gap-2 px-1 py-3"
             >
-              <Icon
-                of={FORM_ICONS[each]}
-                tone={each === form.value ? 'primary' : 'subtle'}
-                size={32}
-              />
+              <FormSample form={each}>
+                <Icon of={Image} tone="subtle" />
+                {thumbnail}
+              </FormSample>
               <Text size="label" bold={each === form.value} className="max-w-full text-center">
                 {t(`displayForm.${each}`)}
               </Text>

@@ -8,10 +8,12 @@ import { askBeforeUnload } from '@/platform/page';
 
 import { Button } from '../ui/button';
 import { Confirm } from '../ui/confirm';
+import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';
 
 interface Props {
   title: string;
+  notice?: string;
   photo: ReactNode;
   /** Progress and problems, which stay in view beside Save. */
   status: ReactNode;
@@ -21,12 +23,15 @@ interface Props {
   onSave: () => void;
   /** Called once it is saved and may be left without a question. */
   onDone: () => void;
+  /** It was saved or given up, so nothing of it needs keeping. */
+  onSettled: () => void;
   children: ReactNode;
 }
 
 /** The page on which a memory is written. Leaving it with changes asks first. */
 export function DraftPage({
   title,
+  notice,
   photo,
   status,
   isChanged,
@@ -34,6 +39,7 @@ export function DraftPage({
   isSaved,
   onSave,
   onDone,
+  onSettled,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -45,7 +51,10 @@ export function DraftPage({
   usePreventRemove(isAtRisk, ({ data }) => setLeaving(data.action));
   useEffect(() => (isAtRisk ? askBeforeUnload() : undefined), [isAtRisk]);
 
-  const handleSaved = useEffectEvent(onDone);
+  const handleSaved = useEffectEvent(() => {
+    onSettled();
+    onDone();
+  });
   useEffect(() => {
     if (isSaved) handleSaved();
   }, [isSaved]);
@@ -65,7 +74,12 @@ export function DraftPage({
   );
   return (
     <Page wide={isWide} title={title} onBack={navigation.goBack} footer={footer}>
-      <View className={isWide ? 'flex-row items-start gap-10' : 'gap-6'}>
+      {!!notice && <Notice text={notice} />}
+      {/* What is changed during a save would not be in it. */}
+      <View
+        pointerEvents={isSaving ? 'none' : 'auto'}
+        className={isWide ? 'flex-row items-start gap-10' : 'gap-6'}
+      >
         <View className={isWide ? 'flex-[2] gap-4' : 'gap-4'}>{photo}</View>
         <View className={isWide ? 'flex-[3] gap-6' : 'gap-6'}>{children}</View>
       </View>
@@ -75,7 +89,10 @@ export function DraftPage({
           consequence={t(isSaving ? 'form.leaveSaving' : 'form.leaveConsequence')}
           confirmLabel={t('form.leave')}
           keepLabel={t('form.stay')}
-          onConfirm={() => navigation.dispatch(leaving)}
+          onConfirm={() => {
+            onSettled();
+            navigation.dispatch(leaving);
+          }}
           onKeep={() => setLeaving(undefined)}
         />
       )}

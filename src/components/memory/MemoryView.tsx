@@ -1,21 +1,23 @@
 import { type Memory, PICTURE_SIDE_PX } from '@palace/domain';
-import { useQuery } from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { lazy, type ReactElement, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useIsWide } from '@/hooks/use-layout';
 import { useMemoryText } from '@/hooks/use-memory-text';
-import { pictureQuery } from '@/lib/api/pictures';
 
 import { Button } from '../ui/button';
-import { Notice } from '../ui/notice';
 import { Heading, Text } from '../ui/text';
-import { Photo } from './Photo';
+import { MemoryPhoto } from './MemoryPhoto';
+
+const VideoPlayer = lazy(async () => ({ default: (await import('./VideoPlayer')).VideoPlayer }));
+const SavedVoice = lazy(async () => ({ default: (await import('./SavedVoice')).SavedVoice }));
 
 const STORY_COLUMN_PX = 440;
+/** Even a panorama leaves room for the controls that lie over it. */
+const LEAST_STAGE_PX = 200;
 /** A copy that is enlarged by less than this still looks sharp. */
 const SHARP_ENOUGH = 1.25;
 
@@ -24,11 +26,13 @@ interface Props {
   /** The wing and the room. */
   place?: string;
   actions: ReactNode;
+  /** Stays in view under the story. */
+  footer: ReactNode;
   onBack: () => void;
 }
 
 /** The picture whole on a dark ground, with its story beside or below it. */
-export function MemoryView({ memory, place, actions, onBack }: Props): ReactElement {
+export function MemoryView({ memory, place, actions, footer, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const { title, date } = useMemoryText()(memory);
   const screen = useWindowDimensions();
@@ -40,9 +44,15 @@ export function MemoryView({ memory, place, actions, onBack }: Props): ReactElem
   const pixels = Math.max(memory.width, memory.height) * Math.min(1, fit * screen.scale);
   const size = pixels > PICTURE_SIDE_PX.near * SHARP_ENOUGH ? 'full' : 'near';
 
-  const picture = useQuery(pictureQuery(memory.id, size));
-
-  const photo = <Photo whole memoryId={memory.id} size={size} label={title} className="flex-1" />;
+  const media = (
+    <Suspense key={`${memory.id} ${memory.pictureVersion}`}>
+      {memory.mediaType === 'video' ? (
+        <VideoPlayer memory={memory} label={title} />
+      ) : (
+        <MemoryPhoto memory={memory} size={size} label={title} />
+      )}
+    </Suspense>
+  );
   const back = (
     <Button
       kind="plain"
@@ -54,11 +64,6 @@ export function MemoryView({ memory, place, actions, onBack }: Props): ReactElem
   );
   const words = (
     <View className="w-full max-w-reading grow gap-4 self-center p-5">
-      {picture.isError && (
-        <Notice alarming text={t('memory.noPicture')}>
-          <Button kind="soft" label={t('common.retry')} onPress={picture.refetch} />
-        </Notice>
-      )}
       <View className="gap-1">
         <Heading level={1} selectable>
           {title}
@@ -69,6 +74,7 @@ export function MemoryView({ memory, place, actions, onBack }: Props): ReactElem
           </Text>
         )}
       </View>
+      <Suspense>{memory.voiceStatus && <SavedVoice memory={memory} />}</Suspense>
       {!!memory.story && (
         <Text selectable size="lead">
           {memory.story}
@@ -87,10 +93,11 @@ export function MemoryView({ memory, place, actions, onBack }: Props): ReactElem
   if (isBeside) {
     return (
       <SafeAreaView role="main" className="flex-1 flex-row bg-background">
-        <View className="flex-1 bg-stage p-6">{photo}</View>
+        <View className="flex-1 bg-stage p-6">{media}</View>
         <View className="px-3" style={{ width: STORY_COLUMN_PX }}>
           {back}
-          <ScrollView>{words}</ScrollView>
+          <ScrollView key={memory.id}>{words}</ScrollView>
+          {footer}
         </View>
       </SafeAreaView>
     );
@@ -98,12 +105,16 @@ export function MemoryView({ memory, place, actions, onBack }: Props): ReactElem
   return (
     <SafeAreaView role="main" className="flex-1 bg-background">
       {back}
-      <ScrollView>
-        <View className="bg-stage" style={{ height: memory.height * fit }}>
-          {photo}
+      <ScrollView key={memory.id}>
+        <View
+          className="bg-stage"
+          style={{ height: Math.max(LEAST_STAGE_PX, memory.height * fit) }}
+        >
+          {media}
         </View>
         {words}
       </ScrollView>
+      {footer}
     </SafeAreaView>
   );
 }

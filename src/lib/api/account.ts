@@ -2,7 +2,8 @@ import type { Locale, MagicLinkSent, Session, User } from '@palace/domain';
 
 import { keepToken } from '@/platform/server';
 
-import { adoptUser, endSession } from './query-client';
+import { forgetDrafts } from '../memory/kept-drafts';
+import { adoptUser, endSession, ME_KEY, queryClient } from './query-client';
 import { request, requestJson } from './request';
 
 export function requestSignInMail(email: string, locale: Locale): Promise<MagicLinkSent> {
@@ -18,7 +19,10 @@ export async function signIn(
 }
 
 export async function signOut(): Promise<void> {
+  const user = queryClient.getQueryData<User | null>(ME_KEY);
   await request('POST', '/auth/sign-out');
+  // Drafts outlive a session that runs out, but not one that is ended to leave the device to others.
+  if (user) await forgetDrafts(user.id);
   await endSession();
 }
 

@@ -2,10 +2,10 @@ import type { Memory, MemoryChanges } from '@palace/domain';
 
 import { meQuery, memoryQuery, palacesQuery, ROOM_MEMORIES_KEY } from './queries';
 import { queryClient } from './query-client';
-import { request, requestJson, route } from './request';
+import { requestJson, route } from './request';
 
 /** A memory shows in its room, in a corridor, in the counts and in the storage meter. */
-async function refreshWalls(): Promise<void> {
+export async function refreshWalls(): Promise<void> {
   queryClient.removeQueries({ queryKey: ROOM_MEMORIES_KEY, type: 'inactive' });
   await Promise.all(
     [ROOM_MEMORIES_KEY, palacesQuery.queryKey, meQuery.queryKey].map(queryKey =>
@@ -27,10 +27,4 @@ export async function showSaved(memory: Memory): Promise<Memory> {
 
 export async function changeMemory(id: string, changes: MemoryChanges): Promise<Memory> {
   return showSaved(await requestJson<Memory>('PATCH', route`/memories/${id}`, changes));
-}
-
-export async function deleteMemory(id: string): Promise<void> {
-  await request('DELETE', route`/memories/${id}`);
-  await queryClient.invalidateQueries({ queryKey: memoryQuery(id).queryKey, refetchType: 'none' });
-  await refreshWalls();
 }

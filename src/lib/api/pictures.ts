@@ -1,4 +1,4 @@
-import type { PictureSize } from '@palace/domain';
+import type { MediaStatus, PictureSize } from '@palace/domain';
 import type { QueryObserverOptions } from '@tanstack/query-core';
 
 import { releaseUrl, urlOfBlob } from '@/platform/blob-url';
@@ -12,10 +12,17 @@ const STILL_PREPARING = 202;
 const KEPT_UNUSED_MS: Record<PictureSize, number> = { wall: 300_000, near: 60_000, full: 10_000 };
 
 /** The version is in the address, so that no cache shows a picture that has been replaced. */
-export const mediaPath = (memoryId: string, size: PictureSize, version: number): string =>
-  route`/memories/${memoryId}/media?size=${size}&v=${String(version)}`;
+export const mediaPath = (
+  memoryId: string,
+  size: PictureSize | 'original',
+  version: number,
+): string => route`/memories/${memoryId}/media?size=${size}&v=${String(version)}`;
 
-async function fetchPicture(path: string): Promise<string> {
+/** A server without ffmpeg has only the original, which its author and the owner may fetch. */
+export const playableSize = (status: MediaStatus | null): 'original' | 'full' =>
+  status === 'original_only' ? 'original' : 'full';
+
+export async function fetchPicture(path: string): Promise<string> {
   const reply = await request('GET', path);
   if (reply.status === STILL_PREPARING) throw new ApiProblem('busy');
   return urlOfBlob(await reply.blob().catch(unreachable));

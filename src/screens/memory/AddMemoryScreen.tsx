@@ -6,19 +6,25 @@ import { useTranslation } from 'react-i18next';
 
 import { DraftFields } from '@/components/memory/DraftFields';
 import { DraftPage } from '@/components/memory/DraftPage';
-import { PhotoField } from '@/components/memory/PhotoField';
+import { FileField } from '@/components/memory/FileField';
+import { FilePreview, FileThumbnail } from '@/components/memory/FilePreview';
 import { RoomField } from '@/components/memory/RoomField';
+import { SaveProblem } from '@/components/memory/SaveProblem';
 import { UploadProgress } from '@/components/memory/UploadProgress';
-import { Notice, ProblemNotice } from '@/components/ui/notice';
+import { VoiceField } from '@/components/memory/VoiceField';
+import { Notice } from '@/components/ui/notice';
 import { Unloaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Tinted } from '@/components/ui/tinted';
 import { useHanging } from '@/hooks/use-hanging';
+import { useDraftKeeping, useKeptDraft } from '@/hooks/use-kept-draft';
 import { useLocale } from '@/hooks/use-language';
+import { useRecorder } from '@/hooks/use-recorder';
 import { useSite } from '@/hooks/use-site';
 import { useUser } from '@/hooks/use-user';
 import { BLANK_DRAFT, type DraftDetails, draftSchema } from '@/lib/memory/draft';
-import { Hanging } from '@/lib/memory/hanging';
+import type { KeptDraft } from '@/lib/memory/kept-drafts';
+import { bytesOf } from '@/lib/memory/uploads';
 import { isFull, type RoomSite, roomToHangIn } from '@/lib/palace/sites';
 import type { ScreenProps } from '@/navigation/routes';
 import { showOnWall } from '@/navigation/walk-routes';
@@ -26,32 +32,44 @@ import type { PickedFile } from '@/platform/files';
 
 type Props = ScreenProps<'AddMemory'>;
 
-function NewMemoryForm({ site, route, navigation }: Props & { site: RoomSite }): ReactElement {
+interface FormProps extends Props {
+  site: RoomSite;
+  kept: KeptDraft | null;
+}
+
+function NewMemoryForm({ site, kept, route, navigation }: FormProps): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
   const { palace, wing, room: from } = site;
   const { slot, idea } = route.params;
   const [roomId, setRoomId] = useState(from.isCorridor ? roomToHangIn(wing)?.id : from.id);
-  const [hanging, setHanging] = useState<Hanging>();
-  const { saving, sentBytes } = useHanging();
-  const { control, handleSubmit, formState } = useForm({
+  const [file, setFile] = useState<PickedFile>();
+  const [voice, setVoice] = useState<PickedFile>();
+  const recorder = useRecorder(setVoice);
+  const { hanging, saving, sentBytes } = useHanging(palace.id);
+  const blank = { ...BLANK_DRAFT, inCorridor: from.isCorridor };
+  const { control, handleSubmit, formState, subscribe, getValues, setValue } = useForm({
     resolver: zodResolver(draftSchema(useLocale())),
-    defaultValues: { ...BLANK_DRAFT, inCorridor: from.isCorridor },
+    defaultValues: { ...blank, ...kept?.fields },
   });
+  const forgetDraft = useDraftKeeping(from.id, subscribe, blank);
   const room = wing.rooms.find(({ id }) => id === roomId);
 
-  function handlePick(file: PickedFile): void {
+  function handlePick(picked: PickedFile): void {
     if (saving.isPending) return;
     saving.reset();
-    setHanging(new Hanging(file, palace.id));
+    setFile(picked);
+    // A screen plays its video in the room, so that is where one belongs unless told otherwise.
+    if (picked.kind === 'video' && getValues('displayForm') === blank.displayForm)
+      setValue('displayForm', 'screen');
   }
 
   function handleSave({ dateValue, ...written }: DraftDetails): void {
-    if (!hanging || !room || (isFull(room) && !hanging.mayExist)) return;
+    if (!file || !room || (isFull(room) && !hanging.mayExist)) return;
     const place = { roomId: room.id, slotIndex: room.id === from.id ? slot : undefined };
-    // With no date at all, the server takes the photo's own.
+    // With no date at all, the server takes the file's own.
     saving.mutate({
-      hanging,
+      files: { file, voice },
       details: { ...written, ...place, dateValue: dateValue ?? undefined },
     });
   }
@@ -63,11 +81,14 @@ function NewMemoryForm({ site, route, navigation }: Props & { site: RoomSite }):
   }
 
   function status(): ReactElement | null {
-    if (hanging && (saving.isPending || saving.isSuccess))
-      return <UploadProgress sentBytes={sentBytes} bytes={hanging.file.bytes} />;
-    if (saving.error) return <ProblemNotice error={saving.error} />;
+    if (saving.isPending || saving.isSuccess)
+      return <UploadProgress sentBytes={sentBytes} bytes={bytesOf(saving.variables.files)} />;
+    if (saving.error)
+      return (
+        <SaveProblem error={saving.error} palaceId={palace.id} onRetry={handleSubmit(handleSave)} />
+      );
     if (!formState.isSubmitted) return null;
-    if (!hanging) return <Notice alarming text={t('form.noPhoto')} />;
+    if (!file) return <Notice alarming text={t('form.noPhoto')} />;
     if (room && !isFull(room)) return null;
     return (
       <Notice
@@ -89,7 +110,9 @@ function NewMemoryForm({ site, route, navigation }: Props & { site: RoomSite }):
           {t('common.idea', { idea })}
         </Text>
       )}
-      <PhotoField file={hanging?.file} onPick={handlePick} />
+      <FileField holds={file?.kind} onPick={handlePick}>
+        {file && <FilePreview key={file.uri} file={file} />}
+      </FileField>
       <RoomField
         wing={wing}
         room={room}
@@ -101,29 +124,37 @@ function NewMemoryForm({ site, route, navigation }: Props & { site: RoomSite }):
   return (
     <DraftPage
       title={t('form.addTitle')}
+      notice={kept ? t('form.keptNew') : undefined}
       photo={photo}
       status={status()}
-      isChanged={formState.isDirty || !!hanging}
+      isChanged={formState.isDirty || !!(kept || file || voice) || recorder.phase === 'recording'}
       isSaving={saving.isPending}
       isSaved={saving.isSuccess}
       onSave={handleSubmit(handleSave)}
       onDone={handleDone}
+      onSettled={forgetDraft}
     >
-      <DraftFields control={control} dateHint={`${t('form.dateHint')} ${t('form.dateOfPhoto')}`} />
+      <DraftFields
+        control={control}
+        dateHint={`${t('form.dateHint')} ${t('form.dateOfPhoto')}`}
+        thumbnail={<FileThumbnail file={file} />}
+        voice={<VoiceField recorder={recorder} take={voice} onRemove={() => setVoice(undefined)} />}
+      />
     </DraftPage>
   );
 }
 
 export function AddMemoryScreen(props: Props): ReactElement {
   const { site, error, refetch } = useSite(props.route.params.roomId);
+  const kept = useKeptDraft(props.route.params.roomId);
   // If the room goes while someone is writing, their words stay and they can choose another.
   const [lastSeen, setLastSeen] = useState<RoomSite>();
   if (site?.room && site !== lastSeen) setLastSeen(site);
-  if (!lastSeen)
+  if (!lastSeen || kept === undefined)
     return <Unloaded error={error} onRetry={refetch} onLeave={() => props.navigation.popToTop()} />;
   return (
     <Tinted theme={lastSeen.wing.theme} className="flex-1">
-      <NewMemoryForm {...props} site={lastSeen} />
+      <NewMemoryForm {...props} site={lastSeen} kept={kept} />
     </Tinted>
   );
 }

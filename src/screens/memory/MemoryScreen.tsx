@@ -1,32 +1,37 @@
-import { mayChangeMemory } from '@palace/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { mayChangeMemory, type Memory } from '@palace/domain';
+import { useQuery } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DeleteMemoryDialog } from '@/components/arranging/DeleteMemoryDialog';
 import { MemoryView } from '@/components/memory/MemoryView';
+import { Stepper } from '@/components/memory/Stepper';
 import { Button } from '@/components/ui/button';
-import { Confirm } from '@/components/ui/confirm';
 import { Unloaded } from '@/components/ui/states';
 import { Tinted } from '@/components/ui/tinted';
+import { useMemory } from '@/hooks/use-memory';
 import { useSite } from '@/hooks/use-site';
 import { useUser } from '@/hooks/use-user';
-import { deleteMemory } from '@/lib/api/memories';
+import { offerMemory } from '@/lib/api/memories';
 import { isPassing } from '@/lib/api/problem';
-import { memoryQuery } from '@/lib/api/queries';
+import { roomMemoriesQuery } from '@/lib/api/queries';
 import type { ScreenProps } from '@/navigation/routes';
 import { showOnWall, spaceIdBelow } from '@/navigation/walk-routes';
+import { useWalk } from '@/stores/walk';
 
 export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
   const { memoryId } = route.params;
-  const { data: memory, error, refetch } = useQuery(memoryQuery(memoryId));
+  const { data: memory, error, refetch } = useMemory(memoryId);
   const { site } = useSite(memory?.roomId);
+  const cameFrom = useSite(spaceIdBelow(navigation.getState())).site?.room;
+  const spaceId = cameFrom?.isCorridor && memory?.inCorridor ? cameFrom.id : memory?.roomId;
+  const neighbours = useQuery({ ...roomMemoriesQuery(spaceId ?? ''), enabled: !!spaceId });
   const [isConfirming, setIsConfirming] = useState(false);
-  const deleting = useMutation({ mutationFn: deleteMemory });
 
   if (!memory || (error && !isPassing(error))) {
     return <Unloaded error={error} onRetry={refetch} onLeave={() => navigation.popToTop()} />;
@@ -39,6 +44,13 @@ export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): Reac
     if (spaceIdBelow(state)) navigation.goBack();
     else navigation.dispatch(showOnWall(facingId, memory.roomId, state));
   };
+
+  function handleStep(to: Memory): void {
+    offerMemory(to);
+    navigation.setParams({ memoryId: to.id });
+    // The walk keeps up, so that going back stands before the last one seen.
+    if (cameFrom?.id === spaceId) useWalk.setState({ awaitedMemoryId: to.id });
+  }
 
   const actions = site?.room && mayChangeMemory(site.room.role, memory.authorId === user.id) && (
     <View className="flex-row flex-wrap gap-3">
@@ -64,17 +76,15 @@ export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): Reac
         memory={memory}
         place={site?.room && `${site.wing.title} · ${site.room.title}`}
         actions={actions}
+        footer={
+          <Stepper memories={neighbours.data ?? []} memoryId={memoryId} onStep={handleStep} />
+        }
         onBack={() => leave(memoryId)}
       />
       {isConfirming && (
-        <Confirm
-          question={t('memory.deleteQuestion')}
-          consequence={t('memory.deleteConsequence')}
-          confirmLabel={t('memory.deleteConfirm')}
-          keepLabel={t('common.keep')}
-          busy={deleting.isPending}
-          error={deleting.error}
-          onConfirm={() => deleting.mutate(memoryId, { onSuccess: () => leave(null) })}
+        <DeleteMemoryDialog
+          memoryId={memoryId}
+          onDeleted={() => leave(null)}
           onKeep={() => setIsConfirming(false)}
         />
       )}

@@ -1,10 +1,14 @@
+import { arranging } from '../arranging/de';
 import { problems } from '../problems/de';
 import type { app as english } from './en';
+import { playing } from './playing/de';
 
 export { wings } from '../wings/de';
 
 export const app: typeof english = {
   ...problems,
+  ...playing,
+  ...arranging,
   common: {
     product: 'Family Memory Palace',
     back: 'Zurück',
@@ -169,12 +173,12 @@ export const app: typeof english = {
     storyHint: 'Wer war dabei? Woran erinnern Sie sich?',
     date: 'Datum',
     dateHint: 'Etwa 1962, Juli 1962 oder 14. Juli 1962.',
-    dateOfPhoto: 'Bleibt das Feld leer, gilt das Datum des Fotos.',
+    dateOfPhoto: 'Bleibt das Feld leer, gilt das Datum der Aufnahme.',
     dateReading: 'Wird angezeigt als: {{date}}',
     shownAs: 'Zeigen als',
     inCorridor: 'In den Flur hängen',
     inCorridorHint: 'Auch dort zu sehen, als großes Gemälde.',
-    sending: 'Foto wird gesendet: {{sent}} von {{total}}',
+    sending: 'Wird gesendet: {{sent}} von {{total}}',
     hanging: 'Es wird aufgehängt …',
     leaveQuestion: 'Ohne Speichern verlassen?',
     leaveConsequence: 'Was Sie hier gewählt und geschrieben haben, geht verloren.',
@@ -187,15 +191,24 @@ export const app: typeof english = {
       'Während Sie schrieben, wurde die folgende Fassung gespeichert. Ihr eigener Text ist noch da. Welche möchten Sie behalten?',
     keepMine: 'Meine Änderungen speichern',
     takeTheirs: 'Die andere Fassung nehmen',
+    chooseFile: 'Aus Ihren Dateien wählen',
+    noPreview: 'Dieses Gerät kann die Datei noch nicht zeigen. Speichern können Sie sie trotzdem.',
+    rotate: 'Drehen',
+    replacing: 'Beim Speichern ersetzt dies die alte Datei. Sie wird nicht aufbewahrt.',
+    keptNew:
+      'Ihr Text ist noch da. Ein Foto, ein Video oder eine Sprachnotiz müssen Sie erneut hinzufügen.',
+    keptEdit: 'Ihr Text ist noch da. Er ist noch nicht gespeichert.',
   },
   memory: {
     untitled: 'Ohne Titel',
     noPicture: 'Das Foto ließ sich nicht laden.',
     author: 'Aufgehängt von {{name}}',
     deleteQuestion: 'Diese Erinnerung löschen?',
-    deleteConsequence:
-      'Das Foto und seine Geschichte werden aus dem Palast entfernt. Sie können das nicht rückgängig machen.',
     deleteConfirm: 'Erinnerung löschen',
+    position: '{{place}} von {{total}}',
+    lookCloser: 'Näher ansehen',
+    zoomIn: 'Größer',
+    zoomOut: 'Kleiner',
   },
   settings: {
     you: 'Über Sie',

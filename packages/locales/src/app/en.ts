@@ -1,9 +1,13 @@
+import { arranging } from '../arranging/en';
 import { problems } from '../problems/en';
+import { playing } from './playing/en';
 
 export { wings } from '../wings/en';
 
 export const app = {
   ...problems,
+  ...playing,
+  ...arranging,
   common: {
     product: 'Family Memory Palace',
     back: 'Back',
@@ -166,12 +170,12 @@ export const app = {
     storyHint: 'Who was there? What do you remember?',
     date: 'Date',
     dateHint: 'Such as 1962, July 1962 or 14 July 1962.',
-    dateOfPhoto: 'Leave it empty to use the photo’s own date.',
+    dateOfPhoto: 'Leave it empty to use the date on which it was taken.',
     dateReading: 'Will be shown as: {{date}}',
     shownAs: 'Show it as',
     inCorridor: 'Hang in the corridor',
     inCorridorHint: 'Also shown there, as a large painting.',
-    sending: 'Sending the photo: {{sent}} of {{total}}',
+    sending: 'Sending: {{sent}} of {{total}}',
     hanging: 'Hanging it on the wall…',
     leaveQuestion: 'Leave without saving?',
     leaveConsequence: 'What you have chosen and written here will be lost.',
@@ -184,15 +188,23 @@ export const app = {
       'While you were writing, the version below was saved. Your own text is still here. Which do you want to keep?',
     keepMine: 'Save my changes',
     takeTheirs: 'Use the other version',
+    chooseFile: 'Choose from your files',
+    noPreview: 'This device cannot show it yet. You can still save it.',
+    rotate: 'Rotate',
+    replacing: 'When you save, this takes the place of the old file, which is not kept.',
+    keptNew: 'What you wrote is still here. A photo, video or voice note has to be added again.',
+    keptEdit: 'What you wrote is still here. It has not been saved yet.',
   },
   memory: {
     untitled: 'Untitled',
     noPicture: 'The photo could not be loaded.',
     author: 'Hung by {{name}}',
     deleteQuestion: 'Delete this memory?',
-    deleteConsequence:
-      'The photo and its story will be removed from the palace. You cannot undo this.',
     deleteConfirm: 'Delete the memory',
+    position: '{{place}} of {{total}}',
+    lookCloser: 'Look closer',
+    zoomIn: 'Larger',
+    zoomOut: 'Smaller',
   },
   settings: {
     you: 'About you',

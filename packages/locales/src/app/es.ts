@@ -1,10 +1,14 @@
+import { arranging } from '../arranging/es';
 import { problems } from '../problems/es';
 import type { app as english } from './en';
+import { playing } from './playing/es';
 
 export { wings } from '../wings/es';
 
 export const app: typeof english = {
   ...problems,
+  ...playing,
+  ...arranging,
   common: {
     product: 'Family Memory Palace',
     back: 'Volver',
@@ -168,12 +172,12 @@ export const app: typeof english = {
     storyHint: '¿Quién estaba? ¿Qué recuerda?',
     date: 'Fecha',
     dateHint: 'Por ejemplo, 1962, julio de 1962 o 14 de julio de 1962.',
-    dateOfPhoto: 'Déjelo vacío para usar la fecha de la foto.',
+    dateOfPhoto: 'Déjelo vacío para usar la fecha en que se tomó.',
     dateReading: 'Se mostrará como: {{date}}',
     shownAs: 'Mostrar como',
     inCorridor: 'Colgar en la galería',
     inCorridorHint: 'También se verá allí, como un gran cuadro.',
-    sending: 'Enviando la foto: {{sent}} de {{total}}',
+    sending: 'Enviando: {{sent}} de {{total}}',
     hanging: 'Colgándola en la pared…',
     leaveQuestion: '¿Salir sin guardar?',
     leaveConsequence: 'Se perderá lo que ha elegido y escrito aquí.',
@@ -186,14 +190,24 @@ export const app: typeof english = {
       'Mientras escribía, se guardó la versión de abajo. Su texto sigue aquí. ¿Cuál quiere conservar?',
     keepMine: 'Guardar mis cambios',
     takeTheirs: 'Usar la otra versión',
+    chooseFile: 'Elegir entre sus archivos',
+    noPreview: 'Este dispositivo aún no puede mostrarlo. Puede guardarlo de todos modos.',
+    rotate: 'Girar',
+    replacing: 'Al guardar, este archivo sustituye al anterior, que no se conserva.',
+    keptNew:
+      'Lo que escribió sigue aquí. La foto, el vídeo o la nota de voz hay que añadirlos de nuevo.',
+    keptEdit: 'Lo que escribió sigue aquí. Aún no se ha guardado.',
   },
   memory: {
     untitled: 'Sin título',
     noPicture: 'No se ha podido cargar la foto.',
     author: 'Colgado por {{name}}',
     deleteQuestion: '¿Eliminar este recuerdo?',
-    deleteConsequence: 'La foto y su historia se quitarán del palacio. No podrá deshacerlo.',
     deleteConfirm: 'Eliminar el recuerdo',
+    position: '{{place}} de {{total}}',
+    lookCloser: 'Ver de cerca',
+    zoomIn: 'Ampliar',
+    zoomOut: 'Reducir',
   },
   settings: {
     you: 'Sobre usted',

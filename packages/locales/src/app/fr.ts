@@ -1,10 +1,14 @@
+import { arranging } from '../arranging/fr';
 import { problems } from '../problems/fr';
 import type { app as english } from './en';
+import { playing } from './playing/fr';
 
 export { wings } from '../wings/fr';
 
 export const app: typeof english = {
   ...problems,
+  ...playing,
+  ...arranging,
   common: {
     product: 'Family Memory Palace',
     back: 'Retour',
@@ -168,12 +172,12 @@ export const app: typeof english = {
     storyHint: 'Qui était là\u00a0? De quoi vous souvenez-vous\u00a0?',
     date: 'Date',
     dateHint: 'Par exemple 1962, juillet 1962 ou 14 juillet 1962.',
-    dateOfPhoto: 'Laissez vide pour garder la date de la photo.',
+    dateOfPhoto: 'Laissez vide pour garder la date de la prise de vue.',
     dateReading: 'Sera affichée ainsi\u00a0: {{date}}',
     shownAs: 'Présentation',
     inCorridor: 'Accrocher dans la galerie',
     inCorridorHint: 'Visible aussi là-bas, en grand tableau.',
-    sending: 'Envoi de la photo\u00a0: {{sent}} sur {{total}}',
+    sending: 'Envoi\u00a0: {{sent}} sur {{total}}',
     hanging: 'Accrochage en cours…',
     leaveQuestion: 'Quitter sans enregistrer\u00a0?',
     leaveConsequence: 'Ce que vous avez choisi et écrit ici sera perdu.',
@@ -186,15 +190,25 @@ export const app: typeof english = {
       'Pendant que vous écriviez, la version ci-dessous a été enregistrée. Votre texte est toujours là. Laquelle voulez-vous garder\u00a0?',
     keepMine: 'Enregistrer mes modifications',
     takeTheirs: 'Prendre l’autre version',
+    chooseFile: 'Choisir dans vos fichiers',
+    noPreview:
+      'Cet appareil ne peut pas encore l’afficher. Vous pouvez tout de même l’enregistrer.',
+    rotate: 'Pivoter',
+    replacing: 'À l’enregistrement, ce fichier remplace l’ancien, qui n’est pas conservé.',
+    keptNew:
+      'Votre texte est toujours là. La photo, la vidéo ou la note vocale est à ajouter de nouveau.',
+    keptEdit: 'Votre texte est toujours là. Il n’est pas encore enregistré.',
   },
   memory: {
     untitled: 'Sans titre',
     noPicture: 'La photo n’a pas pu être chargée.',
     author: 'Accroché par {{name}}',
     deleteQuestion: 'Supprimer ce souvenir\u00a0?',
-    deleteConsequence:
-      'La photo et son histoire seront retirées du palais. Vous ne pourrez pas revenir en arrière.',
     deleteConfirm: 'Supprimer le souvenir',
+    position: '{{place}} sur {{total}}',
+    lookCloser: 'Voir de plus près',
+    zoomIn: 'Agrandir',
+    zoomOut: 'Réduire',
   },
   settings: {
     you: 'À propos de vous',

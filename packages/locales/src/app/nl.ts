@@ -1,10 +1,14 @@
+import { arranging } from '../arranging/nl';
 import { problems } from '../problems/nl';
 import type { app as english } from './en';
+import { playing } from './playing/nl';
 
 export { wings } from '../wings/nl';
 
 export const app: typeof english = {
   ...problems,
+  ...playing,
+  ...arranging,
   common: {
     product: 'Family Memory Palace',
     back: 'Terug',
@@ -167,12 +171,12 @@ export const app: typeof english = {
     storyHint: 'Wie waren erbij? Wat weet u er nog van?',
     date: 'Datum',
     dateHint: 'Bijvoorbeeld 1962, juli 1962 of 14 juli 1962.',
-    dateOfPhoto: 'Laat dit leeg voor de datum van de foto zelf.',
+    dateOfPhoto: 'Laat dit leeg voor de datum van de opname.',
     dateReading: 'Wordt getoond als: {{date}}',
     shownAs: 'Tonen als',
     inCorridor: 'In de gang hangen',
     inCorridorHint: 'Daar ook te zien, als groot schilderij.',
-    sending: 'Foto versturen: {{sent}} van {{total}}',
+    sending: 'Versturen: {{sent}} van {{total}}',
     hanging: 'Bezig met ophangen…',
     leaveQuestion: 'Weggaan zonder bewaren?',
     leaveConsequence: 'Wat u hier hebt gekozen en geschreven, gaat verloren.',
@@ -185,15 +189,24 @@ export const app: typeof english = {
       'Terwijl u schreef, is de versie hieronder bewaard. Uw eigen tekst is er nog. Welke wilt u houden?',
     keepMine: 'Mijn wijzigingen bewaren',
     takeTheirs: 'De andere versie gebruiken',
+    chooseFile: 'Kiezen uit uw bestanden',
+    noPreview: 'Dit apparaat kan het nog niet tonen. U kunt het wel opslaan.',
+    rotate: 'Draaien',
+    replacing: 'Als u opslaat, vervangt dit het oude bestand. Dat wordt niet bewaard.',
+    keptNew:
+      'Wat u schreef, staat er nog. Een foto, video of gesproken bericht moet u opnieuw toevoegen.',
+    keptEdit: 'Wat u schreef, staat er nog. Het is nog niet opgeslagen.',
   },
   memory: {
     untitled: 'Zonder titel',
     noPicture: 'De foto kon niet worden geladen.',
     author: 'Opgehangen door {{name}}',
     deleteQuestion: 'Deze herinnering verwijderen?',
-    deleteConsequence:
-      'De foto en het verhaal verdwijnen uit het paleis. U kunt dit niet ongedaan maken.',
     deleteConfirm: 'Herinnering verwijderen',
+    position: '{{place}} van {{total}}',
+    lookCloser: 'Van dichtbij bekijken',
+    zoomIn: 'Groter',
+    zoomOut: 'Kleiner',
   },
   settings: {
     you: 'Over u',

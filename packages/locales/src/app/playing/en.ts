@@ -1,0 +1,42 @@
+export const playing = {
+  video: {
+    choose: 'Choose a video',
+    change: 'Choose another video',
+    film: 'Film a video',
+    preview: 'The chosen video',
+    tooLong: 'This video is longer than {{minutes}} minutes. Shorten it, or choose another.',
+    play: 'Play the video',
+    preparing: 'The video is being prepared.',
+    cannotPlay: 'This video is safely kept, but cannot be played here.',
+  },
+  voice: {
+    title: 'Voice note',
+    hint: 'Tell it in your own voice, for up to {{minutes}} minutes.',
+    record: 'Record a voice note',
+    recording: 'Recording',
+    takeYourTime: 'Speak as you usually do. You have {{minutes}} minutes.',
+    level: 'Sound level',
+    stop: 'Stop recording',
+    atLimit: 'The {{minutes}} minutes are up. All that you said until then is here.',
+    interrupted: 'The recording was interrupted. All that you said until then is here.',
+    tooShort: 'That was too short to keep. Try again.',
+    unavailable:
+      'Nothing could be recorded. Check that there is a microphone, and that no other app is using it.',
+    deniedOnPhone:
+      'You cannot record, because this app may not use the microphone. You can allow it in the settings of your device.',
+    deniedInBrowser:
+      'You cannot record, because this page may not use the microphone. You can allow it with the icon beside the address in your browser.',
+    play: 'Listen to the voice note',
+    pause: 'Pause the voice note',
+    listen: 'Listen',
+    pauseShort: 'Pause',
+    seek: 'Place in the voice note',
+    time: '{{position}} of {{length}}',
+    preparing: 'The voice note is being prepared.',
+    cannotPlay: 'This voice note cannot be played here.',
+    remove: 'Remove the voice note',
+    removeQuestion: 'Remove this voice note?',
+    removeConsequence: 'This recording will be lost. You can make a new one.',
+    removeConfirm: 'Remove it',
+  },
+};

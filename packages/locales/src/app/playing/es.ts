@@ -1,0 +1,42 @@
+export const playing = {
+  video: {
+    choose: 'Elegir un vídeo',
+    change: 'Elegir otro vídeo',
+    film: 'Grabar un vídeo',
+    preview: 'El vídeo elegido',
+    tooLong: 'Este vídeo dura más de {{minutes}} minutos. Acórtelo o elija otro.',
+    play: 'Ver el vídeo',
+    preparing: 'El vídeo se está preparando.',
+    cannotPlay: 'Este vídeo está bien guardado, pero no se puede reproducir aquí.',
+  },
+  voice: {
+    title: 'Nota de voz',
+    hint: 'Cuéntelo con su propia voz, hasta {{minutes}} minutos.',
+    record: 'Grabar una nota de voz',
+    recording: 'Grabando',
+    takeYourTime: 'Hable como siempre. Tiene {{minutes}} minutos.',
+    level: 'Nivel de sonido',
+    stop: 'Detener la grabación',
+    atLimit: 'Han pasado los {{minutes}} minutos. Todo lo que dijo hasta entonces está aquí.',
+    interrupted: 'La grabación se interrumpió. Todo lo que dijo hasta entonces está aquí.',
+    tooShort: 'Ha sido demasiado breve. Inténtelo de nuevo.',
+    unavailable:
+      'No se ha podido grabar. Compruebe que hay un micrófono y que ninguna otra aplicación lo usa.',
+    deniedOnPhone:
+      'No puede grabar porque esta aplicación no tiene acceso al micrófono. Puede permitirlo en los ajustes del dispositivo.',
+    deniedInBrowser:
+      'No puede grabar porque esta página no tiene acceso al micrófono. Puede permitirlo con el icono junto a la dirección en su navegador.',
+    play: 'Escuchar la nota de voz',
+    pause: 'Pausar la nota de voz',
+    listen: 'Escuchar',
+    pauseShort: 'Pausar',
+    seek: 'Posición en la nota de voz',
+    time: '{{position}} de {{length}}',
+    preparing: 'La nota de voz se está preparando.',
+    cannotPlay: 'Esta nota de voz no se puede reproducir aquí.',
+    remove: 'Quitar la nota de voz',
+    removeQuestion: '¿Quitar esta nota de voz?',
+    removeConsequence: 'Esta grabación se perderá. Puede hacer otra.',
+    removeConfirm: 'Quitarla',
+  },
+};

@@ -1,0 +1,42 @@
+export const playing = {
+  video: {
+    choose: 'Video kiezen',
+    change: 'Andere video kiezen',
+    film: 'Video opnemen',
+    preview: 'De gekozen video',
+    tooLong: 'Deze video duurt langer dan {{minutes}} minuten. Kort hem in of kies een andere.',
+    play: 'Video afspelen',
+    preparing: 'De video wordt klaargemaakt.',
+    cannotPlay: 'Deze video is veilig bewaard, maar kan hier niet worden afgespeeld.',
+  },
+  voice: {
+    title: 'Gesproken bericht',
+    hint: 'Vertel het met uw eigen stem, tot {{minutes}} minuten lang.',
+    record: 'Bericht inspreken',
+    recording: 'Opname loopt',
+    takeYourTime: 'Praat zoals u altijd doet. U hebt {{minutes}} minuten.',
+    level: 'Geluidsniveau',
+    stop: 'Opname stoppen',
+    atLimit: 'De {{minutes}} minuten zijn om. Alles wat u tot dan zei, staat hier.',
+    interrupted: 'De opname is onderbroken. Alles wat u tot dan zei, staat hier.',
+    tooShort: 'Dat was te kort om te bewaren. Probeer het opnieuw.',
+    unavailable:
+      'Opnemen is niet gelukt. Controleer of er een microfoon is en of geen andere app die gebruikt.',
+    deniedOnPhone:
+      'U kunt niet opnemen, want deze app mag de microfoon niet gebruiken. U kunt dat toestaan in de instellingen van uw apparaat.',
+    deniedInBrowser:
+      'U kunt niet opnemen, want deze pagina mag de microfoon niet gebruiken. U kunt dat toestaan met het pictogram naast het adres in uw browser.',
+    play: 'Luisteren naar het gesproken bericht',
+    pause: 'Gesproken bericht pauzeren',
+    listen: 'Luisteren',
+    pauseShort: 'Pauzeren',
+    seek: 'Plaats in het gesproken bericht',
+    time: '{{position}} van {{length}}',
+    preparing: 'Het gesproken bericht wordt klaargemaakt.',
+    cannotPlay: 'Dit gesproken bericht kan hier niet worden afgespeeld.',
+    remove: 'Gesproken bericht verwijderen',
+    removeQuestion: 'Dit gesproken bericht verwijderen?',
+    removeConsequence: 'Deze opname gaat verloren. U kunt een nieuwe maken.',
+    removeConfirm: 'Verwijderen',
+  },
+};

@@ -1,0 +1,11 @@
+// For the phone's side of each pair. A browser has no paths.
+import BlobUtil from 'react-native-blob-util';
+import uuid from 'react-native-uuid';
+
+export const pathOf = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
+export const bytesAt = async (uri: string): Promise<number> =>
+  Number((await BlobUtil.fs.stat(pathOf(uri))).size);
+
+export const scratchPath = (ending: string): string =>
+  `${BlobUtil.fs.dirs.CacheDir}/${uuid.v4()}.${ending}`;

@@ -1,0 +1,65 @@
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
+import { createSound } from 'react-native-nitro-sound';
+
+import { useMicrophoneHasSession } from './audio-session';
+import { bytesAt, scratchPath } from './local-files';
+import { type RecordingListener, type RecordingStart, SAMPLE_EVERY_MS } from './sound-types';
+
+const SPEECH = { AudioChannels: 1, AudioSamplingRate: 44_100, AudioEncodingBitRate: 128_000 };
+const SILENCE_DB = -160;
+
+/** Where the microphone can be allowed. A page has no way to open a browser's settings. */
+export const openSettings: (() => void) | undefined = () => void Linking.openSettings();
+
+/** A phone says no only when asked. Back from its settings, it is worth asking again. */
+export function watchDenial(onChange: (isDenied: boolean) => void): () => void {
+  const subscription = AppState.addEventListener('change', async state => {
+    // iOS restarts an app whose permission changes.
+    if (state !== 'active' || Platform.OS !== 'android') return;
+    if (await PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO))
+      onChange(false);
+  });
+  return () => subscription.remove();
+}
+
+export async function startRecording({
+  onSample,
+  onInterrupted,
+}: RecordingListener): Promise<RecordingStart> {
+  if (Platform.OS === 'android') {
+    const answer = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO);
+    if (answer !== PermissionsAndroid.RESULTS.GRANTED) return 'denied';
+  }
+  const sound = createSound();
+  const path = scratchPath('m4a');
+  let seconds = 0;
+  sound.setSubscriptionDuration(SAMPLE_EVERY_MS / 1000);
+  sound.addRecordBackListener(({ currentPosition, currentMetering = SILENCE_DB }) => {
+    // An interrupted recorder reports zero.
+    seconds = Math.max(seconds, currentPosition / 1000);
+    onSample(seconds, currentMetering);
+  });
+  useMicrophoneHasSession.setState(true);
+  try {
+    await sound.startRecorder(path, SPEECH, true);
+  } catch (error) {
+    useMicrophoneHasSession.setState(false);
+    sound.removeRecordBackListener();
+    // On iOS the recorder asks by itself, and its refusal has no code.
+    return /permission denied/i.test(String(error)) ? 'denied' : 'unavailable';
+  }
+  // A call or the lock screen takes the microphone away.
+  const leaving = AppState.addEventListener(
+    'change',
+    state => state === 'background' && onInterrupted(),
+  );
+  return {
+    async stop() {
+      leaving.remove();
+      sound.removeRecordBackListener();
+      await sound.stopRecorder().finally(() => useMicrophoneHasSession.setState(false));
+      const uri = `file://${encodeURI(path)}`;
+      return { kind: 'voice', name: 'voice.m4a', uri, bytes: await bytesAt(uri), seconds };
+    },
+  };
+}
