@@ -5,7 +5,10 @@ import { formatCalendarText } from '@/lib/text/format';
 
 import { useLocale } from './use-language';
 
-export function useMemoryText(): (memory: Memory) => { title: string; date: string } {
+export function useMemoryText(): (memory: Pick<Memory, 'title' | 'dateValue'>) => {
+  title: string;
+  date: string;
+} {
   const { t } = useTranslation();
   const locale = useLocale();
   return memory => ({

@@ -8,7 +8,8 @@ import { isPassing } from '@/lib/api/problem';
 import { roomMemoriesQuery } from '@/lib/api/queries';
 import { queryClient } from '@/lib/api/query-client';
 import { findSite, type Site } from '@/lib/palace/sites';
-import { spaceOf, type SpaceWords } from '@/lib/walk/spaces';
+import { spaceOf, type SpaceWords, withChosen } from '@/lib/walk/spaces';
+import { useArranging } from '@/stores/arranging';
 
 import { useWingTexts } from './use-language';
 import { useSite } from './use-site';
@@ -49,9 +50,16 @@ export function useSpaces(spaceId: string): Spaces {
   const { site, error, refetch } = useSite(spaceId);
   const walls = useQuery({ ...roomMemoriesQuery(spaceId), enabled: !!site?.room });
   const memories = site?.room ? walls.data : NONE;
+  const chosen = useArranging(arranging => arranging.chosen);
   const visit = useMemo(
-    () => site && memories && { site, memories, space: spaceOf(site, memories, userId, words) },
-    [site, memories, userId, words],
+    () =>
+      site &&
+      memories && {
+        site,
+        memories,
+        space: withChosen(spaceOf(site, memories, userId, words), chosen),
+      },
+    [site, memories, userId, words, chosen],
   );
 
   async function fetchAhead(doorId: string): Promise<Space | undefined> {

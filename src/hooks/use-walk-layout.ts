@@ -10,6 +10,7 @@ import { useTextWidth } from './use-layout';
 export const WALK_MARGIN_PX = 12;
 
 const ONE_BAR_FROM_PX = 640;
+const TOOLS_FROM_PX = 960;
 const LABELS_FROM_PX = 315;
 const TALL_FROM_PX = 520;
 
@@ -19,6 +20,8 @@ export interface WalkLayout {
   /** The caption stands beside the buttons, not above them. */
   isShort: boolean;
   iconsOnly: boolean;
+  /** Find and Arrange have buttons of their own, besides their rows in the room's menu. */
+  showsTools: boolean;
   joystick: { left: number; bottom: number } | null;
 }
 
@@ -37,6 +40,7 @@ export function useWalkLayout(): WalkLayout {
     isNarrow,
     isShort: !isNarrow && height / textScale() < TALL_FROM_PX,
     iconsOnly: textWidth < LABELS_FROM_PX,
+    showsTools: textWidth >= TOOLS_FROM_PX,
     joystick,
   };
 }

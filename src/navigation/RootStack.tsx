@@ -28,6 +28,12 @@ const AddMemory = lazy(async () => ({
 const EditMemory = lazy(async () => ({
   default: (await import('@/screens/memory/EditMemoryScreen')).EditMemoryScreen,
 }));
+const Find = lazy(async () => ({
+  default: (await import('@/screens/arranging/FindScreen')).FindScreen,
+}));
+const Bin = lazy(async () => ({
+  default: (await import('@/screens/arranging/BinScreen')).BinScreen,
+}));
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -99,6 +105,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Memory" component={MemoryScreen} />
         <Stack.Screen name="AddMemory" component={AddMemory} />
         <Stack.Screen name="EditMemory" component={EditMemory} />
+        <Stack.Screen name="Find" component={Find} />
+        <Stack.Screen name="Bin" component={Bin} />
       </Stack.Navigator>
     </NavigationContainer>
   );

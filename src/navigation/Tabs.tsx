@@ -15,6 +15,7 @@ import { Glass } from '@/components/ui/glass';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useIsCramped } from '@/hooks/use-layout';
+import { useReceipts } from '@/hooks/use-receipts';
 import { palacesQuery } from '@/lib/api/queries';
 import { spaceKeyProps } from '@/platform/page';
 import { OverviewScreen } from '@/screens/palace/OverviewScreen';
@@ -108,6 +109,7 @@ const withHiding = ({ children }: { children: ReactNode }): ReactElement => (
 );
 
 export function Tabs(): ReactElement {
+  useReceipts();
   const [barHeight, setBarHeight] = useState(0);
   const renderBar = useCallback(
     (props: BottomTabBarProps) => <TabBar {...props} onHeight={setBarHeight} />,

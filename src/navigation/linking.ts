@@ -27,6 +27,8 @@ export const linking: LinkingOptions<StackRoutes> = {
       AddMemory: { path: 'rooms/:roomId/add', parse: { slot: parseSlot } },
       Memory: 'memories/:memoryId',
       EditMemory: 'memories/:memoryId/edit',
+      Find: 'find',
+      Bin: 'deleted',
     },
   },
 };

@@ -12,6 +12,8 @@ export type StackRoutes = {
   /** From a corridor, the memory goes to a room of its wing. */
   AddMemory: { roomId: string; slot?: number; idea?: string };
   EditMemory: { memoryId: string };
+  Find: undefined;
+  Bin: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,13 +1,8 @@
 import { z } from 'zod';
 
+import { ARRANGE_MAX_MEMORIES, SEARCH_MAX_CHARS } from './arranging-limits';
 import { idField } from './fields';
 import { DISPLAY_FORMS, SLOTS_PER_ROOM } from './limits';
-
-export const KEEP_DELETED_DAYS = 30;
-export const SEARCH_MAX_CHARS = 200;
-export const SEARCH_MAX_RESULTS = 60;
-/** Enough to gather from many rooms, and few enough for one short transaction. */
-export const ARRANGE_MAX_MEMORIES = 400;
 
 const memoryIds = z
   .array(idField)

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './arranging';
+export * from './arranging-limits';
 export * from './billing';
 export * from './dates';
 export * from './errors';

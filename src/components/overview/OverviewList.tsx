@@ -27,6 +27,7 @@ interface Props {
   onEnterRoom: (roomId: string) => void;
   onHang: (roomId: string, idea: string) => void;
   onBuild: (job: BuildJob) => void;
+  onFind: () => void;
 }
 
 function OverviewEntry({
@@ -35,7 +36,7 @@ function OverviewEntry({
   ...props
 }: Props & { row: OverviewRow; columns: number }): ReactElement {
   const { t } = useTranslation();
-  const { palaces, onEnterHall, onEnterRoom, onHang, onBuild } = props;
+  const { palaces, onEnterHall, onEnterRoom, onHang, onBuild, onFind } = props;
   const { palace } = row;
   const editing = (spaceId: string) =>
     row.isOwner ? () => onBuild({ verb: 'edit', spaceId }) : undefined;
@@ -48,6 +49,7 @@ function OverviewEntry({
           <PalaceHeader
             palace={palace}
             onEnter={() => onEnterHall(palace.id)}
+            onFind={onFind}
             onRename={editing(palace.id)}
           />
           {palace === palaces[0] && <DailyCard palaces={palaces} onHang={onHang} />}

@@ -1,6 +1,7 @@
 import type { Palace } from '@palace/domain';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,10 +15,11 @@ import { Heading, Text } from '../ui/text';
 interface Props {
   palace: Palace;
   onEnter: () => void;
+  onFind: () => void;
   onRename?: () => void;
 }
 
-export function PalaceHeader({ palace, onEnter, onRename }: Props): ReactElement {
+export function PalaceHeader({ palace, onEnter, onFind, onRename }: Props): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const memories = palace.wings.reduce((count, wing) => count + memoryCountOf(wing), 0);
@@ -43,7 +45,19 @@ export function PalaceHeader({ palace, onEnter, onRename }: Props): ReactElement
           {t('count.memories', { count: memories })}
         </Text>
       </View>
-      <Button icon={DoorOpen} label={t('overview.enter')} onPress={onEnter} />
+      <View className="shrink flex-row flex-wrap gap-3">
+        <Button icon={DoorOpen} label={t('overview.enter')} onPress={onEnter} className="grow" />
+        {memories > 0 && (
+          <Button
+            kind="soft"
+            icon={Search}
+            label={t('find.start')}
+            name={t('find.title')}
+            onPress={onFind}
+            className="grow"
+          />
+        )}
+      </View>
     </View>
   );
 }

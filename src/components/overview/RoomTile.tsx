@@ -30,7 +30,12 @@ export function RoomTile({ room, onEnter, onEdit }: Props): ReactElement {
       >
         <View className="h-20 w-20 items-center justify-center overflow-hidden rounded-button bg-accent">
           {room.coverMemoryId ? (
-            <Photo memoryId={room.coverMemoryId} size="wall" className="h-20 w-20" />
+            <Photo
+              memoryId={room.coverMemoryId}
+              version={room.coverPictureVersion ?? undefined}
+              size="wall"
+              className="h-20 w-20"
+            />
           ) : (
             <Icon of={DoorOpen} tone="primary" size={32} />
           )}

@@ -5,7 +5,10 @@ import { Pressable, View } from 'react-native';
 
 import { useMemoryText } from '@/hooks/use-memory-text';
 import type { Visit } from '@/hooks/use-spaces';
+import { useUser } from '@/hooks/use-user';
+import { mayArrange } from '@/lib/palace/sites';
 import { ADD_DOOR_ID, doorsOf } from '@/lib/walk/spaces';
+import { isAmong, useArranging } from '@/stores/arranging';
 import { useWalk } from '@/stores/walk';
 
 import { Glass } from '../ui/glass';
@@ -17,12 +20,17 @@ interface Caption {
   action: string;
 }
 
-function useCaption(stop: Stop | null, { space, memories }: Visit): Caption | undefined {
+function useCaption(stop: Stop | null, { site, space, memories }: Visit): Caption | undefined {
   const { t } = useTranslation();
   const describe = useMemoryText();
+  const user = useUser();
+  const chosen = useArranging(arranging => arranging.chosen);
   if (!stop) return undefined;
   if (stop.kind === 'vacancy')
-    return { title: stop.prompt ?? t('walk.vacancy'), action: t('walk.hangHere') };
+    return {
+      title: stop.prompt ?? t('walk.vacancy'),
+      action: t(chosen?.length ? 'arrange.moveHere' : 'walk.hangHere'),
+    };
   if (stop.kind === 'door') {
     const door = doorsOf(space).find(({ id }) => id === stop.id);
     return (
@@ -33,8 +41,11 @@ function useCaption(stop: Stop | null, { space, memories }: Visit): Caption | un
     );
   }
   const memory = memories.find(({ id }) => id === stop.id);
-  const text = memory && describe(memory);
-  return text && { title: text.title, detail: text.date, action: t('walk.open') };
+  if (!memory) return undefined;
+  const { title, date } = describe(memory);
+  if (!chosen || !mayArrange(site.palace, memory, user.id))
+    return { title, detail: date, action: t('walk.open') };
+  return { title, action: t(isAmong(chosen, memory.id) ? 'arrange.letGo' : 'arrange.choose') };
 }
 
 /** Names what the visitor stands before. Only this is drawn again as they walk. */

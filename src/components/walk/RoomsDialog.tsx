@@ -1,6 +1,8 @@
 import type { Palace, Room, Wing } from '@palace/domain';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Move from 'lucide-react-native/icons/move';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -14,10 +16,20 @@ interface Props {
   spaceId: string;
   onJump: (spaceId: string) => void;
   onOverview: () => void;
+  onFind: () => void;
+  onArrange?: () => void;
   onClose: () => void;
 }
 
-export function RoomsDialog({ palace, spaceId, onJump, onOverview, onClose }: Props): ReactElement {
+export function RoomsDialog({
+  palace,
+  spaceId,
+  onJump,
+  onOverview,
+  onFind,
+  onArrange,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const jumping = (id: string) => ({
     current: id === spaceId || undefined,
@@ -52,6 +64,8 @@ export function RoomsDialog({ palace, spaceId, onJump, onOverview, onClose }: Pr
         contentContainerClassName="px-5 pb-5 pt-1"
         ListHeaderComponent={
           <RowGroup>
+            {onArrange && <Row icon={Move} label={t('arrange.startHere')} onPress={onArrange} />}
+            <Row icon={Search} label={t('find.title')} onPress={onFind} />
             <Row icon={Landmark} label={t('common.toOverview')} onPress={onOverview} />
             <Row icon={DoorOpen} label={t('walk.entranceHall')} {...jumping(palace.id)} />
           </RowGroup>

@@ -1,58 +1,27 @@
-import type { Memory } from '@palace/domain';
 import type { Stop } from '@palace/scene/protocol';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Move from 'lucide-react-native/icons/move';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { useIsCramped, useIsWide, useTextWidth } from '@/hooks/use-layout';
-import { useMemoryText } from '@/hooks/use-memory-text';
+import { useIsWide, useTextWidth } from '@/hooks/use-layout';
 import type { Visit } from '@/hooks/use-spaces';
+import { useUser } from '@/hooks/use-user';
+import { mayArrange } from '@/lib/palace/sites';
 import { ADD_DOOR_ID, doorsOf, exhibitsOf } from '@/lib/walk/spaces';
+import { isAmong, setChosen, useArranging } from '@/stores/arranging';
 
-import { Photo } from '../memory/Photo';
 import { Button } from '../ui/button';
 import { Grid } from '../ui/grid';
 import { Notice } from '../ui/notice';
 import { Row, RowGroup } from '../ui/rows';
 import { Heading, Text } from '../ui/text';
+import { MemoryTile } from './MemoryTile';
 
 const TILE_MIN_PX = 250;
-
-function MemoryTile({ memory, onOpen }: { memory: Memory; onOpen: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const isWide = useIsWide();
-  const isStacked = useIsCramped() || isWide;
-  const { title, date } = useMemoryText()(memory);
-  // A frame is the usual form, so only the others are named.
-  const form = memory.displayForm !== 'frame' && t(`displayForm.${memory.displayForm}`);
-  const details = [date, form].filter(Boolean);
-  return (
-    <Pressable
-      role="button"
-      aria-label={[title, ...details].join(', ')}
-      onPress={onOpen}
-      className={`grow gap-3 rounded-card border border-border bg-card p-2 hover:bg-accent active:bg-accent ${
-        isStacked ? '' : 'flex-row items-center'
-      }`}
-    >
-      <Photo
-        whole
-        memoryId={memory.id}
-        size="wall"
-        className={`rounded-field ${isStacked ? 'aspect-[4/3]' : 'h-28 w-28'}`}
-      />
-      <View className={isStacked ? 'px-2 pb-2' : 'flex-1'}>
-        <Text bold size="lead" numberOfLines={3}>
-          {title}
-        </Text>
-        <Text tone="subtle">{details.join(' · ')}</Text>
-      </View>
-    </Pressable>
-  );
-}
 
 interface Props {
   visit: Visit;
@@ -60,19 +29,52 @@ interface Props {
   reason?: string;
   onChoose: (stop: Stop) => void;
   onHang?: () => void;
+  onArrange?: () => void;
 }
 
 /** All that the scene offers, as plain buttons. */
 export function SpaceList({
-  visit: { space, memories },
+  visit: { site, space, memories },
   reason,
   onChoose,
   onHang,
+  onArrange,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const columns = Math.min(4, Math.floor(useTextWidth() / TILE_MIN_PX));
   const hung = exhibitsOf(space).flatMap(({ id }) => memories.filter(memory => memory.id === id));
+  const user = useUser();
+  const chosen = useArranging(arranging => arranging.chosen);
+  const choosable = chosen ? hung.filter(memory => mayArrange(site.palace, memory, user.id)) : [];
+  const unchosen = choosable.filter(({ id }) => !isAmong(chosen, id));
+
+  const tools = chosen ? (
+    choosable.length > 1 && (
+      <Button
+        kind="soft"
+        label={t(unchosen.length ? 'arrange.chooseAll' : 'arrange.chooseNone')}
+        onPress={() => setChosen(unchosen.length ? [...chosen, ...unchosen] : [])}
+        className="grow"
+      />
+    )
+  ) : (
+    <>
+      {onHang && (
+        <Button icon={ImagePlus} label={t('common.hangPhoto')} onPress={onHang} className="grow" />
+      )}
+      {onArrange && (
+        <Button
+          kind="soft"
+          icon={Move}
+          label={t('arrange.start')}
+          name={t('arrange.startHere')}
+          onPress={onArrange}
+          className="grow"
+        />
+      )}
+    </>
+  );
   return (
     <ScrollView key={space.id}>
       <View
@@ -94,7 +96,7 @@ export function SpaceList({
                   : t(`walk.empty.${space.kind}`))}
             </Text>
           </View>
-          {onHang && <Button icon={ImagePlus} label={t('common.hangPhoto')} onPress={onHang} />}
+          <View className="shrink flex-row flex-wrap gap-3">{tools}</View>
         </View>
         {hung.length > 0 && (
           <Grid columns={isWide ? columns : 1}>
@@ -102,7 +104,8 @@ export function SpaceList({
               <MemoryTile
                 key={memory.id}
                 memory={memory}
-                onOpen={() => onChoose({ kind: 'exhibit', id: memory.id })}
+                chosen={choosable.includes(memory) ? isAmong(chosen, memory.id) : undefined}
+                onPress={() => onChoose({ kind: 'exhibit', id: memory.id })}
               />
             ))}
           </Grid>

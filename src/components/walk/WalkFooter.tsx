@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import type { Visit } from '@/hooks/use-spaces';
 import { useWalkLayout } from '@/hooks/use-walk-layout';
 import type { Director } from '@/lib/walk/director';
+import { useArranging } from '@/stores/arranging';
 import { takeControl, useWalk } from '@/stores/walk';
 
 import { Glass, GlassButton } from '../ui/glass';
@@ -30,6 +31,7 @@ export function WalkFooter({ director, visit, onChoose, onHang }: Props): ReactE
   const { t } = useTranslation();
   const { isNarrow, isShort, iconsOnly, joystick } = useWalkLayout();
   const isTouring = useWalk(walk => walk.isTouring);
+  const isArranging = useArranging(({ chosen }) => !!chosen);
 
   function handleStep(by: 1 | -1): void {
     takeControl();
@@ -67,7 +69,7 @@ export function WalkFooter({ director, visit, onChoose, onHang }: Props): ReactE
             label={t('walk.next')}
             onPress={() => handleStep(1)}
           />
-          {!!visit?.memories.length && (
+          {!isArranging && !!visit?.memories.length && (
             <GlassButton
               {...cell}
               icon={isTouring ? Square : Play}
@@ -77,7 +79,7 @@ export function WalkFooter({ director, visit, onChoose, onHang }: Props): ReactE
               onPress={handleTour}
             />
           )}
-          {onHang && (
+          {!isArranging && onHang && (
             <GlassButton
               {...cell}
               icon={Plus}

@@ -2,6 +2,8 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Box from 'lucide-react-native/icons/box';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Move from 'lucide-react-native/icons/move';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -19,6 +21,8 @@ interface Props {
   onBack: () => void;
   onRooms: () => void;
   onToggleList: () => void;
+  onFind: () => void;
+  onArrange?: () => void;
 }
 
 function wayBackFrom({ room }: Site): 'overview' | 'hall' | 'corridor' {
@@ -32,24 +36,41 @@ export function WalkHeader({
   onBack,
   onRooms,
   onToggleList,
+  onFind,
+  onArrange,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { iconsOnly, isNarrow } = useWalkLayout();
+  const { iconsOnly, isNarrow, showsTools } = useWalkLayout();
   const back = wayBackFrom(site);
   const title = titleOf(site);
   const padding = isNarrow ? 'px-2.5' : 'min-w-32 px-5';
+  // Equal sides keep the name in the middle.
+  const side = showsTools ? 'min-w-80 flex-1 flex-row gap-1.5' : 'flex-row';
   return (
     <View pointerEvents="box-none" className="flex-row items-stretch justify-between gap-1.5">
-      <Glass solid={showsList}>
-        <GlassButton
-          icon={ArrowLeft}
-          iconOnly={iconsOnly}
-          label={t(`walk.back.${back}`)}
-          aria-label={t(`walk.backTo.${back}`)}
-          onPress={onBack}
-          className={`grow ${padding}`}
-        />
-      </Glass>
+      <View pointerEvents="box-none" className={side}>
+        <Glass solid={showsList}>
+          <GlassButton
+            icon={ArrowLeft}
+            iconOnly={iconsOnly}
+            label={t(`walk.back.${back}`)}
+            aria-label={t(`walk.backTo.${back}`)}
+            onPress={onBack}
+            className={`grow ${padding}`}
+          />
+        </Glass>
+        {showsTools && (
+          <Glass solid={showsList}>
+            <GlassButton
+              icon={Search}
+              label={t('find.start')}
+              aria-label={t('find.title')}
+              onPress={onFind}
+              className={`grow ${padding}`}
+            />
+          </Glass>
+        )}
+      </View>
       <Glass solid={showsList} className={isNarrow ? 'flex-1' : 'max-w-dialog shrink'}>
         <Pressable
           role="button"
@@ -63,16 +84,29 @@ export function WalkHeader({
           <Icon of={ChevronDown} size={20} />
         </Pressable>
       </Glass>
-      <Glass solid={showsList}>
-        <GlassButton
-          icon={showsList ? Box : LayoutGrid}
-          iconOnly={iconsOnly}
-          label={t(showsList ? 'walk.scene' : 'walk.list')}
-          aria-label={t(showsList ? 'walk.sceneView' : 'walk.listView')}
-          onPress={onToggleList}
-          className={`grow ${padding}`}
-        />
-      </Glass>
+      <View pointerEvents="box-none" className={`${side} justify-end`}>
+        {showsTools && onArrange && (
+          <Glass solid={showsList}>
+            <GlassButton
+              icon={Move}
+              label={t('arrange.start')}
+              aria-label={t('arrange.startHere')}
+              onPress={onArrange}
+              className={`grow ${padding}`}
+            />
+          </Glass>
+        )}
+        <Glass solid={showsList}>
+          <GlassButton
+            icon={showsList ? Box : LayoutGrid}
+            iconOnly={iconsOnly}
+            label={t(showsList ? 'walk.scene' : 'walk.list')}
+            aria-label={t(showsList ? 'walk.sceneView' : 'walk.listView')}
+            onPress={onToggleList}
+            className={`grow ${padding}`}
+          />
+        </Glass>
+      </View>
     </View>
   );
 }

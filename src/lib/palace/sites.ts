@@ -1,4 +1,12 @@
-import { mayHang, type Palace, type Room, SLOTS_PER_ROOM, type Wing } from '@palace/domain';
+import {
+  mayChangeMemory,
+  mayHang,
+  type Memory,
+  type Palace,
+  type Room,
+  SLOTS_PER_ROOM,
+  type Wing,
+} from '@palace/domain';
 
 /** A room or a corridor, with what it lies in. */
 export interface RoomSite {
@@ -22,6 +30,11 @@ export function findSite(palaces: readonly Palace[], spaceId: string): Site | un
     }
   }
   return undefined;
+}
+
+export function mayArrange(palace: Palace, memory: Memory, userId: string): boolean {
+  const role = findSite([palace], memory.roomId)?.room?.role;
+  return !!role && mayChangeMemory(role, memory.authorId === userId);
 }
 
 export const roomsOf = (wing: Wing): Room[] => wing.rooms.filter(room => !room.isCorridor);

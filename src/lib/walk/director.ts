@@ -4,7 +4,7 @@ import { keepPoseForReload, takePoseAfterReload } from '@/platform/page';
 
 import { pictureQuery } from '../api/pictures';
 import { queryClient } from '../api/query-client';
-import { arrivalIn, facingExhibit } from './spaces';
+import { arrivalIn, facingExhibit, readPictureName } from './spaces';
 
 type Send = (command: SceneCommand) => void;
 
@@ -53,8 +53,9 @@ export class Director {
   supply(pictures: readonly string[], size: PictureSize): void {
     const asker = this.scene;
     for (const picture of pictures) {
+      const { memoryId, version } = readPictureName(picture);
       void queryClient
-        .fetchQuery(pictureQuery(picture, size))
+        .fetchQuery(pictureQuery(memoryId, size, version))
         .catch(() => null)
         .then(url => asker === this.scene && this.send({ type: 'picture', picture, size, url }));
     }

@@ -14,6 +14,14 @@ export interface SpaceWords {
   wings: WingTexts;
 }
 
+/** The scene fetches a picture again only under a new name, so the version is part of it. */
+const pictureNameOf = ({ id, pictureVersion }: Memory): string => `${id}:${pictureVersion}`;
+
+export function readPictureName(name: string): { memoryId: string; version: number } {
+  const [memoryId, version] = name.split(':');
+  return { memoryId, version: Number(version) };
+}
+
 function exhibitOf(memory: Memory, slot: number): Exhibit {
   const { id, displayForm, title, width, height, mediaType } = memory;
   return {
@@ -23,7 +31,7 @@ function exhibitOf(memory: Memory, slot: number): Exhibit {
     caption: title,
     width,
     height,
-    picture: id,
+    picture: pictureNameOf(memory),
     playable: mediaType === 'video',
   };
 }
@@ -74,6 +82,17 @@ export function spaceOf(
     canHang: mayHang(room.role),
     prompts: [...prompts.slice(first), ...prompts.slice(0, first)],
   };
+}
+
+/** While arranging, the chosen memories' plaques are ticked, and empty places suggest nothing. */
+export function withChosen(space: Space, chosen: readonly Memory[] | null): Space {
+  if (!chosen || space.kind === 'hall') return space;
+  const exhibits = space.exhibits.map(exhibit =>
+    chosen.some(({ id }) => id === exhibit.id)
+      ? { ...exhibit, caption: `✓ ${exhibit.caption}` }
+      : exhibit,
+  );
+  return space.kind === 'room' ? { ...space, exhibits, prompts: [] } : { ...space, exhibits };
 }
 
 export const exhibitsOf = (space: Space): Exhibit[] =>

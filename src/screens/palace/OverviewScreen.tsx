@@ -25,6 +25,7 @@ export function OverviewScreen(): ReactElement {
         onEnterRoom={roomId => navigation.navigate('Room', { roomId })}
         onHang={(roomId, idea) => navigation.navigate('AddMemory', { roomId, idea })}
         onBuild={setJob}
+        onFind={() => navigation.navigate('Find')}
       />
       {job && <BuildDialog job={job} onClose={() => setJob(undefined)} />}
     </SafeAreaView>

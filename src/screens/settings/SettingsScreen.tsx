@@ -1,19 +1,20 @@
-import { QUOTA_BYTES } from '@palace/domain';
+import { KEEP_DELETED_DAYS } from '@palace/domain';
 import { LANGUAGE_NAMES } from '@palace/locales';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Sun from 'lucide-react-native/icons/sun';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageDialog } from '@/components/account/LanguageDialog';
+import { PlanSection } from '@/components/billing/PlanSection';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { Meter } from '@/components/ui/meter';
 import { NameForm } from '@/components/ui/name-form';
 import { ProblemNotice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
@@ -23,12 +24,12 @@ import { useLocale } from '@/hooks/use-language';
 import { useUser } from '@/hooks/use-user';
 import { changeAccount, signOut } from '@/lib/api/account';
 import { HOME_PATH } from '@/lib/links';
-import { formatBytes } from '@/lib/text/format';
 import { replaceLink } from '@/stores/link';
 import { usePreferences } from '@/stores/preferences';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useUser();
   const locale = useLocale();
   const showsDailyCard = usePreferences(preferences => preferences.showsDailyCard);
@@ -36,11 +37,6 @@ export function SettingsScreen(): ReactElement {
   const handleClose = (): void => setDialog(undefined);
   const changing = useMutation({ mutationFn: changeAccount, onSuccess: handleClose });
   const leaving = useMutation({ mutationFn: signOut, onSuccess: () => replaceLink(HOME_PATH) });
-  const quota = QUOTA_BYTES[user.plan];
-  const usage = t('settings.used', {
-    used: formatBytes(user.storageUsedBytes, locale),
-    total: formatBytes(quota, locale),
-  });
 
   return (
     <Page title={t('tabs.Settings')}>
@@ -67,10 +63,14 @@ export function SettingsScreen(): ReactElement {
           on={showsDailyCard}
           onChange={on => usePreferences.setState({ showsDailyCard: on })}
         />
-        <InfoRow icon={HardDrive} label={t('settings.storage')} detail={usage}>
-          <Meter label={t('settings.storage')} share={user.storageUsedBytes / quota} />
-        </InfoRow>
+        <Row
+          icon={Trash}
+          label={t('bin.title')}
+          detail={t('bin.hint', { days: KEEP_DELETED_DAYS })}
+          onPress={() => navigation.navigate('Bin')}
+        />
       </RowGroup>
+      <PlanSection />
       <ProblemNotice error={leaving.error} />
       <Button
         kind="soft"

@@ -1,4 +1,5 @@
 import type { Stop } from '@palace/scene/protocol';
+import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { lazy, type ReactElement, Suspense, useEffect, useRef, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import type { ArrangeDialog, ArrangerHandle } from '@/components/arranging/Arranger';
 import { Unloaded, Waiting } from '@/components/ui/states';
 import { Tinted } from '@/components/ui/tinted';
 import { MovingHint } from '@/components/walk/MovingHint';
@@ -16,15 +18,21 @@ import { WalkFooter } from '@/components/walk/WalkFooter';
 import { WalkHeader } from '@/components/walk/WalkHeader';
 import { useSceneHealth } from '@/hooks/use-scene-health';
 import { useSpaces } from '@/hooks/use-spaces';
+import { useUser } from '@/hooks/use-user';
 import { useWalkActions } from '@/hooks/use-walk-actions';
 import { useWalkLayout } from '@/hooks/use-walk-layout';
+import { mayArrange } from '@/lib/palace/sites';
 import { Director } from '@/lib/walk/director';
 import { rememberFocus } from '@/platform/page';
+import { setChosen, useArranging } from '@/stores/arranging';
 import { usePreferences } from '@/stores/preferences';
 import { stopTour, useWalk } from '@/stores/walk';
 
 const BuildDialog = lazy(async () => ({
   default: (await import('@/components/palace/BuildDialog')).BuildDialog,
+}));
+const Arranger = lazy(async () => ({
+  default: (await import('@/components/arranging/Arranger')).Arranger,
 }));
 
 interface Props {
@@ -36,16 +44,26 @@ interface Props {
 
 export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
   const [director] = useState(() => new Director());
-  const [dialog, setDialog] = useState<'rooms' | 'add'>();
+  const [dialog, setDialog] = useState<'rooms' | 'add' | ArrangeDialog>();
   const { site, visit, error, retry, fetchAhead } = useSpaces(spaceId);
-  const { goTo, goOut, leave, choose, hang } = useWalkActions(site, visit, () => setDialog('add'));
+  const { goTo, goOut, leave, hang, ...actions } = useWalkActions(site, visit, () =>
+    setDialog('add'),
+  );
   const { life, fallback, handleFailure, tryAgain } = useSceneHealth();
   const { joystick } = useWalkLayout();
   const showsList = usePreferences(preferences => preferences.prefersList) || !!fallback;
   const restoreFocus = useRef<() => void>(null);
+  const arranger = useRef<ArrangerHandle>(null);
+  const chosen = useArranging(arranging => arranging.chosen);
+  const palaceId = site?.palace.id;
 
   useEffect(() => setDialog(undefined), [spaceId, isOnTop]);
+
+  // Arranging lasts from room to room, but not beyond this walk in this palace.
+  useEffect(() => () => setChosen(null), [palaceId]);
 
   useEffect(() => {
     if (!isOnTop || !showsList) return;
@@ -53,6 +71,18 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
     useWalk.setState({ awaitedMemoryId: null });
     restoreFocus.current?.();
   }, [director, spaceId, isOnTop, showsList]);
+
+  function choose(stop: Stop): void {
+    if (!arranger.current?.take(stop)) actions.choose(stop);
+  }
+
+  function handleArrange(): void {
+    stopTour();
+    setDialog(undefined);
+    setChosen([]);
+  }
+
+  const handleFind = (): void => navigation.navigate('Find');
 
   function handleChooseInList(stop: Stop): void {
     restoreFocus.current = rememberFocus();
@@ -74,6 +104,26 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
     setDialog('rooms');
   }
 
+  const canArrange =
+    !chosen &&
+    visit?.space.kind === 'room' &&
+    visit.memories.some(memory => mayArrange(visit.site.palace, memory, user.id));
+  const onArrange = canArrange ? handleArrange : undefined;
+  const arrangeBar = site && chosen && (
+    <View pointerEvents="box-none" className={showsList ? 'p-3 pt-2' : 'pt-2'}>
+      <Suspense>
+        <Arranger
+          ref={arranger}
+          site={site}
+          visit={visit}
+          chosen={chosen}
+          inList={showsList}
+          dialog={dialog}
+          onDialog={setDialog}
+        />
+      </Suspense>
+    </View>
+  );
   const header = site && (
     <WalkHeader
       site={site}
@@ -81,6 +131,8 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
       onBack={goOut}
       onRooms={handleRooms}
       onToggleList={handleToggleList}
+      onFind={handleFind}
+      onArrange={showsList ? undefined : onArrange}
     />
   );
   const list = (
@@ -92,10 +144,12 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
           reason={fallback && t(`walk.fallback.${fallback}`)}
           onChoose={handleChooseInList}
           onHang={hang && (() => hang())}
+          onArrange={onArrange}
         />
       ) : (
         <Waiting />
       )}
+      {arrangeBar}
     </SafeAreaView>
   );
   const scene = (
@@ -117,7 +171,7 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
           <View pointerEvents="box-none" className="flex-1 justify-between p-3">
             <View pointerEvents="box-none">
               {header}
-              <MovingHint />
+              {arrangeBar || <MovingHint />}
             </View>
             <WalkFooter
               director={director}
@@ -147,6 +201,8 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
               spaceId={spaceId}
               onJump={handleJump}
               onOverview={leave}
+              onFind={handleFind}
+              onArrange={onArrange}
               onClose={() => setDialog(undefined)}
             />
           )}

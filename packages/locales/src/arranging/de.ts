@@ -8,7 +8,7 @@ export const arranging: typeof english = {
     hint: 'Wählen Sie Erinnerungen zum Verschieben oder Ändern.',
     chosen_one: '{{count}} gewählt',
     chosen_other: '{{count}} gewählt',
-    hintPlace: 'Wählen Sie nun einen freien Platz, hier oder in einem anderen Raum.',
+    hintPlace: 'Freien Platz wählen',
     choose: 'Wählen',
     letGo: 'Gewählt. Abwählen',
     chooseAll: 'Alle wählen',

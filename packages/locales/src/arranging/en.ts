@@ -6,7 +6,7 @@ export const arranging = {
     hint: 'Choose the memories to move or change.',
     chosen_one: '{{count}} chosen',
     chosen_other: '{{count}} chosen',
-    hintPlace: 'Now choose an empty place, here or in another room.',
+    hintPlace: 'Pick an empty place',
     choose: 'Choose',
     letGo: 'Chosen. Let go',
     chooseAll: 'Choose all',

@@ -8,7 +8,7 @@ export const arranging: typeof english = {
     hint: 'Elija los recuerdos que quiere mover o cambiar.',
     chosen_one: '{{count}} elegido',
     chosen_other: '{{count}} elegidos',
-    hintPlace: 'Ahora elija un sitio libre, aquí o en otra sala.',
+    hintPlace: 'Elija un sitio libre',
     choose: 'Elegir',
     letGo: 'Elegido. Soltar',
     chooseAll: 'Elegir todos',

@@ -8,7 +8,7 @@ export const arranging: typeof english = {
     hint: 'Choisissez les souvenirs à déplacer ou à modifier.',
     chosen_one: '{{count}} choisi',
     chosen_other: '{{count}} choisis',
-    hintPlace: 'Choisissez une place libre, ici ou dans une autre salle.',
+    hintPlace: 'Visez une place libre',
     choose: 'Choisir',
     letGo: 'Choisi. Désélectionner',
     chooseAll: 'Tout choisir',

@@ -8,7 +8,7 @@ export const arranging: typeof english = {
     hint: 'Kies de herinneringen die u wilt verplaatsen of veranderen.',
     chosen_one: '{{count}} gekozen',
     chosen_other: '{{count}} gekozen',
-    hintPlace: 'Kies nu een lege plek, hier of in een andere kamer.',
+    hintPlace: 'Kies een lege plek',
     choose: 'Kiezen',
     letGo: 'Gekozen. Loslaten',
     chooseAll: 'Alles kiezen',

@@ -1,0 +1,28 @@
+import type { FormInput, Memory, MoveInput, SearchResult } from '@palace/domain';
+
+import { refreshWalls } from './memories';
+import { memoryQuery, type Query } from './queries';
+import { queryClient } from './query-client';
+import { requestJson } from './request';
+
+/** After a refusal too, since its usual cause is that the walls have changed meanwhile. */
+async function arrange(path: string, body: object): Promise<void> {
+  try {
+    for (const memory of await requestJson<Memory[]>('POST', path, body))
+      queryClient.setQueryData(memoryQuery(memory.id).queryKey, memory);
+  } finally {
+    await refreshWalls();
+  }
+}
+
+export const moveMemories = (input: MoveInput): Promise<void> => arrange('/memories/move', input);
+
+export const swapMemories = (memoryIds: string[]): Promise<void> =>
+  arrange('/memories/swap', { memoryIds });
+
+export const changeForms = (input: FormInput): Promise<void> => arrange('/memories/form', input);
+
+export const searchQuery = (query: string): Query<SearchResult> => ({
+  queryKey: ['search', query],
+  queryFn: () => requestJson('POST', '/memories/search', { query }),
+});
