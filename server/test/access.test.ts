@@ -6,12 +6,11 @@ import { Addresses } from '../src/http/addresses';
 import { createApp } from '../src/http/app';
 import { client, must, tusHeaders } from './client';
 import { smallPhoto } from './photos';
-import { voice } from './recordings';
+import { finishConversions, voice } from './recordings';
 import { newOwner, outcome, serverForFile } from './with-server';
 
 const server = await serverForFile();
 const photo = await smallPhoto();
-const note = await voice();
 
 async function furnished() {
   const home = await newOwner(server);
@@ -22,10 +21,7 @@ async function furnished() {
     ...home,
     deleted,
     neighbour: await owner.hang(room, { title: 'Oma' }),
-    memory: await owner.hang(room, {
-      inCorridor: true,
-      voiceUploadId: await owner.upload(palace.id, note),
-    }),
+    memory: await owner.hang(room, { inCorridor: true }),
     spareWing: must(await owner.post('/wings', { palaceId: palace.id, theme: 'home' })),
     spareRoom: must(await owner.post('/rooms', { wingId: room.wingId, title: 'Spare' })),
     uploadId: await owner.upload(palace.id, photo),
@@ -73,7 +69,7 @@ const OWNED: Record<string, Call> = {
   'PATCH /memories/:id': h => [`/memories/${h.memory.id}`, { version: 1, title: 'Mine' }],
   'DELETE /memories/:id': h => [`/memories/${h.memory.id}`],
   'GET /memories/:id/media': h => [`/memories/${h.memory.id}/media?size=wall`],
-  'GET /memories/:id/voice': h => [`/memories/${h.memory.id}/voice?size=original`],
+  'GET /memories/:id/voice': h => [`/memories/${h.memory.id}/voice`],
   'POST /memories/move': h => [
     '/memories/move',
     { memoryIds: [h.memory.id], roomId: h.spareRoom.id },
@@ -114,6 +110,11 @@ describe.each(Object.entries({ ...OWN, ...OWNED }))('%s', (route, call) => {
   test('gives nothing to others, and serves the owner', async () => {
     const home = await furnished();
     const { owner, memory, bytes } = home;
+    if (route.endsWith('/voice')) {
+      const voiceUploadId = await owner.upload(memory.palaceId, await voice());
+      must(await owner.patch(`/memories/${memory.id}`, { version: 1, voiceUploadId }));
+      await finishConversions(server);
+    }
     const state = async () => [
       must(await owner.get('/palaces')),
       must(await owner.get('/me')),

@@ -175,9 +175,9 @@ test('deleting frees slot and quota at once, and erases the files after 30 days'
   expect(kept.slotIndex).toBe(0);
 
   await own.skipAhead(29 * DAY_MS);
-  expect(await blobNames(own)).toHaveLength(6);
+  expect(await blobNames(own)).toHaveLength(4);
   await own.skipAhead(DAY_MS);
-  expect(await blobNames(own)).toHaveLength(3);
+  expect(await blobNames(own)).toHaveLength(2);
   expect(await own.running.services.db.selectFrom('memories').select('id').execute()).toEqual([
     { id: kept.id },
   ]);

@@ -87,7 +87,8 @@ export async function pictureOfSize(
   const copy = await findFile(services.db, source.fileId, size);
   if (copy) return copy;
 
-  const sizes: PictureSize[] = size === 'full' ? [size] : ['near', 'wall'];
+  const lacksBoth = size !== 'full' && !(await findFile(services.db, source.fileId, 'wall'));
+  const sizes: PictureSize[] = lacksBoth ? ['near', 'wall'] : [size];
   const task = [source.fileId, source.rotation, sizes].join();
   if (!copiesUnderWay.has(task)) {
     const making = addCopies(services, key, source, sizes).catch(async error => {

@@ -1,4 +1,4 @@
-import { type MediaStatus, PHOTO_MAX_BYTES } from '@palace/domain';
+import { type MediaStatus, PHOTO_MAX_BYTES, type PictureSize } from '@palace/domain';
 
 import { Refusal } from '../infra/refusal';
 import type { FileRow, Recording } from '../infra/tables';
@@ -24,17 +24,19 @@ export interface Developed {
   recording?: Recording;
 }
 
-/** Checks the whole photo and makes what a room needs. The full-size copy waits until it is asked for. */
+/** Checks the whole photo and makes what a room needs. Larger copies wait until they are asked for. */
 export async function developPhoto(
   file: Buffer,
   fileName: string,
   now: number,
 ): Promise<Developed> {
   const facts = await inspectPicture(file);
+  // A JPEG decodes at an eighth of its size in half the time. The others cost the same for any copy.
+  const sizes: PictureSize[] = facts.contentType === 'image/jpeg' ? ['wall'] : ['near', 'wall'];
   return {
     ...facts,
     status: 'ready',
-    copies: await makeCopies(file, ['near', 'wall']),
+    copies: await makeCopies(file, sizes),
     dateValue: await dateTaken(file, fileName, now),
   };
 }
