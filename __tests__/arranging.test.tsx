@@ -48,7 +48,10 @@ test('in the walk, a chosen memory is carried to an empty place in another room'
   await sceneIsTold({ type: 'show', space: { id: owner.corridor.id } });
   await tap({ kind: 'door', id: attic.id });
   await sceneIsTold({ type: 'show', space: { id: attic.id } });
-  await sceneSays({ type: 'facing', stop: { kind: 'vacancy', slot: 6 } });
+  await sceneSays({ type: 'facing', stop: { kind: 'vacancy', slot: 5 } });
+  await press('Next');
+  const { stop } = await sceneIsTold({ type: 'go-to', stop: { kind: 'vacancy', slot: 6 } });
+  await sceneSays({ type: 'facing', stop });
   await press('An empty place, Move here');
   await screen.findByText('Moved to “Attic”.');
   await sceneIsTold({ type: 'show', space: { exhibits: [{ caption: 'Oma', slot: 6 }] } });

@@ -6,7 +6,7 @@ import { must } from './support/project';
 
 test.use(PHONE);
 
-test('a memory is moved by two taps in the walk, and found again', async ({
+test('a memory is moved by tapping in the walk, and found again', async ({
   page,
   owner,
   screens,
@@ -19,9 +19,10 @@ test('a memory is moved by two taps in the walk, and found again', async ({
   await expect(screens.button('Done')).toBeVisible();
   await screens.pressAt(await expectPhoto(page, WIDE));
   await expect(page.getByText('1 chosen')).toBeVisible();
-  await walk.tap(stop => stop.kind === 'vacancy');
+  await screens.press('Next');
+  await screens.press('An empty place, Move here');
   await expect(page.getByText('Moved to “Grandparents”.')).toBeVisible();
-  expect(must(await owner.get(`/memories/${memory.id}`)).slotIndex).not.toBe(memory.slotIndex);
+  expect(must(await owner.get(`/memories/${memory.id}`)).slotIndex).toBe(memory.slotIndex + 1);
   await screens.press('Done');
 
   await screens.press(/Go to a room$/);

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, KeyboardAvoidingView, View } from 'react-native';
+import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '../ui/button';
@@ -45,6 +45,7 @@ export function ListPage<Item extends { id: string }>({
         <FlatList
           data={items}
           windowSize={7}
+          className="flex-1"
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="pb-5"
           ListHeaderComponent={
@@ -55,7 +56,11 @@ export function ListPage<Item extends { id: string }>({
           }
           renderItem={({ item }) => <View className={`${COLUMN} pb-3`}>{renderItem(item)}</View>}
         />
-        {footer && <View className={`${COLUMN} py-3`}>{footer}</View>}
+        {footer && (
+          <ScrollView className="max-h-[50%] shrink-0 grow-0">
+            <View className={`${COLUMN} py-3`}>{footer}</View>
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

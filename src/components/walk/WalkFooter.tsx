@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import type { Visit } from '@/hooks/use-spaces';
 import { useWalkLayout } from '@/hooks/use-walk-layout';
 import type { Director } from '@/lib/walk/director';
+import { stopBeside } from '@/lib/walk/spaces';
 import { useArranging } from '@/stores/arranging';
 import { takeControl, useWalk } from '@/stores/walk';
 
@@ -35,7 +36,11 @@ export function WalkFooter({ director, visit, onChoose, onHang }: Props): ReactE
 
   function handleStep(by: 1 | -1): void {
     takeControl();
-    director.send({ type: 'step', by });
+    const room = visit?.space.kind === 'room' && visit.space.canHang && visit.space;
+    // Someone who carries memories is looking for an empty place.
+    if (room && useArranging.getState().chosen?.length)
+      director.send({ type: 'go-to', stop: stopBeside(room, useWalk.getState().facing, by) });
+    else director.send({ type: 'step', by });
   }
 
   function handleTour(): void {

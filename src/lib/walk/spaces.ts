@@ -1,6 +1,6 @@
-import { mayHang, type Memory } from '@palace/domain';
+import { ALL_SLOTS, mayHang, type Memory } from '@palace/domain';
 import type { WingTexts } from '@palace/locales';
-import type { Arrival, Door, Exhibit, Space } from '@palace/scene/protocol';
+import type { Arrival, Door, Exhibit, RoomSpace, Space, Stop } from '@palace/scene/protocol';
 
 import { corridorOf, idOf, roomsOf, type Site, titleOf } from '../palace/sites';
 
@@ -104,6 +104,21 @@ export function doorsOf(space: Space): Door[] {
     ...(space.kind === 'room' ? [] : [...space.doors, space.addDoor ?? []].flat()),
     ...(space.kind === 'hall' ? [] : [space.exit]),
   ];
+}
+
+/** The next or previous stop round a room, counting the empty places that a step would pass by. */
+export function stopBeside(room: RoomSpace, from: Stop | null, by: 1 | -1): Stop {
+  const stops = ALL_SLOTS.map((slot): Stop => {
+    const exhibit = room.exhibits.find(each => each.slot === slot);
+    return exhibit ? { kind: 'exhibit', id: exhibit.id } : { kind: 'vacancy', slot };
+  });
+  stops.unshift({ kind: 'door', id: room.exit.id });
+  const nameOf = (stop: Stop): string | number => (stop.kind === 'vacancy' ? stop.slot : stop.id);
+  const index = Math.max(
+    0,
+    stops.findIndex(stop => from && nameOf(stop) === nameOf(from)),
+  );
+  return stops[(index + by + stops.length) % stops.length];
 }
 
 export const facingExhibit = (id: string): Arrival => ({
