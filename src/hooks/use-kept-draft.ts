@@ -36,5 +36,5 @@ export function useDraftKeeping(
       subscribe({ formState: { values: true }, callback: ({ values }) => handleChange(values) }),
     [subscribe],
   );
-  return () => void keepDraft(userId, subject);
+  return () => keepDraft(userId, subject);
 }

@@ -9,7 +9,7 @@ const SPEECH = { AudioChannels: 1, AudioSamplingRate: 44_100, AudioEncodingBitRa
 const SILENCE_DB = -160;
 
 /** Where the microphone can be allowed. A page has no way to open a browser's settings. */
-export const openSettings: (() => void) | undefined = () => void Linking.openSettings();
+export const openSettings: (() => void) | undefined = () => Linking.openSettings();
 
 /** A phone says no only when asked. Back from its settings, it is worth asking again. */
 export function watchDenial(onChange: (isDenied: boolean) => void): () => void {

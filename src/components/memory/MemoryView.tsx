@@ -1,18 +1,21 @@
 import { type Memory, PICTURE_SIDE_PX } from '@palace/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { lazy, type ReactElement, type ReactNode, Suspense } from 'react';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { lazy, type ReactElement, type ReactNode, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useIsWide } from '@/hooks/use-layout';
+import { useIsCramped, useIsWide } from '@/hooks/use-layout';
 import { useMemoryText } from '@/hooks/use-memory-text';
+import { textScale } from '@/platform/device';
 
 import { Button } from '../ui/button';
 import { Heading, Text } from '../ui/text';
 import { MemoryPhoto } from './MemoryPhoto';
 
 const VideoPlayer = lazy(async () => ({ default: (await import('./VideoPlayer')).VideoPlayer }));
+const ZoomView = lazy(async () => ({ default: (await import('./ZoomView')).ZoomView }));
 const SavedVoice = lazy(async () => ({ default: (await import('./SavedVoice')).SavedVoice }));
 
 const STORY_COLUMN_PX = 440;
@@ -35,6 +38,9 @@ interface Props {
 export function MemoryView({ memory, place, actions, footer, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const { title, date } = useMemoryText()(memory);
+  const [isZooming, setIsZooming] = useState(false);
+  const handleZoom = (): void => setIsZooming(true);
+  const isCramped = useIsCramped();
   const screen = useWindowDimensions();
   const isBeside = useIsWide() && screen.width > screen.height;
   const box = isBeside
@@ -49,18 +55,29 @@ export function MemoryView({ memory, place, actions, footer, onBack }: Props): R
       {memory.mediaType === 'video' ? (
         <VideoPlayer memory={memory} label={title} />
       ) : (
-        <MemoryPhoto memory={memory} size={size} label={title} />
+        <MemoryPhoto memory={memory} size={size} label={title} onZoom={handleZoom} />
       )}
     </Suspense>
   );
-  const back = (
-    <Button
-      kind="plain"
-      icon={ChevronLeft}
-      label={t('common.back')}
-      onPress={onBack}
-      className="mx-1 my-2 self-start"
-    />
+  const header = (
+    <View className="flex-row justify-between px-1 py-2">
+      <Button kind="plain" icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
+      {memory.mediaType === 'photo' && (
+        <Button
+          kind="plain"
+          icon={ZoomIn}
+          iconOnly={isCramped}
+          label={t('memory.lookCloser')}
+          onPress={handleZoom}
+          className="shrink"
+        />
+      )}
+      <Suspense>
+        {isZooming && (
+          <ZoomView memory={memory} label={title} onClose={() => setIsZooming(false)} />
+        )}
+      </Suspense>
+    </View>
   );
   const words = (
     <View className="w-full max-w-reading grow gap-4 self-center p-5">
@@ -95,7 +112,7 @@ export function MemoryView({ memory, place, actions, footer, onBack }: Props): R
       <SafeAreaView role="main" className="flex-1 flex-row bg-background">
         <View className="flex-1 bg-stage p-6">{media}</View>
         <View className="px-3" style={{ width: STORY_COLUMN_PX }}>
-          {back}
+          {header}
           <ScrollView key={memory.id}>{words}</ScrollView>
           {footer}
         </View>
@@ -104,11 +121,11 @@ export function MemoryView({ memory, place, actions, footer, onBack }: Props): R
   }
   return (
     <SafeAreaView role="main" className="flex-1 bg-background">
-      {back}
+      {header}
       <ScrollView key={memory.id}>
         <View
           className="bg-stage"
-          style={{ height: Math.max(LEAST_STAGE_PX, memory.height * fit) }}
+          style={{ height: Math.max(LEAST_STAGE_PX * textScale(), memory.height * fit) }}
         >
           {media}
         </View>

@@ -74,19 +74,19 @@ export function VideoPlayer({ memory, label }: { memory: Memory; label: string }
         onPress={handlePlay}
         className="max-w-full rounded-float hover:opacity-90 active:opacity-70"
       >
-        <Glass className="min-h-16 flex-row items-center gap-3 px-6 py-2">
+        <Glass className="min-h-14 flex-row items-center gap-3 px-6 py-2">
           <Icon of={Play} tone="primary" size={28} />
           <Text bold size="lead">
             {t('video.play')}
           </Text>
-          {!!mediaSeconds && <Text>{clockText(mediaSeconds)}</Text>}
+          {!!mediaSeconds && <Text className="shrink-0">{clockText(mediaSeconds)}</Text>}
         </Glass>
       </Pressable>
     );
   }
 
   return (
-    <View className="flex-1 items-center justify-center p-4">
+    <View className="flex-1 items-center justify-end p-4">
       {/* A poster that could not be had while the video was being prepared is asked for again. */}
       <Photo
         key={mediaStatus}

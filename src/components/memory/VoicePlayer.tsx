@@ -2,7 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTurnToSound } from '@/hooks/use-turn-to-sound';
 import { clockText } from '@/lib/memory/clock-text';
@@ -11,7 +11,6 @@ import { Sound } from '@/platform/Sound';
 import type { MediaSource, SoundHandle } from '@/platform/sound-types';
 
 import { Button } from '../ui/button';
-import { Icon } from '../ui/icon';
 import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
 import { usePalette } from '../ui/tinted';
@@ -60,40 +59,38 @@ export function VoicePlayer({
       </Notice>
     );
   }
-  const times = { position: clockText(position), length: clockText(Math.max(seconds, position)) };
+  const length = Math.max(seconds, position);
+  const time = t('voice.time', { position: clockText(position), length: clockText(length) });
   return (
-    <View className="flex-row items-center gap-4 rounded-card border border-border bg-card px-4 pb-3 pt-1">
-      <Pressable
-        role="button"
-        aria-label={t(isPlaying ? 'voice.pause' : 'voice.play')}
-        onPress={handleToggle}
-        className="mt-2 h-14 w-14 items-center justify-center rounded-full bg-primary hover:opacity-90 active:opacity-70"
-      >
-        <Icon of={isPlaying ? Pause : Play} tone="inverse" size={28} />
-      </Pressable>
-      <View className="flex-1">
-        <SeekBar
-          label={t('voice.seek')}
-          valueText={t('voice.time', times)}
-          position={position}
-          seconds={Math.max(seconds, position)}
-          colour={palette.primary}
-          onSeek={handleSeek}
+    <View className="rounded-card border border-border bg-card px-4 pt-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
+        <Button
+          kind="soft"
+          icon={isPlaying ? Pause : Play}
+          label={t(isPlaying ? 'voice.pauseShort' : 'voice.listen')}
+          name={t(isPlaying ? 'voice.pause' : 'voice.play')}
+          onPress={handleToggle}
+          className="min-w-36"
         />
-        <View pointerEvents="none" className="-mt-2 flex-row flex-wrap justify-between gap-x-3">
-          <Text bold>{t(isPlaying ? 'voice.pauseShort' : 'voice.listen')}</Text>
-          <Text tone="subtle">{t('voice.time', times)}</Text>
-        </View>
-        <Sound
-          ref={sound}
-          source={source}
-          isPlaying={isPlaying}
-          onProgress={setPosition}
-          onInterrupted={() => setIsPlaying(false)}
-          onEnd={handleEnd}
-          onFail={() => setHasFailed(true)}
-        />
+        <Text tone="subtle">{time}</Text>
       </View>
+      <SeekBar
+        label={t('voice.seek')}
+        valueText={time}
+        position={position}
+        seconds={length}
+        colour={palette.primary}
+        onSeek={handleSeek}
+      />
+      <Sound
+        ref={sound}
+        source={source}
+        isPlaying={isPlaying}
+        onProgress={setPosition}
+        onInterrupted={() => setIsPlaying(false)}
+        onEnd={handleEnd}
+        onFail={() => setHasFailed(true)}
+      />
     </View>
   );
 }

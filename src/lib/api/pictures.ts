@@ -22,7 +22,7 @@ export const mediaPath = (
 export const playableSize = (status: MediaStatus | null): 'original' | 'full' =>
   status === 'original_only' ? 'original' : 'full';
 
-export async function fetchPicture(path: string): Promise<string> {
+async function fetchPicture(path: string): Promise<string> {
   const reply = await request('GET', path);
   if (reply.status === STILL_PREPARING) throw new ApiProblem('busy');
   return urlOfBlob(await reply.blob().catch(unreachable));

@@ -124,7 +124,7 @@ function NewMemoryForm({ site, kept, route, navigation }: FormProps): ReactEleme
   return (
     <DraftPage
       title={t('form.addTitle')}
-      notice={kept ? t('form.keptNew') : undefined}
+      notice={kept && !file ? t('form.keptNew') : undefined}
       photo={photo}
       status={status()}
       isChanged={formState.isDirty || !!(kept || file || voice) || recorder.phase === 'recording'}

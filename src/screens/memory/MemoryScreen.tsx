@@ -2,11 +2,10 @@ import { mayChangeMemory, type Memory } from '@palace/domain';
 import { useQuery } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import { lazy, type ReactElement, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DeleteMemoryDialog } from '@/components/arranging/DeleteMemoryDialog';
 import { MemoryView } from '@/components/memory/MemoryView';
 import { Stepper } from '@/components/memory/Stepper';
 import { Button } from '@/components/ui/button';
@@ -21,6 +20,10 @@ import { roomMemoriesQuery } from '@/lib/api/queries';
 import type { ScreenProps } from '@/navigation/routes';
 import { showOnWall, spaceIdBelow } from '@/navigation/walk-routes';
 import { useWalk } from '@/stores/walk';
+
+const DeleteMemoryDialog = lazy(async () => ({
+  default: (await import('@/components/arranging/DeleteMemoryDialog')).DeleteMemoryDialog,
+}));
 
 export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): ReactElement {
   const { t } = useTranslation();
@@ -81,13 +84,15 @@ export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): Reac
         }
         onBack={() => leave(memoryId)}
       />
-      {isConfirming && (
-        <DeleteMemoryDialog
-          memoryId={memoryId}
-          onDeleted={() => leave(null)}
-          onKeep={() => setIsConfirming(false)}
-        />
-      )}
+      <Suspense>
+        {isConfirming && (
+          <DeleteMemoryDialog
+            memoryId={memoryId}
+            onDeleted={() => leave(null)}
+            onKeep={() => setIsConfirming(false)}
+          />
+        )}
+      </Suspense>
     </Tinted>
   );
 }
