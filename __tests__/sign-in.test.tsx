@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Keychain from 'react-native-keychain';
 
 import { queryClient } from '@/lib/api/query-client';
@@ -78,9 +78,11 @@ test('a network error signs nobody out, and an ended session does', async () => 
   network.mockRestore();
   expect(screen.getByRole('heading', { name: 'Our Family' })).toBeOnTheScreen();
 
-  await owner.api('POST', '/auth/sign-out');
+  // Found first, since a request in the background may meet the ended session before this one does.
   await press('Rename the palace');
-  await press('Save the name');
+  const save = await screen.findByRole('button', { name: 'Save the name' });
+  await owner.api('POST', '/auth/sign-out');
+  await act(async () => fireEvent.press(save));
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
   expect(await Keychain.getGenericPassword()).toBe(false);
 });
