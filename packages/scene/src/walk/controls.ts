@@ -55,7 +55,11 @@ export class Controls {
     canvas.onpointermove = event => this.handleMove(event);
     canvas.onpointerup = canvas.onpointercancel = event => this.handleRelease(event);
     // A touch is followed by a click, which would land on whatever the tap has just opened.
-    canvas.addEventListener('touchend', event => event.preventDefault(), options);
+    canvas.addEventListener(
+      'touchend',
+      event => event.cancelable && event.preventDefault(),
+      options,
+    );
     canvas.oncontextmenu = event => event.preventDefault();
   }
 
