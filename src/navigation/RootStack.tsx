@@ -34,6 +34,15 @@ const Find = lazy(async () => ({
 const Bin = lazy(async () => ({
   default: (await import('@/screens/arranging/BinScreen')).BinScreen,
 }));
+const Shoebox = lazy(async () => ({
+  default: (await import('@/screens/shoebox/ShoeboxScreen')).ShoeboxScreen,
+}));
+const WaitingList = lazy(async () => ({
+  default: (await import('@/screens/queue/WaitingScreen')).WaitingScreen,
+}));
+const Person = lazy(async () => ({
+  default: (await import('@/screens/people/PersonScreen')).PersonScreen,
+}));
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -107,6 +116,9 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="EditMemory" component={EditMemory} />
         <Stack.Screen name="Find" component={Find} />
         <Stack.Screen name="Bin" component={Bin} />
+        <Stack.Screen name="Shoebox" component={Shoebox} />
+        <Stack.Screen name="Waiting" component={WaitingList} />
+        <Stack.Screen name="Person" component={Person} />
       </Stack.Navigator>
     </NavigationContainer>
   );

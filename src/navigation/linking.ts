@@ -29,6 +29,9 @@ export const linking: LinkingOptions<StackRoutes> = {
       EditMemory: 'memories/:memoryId/edit',
       Find: 'find',
       Bin: 'deleted',
+      Person: 'people/:personId',
+      Waiting: 'waiting',
+      Shoebox: 'rooms/:roomId/shoebox',
     },
   },
 };

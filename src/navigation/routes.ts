@@ -11,9 +11,13 @@ export type StackRoutes = {
   Memory: { memoryId: string };
   /** From a corridor, the memory goes to a room of its wing. */
   AddMemory: { roomId: string; slot?: number; idea?: string };
-  EditMemory: { memoryId: string };
+  /** With `nextIds`, joined by commas, saving goes on to the first of those. */
+  EditMemory: { memoryId: string; nextIds?: string };
   Find: undefined;
   Bin: undefined;
+  Person: { personId: string };
+  Waiting: undefined;
+  Shoebox: { roomId: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

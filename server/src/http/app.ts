@@ -17,6 +17,7 @@ import { Refusal } from '../infra/refusal';
 import { mediaRoutes } from '../media/routes';
 import { memoryRoutes } from '../memories/routes';
 import { palaceRoutes } from '../palaces/routes';
+import { peopleRoutes } from '../people/routes';
 import type { Services } from '../services';
 import type { Addresses } from './addresses';
 import type { Api } from './api';
@@ -108,6 +109,7 @@ export function createApp(services: Services, addresses: Addresses): Api {
     mediaRoutes(api);
     arrangingRoutes(api);
     billingRoutes(api);
+    peopleRoutes(api);
   });
   return app;
 }

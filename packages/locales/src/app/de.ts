@@ -1,4 +1,8 @@
 import { arranging } from '../arranging/de';
+import { people } from '../people/de';
+import { queue } from '../queue/de';
+import { shoebox } from '../shoebox/de';
+import { offline } from '../offline/de';
 import { problems } from '../problems/de';
 import type { app as english } from './en';
 import { playing } from './playing/de';
@@ -9,6 +13,10 @@ export const app: typeof english = {
   ...problems,
   ...playing,
   ...arranging,
+  ...people,
+  ...queue,
+  ...shoebox,
+  ...offline,
   common: {
     product: 'Family Memory Palace',
     back: 'Zurück',

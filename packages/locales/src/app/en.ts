@@ -1,4 +1,8 @@
 import { arranging } from '../arranging/en';
+import { people } from '../people/en';
+import { queue } from '../queue/en';
+import { shoebox } from '../shoebox/en';
+import { offline } from '../offline/en';
 import { problems } from '../problems/en';
 import { playing } from './playing/en';
 
@@ -8,6 +12,10 @@ export const app = {
   ...problems,
   ...playing,
   ...arranging,
+  ...people,
+  ...queue,
+  ...shoebox,
+  ...offline,
   common: {
     product: 'Family Memory Palace',
     back: 'Back',

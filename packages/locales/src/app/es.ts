@@ -1,4 +1,8 @@
 import { arranging } from '../arranging/es';
+import { people } from '../people/es';
+import { queue } from '../queue/es';
+import { shoebox } from '../shoebox/es';
+import { offline } from '../offline/es';
 import { problems } from '../problems/es';
 import type { app as english } from './en';
 import { playing } from './playing/es';
@@ -9,6 +13,10 @@ export const app: typeof english = {
   ...problems,
   ...playing,
   ...arranging,
+  ...people,
+  ...queue,
+  ...shoebox,
+  ...offline,
   common: {
     product: 'Family Memory Palace',
     back: 'Volver',

@@ -1,4 +1,8 @@
 import { arranging } from '../arranging/fr';
+import { people } from '../people/fr';
+import { queue } from '../queue/fr';
+import { shoebox } from '../shoebox/fr';
+import { offline } from '../offline/fr';
 import { problems } from '../problems/fr';
 import type { app as english } from './en';
 import { playing } from './playing/fr';
@@ -9,6 +13,10 @@ export const app: typeof english = {
   ...problems,
   ...playing,
   ...arranging,
+  ...people,
+  ...queue,
+  ...shoebox,
+  ...offline,
   common: {
     product: 'Family Memory Palace',
     back: 'Retour',

@@ -1,4 +1,8 @@
 import { arranging } from '../arranging/nl';
+import { people } from '../people/nl';
+import { queue } from '../queue/nl';
+import { shoebox } from '../shoebox/nl';
+import { offline } from '../offline/nl';
 import { problems } from '../problems/nl';
 import type { app as english } from './en';
 import { playing } from './playing/nl';
@@ -9,6 +13,10 @@ export const app: typeof english = {
   ...problems,
   ...playing,
   ...arranging,
+  ...people,
+  ...queue,
+  ...shoebox,
+  ...offline,
   common: {
     product: 'Family Memory Palace',
     back: 'Terug',

@@ -1,0 +1,3 @@
+import type { offline as english } from './en';
+
+export const offline: typeof english = {};

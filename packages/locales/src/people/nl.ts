@@ -1,0 +1,3 @@
+import type { people as english } from './en';
+
+export const people: typeof english = {};

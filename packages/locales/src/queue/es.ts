@@ -1,0 +1,3 @@
+import type { queue as english } from './en';
+
+export const queue: typeof english = {};

@@ -1,0 +1,3 @@
+import type { shoebox as english } from './en';
+
+export const shoebox: typeof english = {};

@@ -1,0 +1,35 @@
+export const MEMORIES = `
+create table "memories" (
+  "id" text primary key not null,
+  "palaceId" text not null references "palaces",
+  "wingId" text references "wings" on delete set null,
+  "roomId" text references "rooms" on delete set null,
+  "slotIndex" integer,
+  "formerSlot" integer,
+  "authorId" text not null references "users",
+  "fileId" text not null unique references "files",
+  "mediaType" text not null,
+  "mediaBytes" bigint not null,
+  "mediaStatus" text not null,
+  "mediaMs" integer,
+  "rotation" integer not null,
+  "pictureVersion" integer not null,
+  "voiceFileId" text unique references "files",
+  "voiceBytes" bigint not null,
+  "voiceStatus" text,
+  "voiceMs" integer,
+  "width" integer not null,
+  "height" integer not null,
+  "displayForm" text not null,
+  "corridorAt" bigint,
+  "version" integer not null,
+  "createdAt" bigint not null,
+  "deletedAt" bigint,
+  "sealed" bytea not null,
+  unique ("roomId", "slotIndex"),
+  check ("deletedAt" is not null or ("roomId" is not null and "slotIndex" is not null))
+);
+create index "memoriesByRoom" on "memories" ("roomId", "deletedAt", "createdAt");
+create index "memoriesByCorridor" on "memories" ("wingId", "deletedAt", "corridorAt");
+create index "memoriesByAuthor" on "memories" ("palaceId", "authorId", "deletedAt", "createdAt");
+`;

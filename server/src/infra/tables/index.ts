@@ -1,0 +1,21 @@
+import type { AccountTables } from './accounts';
+import type { FileTables } from './files';
+import type { JobTables } from './jobs';
+import type { MemoryTables } from './memories';
+import type { PalaceTables } from './palaces';
+import type { PeopleTables } from './people';
+
+export type * from './people';
+export type * from './accounts';
+export type * from './files';
+export type * from './jobs';
+export type * from './memories';
+export type * from './palaces';
+
+/** Times are epoch milliseconds and flags are 0 or 1, which SQLite and PostgreSQL treat alike. */
+export type Tables = PeopleTables &
+  AccountTables &
+  FileTables &
+  JobTables &
+  MemoryTables &
+  PalaceTables;

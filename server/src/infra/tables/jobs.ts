@@ -1,0 +1,21 @@
+export type JobKind =
+  | 'expire-upload'
+  | 'purge-memory'
+  | 'convert-video'
+  | 'convert-voice'
+  | 'erase-blob'
+  | 'sweep-blobs'
+  | 'sweep-sign-ins';
+
+export interface JobRow {
+  kind: JobKind;
+  /** The id of what the job is about. Never personal text. */
+  subject: string;
+  runAt: number;
+  attempts: number;
+  lease: string | null;
+}
+
+export interface JobTables {
+  jobs: JobRow;
+}

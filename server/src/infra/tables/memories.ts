@@ -1,0 +1,42 @@
+import type { DisplayForm, MediaStatus } from '@palace/domain';
+
+import type { Sealed } from '../sealed-text';
+
+export interface MemoryRow {
+  id: string;
+  palaceId: string;
+  /** Null only for a deleted memory whose wing or room has gone since. */
+  wingId: string | null;
+  roomId: string | null;
+  /** Null once deleted. */
+  slotIndex: number | null;
+  /** Where it hung when it was deleted. */
+  formerSlot: number | null;
+  authorId: string;
+  fileId: string;
+  mediaType: 'photo' | 'video';
+  /** The quota counts `mediaBytes + voiceBytes`. */
+  mediaBytes: number;
+  mediaStatus: MediaStatus;
+  mediaMs: number | null;
+  /** Degrees clockwise that the user has turned the upright original. */
+  rotation: number;
+  pictureVersion: number;
+  voiceFileId: string | null;
+  voiceBytes: number;
+  voiceStatus: MediaStatus | null;
+  voiceMs: number | null;
+  width: number;
+  height: number;
+  displayForm: DisplayForm;
+  sealed: Sealed<{ title: string; story: string; dateValue: string | null }>;
+  /** When it was put in the corridor. */
+  corridorAt: number | null;
+  version: number;
+  createdAt: number;
+  deletedAt: number | null;
+}
+
+export interface MemoryTables {
+  memories: MemoryRow;
+}

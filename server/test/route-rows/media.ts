@@ -1,0 +1,14 @@
+import { tusHeaders } from '../client';
+import { photo, type Rows } from './home';
+
+export const media: Rows = {
+  owned: {
+    'POST /media/upload-intent': h => [
+      '/media/upload-intent',
+      { palaceId: h.palace.id, type: 'photo', bytes: 9, fileName: 'a.jpg' },
+    ],
+    'HEAD /media/uploads/:id': h => [h.openUrl, undefined, tusHeaders()],
+    'PATCH /media/uploads/:id': h => [h.openUrl, photo, tusHeaders()],
+    'DELETE /media/uploads/:id': h => [h.openUrl, undefined, { 'tus-resumable': '1.0.0' }],
+  },
+};
