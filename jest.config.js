@@ -1,9 +1,14 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+const STAND_INS = join(__dirname, '__tests__/support/native');
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
-  setupFiles: ['<rootDir>/__tests__/support/native-modules.tsx'],
+  setupFiles: readdirSync(STAND_INS).map(name => join(STAND_INS, name)),
   moduleNameMapper: { '/dist/scene/page\\.json$': '<rootDir>/__tests__/support/scene-page.json' },
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [

@@ -33,9 +33,9 @@ jest.mock('react-native-compressor', () => ({
   Video: { compress: jest.fn() },
 }));
 
-jest.mock('react-native-nitro-sound', () => ({ createSound: () => require('./sound').recorder }));
+jest.mock('react-native-nitro-sound', () => ({ createSound: () => require('../sound').recorder }));
 
-jest.mock('react-native-video', () => require('./sound').Video);
+jest.mock('react-native-video', () => require('../sound').Video);
 
 jest.mock('@react-native-community/slider', () => require('react-native').View);
 
@@ -49,7 +49,7 @@ jest.mock('react-native-keychain', () => {
   };
 });
 
-jest.mock('react-native-webview', () => ({ WebView: require('./web-view').WebView }));
+jest.mock('react-native-webview', () => ({ WebView: require('../web-view').WebView }));
 
 jest.mock('react-native-blob-util', () => {
   const { readFile, stat, unlink, writeFile } = require('node:fs/promises');
