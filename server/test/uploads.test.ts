@@ -133,7 +133,7 @@ test('any range of an original comes back right', async () => {
   });
 });
 
-test('an upload left for a day gives its bytes back, and stray blobs are swept', async () => {
+test('an upload left for a month gives its bytes back, and stray blobs are swept', async () => {
   const own = await serverForTest();
   const { owner, palace, bytes } = await newOwner(own);
   const { uploadUrl } = must(await owner.intend(palace.id, 100));
@@ -141,7 +141,7 @@ test('an upload left for a day gives its bytes back, and stray blobs are swept',
   await own.skipAhead(20 * HOUR_MS);
   expect(await blobNames(own)).toEqual([]);
   must(await owner.send('PATCH', uploadUrl, Buffer.alloc(50), tusHeaders()));
-  await own.skipAhead(20 * HOUR_MS);
+  await own.skipAhead(29.5 * DAY_MS);
   expect(await bytes()).toEqual({ used: 0, reserved: 100 });
 
   await own.skipAhead(DAY_MS);

@@ -27,6 +27,9 @@ const PRAGMAS = [
   'secure_delete = ON',
 ];
 
+/** Longer ones hold a list of values, and each length of list would be kept for good. */
+const REUSED_SQL_MAX_CHARS = 1000;
+
 /** Takes the write lock at once, so that another process can't write between our read and our write. */
 class LockingDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
@@ -46,6 +49,7 @@ function reuseStatements(database: Sqlite.Database): void {
   const prepare = database.prepare.bind(database);
   const statements = new Map<string, Sqlite.Statement>();
   database.prepare = ((sql: string) => {
+    if (sql.length > REUSED_SQL_MAX_CHARS) return prepare(sql);
     if (!statements.has(sql)) statements.set(sql, prepare(sql));
     return statements.get(sql);
   }) as typeof prepare;

@@ -96,7 +96,7 @@ export function findFile(
     .executeTakeFirst();
 }
 
-export const labelOf = (key: Buffer, { id, sealed }: FileRow): FileLabel =>
+export const labelOf = (key: Buffer, { id, sealed }: Pick<FileRow, 'id' | 'sealed'>): FileLabel =>
   sealed ? openRow(key, 'files', { id, sealed }) : { fileName: '' };
 
 export function openParts(blobs: BlobStore, key: Buffer, parts: FilePartRow[]): OpenFile {

@@ -1,4 +1,12 @@
-import { type MediaStatus, PHOTO_MAX_BYTES, type PictureSize } from '@palace/domain';
+import { createHash } from 'node:crypto';
+
+import {
+  type MediaStatus,
+  opensAsPhoto,
+  PHOTO_MAX_BYTES,
+  PHOTO_OPENING_BYTES,
+  type PictureSize,
+} from '@palace/domain';
 
 import { Refusal } from '../infra/refusal';
 import type { FileRow, Recording } from '../infra/tables';
@@ -7,13 +15,14 @@ import { inDarkroom } from './darkroom';
 import { dateRecorded, dateTaken } from './date-taken';
 import { hasFfmpeg } from './ffmpeg';
 import { labelOf, type OpenFile, openFile } from './files';
-import { type Copy, inspectPicture, isPicture, makeCopies, SIGNATURE_BYTES } from './pictures';
+import { type Copy, inspectPicture, makeCopies } from './pictures';
 import { inspectRecording } from './recordings';
 import { abandonUpload, tooLarge } from './uploads';
 
 /** What was learnt from checking a file. */
 export interface Developed {
   contentType: string;
+  sha256: string;
   /** Upright, and 0 for a voice note. */
   width: number;
   height: number;
@@ -22,6 +31,12 @@ export interface Developed {
   copies: Copy[];
   /** Absent for a photo. */
   recording?: Recording;
+}
+
+async function sha256Of(chunks: Iterable<Buffer> | AsyncIterable<Buffer>): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of chunks) hash.update(chunk);
+  return hash.digest('hex');
 }
 
 /** Checks the whole photo and makes what a room needs. Larger copies wait until they are asked for. */
@@ -35,6 +50,7 @@ export async function developPhoto(
   const sizes: PictureSize[] = facts.contentType === 'image/jpeg' ? ['wall'] : ['near', 'wall'];
   return {
     ...facts,
+    sha256: await sha256Of([file]),
     status: 'ready',
     copies: await makeCopies(file, sizes),
     dateValue: await dateTaken(file, fileName, now),
@@ -50,6 +66,7 @@ async function developRecording(
   const { contentType, recording, ...dates } = await inspectRecording(file, kind);
   return {
     contentType,
+    sha256: await sha256Of(file.stream({ start: 0, end: file.bytes })),
     recording,
     width: recording.picture?.width ?? 0,
     height: recording.picture?.height ?? 0,
@@ -66,8 +83,8 @@ async function develop(
   fileName: string,
   use: 'media' | 'voice',
 ): Promise<Developed> {
-  const opening = await file.read({ start: 0, end: Math.min(SIGNATURE_BYTES, file.bytes) });
-  if (!isPicture(opening))
+  const opening = await file.read({ start: 0, end: Math.min(PHOTO_OPENING_BYTES, file.bytes) });
+  if (!opensAsPhoto(opening))
     return developRecording(services, file, fileName, use === 'media' ? 'video' : use);
   if (use === 'voice') throw new Refusal('file_unsupported', 'A photo can’t be a voice note.');
   if (file.bytes > PHOTO_MAX_BYTES) throw tooLarge('photo');

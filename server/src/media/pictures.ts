@@ -28,15 +28,6 @@ const ENCODERS: Record<PictureSize, (picture: Sharp) => Sharp> = {
   full: picture => picture.jpeg({ quality: 88 }),
 };
 
-export const SIGNATURE_BYTES = 12;
-
-/** Checked before libvips sees the bytes, since it would also read SVG and more that is no photo. */
-const SIGNATURE =
-  /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|GIF8|II[*+]\0|MM\0[*+]|.{4}ftyp(avi[fs]|he[iv][cx]|m[is]f1))/s;
-
-export const isPicture = (file: Buffer): boolean =>
-  SIGNATURE.test(file.toString('latin1', 0, SIGNATURE_BYTES));
-
 const damaged = (): Promise<never> =>
   Promise.reject(new Refusal('file_damaged', 'The photo is damaged or cut short.'));
 
@@ -53,7 +44,7 @@ function contentTypeOf({ format, compression }: Metadata): string {
   return compression === 'av1' ? 'image/avif' : 'image/heic';
 }
 
-/** Reads the header alone, of a file for which `isPicture` holds. */
+/** Reads the header alone, of a file that `opensAsPhoto`: libvips would also read SVG and more. */
 export async function inspectPicture(file: Buffer): Promise<PictureFacts> {
   const header = await readHeader(file);
   if (header.width * header.height > PHOTO_MAX_PIXELS) {

@@ -1,7 +1,16 @@
-import { mediaQuery, uploadIntentInput, uploadIntentSchema, voiceQuery } from '@palace/domain';
+import {
+  duplicatesInput,
+  duplicateVerdictSchema,
+  idField,
+  mediaQuery,
+  uploadIntentInput,
+  uploadIntentSchema,
+  voiceQuery,
+} from '@palace/domain';
 
 import { permitMemory } from '../access/permit';
 import { type Api, params } from '../http/api';
+import { judgeDuplicates } from './duplicates';
 import { sendMedia, sendVoice } from './send-media';
 import { handleTus } from './tus';
 import { beginUpload, UPLOADS_PATH } from './uploads';
@@ -11,8 +20,19 @@ const actionFor = (size: string) => (size === 'original' ? 'takeOriginal' : 'see
 export function mediaRoutes(api: Api): void {
   api.post(
     '/media/upload-intent',
-    { schema: { body: uploadIntentInput, response: { 201: uploadIntentSchema } } },
+    {
+      schema: {
+        body: uploadIntentInput.extend({ requestId: idField.optional() }),
+        response: { 201: uploadIntentSchema },
+      },
+    },
     async ({ caller, body }, reply) => reply.code(201).send(await beginUpload(caller, body)),
+  );
+
+  api.post(
+    '/media/duplicates',
+    { schema: { body: duplicatesInput, response: { 200: duplicateVerdictSchema.array() } } },
+    ({ caller, body }) => judgeDuplicates(caller, body),
   );
 
   // tus reads the body itself. There is no POST: an upload begins only with an intent.

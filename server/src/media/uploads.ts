@@ -11,38 +11,66 @@ import type { z } from 'zod';
 
 import { permitPalace, type Upload } from '../access/permit';
 import { adjustBytes, reserveBytes } from '../account/quota';
-import { DAY_MS } from '../infra/clock';
 import type { Db } from '../infra/database';
 import { cancelJob, queueJob } from '../infra/jobs';
 import { Refusal } from '../infra/refusal';
 import { sealRow } from '../infra/sealed-text';
-import type { Recording } from '../infra/tables';
+import type { FileLabel } from '../infra/tables';
 import { type Caller, type Services, transact } from '../services';
 import { dropFile, labelOf, stagePart } from './files';
+import { UPLOAD_KEPT_MS, uploadsInTheWay } from './reservations';
 
 export const UPLOADS_PATH = '/media/uploads';
-
-/** An upload that receives nothing for this long is dropped, and gives its bytes back. */
-const UPLOAD_IDLE_MS = DAY_MS;
 
 const MAX_BYTES = { photo: PHOTO_MAX_BYTES, video: VIDEO_MAX_BYTES, voice: VIDEO_MAX_BYTES };
 
 export const tooLarge = (type: UploadType): Refusal =>
   new Refusal('file_too_large', `A ${type} file may be at most ${MAX_BYTES[type] / 1e6} MB.`);
 
+const intentFor = (id: string): UploadIntent => ({
+  uploadId: id,
+  uploadUrl: `${UPLOADS_PATH}/${id}`,
+});
+
+/** Repeatable: while its upload is open, the same `requestId` for the same file gives that upload again. */
 export function beginUpload(
   caller: Caller,
-  { palaceId, type, bytes, fileName }: z.infer<typeof uploadIntentInput>,
+  {
+    palaceId,
+    type,
+    bytes,
+    fileName,
+    requestId,
+  }: z.infer<typeof uploadIntentInput> & { requestId?: string },
 ): Promise<UploadIntent> {
   return transact(caller, async inside => {
     const { db, user, now } = inside;
-    const { key } = await permitPalace(inside, palaceId, 'hang');
+    const { key, palace } = await permitPalace(inside, palaceId, 'hang');
     if (bytes === 0) throw new Refusal('file_empty', 'The file is empty.');
     if (bytes > MAX_BYTES[type]) throw tooLarge(type);
+
+    const earlier =
+      requestId &&
+      (await db
+        .selectFrom('uploads')
+        .innerJoin('files', 'files.id', 'uploads.id')
+        .selectAll('files')
+        .where(eb => eb.and({ userId: user.id, requestId }))
+        .executeTakeFirst());
+    if (earlier) {
+      const isSameFile =
+        earlier.palaceId === palaceId &&
+        earlier.bytes === bytes &&
+        labelOf(key, earlier).fileName === fileName;
+      if (isSameFile) return intentFor(earlier.id);
+      await dropUpload(inside, earlier.id);
+    }
+    for (const id of await uploadsInTheWay(inside, palace.ownerId, bytes))
+      await dropUpload(inside, id);
     await reserveBytes(db, palaceId, bytes);
 
     const id = randomUUID();
-    const expiresAt = now() + UPLOAD_IDLE_MS;
+    const expiresAt = now() + UPLOAD_KEPT_MS;
     await db
       .insertInto('files')
       .values({
@@ -57,10 +85,10 @@ export function beginUpload(
       .execute();
     await db
       .insertInto('uploads')
-      .values({ id, userId: user.id, receivedBytes: 0, expiresAt })
+      .values({ id, userId: user.id, requestId, receivedBytes: 0, expiresAt })
       .execute();
     await queueJob(db, 'expire-upload', id, expiresAt);
-    return { uploadId: id, uploadUrl: `${UPLOADS_PATH}/${id}` };
+    return intentFor(id);
   });
 }
 
@@ -76,7 +104,7 @@ export async function appendToUpload(
   return transact(services, async ({ db, now }) => {
     const { numUpdatedRows } = await db
       .updateTable('uploads')
-      .set({ receivedBytes: start + bytes.length, expiresAt: now() + UPLOAD_IDLE_MS })
+      .set({ receivedBytes: start + bytes.length, expiresAt: now() + UPLOAD_KEPT_MS })
       .where(eb => eb.and({ id, receivedBytes: start }))
       .executeTakeFirstOrThrow();
     if (numUpdatedRows) await db.insertInto('fileParts').values(part).execute();
@@ -100,27 +128,28 @@ export async function keepUpload(
   trx: Db,
   key: Buffer,
   upload: Upload,
-  { contentType, recording }: { contentType: string; recording?: Recording },
+  { contentType, sha256, recording }: { contentType: string } & Omit<FileLabel, 'fileName'>,
 ): Promise<void> {
   const { id, palaceId, bytes } = upload;
   if (!(await closeUpload(trx, id))) throw new Refusal('not_found', 'There is no such upload.');
-  const sealed = sealRow(key, 'files', id, { ...labelOf(key, upload), recording });
+  const sealed = sealRow(key, 'files', id, { ...labelOf(key, upload), sha256, recording });
   await trx.updateTable('files').set({ contentType, sealed }).where('id', '=', id).execute();
   await adjustBytes(trx, palaceId, { used: bytes, reserved: -bytes });
 }
 
-export function abandonUpload(services: Services, id: string): Promise<void> {
-  return transact(services, async inside => {
-    if (!(await closeUpload(inside.db, id))) return;
-    const { palaceId, bytes } = await inside.db
-      .selectFrom('files')
-      .select(['palaceId', 'bytes'])
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow();
-    await adjustBytes(inside.db, palaceId, { reserved: -bytes });
-    await dropFile(inside, id);
-  });
+async function dropUpload(inside: Services, id: string): Promise<void> {
+  if (!(await closeUpload(inside.db, id))) return;
+  const { palaceId, bytes } = await inside.db
+    .selectFrom('files')
+    .select(['palaceId', 'bytes'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  await adjustBytes(inside.db, palaceId, { reserved: -bytes });
+  await dropFile(inside, id);
 }
+
+export const abandonUpload = (services: Services, id: string): Promise<void> =>
+  transact(services, inside => dropUpload(inside, id));
 
 export async function expireUpload(services: Services, id: string): Promise<number | void> {
   const upload = await services.db

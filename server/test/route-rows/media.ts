@@ -7,6 +7,10 @@ export const media: Rows = {
       '/media/upload-intent',
       { palaceId: h.palace.id, type: 'photo', bytes: 9, fileName: 'a.jpg' },
     ],
+    'POST /media/duplicates': h => [
+      '/media/duplicates',
+      { palaceId: h.palace.id, files: [{ bytes: photo.length }] },
+    ],
     'HEAD /media/uploads/:id': h => [h.openUrl, undefined, tusHeaders()],
     'PATCH /media/uploads/:id': h => [h.openUrl, photo, tusHeaders()],
     'DELETE /media/uploads/:id': h => [h.openUrl, undefined, { 'tus-resumable': '1.0.0' }],

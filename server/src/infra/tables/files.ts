@@ -13,6 +13,8 @@ export interface Recording {
 
 export interface FileLabel {
   fileName: string;
+  /** In hexadecimal, once the file has been checked. Sealed, since it would tell who holds a known file. */
+  sha256?: string;
   recording?: Recording;
 }
 
@@ -39,6 +41,8 @@ export interface FilePartRow {
 export interface UploadRow {
   id: string;
   userId: string;
+  /** The sender's own name for it, which makes the intent repeatable. */
+  requestId: string | null;
   receivedBytes: number;
   expiresAt: number;
 }

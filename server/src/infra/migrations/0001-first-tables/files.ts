@@ -9,7 +9,7 @@ create table "files" (
   "sealed" bytea,
   unique ("originalId", "size")
 );
-create index "filesByPalace" on "files" ("palaceId");
+create index "filesByPalace" on "files" ("palaceId", "bytes");
 
 create table "fileParts" (
   "fileId" text not null references "files" on delete cascade,
@@ -22,7 +22,9 @@ create table "fileParts" (
 create table "uploads" (
   "id" text primary key not null references "files",
   "userId" text not null references "users",
+  "requestId" text,
   "receivedBytes" bigint not null,
-  "expiresAt" bigint not null
+  "expiresAt" bigint not null,
+  unique ("userId", "requestId")
 );
 `;
