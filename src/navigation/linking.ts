@@ -12,6 +12,10 @@ function parseSlot(text: string): number | undefined {
   return /^\d+$/.test(text) && Number(text) < SLOTS_PER_ROOM ? Number(text) : undefined;
 }
 
+/** A server refuses an address that holds a whole shoebox's ids. The route itself keeps them all. */
+const MOST_IDS_IN_ADDRESS = 100;
+const firstIds = (ids?: string): string => String(ids).split(',', MOST_IDS_IN_ADDRESS).join();
+
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [PREFIX],
   // These two serve the phone. On the web the navigator reads the address bar.
@@ -26,7 +30,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Room: 'rooms/:roomId',
       AddMemory: { path: 'rooms/:roomId/add', parse: { slot: parseSlot } },
       Memory: 'memories/:memoryId',
-      EditMemory: 'memories/:memoryId/edit',
+      EditMemory: { path: 'memories/:memoryId/edit', stringify: { nextIds: firstIds } },
       Find: 'find',
       Bin: 'deleted',
       Person: 'people/:personId',

@@ -17,7 +17,8 @@ export type StackRoutes = {
   Bin: undefined;
   Person: { personId: string };
   Waiting: undefined;
-  Shoebox: { roomId: string };
+  /** With `batchId`, it shows how a shoebox that was started is getting on. */
+  Shoebox: { roomId: string; batchId?: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { ARRANGE_MAX_MEMORIES, SEARCH_MAX_CHARS } from './arranging-limits';
-import { idField } from './fields';
+import { dateField, idField } from './fields';
 import { DISPLAY_FORMS, SLOTS_PER_ROOM } from './limits';
 
 const memoryIds = z
@@ -25,6 +25,11 @@ export type MoveInput = z.infer<typeof moveInput>;
 export const swapInput = z.object({ memoryIds: memoryIds.length(2) });
 export const formInput = z.object({ memoryIds, displayForm: z.enum(DISPLAY_FORMS) });
 export type FormInput = z.infer<typeof formInput>;
+export const dateInput = z.object({ memoryIds, dateValue: dateField.nullable() });
+export type DateInput = z.infer<typeof dateInput>;
+
+export const storageLeftSchema = z.object({ bytes: z.number() });
+export type StorageLeft = z.infer<typeof storageLeftSchema>;
 
 const memoryCard = z.object({
   id: idField,

@@ -6,6 +6,8 @@ export * from './dates';
 export * from './duplicates';
 export * from './errors';
 export * from './fields';
+export * from './file-dates';
+export * from './file-kinds';
 export * from './limits';
 export * from './memory';
 export * from './palace';

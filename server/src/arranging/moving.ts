@@ -1,8 +1,9 @@
-import type { FormInput, Memory, MoveInput } from '@palace/domain';
+import type { DateInput, FormInput, Memory, MoveInput } from '@palace/domain';
 
 import { type LiveMemory, type Permit, permitMemory, permitRoom } from '../access/permit';
 import { type Db, lockPalace } from '../infra/database';
 import { Refusal } from '../infra/refusal';
+import { openRow, sealRow } from '../infra/sealed-text';
 import type { MemoryRow, RoomRow } from '../infra/tables';
 import { findSlots } from '../memories/slots';
 import { showMemories } from '../memories/views';
@@ -102,4 +103,18 @@ export function changeForms(
   { memoryIds, displayForm }: FormInput,
 ): Promise<Memory[]> {
   return arrange(caller, memoryIds, async () => memoryIds.map(() => ({ displayForm })));
+}
+
+export function changeDates(
+  caller: Caller,
+  { memoryIds, dateValue }: DateInput,
+): Promise<Memory[]> {
+  return arrange(caller, memoryIds, async (_, { key }, memories) =>
+    memories.map(memory => ({
+      sealed: sealRow(key, 'memories', memory.id, {
+        ...openRow(key, 'memories', memory),
+        dateValue,
+      }),
+    })),
+  );
 }

@@ -1,4 +1,5 @@
 import {
+  dateInput,
   deletedMemorySchema,
   formInput,
   memorySchema,
@@ -6,6 +7,7 @@ import {
   restoreInput,
   searchInput,
   searchResultSchema,
+  storageLeftSchema,
   swapInput,
 } from '@palace/domain';
 
@@ -14,8 +16,9 @@ import { type Api, params } from '../http/api';
 import { sendMedia } from '../media/send-media';
 import { eraseDeleted, restoreMemory, showBin } from './bin';
 import { showOverflow } from './bin-size';
-import { changeForms, moveMemories, swapMemories } from './moving';
+import { changeDates, changeForms, moveMemories, swapMemories } from './moving';
 import { searchMemories } from './search';
+import { showStorageLeft } from './storage-left';
 
 function binRoutes(api: Api): void {
   const response = { 200: deletedMemorySchema.array() };
@@ -58,6 +61,14 @@ export function arrangingRoutes(api: Api): void {
   );
   api.post('/memories/form', { schema: { body: formInput, response } }, ({ caller, body }) =>
     changeForms(caller, body),
+  );
+  api.post('/memories/date', { schema: { body: dateInput, response } }, ({ caller, body }) =>
+    changeDates(caller, body),
+  );
+  api.get(
+    '/rooms/:id/storage-left',
+    { schema: { params, response: { 200: storageLeftSchema } } },
+    ({ caller, params: { id } }) => showStorageLeft(caller, id),
   );
   // A POST, so that what people look for stays out of addresses and a proxy's log.
   api.post(

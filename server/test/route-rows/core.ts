@@ -46,6 +46,8 @@ export const core: Rows = {
       '/memories/form',
       { memoryIds: [h.memory.id], displayForm: 'orb' },
     ],
+    'POST /memories/date': h => ['/memories/date', { memoryIds: [h.memory.id], dateValue: '1962' }],
+    'GET /rooms/:id/storage-left': h => [`/rooms/${h.room.id}/storage-left`],
     'GET /memories/:id/bin-overflow': h => [`/memories/${h.memory.id}/bin-overflow`],
     'GET /deleted-memories/:id/picture': h => [`/deleted-memories/${h.deleted.id}/picture`],
     'POST /deleted-memories/:id/restore': h => [`/deleted-memories/${h.deleted.id}/restore`],

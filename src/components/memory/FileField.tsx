@@ -19,6 +19,8 @@ import { Notice } from '../ui/notice';
 interface Props {
   /** The kind of the file that there is already, which `children` show. */
   holds?: PickedFile['kind'];
+  /** For a new memory: where many files would hang. */
+  roomId?: string;
   onPick: (file: PickedFile) => void;
   children?: ReactNode;
 }
