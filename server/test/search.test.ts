@@ -1,7 +1,7 @@
-import { SEARCH_MAX_CHARS, SEARCH_MAX_RESULTS } from '@palace/domain';
+import { SEARCH_MAX_CHARS, SEARCH_MAX_RESULTS, searchTerms } from '@palace/domain';
 import { expect, test } from 'vitest';
 
-import { excerptOf, searchTerms } from '../src/arranging/matching';
+import { excerptOf } from '../src/arranging/matching';
 import { must } from './client';
 import { newOwner, outcome, serverForFile } from './with-server';
 

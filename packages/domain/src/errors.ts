@@ -1,6 +1,8 @@
 /** Every refusal is `{code, message}`. The app shows the code's text in the reader's language. */
 export const ERROR_STATUS = {
   invalid_input: 400,
+  years_reversed: 400,
+  relation_self: 400,
   sign_in_invalid: 400,
   sign_in_expired: 400,
   signed_out: 401,
@@ -12,6 +14,9 @@ export const ERROR_STATUS = {
   room_full: 409,
   not_empty: 409,
   bin_full: 409,
+  too_many_people: 409,
+  relation_cycle: 409,
+  relation_conflict: 409,
   last_wing: 409,
   version_conflict: 409,
   upload_incomplete: 409,
@@ -22,6 +27,7 @@ export const ERROR_STATUS = {
   file_damaged: 422,
   file_too_long: 422,
   too_many_pixels: 422,
+  portrait_not_photo: 422,
   rate_limited: 429,
   internal: 500,
   mail_failed: 503,

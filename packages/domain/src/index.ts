@@ -12,6 +12,7 @@ export * from './limits';
 export * from './memory';
 export * from './palace';
 export * from './people';
+export * from './plain-text';
 export * from './roles';
 export * from './slots';
 export * from './typed-date';

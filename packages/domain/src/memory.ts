@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { DATE_PRECISIONS } from './dates';
 import { dateField, idField, storyField, titleField } from './fields';
 import { DISPLAY_FORMS, SLOTS_PER_ROOM } from './limits';
+import { namedPersonSchema, tagsSchema } from './people';
 
 /** Of the copy that plays everywhere. `original_only` lasts until the server has ffmpeg. */
 const mediaStatus = z.enum(['ready', 'preparing', 'original_only', 'failed']);
@@ -18,6 +19,9 @@ export const memorySchema = z.object({
   story: z.string(),
   dateValue: z.string().nullable(),
   datePrecision: z.enum(DATE_PRECISIONS).nullable(),
+  personIds: z.array(idField),
+  /** The same people, in the order of their names. */
+  people: z.array(namedPersonSchema),
   mediaType: z.enum(['photo', 'video']),
   mediaBytes: z.number(),
   mediaStatus,
@@ -44,6 +48,7 @@ const memoryDetails = z
     title: titleField,
     story: storyField,
     dateValue: dateField.nullable(),
+    ...tagsSchema.shape,
     displayForm: z.enum(DISPLAY_FORMS),
     inCorridor: z.boolean(),
     slotIndex: z

@@ -1,9 +1,20 @@
 import { mayChangeMemory, type Role } from '@palace/domain';
+import type { SelectQueryBuilder } from 'kysely';
 
+import type { Db } from '../infra/database';
 import { Refusal } from '../infra/refusal';
-import type { FileRow, MemoryRow, PalaceRow, RoomRow, UploadRow, WingRow } from '../infra/tables';
+import type {
+  FileRow,
+  MemoryRow,
+  PalaceRow,
+  PersonRow,
+  RoomRow,
+  Tables,
+  UploadRow,
+  WingRow,
+} from '../infra/tables';
 import type { Caller } from '../services';
-import { type Action, demand } from './rules';
+import { type Action, demand, may } from './rules';
 
 // Every permission is decided here. A request gets a palace's key from a permit and from nowhere else,
 // so code that skips the check has nothing that it can read.
@@ -61,6 +72,10 @@ export async function permitPalace(caller: Caller, id: string, action: Action): 
   demand(permit.role, action);
   return permit;
 }
+
+/** For one palace or, with none named, for all that the caller may enter. */
+export const permitsWithin = async (caller: Caller, palaceId?: string): Promise<Permit[]> =>
+  palaceId ? [await permitPalace(caller, palaceId, 'see')] : allPermits(caller);
 
 export async function permitWing(
   caller: Caller,
@@ -150,4 +165,49 @@ export async function permitUpload(
   const permit = await permitPalace(caller, upload.palaceId, 'hang');
   demand(upload.userId === caller.user.id ? permit.role : null, 'hang');
   return { ...permit, upload };
+}
+
+/** The memories that hang in rooms that the caller may enter. */
+export function memoriesSeenBy(
+  db: Db,
+  { palace, roomIds }: Permit,
+): SelectQueryBuilder<Tables, 'memories', object> {
+  const hung = db
+    .selectFrom('memories')
+    .where('memories.palaceId', '=', palace.id)
+    .where('deletedAt', 'is', null);
+  return roomIds === 'all' ? hung : hung.where('roomId', 'in', roomIds);
+}
+
+/** A visitor knows only of the people who are tagged in memories that they can see. */
+export function peopleSeenBy(db: Db, permit: Permit): SelectQueryBuilder<Tables, 'people', object> {
+  const people = db.selectFrom('people').where('palaceId', '=', permit.palace.id);
+  if (may(permit.role, 'keepTree')) return people;
+  const tagged = memoriesSeenBy(db, permit).innerJoin('tags', 'memoryId', 'id').select('personId');
+  return people.where('id', 'in', tagged);
+}
+
+/** Someone who is hidden from a visitor is answered for like someone who does not exist. */
+export async function permitPerson(
+  caller: Caller,
+  id: string,
+  action: Action,
+): Promise<Permit & { person: PersonRow }> {
+  const { db } = caller;
+  const row = await db.selectFrom('people').selectAll().where('id', '=', id).executeTakeFirst();
+  const person = found(row, 'person');
+  const permit = await permitPalace(caller, person.palaceId, 'see');
+  const seen = peopleSeenBy(db, permit).select('id').where('id', '=', id);
+  found(await seen.executeTakeFirst(), 'person');
+  demand(permit.role, action);
+  return { ...permit, person };
+}
+
+export async function permitRelation(caller: Caller, id: string): Promise<Permit> {
+  const row = await caller.db
+    .selectFrom('relations')
+    .select('palaceId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return permitPalace(caller, found(row, 'relation').palaceId, 'keepTree');
 }

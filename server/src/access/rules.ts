@@ -10,15 +10,20 @@ const RULES = {
   change: mayChangeMemory,
   /** Erase deleted memories, whoever hung them, to make room for another. */
   thinBin: role => role === 'owner',
+  /** See and change years, portraits and relations, and rename or delete people. */
+  keepTree: role => role === 'owner',
   /** An original may hold a GPS position. */
   takeOriginal: (role, isAuthor) => role === 'owner' || isAuthor,
 } satisfies Record<string, (role: Role, isAuthor: boolean) => boolean>;
 
 export type Action = keyof typeof RULES;
 
+export const may = (role: Role, action: Action, isAuthor = false): boolean =>
+  RULES[action](role, isAuthor);
+
 /** Having no role refuses every action. */
 export function demand(role: Role | null, action: Action, isAuthor = false): void {
   if (!role) throw new Refusal('no_access', 'You have no access to this.');
-  if (!RULES[action](role, isAuthor))
+  if (!may(role, action, isAuthor))
     throw new Refusal('not_allowed', 'You may see this, but not do that.');
 }

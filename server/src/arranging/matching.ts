@@ -1,31 +1,15 @@
-/** Letters that Unicode does not split into a plain letter and an accent. */
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-};
-const ODD_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+import { type FoundMemory, plainText } from '@palace/domain';
 
 const EXCERPT_WORDS = { before: 5, after: 14 };
 const EXCERPT_MAX_CHARS = 240;
 
-/** Text without its case, accents and apostrophes, and with a space for other punctuation. */
-export const plainText = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'’‘`]/gu, '')
-    .replace(ODD_LETTER, letter => PLAIN_LETTERS[letter])
-    .replace(/\p{P}/gu, ' ');
+type Dated = Pick<FoundMemory, 'id' | 'title' | 'dateValue'>;
 
-export const searchTerms = (query: string): string[] => [
-  ...new Set(plainText(query).split(/\s+/).filter(Boolean)),
-];
+/** From old to new, and those with no date last. */
+export const byDate = (a: Dated, b: Dated): number =>
+  (a.dateValue ?? '9999').localeCompare(b.dateValue ?? '9999') ||
+  a.title.localeCompare(b.title) ||
+  a.id.localeCompare(b.id);
 
 /** Null unless every term is somewhere in it. Otherwise, how many are in its title or year. */
 export function searchScore(

@@ -1,12 +1,17 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 
-import { type FoundMemory, SEARCH_MAX_RESULTS, type SearchResult } from '@palace/domain';
+import {
+  type FoundMemory,
+  SEARCH_MAX_RESULTS,
+  type SearchResult,
+  searchTerms,
+} from '@palace/domain';
 
 import { allPermits, type LiveMemory, type Permit } from '../access/permit';
 import type { Db } from '../infra/database';
 import { openRow } from '../infra/sealed-text';
 import type { Caller } from '../services';
-import { excerptOf, searchScore, searchTerms } from './matching';
+import { byDate, excerptOf, searchScore } from './matching';
 
 // Titles, stories and dates are sealed, and an index would give them away. So a search opens them all.
 
@@ -33,12 +38,8 @@ async function* hungIn(db: Db, permit: Permit): AsyncGenerator<LiveMemory[]> {
   yield batch;
 }
 
-/** Hits in the title first, then from old to new, and those with no date last. */
-const byRank = (a: Hit, b: Hit): number =>
-  b.score - a.score ||
-  (a.dateValue ?? '9999').localeCompare(b.dateValue ?? '9999') ||
-  a.title.localeCompare(b.title) ||
-  a.id.localeCompare(b.id);
+/** Hits in the title, the year or a name come first. */
+const byRank = (a: Hit, b: Hit): number => b.score - a.score || byDate(a, b);
 
 export async function searchMemories(caller: Caller, query: string): Promise<SearchResult> {
   const terms = searchTerms(query);

@@ -11,6 +11,7 @@ import { openRow, sealRow } from '../infra/sealed-text';
 import type { MemoryRow } from '../infra/tables';
 import { queueConversion } from '../media/converting';
 import { dropCopies, dropFile } from '../media/files';
+import { setTags } from '../people/tags';
 import { type Caller, type Services, transact } from '../services';
 import {
   type Attachment,
@@ -80,7 +81,7 @@ async function rotate(inside: Caller, id: string, degrees: number): Promise<void
 export async function changeMemory(
   caller: Caller,
   id: string,
-  { version, uploadId, voiceUploadId, rotateBy, ...details }: MemoryChanges,
+  { version, uploadId, voiceUploadId, rotateBy, personIds, newPeople, ...details }: MemoryChanges,
 ): Promise<Memory> {
   const { memory: seen } = await permitMemory(caller, id, 'change');
   // A clash is refused before the costly part, and the uploads are kept for the next try.
@@ -91,7 +92,8 @@ export async function changeMemory(
   return transact(caller, async inside => {
     const { db, now } = inside;
     await lockPalace(db, seen.palaceId);
-    const { memory, key } = await permitMemory(inside, id, 'change');
+    const permit = await permitMemory(inside, id, 'change');
+    const { memory, key } = permit;
     demandVersion(memory, version);
     const {
       displayForm,
@@ -111,6 +113,7 @@ export async function changeMemory(
       })
       .where('id', '=', id)
       .execute();
+    await setTags(inside, permit, id, { personIds, newPeople });
     if (media) await replaceMedia(inside, memory, media);
     if (voiceUploadId !== undefined) await replaceVoice(inside, memory, voice);
     if (rotateBy) await rotate(inside, id, rotateBy);

@@ -8,6 +8,7 @@ import { Refusal } from '../infra/refusal';
 import { sealRow } from '../infra/sealed-text';
 import type { RoomRow } from '../infra/tables';
 import { abandonUpload } from '../media/uploads';
+import { setTags } from '../people/tags';
 import { type Caller, transact } from '../services';
 import {
   type Attachment,
@@ -59,7 +60,8 @@ export function hangAttachments(
 ): Promise<Memory> {
   return transact(caller, async inside => {
     const { db, user, now } = inside;
-    const { palace, room, key } = await permitHanging(inside, input.roomId);
+    const permit = await permitHanging(inside, input.roomId);
+    const { palace, room, key } = permit;
     await lockPalace(db, palace.id);
     await keepAttachment(inside, media);
     if (voice) await keepAttachment(inside, voice);
@@ -84,6 +86,7 @@ export function hangAttachments(
         deletedAt: null,
       })
       .execute();
+    await setTags(inside, permit, id, input);
     return showMemory(inside, id);
   });
 }

@@ -26,30 +26,69 @@ export function paintingsOf(
 
 const secondsOf = (ms: number | null): number | null => (ms === null ? null : ms / 1000);
 
-export async function showMemories(
+type Credits = Pick<Memory, 'authorName' | 'people'>;
+
+/** Authors and people in one query, with each name opened once. */
+async function creditsOf(
   { db, keyring }: Caller,
   { key }: Permit,
+  memoryIds: string[],
+): Promise<Map<string, Credits>> {
+  const rows = await db
+    .selectFrom('memories')
+    .innerJoin('users', 'users.id', 'authorId')
+    .leftJoin('tags', 'memoryId', 'memories.id')
+    .leftJoin('people', 'people.id', 'personId')
+    .select(['memories.id', 'authorId', 'personId'])
+    .select(['users.sealed as author', 'people.sealed as person'])
+    .where('memories.id', 'in', memoryIds)
+    .execute();
+  const names = new Map<string, string>();
+  const nameOf = (id: string, open: () => string): string => {
+    const name = names.get(id) ?? open();
+    names.set(id, name);
+    return name;
+  };
+  const credits = new Map<string, Credits>();
+  for (const { id, authorId, author, personId, person } of rows) {
+    const authorName = nameOf(
+      `users/${authorId}`,
+      () => openRow(keyring.serverKey, 'users', { id: authorId, sealed: author }).displayName,
+    );
+    const people = credits.get(id)?.people ?? [];
+    credits.set(id, { authorName, people });
+    if (!personId || !person) continue;
+    const open = (): string => openRow(key, 'people', { id: personId, sealed: person }).name;
+    people.push({ id: personId, name: nameOf(personId, open) });
+  }
+  return credits;
+}
+
+export async function showMemories(
+  caller: Caller,
+  permit: Permit,
   rows: LiveMemory[],
 ): Promise<Memory[]> {
   if (!rows.length) return [];
-  const authors = await db
-    .selectFrom('users')
-    .select(['id', 'sealed'])
-    .where('id', 'in', [...new Set(rows.map(row => row.authorId))])
-    .execute();
-  const names = new Map(
-    authors.map(author => [author.id, openRow(keyring.serverKey, 'users', author).displayName]),
+  const credits = await creditsOf(
+    caller,
+    permit,
+    rows.map(row => row.id),
   );
   return rows.map(row => {
-    const text = openRow(key, 'memories', row);
+    const text = openRow(permit.key, 'memories', row);
+    const { authorName = '', people = [] } = credits.get(row.id) ?? {};
+    people.sort((a, b) => a.name.localeCompare(b.name));
     return {
       id: row.id,
       roomId: row.roomId,
       palaceId: row.palaceId,
       authorId: row.authorId,
-      authorName: names.get(row.authorId) ?? '',
+      authorName,
       ...text,
       datePrecision: text.dateValue ? precisionOf(text.dateValue) : null,
+      personIds: people.map(person => person.id),
+      people,
       mediaType: row.mediaType,
       mediaBytes: row.mediaBytes,
       mediaStatus: row.mediaStatus,

@@ -1,4 +1,10 @@
-import { DISPLAY_FORMS, parseTypedDate, STORY_MAX_CHARS, TITLE_MAX_CHARS } from '@palace/domain';
+import {
+  DISPLAY_FORMS,
+  type NamedPerson,
+  parseTypedDate,
+  STORY_MAX_CHARS,
+  TITLE_MAX_CHARS,
+} from '@palace/domain';
 import Image from 'lucide-react-native/icons/image';
 import type { ReactElement, ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
@@ -10,6 +16,7 @@ import { useIsCramped, useIsWide } from '@/hooks/use-layout';
 import type { Draft, DraftDetails } from '@/lib/memory/draft';
 import { formatCalendarText } from '@/lib/text/format';
 
+import { PeopleField } from '../people/PeopleField';
 import { Choice } from '../ui/choice';
 import { Field } from '../ui/field';
 import { Grid } from '../ui/grid';
@@ -45,17 +52,23 @@ function DateField({ control, dateHint }: Props): ReactElement {
 }
 
 interface FieldsProps extends Props {
+  palaceId: string;
+  /** Those in the memory that is being edited. */
+  people?: NamedPerson[];
   voice: ReactNode;
   /** Fills its parent, to show the memory in each form. */
   thumbnail: ReactNode;
 }
 
-export function DraftFields({ control, dateHint, voice, thumbnail }: FieldsProps): ReactElement {
+export function DraftFields(props: FieldsProps): ReactElement {
+  const { control, dateHint, palaceId, people, voice, thumbnail } = props;
   const { t } = useTranslation();
   const isWide = useIsWide();
   const phoneColumns = useIsCramped() ? 1 : 2;
   const form = useController({ control, name: 'displayForm' }).field;
   const inCorridor = useController({ control, name: 'inCorridor' }).field;
+  const personIds = useController({ control, name: 'personIds' }).field;
+  const newPeople = useController({ control, name: 'newPeople' }).field;
   return (
     <>
       <Field control={control} name="title" label={t('form.title')} maxChars={TITLE_MAX_CHARS} />
@@ -69,6 +82,15 @@ export function DraftFields({ control, dateHint, voice, thumbnail }: FieldsProps
       />
       {voice}
       <DateField control={control} dateHint={dateHint} />
+      <PeopleField
+        palaceId={palaceId}
+        known={people}
+        value={{ personIds: personIds.value, newPeople: newPeople.value }}
+        onChange={tags => {
+          personIds.onChange(tags.personIds);
+          newPeople.onChange(tags.newPeople);
+        }}
+      />
       <View className="gap-2">
         <Text bold>{t('form.shownAs')}</Text>
         <Grid role="radiogroup" aria-label={t('form.shownAs')} columns={isWide ? 4 : phoneColumns}>

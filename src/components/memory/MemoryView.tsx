@@ -10,6 +10,7 @@ import { useIsCramped, useIsWide } from '@/hooks/use-layout';
 import { useMemoryText } from '@/hooks/use-memory-text';
 import { textScale } from '@/platform/device';
 
+import { MemoryPeople } from '../people/MemoryPeople';
 import { Button } from '../ui/button';
 import { Heading, Text } from '../ui/text';
 import { MemoryPhoto } from './MemoryPhoto';
@@ -91,6 +92,7 @@ export function MemoryView({ memory, place, actions, footer, onBack }: Props): R
           </Text>
         )}
       </View>
+      <MemoryPeople people={memory.people} isWaiting={'waiting' in memory && !!memory.waiting} />
       <Suspense>{memory.voiceStatus && <SavedVoice memory={memory} />}</Suspense>
       {!!memory.story && (
         <Text selectable size="lead">

@@ -5,10 +5,12 @@ import {
   type MemoryChanges,
   parseTypedDate,
   storyField,
+  tagsSchema,
   titleField,
 } from '@palace/domain';
 import { z } from 'zod';
 
+import { NO_TAGS, tagsOf } from '../people/tags';
 import { formatCalendarText } from '../text/format';
 
 /** Turns a memory as it is typed into the details that the server takes. */
@@ -23,6 +25,7 @@ export function draftSchema(locale: Locale) {
       context.addIssue(date.problem);
       return z.NEVER;
     }),
+    ...tagsSchema.shape,
     displayForm: z.enum(DISPLAY_FORMS),
     inCorridor: z.boolean(),
   });
@@ -35,6 +38,7 @@ export const BLANK_DRAFT: Draft = {
   title: '',
   story: '',
   dateValue: '',
+  ...NO_TAGS,
   displayForm: 'frame',
   inCorridor: false,
 };
@@ -45,16 +49,22 @@ export function draftOf(memory: Memory, locale: Locale): Draft {
     title,
     story,
     dateValue: formatCalendarText(dateValue, locale),
+    ...tagsOf(memory),
     displayForm,
     inCorridor,
   };
 }
 
 /** Only what this writer changed, so that another's changes to the rest are kept. */
-export function changesSince(start: Memory, details: DraftDetails): Omit<MemoryChanges, 'version'> {
-  return Object.fromEntries(
-    Object.entries(details).filter(
-      ([field, value]) => value !== start[field as keyof DraftDetails],
-    ),
+export function changesSince(
+  start: Memory,
+  { personIds, newPeople, ...details }: DraftDetails,
+): Omit<MemoryChanges, 'version'> {
+  const changed = Object.entries(details).filter(
+    ([field, value]) => value !== start[field as keyof typeof details],
   );
+  const tagged = new Set([...personIds, ...newPeople.map(({ id }) => id)]);
+  const isSamePeople =
+    tagged.size === start.personIds.length && start.personIds.every(id => tagged.has(id));
+  return { ...Object.fromEntries(changed), ...(!isSamePeople && { personIds, newPeople }) };
 }

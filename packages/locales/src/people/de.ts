@@ -1,3 +1,86 @@
 import type { people as english } from './en';
 
-export const people: typeof english = {};
+export const people: typeof english = {
+  people: {
+    inMemory: 'Wer ist darauf zu sehen?',
+    add: 'Person hinzufügen',
+    untag: '{{name}} entfernen',
+    open: 'Alle Erinnerungen an {{name}}',
+    name: 'Name',
+    pickHint: 'Wählen Sie unten jemanden, oder tippen Sie einen neuen Namen.',
+    firstHint: 'Tippen Sie einen Namen, etwa Anna oder Opa Hans.',
+    addNamed: '„{{name}}“ hinzufügen',
+    isNew: 'Eine neue Person',
+    alreadyChosen: 'Schon gewählt',
+    born: 'Geboren {{year}}',
+    died: 'Gestorben {{year}}',
+    emptyTitle: 'Wer gehört zu Ihrer Geschichte?',
+    emptyText:
+      'Beginnen Sie mit sich selbst, dann mit Familie und Freunden. Wen Sie in einer Erinnerung nennen, erscheint auch hier.',
+    noPalaceTitle: 'Ein Stammbaum braucht einen Palast',
+    noPalaceText:
+      'Legen Sie einen eigenen Palast an, dann können Sie hier Ihren Stammbaum zeichnen.',
+    choosePalace: 'Palast wählen',
+    find: 'Namen suchen',
+    nobodyFound: 'Niemand heißt so. Versuchen Sie einen Teil des Namens.',
+  },
+  tree: {
+    title: 'Stammbaum',
+    asTree: 'Baum',
+    asList: 'Liste',
+    larger: 'Größer',
+    smaller: 'Kleiner',
+    friends: 'Freunde',
+    friendOf: 'Befreundet mit {{names}}',
+    unlinked: 'Noch nicht verbunden',
+  },
+  person: {
+    editTitle: 'Diese Person bearbeiten',
+    birthYear: 'Geburtsjahr',
+    deathYear: 'Sterbejahr',
+    yearsHint: 'Lassen Sie ein Jahr leer, wenn es unbekannt ist oder nicht zutrifft.',
+    namesake: 'Jemand trägt diesen Namen schon. Jahreszahlen helfen beim Unterscheiden.',
+    choosePortrait: 'Porträt wählen',
+    removePortrait: 'Porträt entfernen',
+    portraitGoes:
+      'Beim Speichern wird das bisherige Porträt endgültig gelöscht. Um ein Foto zu behalten, hängen Sie es als Erinnerung auf.',
+    leaveConsequence: 'Ihre Angaben zu dieser Person gehen verloren.',
+    deleteQuestion: '{{name}} löschen?',
+    deleteConsequence:
+      'Name, Porträt und Platz im Stammbaum sind dann endgültig weg. Alle Erinnerungen bleiben hängen.',
+    keep: 'Diese Person behalten',
+    memories: 'Erinnerungen',
+    noMemories:
+      'Noch keine. Fügen Sie {{name}} beim Aufhängen oder Bearbeiten unter „Wer ist darauf zu sehen?“ hinzu.',
+    interviews: 'Interviews',
+    noInterviews: 'Es wurde noch keines aufgenommen.',
+  },
+  relation: {
+    title: 'Familie und Freunde',
+    add: 'Familie oder Freunde hinzufügen',
+    question: 'Was ist diese Person für {{name}}?',
+    kind: {
+      parent: 'Elternteil',
+      child: 'Kind',
+      partner: 'Partner',
+      sibling: 'Bruder oder Schwester',
+      friend: 'Freund oder Freundin',
+    },
+    otherParent: 'Wer ist der andere Elternteil von {{name}}?',
+    nobodyOfThese: 'Jemand anderes oder unbekannt',
+    remove: 'Verbindung zu {{name}} entfernen',
+    removeQuestion: 'Verbindung zu {{name}} entfernen?',
+    removeConsequence: 'Beide Personen bleiben, mit all ihren Erinnerungen.',
+    removeConfirm: 'Verbindung entfernen',
+  },
+  earlier: {
+    photo: 'Früheres Foto von „{{title}}“',
+    video: 'Früheres Video von „{{title}}“',
+    voice: 'Frühere Sprachnotiz von „{{title}}“',
+    restored:
+      'Es ist wieder in „{{title}}“. War etwas an seine Stelle getreten, wartet das nun hier.',
+    eraseQuestion: 'Dies endgültig löschen?',
+    eraseConsequence:
+      '{{name}} ist dann weg. Die Erinnerung selbst bleibt. Das lässt sich nicht rückgängig machen.',
+  },
+};

@@ -1,3 +1,85 @@
 import type { people as english } from './en';
 
-export const people: typeof english = {};
+export const people: typeof english = {
+  people: {
+    inMemory: 'Wie staan erop?',
+    add: 'Persoon toevoegen',
+    untag: '{{name}} weghalen',
+    open: 'Alle herinneringen aan {{name}}',
+    name: 'Naam',
+    pickHint: 'Kies hieronder iemand, of typ een nieuwe naam.',
+    firstHint: 'Typ een naam, zoals Anna of opa Jan.',
+    addNamed: '‘{{name}}’ toevoegen',
+    isNew: 'Iemand die nieuw is',
+    alreadyChosen: 'Al gekozen',
+    born: 'Geboren in {{year}}',
+    died: 'Overleden in {{year}}',
+    emptyTitle: 'Wie horen er in uw verhaal?',
+    emptyText:
+      'Begin met uzelf en voeg dan familie en vrienden toe. Wie u in een herinnering noemt, komt hier ook te staan.',
+    noPalaceTitle: 'Een stamboom hoort bij een paleis',
+    noPalaceText: 'Maak een eigen paleis, dan kunt u hier uw stamboom tekenen.',
+    choosePalace: 'Kies een paleis',
+    find: 'Zoek een naam',
+    nobodyFound: 'Niemand heet zo. Probeer een deel van de naam.',
+  },
+  tree: {
+    title: 'Stamboom',
+    asTree: 'Boom',
+    asList: 'Lijst',
+    larger: 'Groter',
+    smaller: 'Kleiner',
+    friends: 'Vrienden',
+    friendOf: 'Bevriend met {{names}}',
+    unlinked: 'Nog niet verbonden',
+  },
+  person: {
+    editTitle: 'Deze persoon bewerken',
+    birthYear: 'Geboortejaar',
+    deathYear: 'Jaar van overlijden',
+    yearsHint: 'Laat een jaar leeg als het onbekend of niet van toepassing is.',
+    namesake: 'Er is al iemand met deze naam. Jaartallen helpen om ze uit elkaar te houden.',
+    choosePortrait: 'Portret kiezen',
+    removePortrait: 'Portret weghalen',
+    portraitGoes:
+      'Bij het opslaan wordt het vorige portret voorgoed gewist. Wilt u een foto bewaren, hang hem dan op als herinnering.',
+    leaveConsequence: 'Wat u over deze persoon hebt ingevuld, gaat verloren.',
+    deleteQuestion: '{{name}} verwijderen?',
+    deleteConsequence:
+      'De naam, het portret en de plek in de stamboom verdwijnen voorgoed. Alle herinneringen blijven hangen.',
+    keep: 'Deze persoon houden',
+    memories: 'Herinneringen',
+    noMemories:
+      'Nog geen. Voeg {{name}} toe bij ‘Wie staan erop?’ als u een herinnering ophangt of bewerkt.',
+    interviews: 'Interviews',
+    noInterviews: 'Er is er nog geen opgenomen.',
+  },
+  relation: {
+    title: 'Familie en vrienden',
+    add: 'Familie of vriend toevoegen',
+    question: 'Wat is deze persoon van {{name}}?',
+    kind: {
+      parent: 'Ouder',
+      child: 'Kind',
+      partner: 'Partner',
+      sibling: 'Broer of zus',
+      friend: 'Vriend of vriendin',
+    },
+    otherParent: 'Wie is de andere ouder van {{name}}?',
+    nobodyOfThese: 'Iemand anders, of onbekend',
+    remove: 'De band met {{name}} weghalen',
+    removeQuestion: 'De band met {{name}} weghalen?',
+    removeConsequence: 'Beide personen blijven, met al hun herinneringen.',
+    removeConfirm: 'Band weghalen',
+  },
+  earlier: {
+    photo: 'Eerdere foto van ‘{{title}}’',
+    video: 'Eerdere video van ‘{{title}}’',
+    voice: 'Eerder spraakbericht van ‘{{title}}’',
+    restored:
+      'Het zit weer in ‘{{title}}’. Was er iets voor in de plaats gekomen, dan staat dat nu hier.',
+    eraseQuestion: 'Dit voorgoed wissen?',
+    eraseConsequence:
+      '{{name}} verdwijnt. De herinnering zelf blijft. U kunt dit niet ongedaan maken.',
+  },
+};

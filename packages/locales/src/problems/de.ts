@@ -9,6 +9,8 @@ export const problems: typeof english = {
     bad_address: 'Geben Sie die Adresse des Servers ein, etwa palast.example.com.',
     bad_date:
       'Dieses Datum kennen wir nicht. Schreiben Sie etwa 1962, Juli 1962 oder 14. Juli 1962.',
+    bad_year: 'Schreiben Sie ein schon begonnenes Jahr mit vier Ziffern, etwa 1938.',
+    years_reversed: 'Das liegt vor dem Geburtsjahr.',
     unclear_order:
       'Beide Zahlen könnten der Monat sein. Schreiben Sie ihn aus, etwa 3. April 1962.',
     unclear_century: 'Schreiben Sie das Jahr mit vier Ziffern, etwa 1962.',
@@ -43,6 +45,15 @@ export const problems: typeof english = {
     file_damaged: 'Diese Datei ist beschädigt oder unvollständig. Versuchen Sie eine andere Kopie.',
     file_too_long: 'Das ist zu lang. Ein Video darf 5 Minuten dauern, eine Sprachnotiz 10.',
     too_many_pixels: 'Dieses Foto hat zu viele Bildpunkte. Wählen Sie eine kleinere Kopie.',
+    years_reversed: 'Das Sterbejahr liegt vor dem Geburtsjahr.',
+    too_many_people:
+      'Das sind zu viele Personen. Eine Erinnerung kann 100 nennen, ein Palast 2000.',
+    relation_self: 'Niemand kann mit sich selbst verwandt oder befreundet sein.',
+    relation_cycle:
+      'Dann wäre jemand sein eigener Vorfahr. Prüfen Sie, wer Elternteil und wer Kind ist.',
+    relation_conflict:
+      'Sie sind schon auf eine Weise verwandt, die das ausschließt. Entfernen Sie zuerst diese Verbindung.',
+    portrait_not_photo: 'Ein Porträt muss ein Foto sein. Wählen Sie eine andere Datei.',
     rate_limited: 'Das waren viele Versuche. Warten Sie ein paar Minuten.',
     internal: 'Bei uns ist etwas schiefgegangen. Bitte versuchen Sie es noch einmal.',
     mail_failed: 'Die E-Mail ließ sich nicht senden. Versuchen Sie es gleich noch einmal.',

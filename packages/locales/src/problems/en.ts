@@ -6,6 +6,8 @@ export const problems = {
     bad_code: 'The code has six digits.',
     bad_address: 'Type the server’s address, such as palace.example.com.',
     bad_date: 'That is not a date we know. Write it like 1962, July 1962 or 14 July 1962.',
+    bad_year: 'Write a year that has begun, with four digits, such as 1938.',
+    years_reversed: 'This is before the year of birth.',
     unclear_order:
       'Either number could be the month. Write the month as a word, such as 3 April 1962.',
     unclear_century: 'Write the year with four digits, such as 1962.',
@@ -39,6 +41,14 @@ export const problems = {
     file_damaged: 'This file is damaged or cut short. Try another copy of it.',
     file_too_long: 'This is too long. A video may last 5 minutes, and a voice note 10.',
     too_many_pixels: 'This photo has too many pixels. Choose a smaller copy.',
+    years_reversed: 'The year of death is before the year of birth.',
+    too_many_people: 'That is too many people. A memory can name 100, and a palace can hold 2,000.',
+    relation_self: 'Nobody can be their own relative or friend.',
+    relation_cycle:
+      'That would make someone their own ancestor. Check who is the parent and who is the child.',
+    relation_conflict:
+      'They are already related in a way that rules this out. Remove that link first.',
+    portrait_not_photo: 'A portrait has to be a photo. Choose another file.',
     rate_limited: 'That was a lot of tries. Wait a few minutes and try again.',
     internal: 'Something went wrong on our side. Please try again.',
     mail_failed: 'The e-mail could not be sent. Try again in a moment.',

@@ -9,6 +9,8 @@ export const problems: typeof english = {
     bad_address: 'Escriba la dirección del servidor, como palacio.example.com.',
     bad_date:
       'No reconocemos esa fecha. Escriba, por ejemplo, 1962, julio de 1962 o 14 de julio de 1962.',
+    bad_year: 'Escriba un año que ya haya empezado, con cuatro cifras, como 1938.',
+    years_reversed: 'Es anterior al año de nacimiento.',
     unclear_order:
       'Cualquiera de los números puede ser el mes. Escríbalo con letras, como 3 de abril de 1962.',
     unclear_century: 'Escriba el año con cuatro cifras, como 1962.',
@@ -41,6 +43,14 @@ export const problems: typeof english = {
     file_damaged: 'Este archivo está dañado o incompleto. Pruebe con otra copia.',
     file_too_long: 'Es demasiado largo. Un vídeo puede durar 5 minutos, y una nota de voz 10.',
     too_many_pixels: 'Esta foto tiene demasiados píxeles. Elija una copia más pequeña.',
+    years_reversed: 'El año de fallecimiento es anterior al de nacimiento.',
+    too_many_people:
+      'Son demasiadas personas. Un recuerdo puede nombrar a 100, y un palacio a 2000.',
+    relation_self: 'Nadie puede ser pariente ni amigo de sí mismo.',
+    relation_cycle:
+      'Alguien sería su propio antepasado. Compruebe quién es el progenitor y quién el hijo.',
+    relation_conflict: 'Ya tienen un parentesco que lo impide. Quite antes ese vínculo.',
+    portrait_not_photo: 'Un retrato tiene que ser una foto. Elija otro archivo.',
     rate_limited: 'Han sido muchos intentos. Espere unos minutos y vuelva a probar.',
     internal: 'Algo ha fallado por nuestra parte. Inténtelo de nuevo.',
     mail_failed: 'No se ha podido enviar el correo. Inténtelo dentro de un momento.',

@@ -9,6 +9,8 @@ export const problems: typeof english = {
     bad_address: 'Saisissez l’adresse du serveur, comme palais.example.com.',
     bad_date:
       'Cette date nous est inconnue. Écrivez par exemple 1962, juillet 1962 ou 14 juillet 1962.',
+    bad_year: 'Écrivez une année déjà commencée, en quatre chiffres, comme 1938.',
+    years_reversed: 'C’est avant l’année de naissance.',
     unclear_order:
       'Chacun des nombres peut être le mois. Écrivez-le en lettres, comme 3 avril 1962.',
     unclear_century: 'Écrivez l’année en quatre chiffres, comme 1962.',
@@ -42,6 +44,14 @@ export const problems: typeof english = {
     file_damaged: 'Ce fichier est abîmé ou incomplet. Essayez une autre copie.',
     file_too_long: 'C’est trop long. Une vidéo peut durer 5 minutes, et une note vocale 10.',
     too_many_pixels: 'Cette photo a trop de pixels. Choisissez une copie plus petite.',
+    years_reversed: 'L’année de décès précède l’année de naissance.',
+    too_many_people:
+      'Cela fait trop de personnes. Un souvenir peut en nommer 100, et un palais 2 000.',
+    relation_self: 'Personne ne peut être son propre parent ou ami.',
+    relation_cycle:
+      'Quelqu’un deviendrait son propre ancêtre. Vérifiez qui est le parent et qui est l’enfant.',
+    relation_conflict: 'Un lien de parenté existant l’exclut. Retirez d’abord ce lien.',
+    portrait_not_photo: 'Un portrait doit être une photo. Choisissez un autre fichier.',
     rate_limited: 'Cela fait beaucoup d’essais. Patientez quelques minutes, puis réessayez.',
     internal: 'Un problème est survenu de notre côté. Réessayez.',
     mail_failed: 'L’e-mail n’a pas pu être envoyé. Réessayez dans un instant.',

@@ -8,6 +8,8 @@ export const problems: typeof english = {
     bad_code: 'De code heeft zes cijfers.',
     bad_address: 'Typ het adres van de server, zoals paleis.example.com.',
     bad_date: 'Die datum kennen we niet. Schrijf bijvoorbeeld 1962, juli 1962 of 14 juli 1962.',
+    bad_year: 'Schrijf een jaar dat al begonnen is, met vier cijfers, zoals 1938.',
+    years_reversed: 'Dit ligt vóór het geboortejaar.',
     unclear_order:
       'Beide getallen kunnen de maand zijn. Schrijf de maand voluit, zoals 3 april 1962.',
     unclear_century: 'Schrijf het jaar met vier cijfers, zoals 1962.',
@@ -41,6 +43,15 @@ export const problems: typeof english = {
     file_damaged: 'Dit bestand is beschadigd of onvolledig. Probeer een andere kopie.',
     file_too_long: 'Dit duurt te lang. Een video mag 5 minuten duren, een spraakbericht 10.',
     too_many_pixels: 'Deze foto heeft te veel pixels. Kies een kleinere kopie.',
+    years_reversed: 'Het jaar van overlijden ligt vóór het geboortejaar.',
+    too_many_people:
+      'Dat zijn te veel personen. Een herinnering kan er 100 noemen en een paleis 2000.',
+    relation_self: 'Niemand kan familie of vriend van zichzelf zijn.',
+    relation_cycle:
+      'Dan zou iemand zijn eigen voorouder zijn. Kijk na wie de ouder is en wie het kind.',
+    relation_conflict:
+      'Ze zijn al familie op een manier die dit uitsluit. Haal die band eerst weg.',
+    portrait_not_photo: 'Een portret moet een foto zijn. Kies een ander bestand.',
     rate_limited: 'Dat waren veel pogingen. Wacht een paar minuten en probeer het opnieuw.',
     internal: 'Er ging bij ons iets mis. Probeer het opnieuw.',
     mail_failed: 'De e-mail kon niet worden verstuurd. Probeer het zo opnieuw.',
