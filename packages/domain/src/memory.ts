@@ -83,6 +83,8 @@ export const uploadIntentInput = z.object({
   type: z.enum(['photo', 'video', 'voice']),
   bytes: z.int().min(0),
   fileName: z.string().max(1024),
+  /** Makes it repeatable: while its upload is open, the same id gives that upload again. */
+  requestId: idField.optional(),
 });
 export type UploadType = z.infer<typeof uploadIntentInput>['type'];
 export const uploadIntentSchema = z.object({ uploadId: idField, uploadUrl: z.string() });

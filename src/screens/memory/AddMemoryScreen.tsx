@@ -135,6 +135,7 @@ function NewMemoryForm({ site, kept, route, navigation }: FormProps): ReactEleme
       onSettled={forgetDraft}
     >
       <DraftFields
+        palaceId={site.palace.id}
         control={control}
         dateHint={`${t('form.dateHint')} ${t('form.dateOfPhoto')}`}
         thumbnail={<FileThumbnail file={file} />}

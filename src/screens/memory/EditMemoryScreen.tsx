@@ -147,6 +147,8 @@ function EditForm({ latest, kept, refetch, onDone }: FormProps): ReactElement {
       onSettled={forgetDraft}
     >
       <DraftFields
+        palaceId={start.palaceId}
+        people={start.people}
         control={control}
         dateHint={t('form.dateHint')}
         thumbnail={
