@@ -1,7 +1,8 @@
 import BlobUtil, { type FetchBlobResponse } from 'react-native-blob-util';
 
-import { PART_BYTES, type Refusal, type Transfer } from './files';
+import { PART_BYTES, type Refusal } from './files';
 import { pathOf, scratchPath } from './local-files';
+import type { StoppableTransfer } from './upload-types';
 
 function offsetOf(reply: FetchBlobResponse): number {
   const headers: [string, string][] = Object.entries(reply.info().headers);
@@ -17,13 +18,15 @@ export async function sendFile({
   url,
   headers,
   onProgress,
-}: Transfer): Promise<Refusal | null> {
+  signal,
+}: StoppableTransfer): Promise<Refusal | null> {
   const path = pathOf(file.uri);
   const part = scratchPath('part');
   const tus = { ...headers, 'Tus-Resumable': '1.0.0' };
 
   let reply = await BlobUtil.fetch('HEAD', url, tus);
   while (reply.info().status < 300 && offsetOf(reply) < file.bytes) {
+    if (signal.aborted) throw new Error('Stopped');
     const offset = offsetOf(reply);
     await BlobUtil.fs.slice(path, part, offset, Math.min(offset + PART_BYTES, file.bytes));
     try {

@@ -15,7 +15,7 @@ export const binQuery: Query<DeletedMemory[]> = {
   queryFn: () => requestJson('GET', '/deleted-memories'),
 };
 
-const refreshBin = (): Promise<void> =>
+export const refreshBin = (): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: binQuery.queryKey });
 
 /** Kept and released like any other picture. */

@@ -6,7 +6,6 @@ import { requestJson, route } from './request';
 
 /** A memory shows in its room, in a corridor, in the counts and in the storage meter. */
 export async function refreshWalls(): Promise<void> {
-  queryClient.removeQueries({ queryKey: ROOM_MEMORIES_KEY, type: 'inactive' });
   await Promise.all(
     [ROOM_MEMORIES_KEY, palacesQuery.queryKey, meQuery.queryKey].map(queryKey =>
       queryClient.invalidateQueries({ queryKey }),

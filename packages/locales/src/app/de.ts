@@ -1,6 +1,6 @@
 import { arranging } from '../arranging/de';
 import { people } from '../people/de';
-import { queue } from '../queue/de';
+import { deviceProblems, queue } from '../queue/de';
 import { shoebox } from '../shoebox/de';
 import { offline } from '../offline/de';
 import { problems } from '../problems/de';
@@ -17,6 +17,7 @@ export const app: typeof english = {
   ...queue,
   ...shoebox,
   ...offline,
+  problem: { ...problems.problem, ...deviceProblems },
   common: {
     product: 'Family Memory Palace',
     back: 'Zurück',

@@ -1,6 +1,6 @@
 import { arranging } from '../arranging/en';
 import { people } from '../people/en';
-import { queue } from '../queue/en';
+import { deviceProblems, queue } from '../queue/en';
 import { shoebox } from '../shoebox/en';
 import { offline } from '../offline/en';
 import { problems } from '../problems/en';
@@ -16,6 +16,7 @@ export const app = {
   ...queue,
   ...shoebox,
   ...offline,
+  problem: { ...problems.problem, ...deviceProblems },
   common: {
     product: 'Family Memory Palace',
     back: 'Back',

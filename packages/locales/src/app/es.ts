@@ -1,6 +1,6 @@
 import { arranging } from '../arranging/es';
 import { people } from '../people/es';
-import { queue } from '../queue/es';
+import { deviceProblems, queue } from '../queue/es';
 import { shoebox } from '../shoebox/es';
 import { offline } from '../offline/es';
 import { problems } from '../problems/es';
@@ -17,6 +17,7 @@ export const app: typeof english = {
   ...queue,
   ...shoebox,
   ...offline,
+  problem: { ...problems.problem, ...deviceProblems },
   common: {
     product: 'Family Memory Palace',
     back: 'Volver',

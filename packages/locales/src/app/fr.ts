@@ -1,6 +1,6 @@
 import { arranging } from '../arranging/fr';
 import { people } from '../people/fr';
-import { queue } from '../queue/fr';
+import { deviceProblems, queue } from '../queue/fr';
 import { shoebox } from '../shoebox/fr';
 import { offline } from '../offline/fr';
 import { problems } from '../problems/fr';
@@ -17,6 +17,7 @@ export const app: typeof english = {
   ...queue,
   ...shoebox,
   ...offline,
+  problem: { ...problems.problem, ...deviceProblems },
   common: {
     product: 'Family Memory Palace',
     back: 'Retour',

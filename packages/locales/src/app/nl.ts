@@ -1,6 +1,6 @@
 import { arranging } from '../arranging/nl';
 import { people } from '../people/nl';
-import { queue } from '../queue/nl';
+import { deviceProblems, queue } from '../queue/nl';
 import { shoebox } from '../shoebox/nl';
 import { offline } from '../offline/nl';
 import { problems } from '../problems/nl';
@@ -17,6 +17,7 @@ export const app: typeof english = {
   ...queue,
   ...shoebox,
   ...offline,
+  problem: { ...problems.problem, ...deviceProblems },
   common: {
     product: 'Family Memory Palace',
     back: 'Terug',

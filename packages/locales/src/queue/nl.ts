@@ -1,3 +1,48 @@
-import type { queue as english } from './en';
+import type * as english from './en';
 
-export const queue: typeof english = {};
+export const deviceProblems: typeof english.deviceProblems = {
+  device_full:
+    'Dit apparaat kon het niet bewaren, waarschijnlijk omdat de opslag vol is. Maak wat ruimte en probeer het opnieuw. Er is niets verloren gegaan.',
+  file_lost: 'Dit apparaat heeft het bestand niet meer. Bewerk de herinnering en kies het opnieuw.',
+};
+
+export const queue: typeof english.queue = {
+  queue: {
+    title: 'Wacht op uploaden',
+    held: 'Vraagt uw aandacht',
+    sending: 'Uploaden: {{percent}}%',
+    change: 'Wijzigingen wachten op uploaden',
+    deletion: 'Wacht op verwijderen',
+    count_one: '{{count}} wacht op uploaden',
+    count_other: '{{count}} wachten op uploaden',
+    heldCount_one: '{{count}} vraagt uw aandacht',
+    heldCount_other: '{{count}} vragen uw aandacht',
+    safe: 'Deze zijn op dit apparaat bewaard en worden vanzelf geüpload zolang de app open is.',
+    stalled:
+      'Het paleis is nu even niet bereikbaar. Er gaat niets verloren: het gaat vanzelf verder.',
+    tryNow: 'Nu proberen',
+    retryAll: 'Alles opnieuw proberen',
+    emptyTitle: 'Er wacht niets',
+    emptyText: 'Alles wat u hebt bewaard, is in het paleis.',
+    move: 'Naar een andere kamer',
+    saveFile: 'Bestand op dit apparaat opslaan',
+    saveVoice: 'Opname op dit apparaat opslaan',
+    discard: 'Weggooien',
+    discardQuestion: '‘{{title}}’ weggooien?',
+    discardNew:
+      'Dit is nog niet in het paleis en kan dus niet worden teruggezet. Het verhaal en de opname verdwijnen ook.',
+    discardChange: 'Uw wijzigingen gaan verloren. De herinnering blijft zoals ze in het paleis is.',
+    discardConfirm: 'Ja, weggooien',
+    clash: 'Deze herinnering is gewijzigd terwijl u schreef. Uw tekst is er nog.',
+    compare: 'Vergelijken en kiezen',
+    mine: 'Uw versie',
+    theirs: 'De andere versie',
+    signOutQuestion: 'Nog niet alles is geüpload',
+    signOutText:
+      'Wat nog wacht, kan op dit apparaat blijven en wordt geüpload als u zich hier weer aanmeldt. Als u het weggooit, is het verloren.',
+    signOutKeep: 'Bewaren en afmelden',
+    signOutDiscard: 'Weggooien en afmelden',
+    saveAndNext: 'Bewaren en volgende',
+    skip: 'Overslaan',
+  },
+};

@@ -1,0 +1,3 @@
+import type { Transfer } from './files';
+
+export type StoppableTransfer = Transfer & { signal: AbortSignal };
