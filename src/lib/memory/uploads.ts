@@ -29,7 +29,13 @@ async function transfer(
   const { address, headers } = await connection();
   // The server may be known by another name here than it knows itself by.
   const url = address + uploadUrl.replace(/^https?:\/\/[^/]+/, '');
-  return sendFile({ file, url, headers: headers ?? {}, onProgress }).catch(unreachable);
+  return sendFile({
+    file,
+    url,
+    headers: headers ?? {},
+    onProgress,
+    signal: new AbortController().signal,
+  }).catch(unreachable);
 }
 
 /** The files of one draft on their way to the server. Each try goes on where the last stopped. */

@@ -24,7 +24,7 @@ export const queue: typeof english.queue = {
     retryAll: 'Tout réessayer',
     emptyTitle: 'Rien n’est en attente',
     emptyText: 'Tout ce que vous avez enregistré est dans le palais.',
-    move: 'Déplacer dans une autre pièce',
+    move: 'Déplacer dans une autre salle',
     saveFile: 'Enregistrer le fichier sur cet appareil',
     saveVoice: 'Enregistrer la note vocale sur cet appareil',
     discard: 'Abandonner',

@@ -39,9 +39,9 @@ export const queue: typeof english.queue = {
     theirs: 'De andere versie',
     signOutQuestion: 'Nog niet alles is geüpload',
     signOutText:
-      'Wat nog wacht, kan op dit apparaat blijven en wordt geüpload als u zich hier weer aanmeldt. Als u het weggooit, is het verloren.',
-    signOutKeep: 'Bewaren en afmelden',
-    signOutDiscard: 'Weggooien en afmelden',
+      'Wat nog wacht, kan op dit apparaat blijven en wordt geüpload als u hier weer inlogt. Als u het weggooit, is het verloren.',
+    signOutKeep: 'Bewaren en uitloggen',
+    signOutDiscard: 'Weggooien en uitloggen',
     saveAndNext: 'Bewaren en volgende',
     skip: 'Overslaan',
   },
