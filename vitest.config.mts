@@ -5,7 +5,7 @@ const TIMEOUT_MS = 120_000;
 
 export default defineConfig({
   test: {
-    include: ['{server,packages,scripts,bench}/**/*.test.ts'],
+    include: ['{server,packages,scripts,bench,src}/**/*.test.ts'],
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
   },

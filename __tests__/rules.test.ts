@@ -55,7 +55,7 @@ test('a tour lingers at each memory, goes round once, and can be stopped', () =>
 
   const tour = start();
   for (const seen of ['c', 'ca', 'cab']) {
-    tour.arrived();
+    tour.linger();
     jest.advanceTimersByTime(DWELL_MS - 1);
     expect(visited.join('')).toBe(seen);
     jest.advanceTimersByTime(1);
@@ -63,7 +63,7 @@ test('a tour lingers at each memory, goes round once, and can be stopped', () =>
   expect(onEnd).toHaveBeenCalledTimes(1);
 
   const stopped = start();
-  stopped.arrived();
+  stopped.linger();
   stopped.stop();
   jest.runAllTimers();
   expect(visited.join('')).toBe('cabc');

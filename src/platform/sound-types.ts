@@ -19,6 +19,14 @@ export interface VideoViewProps {
   onFail: () => void;
 }
 
+export interface SilentVideoProps {
+  source: MediaSource;
+  /** A 4 × 4 transform about its middle. */
+  matrix: number[];
+  /** It has ended or cannot be played, and the poster beneath should show again. */
+  onOver: () => void;
+}
+
 export interface SoundHandle {
   seek: (seconds: number) => void;
 }

@@ -1,8 +1,9 @@
-import type { Stop } from '@palace/scene/protocol';
+import type { Stop, Studied } from '@palace/scene/protocol';
 import { create } from 'zustand';
 
 interface WalkState {
   facing: Stop | null;
+  studied: Studied | null;
   isTouring: boolean;
   /** The visitor has moved by their own hand. */
   hasMoved: boolean;
@@ -13,6 +14,7 @@ interface WalkState {
 /** Kept out of the walk's screen, so that a change redraws only the control that shows it. */
 export const useWalk = create<WalkState>(() => ({
   facing: null,
+  studied: null,
   isTouring: false,
   hasMoved: false,
   awaitedMemoryId: null,

@@ -17,6 +17,8 @@ export interface Exhibit {
   picture: string;
   /** Shows the play badge. */
   playable: boolean;
+  /** A few words on a tag, such as that it has yet to be uploaded. */
+  notice?: string;
 }
 
 export interface Door {
@@ -80,6 +82,13 @@ export interface Pose {
   zoom: number;
 }
 
+/** The picture that the visitor has stopped before, so that the host can lay a video or a story by it. */
+export interface Studied {
+  exhibitId: string;
+  /** In CSS pixels from the scene's top left: bottom left, bottom right, top right, top left. */
+  corners: [x: number, y: number][];
+}
+
 export type Arrival =
   | { at: 'entrance' }
   /** Facing it. */
@@ -106,7 +115,7 @@ export type SceneCommand =
   | { type: 'show'; space: Space; arrival?: Arrival }
   /** Readies a space that may be shown next, and asks for its pictures. */
   | { type: 'prepare'; space: Space }
-  /** A same-origin, blob or data URL; null if the picture cannot be had now. */
+  /** A same-origin, blob or data URL; null if the picture cannot be had now, which shows its title on a card. */
   | { type: 'picture'; picture: string; size: PictureSize; url: string | null }
   /** Glides there, and ends with `arrived`. */
   | { type: 'go-to'; stop: Stop }
@@ -134,6 +143,8 @@ export type SceneEvent =
   | { type: 'touched' }
   /** Where the visitor stopped, for coming back to. */
   | { type: 'rested'; spaceId: string; pose: Pose }
+  /** Null as soon as those corners no longer hold. */
+  | { type: 'studying'; studied: Studied | null }
   /** The picture is final, and nothing more is drawn until something changes. */
   | { type: 'settled'; spaceId: string }
   /** The scene is dead. The host may mount a new one. */

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMediaSource } from '@/hooks/use-media-source';
-import { playableSize } from '@/lib/api/pictures';
-import { route } from '@/lib/api/request';
+import { voicePath } from '@/lib/api/voices';
 
 import { Notice } from '../ui/notice';
 import { VoicePlayer } from './VoicePlayer';
@@ -12,10 +11,8 @@ import { VoicePlayer } from './VoicePlayer';
 /** The voice note that a memory has on the server. */
 export function SavedVoice({ memory }: { memory: Memory }): ReactElement | null {
   const { t } = useTranslation();
-  const { id, version, voiceStatus, voiceSeconds } = memory;
-  const source = useMediaSource(
-    route`/memories/${id}/voice?size=${playableSize(voiceStatus)}&v=${String(version)}`,
-  );
+  const { voiceStatus, voiceSeconds } = memory;
+  const source = useMediaSource(voicePath(memory));
   if (voiceStatus === 'preparing') return <Notice text={t('voice.preparing')} />;
   if (voiceStatus === 'failed') return <Notice text={t('voice.cannotPlay')} />;
   return source ? (

@@ -1,15 +1,20 @@
 import type { SceneEvent, SceneSettings, Space, Stop } from '@palace/scene/protocol';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { lazy, type ReactElement, Suspense, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import type { Visit } from '@/hooks/use-spaces';
 import type { Director } from '@/lib/walk/director';
 import { exhibitsOf } from '@/lib/walk/spaces';
-import { Tour } from '@/lib/walk/tour';
 import { SceneView } from '@/platform/SceneView';
 import type { ScenePort } from '@/platform/scene-view-props';
 import { stopTour, takeControl, useWalk } from '@/stores/walk';
+
+import { TourGuide, type TourGuideHandle } from './TourGuide';
+
+const StudiedMemory = lazy(async () => ({
+  default: (await import('./StudiedMemory')).StudiedMemory,
+}));
 
 export type SceneFailure = Extract<SceneEvent, { type: 'failed' }>['reason'];
 
@@ -34,13 +39,18 @@ export function SceneStage({
   joystick,
 }: Props): ReactElement {
   const port = useRef<ScenePort>(null);
-  const tour = useRef<Tour>(null);
+  const guide = useRef<TourGuideHandle>(null);
   // A count, because a WebView may start its page again by itself.
   const [starts, setStarts] = useState(0);
   const reducedMotion = useReducedMotion();
   const awaitedId = useWalk(walk => walk.awaitedMemoryId);
-  const isTouring = useWalk(walk => walk.isTouring);
+  const studied = useWalk(walk => walk.studied);
   const spaceId = visit?.space.id;
+  const hungIds = visit?.memories.map(({ id }) => id).join();
+  const studiedMemory =
+    active && visit?.space.kind === 'room'
+      ? visit.memories.find(({ id }) => id === studied?.exhibitId)
+      : undefined;
 
   useEffect(() => () => director.attach(null), [director]);
 
@@ -56,7 +66,7 @@ export function SceneStage({
     useWalk.setState({ facing: null });
   }, [spaceId]);
 
-  useEffect(() => stopTour, [active, visit]);
+  useEffect(() => stopTour, [active, spaceId, hungIds]);
 
   useEffect(() => {
     if (starts === 0 || !visit) return;
@@ -64,21 +74,6 @@ export function SceneStage({
     director.show(visit.space, visit.site.room?.coverMemoryId, awaited?.id);
     if (awaited) useWalk.setState({ awaitedMemoryId: null });
   }, [director, starts, visit, active, awaitedId]);
-
-  const startTour = useEffectEvent(
-    () =>
-      new Tour(
-        visit ? exhibitsOf(visit.space) : [],
-        useWalk.getState().facing,
-        command => director.send(command),
-        stopTour,
-      ),
-  );
-  useEffect(() => {
-    if (!isTouring || starts === 0) return;
-    const started = (tour.current = startTour());
-    return () => started.stop();
-  }, [isTouring, starts]);
 
   async function prepare(doorId: string): Promise<void> {
     const space = await fetchAhead(doorId);
@@ -88,6 +83,7 @@ export function SceneStage({
   function handleEvent(event: SceneEvent): void {
     switch (event.type) {
       case 'ready':
+        useWalk.setState({ studied: null });
         director.attach(command => port.current?.send(command));
         return setStarts(count => count + 1);
       case 'need-pictures':
@@ -102,7 +98,9 @@ export function SceneStage({
       case 'facing':
         return useWalk.setState({ facing: event.stop });
       case 'arrived':
-        return tour.current?.arrived();
+        return guide.current?.arrived(event.stop);
+      case 'studying':
+        return useWalk.setState({ studied: event.studied });
       case 'chosen':
         return active ? onChosen(event.stop) : undefined;
       case 'touched':
@@ -115,8 +113,16 @@ export function SceneStage({
   }
 
   return (
-    <View className="absolute inset-0 bg-stage">
+    <View className="absolute inset-0 overflow-hidden bg-stage">
       <SceneView ref={port} onEvent={handleEvent} />
+      {starts > 0 && visit && (
+        <TourGuide key={starts} ref={guide} director={director} visit={visit} />
+      )}
+      {studied && studiedMemory && (
+        <Suspense>
+          <StudiedMemory key={studiedMemory.id} memory={studiedMemory} corners={studied.corners} />
+        </Suspense>
+      )}
     </View>
   );
 }

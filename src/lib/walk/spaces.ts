@@ -3,6 +3,7 @@ import type { WingTexts } from '@palace/locales';
 import type { Arrival, Door, Exhibit, RoomSpace, Space, Stop } from '@palace/scene/protocol';
 
 import { corridorOf, idOf, roomsOf, type Site, titleOf } from '../palace/sites';
+import type { Hung } from '../queue/types';
 
 /** Every other door has the id of the space behind it. */
 export const ADD_DOOR_ID = 'add';
@@ -11,6 +12,7 @@ export interface SpaceWords {
   hall: string;
   addWing: string;
   addRoom: string;
+  notices?: Record<NonNullable<Hung['waiting']>, string>;
   wings: WingTexts;
 }
 
@@ -22,8 +24,8 @@ export function readPictureName(name: string): { memoryId: string; version: numb
   return { memoryId, version: Number(version) };
 }
 
-function exhibitOf(memory: Memory, slot: number): Exhibit {
-  const { id, displayForm, title, width, height, mediaType } = memory;
+function exhibitOf(memory: Hung, slot: number, { notices }: SpaceWords): Exhibit {
+  const { id, displayForm, title, width, height, mediaType, waiting } = memory;
   return {
     id,
     slot,
@@ -33,13 +35,14 @@ function exhibitOf(memory: Memory, slot: number): Exhibit {
     height,
     picture: pictureNameOf(memory),
     playable: mediaType === 'video',
+    notice: waiting && notices?.[waiting],
   };
 }
 
 /** What the scene is told to show for a site. */
 export function spaceOf(
   site: Site,
-  memories: readonly Memory[],
+  memories: readonly Hung[],
   userId: string,
   words: SpaceWords,
 ): Space {
@@ -61,7 +64,7 @@ export function spaceOf(
       ...named,
       kind: 'corridor',
       theme: wing.theme,
-      exhibits: memories.map(exhibitOf),
+      exhibits: memories.map((memory, slot) => exhibitOf(memory, slot, words)),
       doors: roomsOf(wing).map(({ id, title }) => ({ id, sign: title })),
       exit: { id: palace.id, sign: words.hall },
       addDoor: addDoor(words.addRoom),
@@ -76,7 +79,7 @@ export function spaceOf(
     theme: wing.theme,
     dressing: room.dressing,
     exhibits: memories
-      .map(memory => exhibitOf(memory, memory.slotIndex))
+      .map(memory => exhibitOf(memory, memory.slotIndex, words))
       .sort((a, b) => a.slot - b.slot),
     exit: { id: corridorOf(wing).id, sign: wing.title },
     canHang: mayHang(room.role),

@@ -1,6 +1,7 @@
 import type { Exhibit, SceneCommand, Stop } from '@palace/scene/protocol';
 
 export const DWELL_MS = 6000;
+export const AFTER_VOICE_MS = 2000;
 
 /** Walks once past every exhibit, from the one that is faced, and lingers at each. */
 export class Tour {
@@ -21,9 +22,10 @@ export class Tour {
     this.moveOn();
   }
 
-  arrived(): void {
+  /** Called on arriving, and again as a voice goes on, so a voice that stalls never holds it up. */
+  linger(ms = DWELL_MS): void {
     clearTimeout(this.timer);
-    if (!this.isOver) this.timer = setTimeout(() => this.moveOn(), DWELL_MS);
+    if (!this.isOver) this.timer = setTimeout(() => this.moveOn(), ms);
   }
 
   stop(): void {

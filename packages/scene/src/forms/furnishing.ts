@@ -20,7 +20,7 @@ export interface Label {
   text: string;
   corners: Corners;
   ink: string;
-  voice: 'caption' | 'sign' | 'prompt';
+  voice: 'caption' | 'sign' | 'prompt' | 'notice' | 'card';
 }
 
 /** A drawn sign that needs no language. */
@@ -43,6 +43,8 @@ export interface Wash {
   spill?: Vec3;
 }
 
+const NOTICE = { width: 0.64, height: 0.11 };
+
 /** All that is put into a building and is not baked: exhibits, doors and lettering. */
 export class Furnishing {
   readonly kit = new Kit();
@@ -62,6 +64,7 @@ export class Furnishing {
     spread = false,
   ): void {
     this.prints.push({ exhibit, corners: this.kit.corners(centre, width, height, up), spread });
+    this.addNotice(exhibit, add(add(centre, [0, 0, 0.06]), up, height / 2), up);
     if (!exhibit.playable) return;
     const size = Math.min(width, height) * 0.2;
     const corner = add(
@@ -74,6 +77,12 @@ export class Furnishing {
       corners: this.kit.corners(corner, size, size, up),
       ink: '#fff',
     });
+  }
+
+  addNotice({ notice }: Exhibit, centre: Vec3, up = UP): void {
+    if (!notice) return;
+    const corners = this.kit.corners(centre, NOTICE.width, NOTICE.height, up);
+    this.labels.push({ text: notice, corners, ink: '#fff', voice: 'notice' });
   }
 }
 

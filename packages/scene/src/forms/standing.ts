@@ -25,6 +25,7 @@ export const orb: FormBuilder = (into, exhibit, width, style) => {
   style.orbStand(into.kit);
   footShadow(into, 0.27);
   into.orbs.push({ exhibit, centre: toWorld(into.kit.frame, [0, centre, 0.27]), radius });
+  into.addNotice(exhibit, [0, centre + radius + 0.08, 0.27]);
   captionPlate(into, exhibit, PLATE_HEIGHT, PLATE_OUT, style);
   return { halfWidth: radius, halfHeight: radius, centre };
 };

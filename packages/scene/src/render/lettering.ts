@@ -1,16 +1,22 @@
-import type { Label } from '../forms/furnishing';
+import { fitWithin, type Label } from '../forms/furnishing';
+import type { Size } from '../kit/chart';
 import { distance } from '../kit/maths';
-import type { SheetItem } from './sheet';
+import type { Exhibit } from '../protocol';
+import { SHEET_PADDING, type SheetItem } from './sheet';
 
 const TYPEFACE = 'Georgia, "Noto Serif", "Liberation Serif", serif';
 const LINE_HEIGHT = 1.12;
-/** Sizes are shares of the label's height. */
+/** Sizes are shares of the label's height, and `measure` is the share of it that text may fill. */
 const VOICES = {
-  caption: { style: '600', largest: 0.6, lines: 2, pixelsPerMetre: 760 },
-  sign: { style: '500', largest: 0.7, lines: 2, pixelsPerMetre: 340 },
-  prompt: { style: 'italic 500', largest: 0.3, lines: 4, pixelsPerMetre: 520 },
+  caption: { style: '600', largest: 0.6, lines: 2, measure: 1, pixelsPerMetre: 760 },
+  sign: { style: '500', largest: 0.7, lines: 2, measure: 1, pixelsPerMetre: 340 },
+  prompt: { style: 'italic 500', largest: 0.3, lines: 4, measure: 1, pixelsPerMetre: 520 },
+  notice: { style: '600', largest: 0.56, lines: 1, measure: 0.88, pixelsPerMetre: 760 },
+  card: { style: 'italic 500', largest: 0.17, lines: 4, measure: 0.7, pixelsPerMetre: 520 },
 };
 const MAX_WIDTH_PX = 1280;
+const NOTICE_GROUND = '#2b2118e6';
+const CARD = { paper: '#f3ead6', rule: '#b39a6b', ink: '#4a3823' };
 
 const letters = (text: string): string[] =>
   Array.from(new Intl.Segmenter().segment(text), ({ segment }) => segment);
@@ -59,33 +65,74 @@ export function fitText(
   return { size: smallest, lines };
 }
 
-export function labelItem({ text, corners, ink, voice }: Label): SheetItem {
-  const { style, largest, lines: maxLines, pixelsPerMetre } = VOICES[voice];
+function letter(
+  canvas: CanvasRenderingContext2D,
+  { text, ink, voice }: Omit<Label, 'corners'>,
+  { width, height }: Size,
+): void {
+  const { style, largest, lines: maxLines, measure } = VOICES[voice];
+  const setSize = (size: number) => (canvas.font = `${style} ${size}px ${TYPEFACE}`);
+  setSize(100);
+  const { size, lines } = fitText(
+    text,
+    {
+      width: width * measure,
+      height: height * measure,
+      largest: height * largest,
+      lines: maxLines,
+    },
+    (line, at) => (canvas.measureText(line).width * at) / 100,
+  );
+  setSize(size);
+  Object.assign(canvas, { fillStyle: ink, textAlign: 'center', textBaseline: 'middle' });
+  lines.forEach((line, i) =>
+    canvas.fillText(
+      line,
+      width / 2,
+      height / 2 + (i - (lines.length - 1) / 2 + 0.05) * size * LINE_HEIGHT,
+      width,
+    ),
+  );
+}
+
+export function labelItem(label: Label): SheetItem {
+  const { text, corners, ink, voice } = label;
   const [wide, high] = [distance(corners[0], corners[1]), distance(corners[1], corners[2])];
-  const width = Math.min(MAX_WIDTH_PX, Math.round(wide * pixelsPerMetre));
+  const width = Math.min(MAX_WIDTH_PX, Math.round(wide * VOICES[voice].pixelsPerMetre));
   const height = Math.round((width * high) / wide);
   return {
     key: `${voice} ${ink} ${width} ${height} ${text}`,
     width,
     height,
     draw(canvas) {
-      const setSize = (size: number) => (canvas.font = `${style} ${size}px ${TYPEFACE}`);
-      setSize(100);
-      const { size, lines } = fitText(
-        text,
-        { width, height, largest: height * largest, lines: maxLines },
-        (line, at) => (canvas.measureText(line).width * at) / 100,
+      if (voice === 'notice') {
+        Object.assign(canvas, { strokeStyle: NOTICE_GROUND, lineCap: 'round', lineWidth: height });
+        canvas.stroke(new Path2D(`M${height / 2} ${height / 2}H${width - height / 2}`));
+      }
+      letter(canvas, label, { width, height });
+    },
+  };
+}
+
+/** Stands in for a picture that cannot be had. */
+export function titleCardItem(exhibit: Exhibit, side: number): SheetItem {
+  const [width, height] = fitWithin(exhibit, side, side).map(Math.ceil);
+  const inset = Math.min(width, height) * 0.05;
+  return {
+    key: exhibit.picture,
+    source: `card ${exhibit.caption}`,
+    width,
+    height,
+    draw(canvas) {
+      Object.assign(canvas, { fillStyle: CARD.paper, strokeStyle: CARD.rule, lineWidth: 1.5 });
+      canvas.fillRect(
+        -SHEET_PADDING,
+        -SHEET_PADDING,
+        width + 2 * SHEET_PADDING,
+        height + 2 * SHEET_PADDING,
       );
-      setSize(size);
-      Object.assign(canvas, { fillStyle: ink, textAlign: 'center', textBaseline: 'middle' });
-      lines.forEach((line, i) =>
-        canvas.fillText(
-          line,
-          width / 2,
-          height / 2 + (i - (lines.length - 1) / 2 + 0.05) * size * LINE_HEIGHT,
-          width,
-        ),
-      );
+      canvas.strokeRect(inset, inset, width - 2 * inset, height - 2 * inset);
+      letter(canvas, { text: exhibit.caption, ink: CARD.ink, voice: 'card' }, { width, height });
     },
   };
 }

@@ -7,6 +7,8 @@ import { filtered } from './textures';
 
 export interface SheetItem extends Size {
   key: string;
+  /** What it is drawn from, where that can change under one key. */
+  source?: string;
   /** With the origin at the item's top left. It may spill over its edges by SHEET_PADDING. */
   draw(canvas: CanvasRenderingContext2D): void;
 }

@@ -1,4 +1,4 @@
-import type { SceneEvent, SceneSettings } from '../protocol';
+import type { SceneEvent, SceneSettings, Studied } from '../protocol';
 import { Resolution } from '../render/resolution';
 import type { Screen } from '../render/screen';
 import type { Steering } from '../walk/walker';
@@ -12,6 +12,9 @@ const PATIENCE_MS = 500;
 const LONGEST_FRAME_MS = 200;
 /** While walking, one frame in this many also polishes. */
 const POLISH_EVERY = 4;
+
+const isSame = (a: Studied | null, b: Studied | null): boolean =>
+  JSON.stringify(a) === JSON.stringify(b);
 
 export interface PacerHost {
   visit: Visit | null;
@@ -36,6 +39,7 @@ export class Pacer {
   private wallChangedAt: number | null = null;
   private shownOwed = false;
   private restingOnScreen = false;
+  private studied: Studied | null = null;
 
   constructor(private readonly host: PacerHost, private readonly screen: Screen) {}
 
@@ -103,6 +107,12 @@ export class Pacer {
       this.timer = setTimeout(() => this.guarded(visit => this.idle(visit)), ms);
   }
 
+  private study(studied: Studied | null): void {
+    if (isSame(studied, this.studied)) return;
+    this.studied = studied;
+    this.host.emit({ type: 'studying', studied });
+  }
+
   private frame(visit: Visit, now: number): void {
     const elapsed = this.moving ? now - this.lastFrameAt : 1000 / 60;
     const moved = visit.walker.advance(
@@ -128,6 +138,7 @@ export class Pacer {
       visit.drawWalking(this.scale);
       this.stale = this.restingOnScreen = false;
       this.stoppedAt = performance.now();
+      if (this.studied && !isSame(this.studied, visit.studied())) this.study(null);
     }
     if (this.shownOwed && complete) {
       this.shownOwed = false;
@@ -158,6 +169,7 @@ export class Pacer {
       visit.drawResting();
       this.restingOnScreen = true;
       this.host.emit({ type: 'rested', spaceId, pose });
+      this.study(visit.studied());
     }
     if (!sharp || this.shownOwed) return;
     this.host.emit({ type: 'settled', spaceId });

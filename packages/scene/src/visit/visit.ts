@@ -1,6 +1,7 @@
 import { furnish } from '../forms/furnish';
 import type { Furnishing } from '../forms/furnishing';
-import type { Arrival, Pose, Space } from '../protocol';
+import type { Arrival, Exhibit, Pose, Space, Studied } from '../protocol';
+import { titleCardItem } from '../render/lettering';
 import { Lens } from '../render/lens';
 import type { Screen } from '../render/screen';
 import { pictureItem, type SheetItem } from '../render/sheet';
@@ -12,8 +13,10 @@ import type { Pictures } from './pictures';
 import { sharpCopies, SIDE_PX, type SharpCopy } from './sharpness';
 import type { Site } from './yard';
 
+const exhibitsOf = (space: Space): Exhibit[] => (space.kind === 'hall' ? [] : space.exhibits);
 export const picturesOf = (space: Space): string[] =>
-  space.kind === 'hall' ? [] : space.exhibits.map(exhibit => exhibit.picture);
+  exhibitsOf(space).map(({ picture }) => picture);
+const LEAST_DEPTH = 0.2;
 const isMisty = ({ gallery }: Plan): boolean => (gallery?.bays ?? 0) > MAX_BUILT_BAYS;
 
 /** A stay in one building: the visitor, the stage, and the pictures on its walls. */
@@ -25,6 +28,7 @@ export class Visit {
   private furnishedFrom = 0;
   /** Names what each sheet holds, to tell when it must be painted again. */
   private readonly painted = { wall: '', sharp: '' };
+  private readonly lastPictures = new Map<string, string>();
 
   constructor(
     public plan: Plan,
@@ -70,11 +74,27 @@ export class Visit {
   }
 
   hangWallPictures(): void {
-    const items = [...new Set(picturesOf(this.plan.space))].flatMap(picture => {
-      const bitmap = this.pictures.get(picture, 'wall');
-      return bitmap ? [pictureItem(picture, bitmap, SIDE_PX.wall)] : [];
-    });
-    this.paintIfChanged('wall', items);
+    this.paintIfChanged(
+      'wall',
+      exhibitsOf(this.plan.space).flatMap(exhibit => this.wallItem(exhibit) ?? []),
+    );
+  }
+
+  studied(): Studied | null {
+    const stop = this.walker.facing?.stop;
+    const print = this.furnishing.prints.find(
+      ({ exhibit }) => stop?.kind === 'exhibit' && exhibit.id === stop.id,
+    );
+    const lens = this.lensInBuilding(this.walker.pose);
+    if (!print || print.corners.some(corner => lens.depthOf(corner) < LEAST_DEPTH)) return null;
+    const { width, height } = this.screen.size;
+    return {
+      exhibitId: print.exhibit.id,
+      corners: print.corners.map(corner => {
+        const [x, y] = lens.onScreen(corner);
+        return [x * width, y * height];
+      }),
+    };
   }
 
   /** Asks for sharp copies of what is large on screen from a pose. */
@@ -138,8 +158,18 @@ export class Visit {
     this.stage.display.furnish(this.furnishing);
   }
 
+  /** While an exhibit's new picture is on its way, its last one stays up. */
+  private wallItem(exhibit: Exhibit): SheetItem | undefined {
+    const bitmap = this.pictures.get(exhibit.picture, 'wall');
+    if (bitmap === null) return titleCardItem(exhibit, SIDE_PX.wall);
+    if (bitmap) this.lastPictures.set(exhibit.id, exhibit.picture);
+    const source = this.lastPictures.get(exhibit.id);
+    const shown = source && this.pictures.get(source, 'wall');
+    return shown ? { ...pictureItem(exhibit.picture, shown, SIDE_PX.wall), source } : undefined;
+  }
+
   private paintIfChanged(sheet: keyof Visit['painted'], items: SheetItem[]): boolean {
-    const contents = items.map(({ key, width }) => `${key} ${width}`).join();
+    const contents = items.map(({ key, source, width }) => `${key} ${source} ${width}`).join();
     if (contents === this.painted[sheet]) return false;
     this.painted[sheet] = contents;
     this.stage.display.paint(sheet, items);
