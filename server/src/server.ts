@@ -2,6 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
+import { purgeEntry } from './arranging/bin-entries';
 import { sweepSignIns } from './auth/sign-in';
 import { Addresses } from './http/addresses';
 import type { Api } from './http/api';
@@ -19,7 +20,6 @@ import type { HomeNetwork } from './lan/home-network';
 import { convertRecording } from './media/converting';
 import { sweepBlobs } from './media/files';
 import { expireUpload } from './media/uploads';
-import { purgeMemory } from './memories/editing';
 import type { Services } from './services';
 
 export interface ServerOptions {
@@ -47,7 +47,7 @@ async function startJobs(services: Services): Promise<JobRunner> {
   }
   const jobs = new JobRunner(services, {
     'expire-upload': id => expireUpload(services, id),
-    'purge-memory': id => purgeMemory(services, id),
+    'purge-memory': id => purgeEntry(services, id),
     'erase-blob': name => services.blobs.remove(name),
     'sweep-blobs': () => sweepBlobs(services),
     'sweep-sign-ins': () => sweepSignIns(services),

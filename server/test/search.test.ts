@@ -73,3 +73,16 @@ test('counts all that match across rooms, and gives the earliest', async () => {
     Array.from({ length: SEARCH_MAX_RESULTS }, (_, n) => 1900 + n),
   );
 });
+
+test('sees an edit, a move and a deletion straight after an earlier search', async () => {
+  const home = await newOwner(server);
+  const attic = must(await home.owner.post('/rooms', { wingId: home.wing.id, title: 'Attic' }));
+  const { id } = await home.owner.hang(home.room, { title: 'Farm' });
+  expect(await titles('farm', home.owner)).toEqual(['Farm']);
+  must(await home.owner.patch(`/memories/${id}`, { version: 1, title: 'Barn' }));
+  expect(await titles('farm', home.owner)).toEqual([]);
+  must(await home.owner.post('/memories/move', { memoryIds: [id], roomId: attic.id }));
+  expect((await search('barn', home.owner)).memories).toMatchObject([{ roomId: attic.id }]);
+  must(await home.owner.delete(`/memories/${id}`));
+  expect(await titles('barn', home.owner)).toEqual([]);
+});

@@ -65,7 +65,7 @@ test('a voice note that can’t be decoded says so, and its original is kept', a
   expect((await owner.get(`/memories/${id}/voice?size=original`)).bytes).toEqual(file);
 });
 
-test('a voice note is added, changed and removed, and leaves nothing behind', async () => {
+test('a voice note is added, changed and removed, and leaves nothing after 30 days', async () => {
   const own = await serverForTest();
   const { owner, palace, room, bytes } = await newOwner(own);
   const path = `/memories/${(await owner.hang(room)).id}`;
@@ -89,7 +89,7 @@ test('a voice note is added, changed and removed, and leaves nothing behind', as
   expect(outcome(await owner.get(`${path}/voice`))).toBe('404 not_found');
   expect(await bytes()).toEqual({ used: photo.length, reserved: 0 });
   await finishConversions(own);
-  await own.skipAhead(0);
+  await own.skipAhead(31 * DAY_MS);
   expect((await blobNames(own)).sort()).toEqual(blobsBefore.sort());
   expect(own.faults).toEqual([]);
 });

@@ -39,6 +39,8 @@ const memoryCard = z.object({
 });
 
 export const deletedMemorySchema = memoryCard.extend({
+  /** A whole memory, or an earlier file of the memory that has this title and date. */
+  kind: z.enum(['memory', 'photo', 'video', 'voice']),
   /** Null if its room has been deleted since. */
   roomId: idField.nullable(),
   deletedAt: z.iso.datetime(),

@@ -11,17 +11,20 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const ODD_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** Text without its case, accents and apostrophes, and with a space for other punctuation. */
+/** Text without its case, accents and apostrophes. */
 export const plainText = (text: string): string =>
   text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}'’‘`]/gu, '')
-    .replace(ODD_LETTER, letter => PLAIN_LETTERS[letter])
-    .replace(/\p{P}/gu, ' ');
+    .replace(ODD_LETTER, letter => PLAIN_LETTERS[letter]);
 
 export const searchTerms = (query: string): string[] => [
-  ...new Set(plainText(query).split(/\s+/).filter(Boolean)),
+  ...new Set(
+    plainText(query)
+      .split(/[\s\p{P}]+/u)
+      .filter(Boolean),
+  ),
 ];
 
 export const tidyName = (name: string): string => name.normalize().replace(/\s+/g, ' ').trim();

@@ -1,6 +1,7 @@
 import { mayChangeMemory, type Role } from '@palace/domain';
 import type { SelectQueryBuilder } from 'kysely';
 
+import { type BinEntry, findEntry } from '../arranging/bin-entries';
 import type { Db } from '../infra/database';
 import { Refusal } from '../infra/refusal';
 import type {
@@ -31,7 +32,6 @@ export interface Permit {
 }
 
 export type LiveMemory = MemoryRow & { roomId: string; slotIndex: number };
-export type DeletedRow = MemoryRow & { deletedAt: number };
 export type Upload = UploadRow & FileRow;
 
 function found<Row>(row: Row | undefined, what: string): Row {
@@ -136,18 +136,12 @@ export function mayRestore({ user }: Caller, permit: Permit, memory: MemoryRow):
 export async function permitDeleted(
   caller: Caller,
   id: string,
-): Promise<Permit & { memory: DeletedRow }> {
-  const row = await caller.db
-    .selectFrom('memories')
-    .selectAll()
-    .where('id', '=', id)
-    .where('deletedAt', 'is not', null)
-    .$castTo<DeletedRow>()
-    .executeTakeFirst();
-  const memory = found(row, 'deleted memory');
+): Promise<Permit & { entry: BinEntry }> {
+  const entry = found(await findEntry(caller.db, id), 'deleted memory');
+  const { memory } = entry;
   const permit = await permitPalace(caller, memory.palaceId, 'see');
   demand(roleOver(permit, memory), 'change', memory.authorId === caller.user.id);
-  return { ...permit, memory };
+  return { ...permit, entry };
 }
 
 /** An upload is its sender's alone, for as long as they may hang in that palace. */

@@ -1,20 +1,17 @@
 import type { DeletedMemory, Memory } from '@palace/domain';
 
-import {
-  allPermits,
-  type DeletedRow,
-  mayRestore,
-  type Permit,
-  permitDeleted,
-} from '../access/permit';
+import { allPermits, mayRestore, type Permit, permitDeleted, permitMemory } from '../access/permit';
 import { adjustBytes, reserveBytes } from '../account/quota';
-import { lockPalace } from '../infra/database';
+import { type Db, lockPalace } from '../infra/database';
 import { cancelJob } from '../infra/jobs';
 import { Refusal } from '../infra/refusal';
-import { bytesOf, eraseMemory } from '../memories/erasing';
+import type { MemoryRow, ReplacedFileRow } from '../infra/tables';
+import { columnsOf, resumeConversion, swapFile } from '../memories/replacing';
 import { findSlot } from '../memories/slots';
 import { showMemory } from '../memories/views';
 import { type Caller, transact } from '../services';
+import { type BinEntry, bytesOf, entriesIn, eraseEntry } from './bin-entries';
+import { demandBinFits } from './bin-size';
 import { showDeleted } from './deleted-view';
 import { placement, roomToReceive } from './moving';
 
@@ -22,62 +19,88 @@ import { placement, roomToReceive } from './moving';
 export async function showBin(caller: Caller): Promise<DeletedMemory[]> {
   const byPalace: DeletedMemory[][] = [];
   for (const permit of await allPermits(caller)) {
-    const rows = await caller.db
-      .selectFrom('memories')
-      .selectAll()
-      .where('palaceId', '=', permit.palace.id)
-      .where('deletedAt', 'is not', null)
-      .$castTo<DeletedRow>()
-      .execute();
+    const entries = await entriesIn(caller.db, [permit.palace.id]);
     byPalace.push(
-      rows
-        .filter(row => mayRestore(caller, permit, row))
-        .map(row => showDeleted(caller, permit, row)),
+      entries
+        .filter(({ memory }) => mayRestore(caller, permit, memory))
+        .map(entry => showDeleted(caller, permit, entry)),
     );
   }
   return byPalace.flat().sort((a, b) => b.deletedAt.localeCompare(a.deletedAt));
 }
 
-/** Takes a memory out of the bin. It is read again under the lock, so only one caller gets it. */
+/** The entry's memory with, for an earlier photo or video, that in place of its own. */
+export async function permitDeletedPicture(
+  caller: Caller,
+  id: string,
+): Promise<Permit & { memory: MemoryRow }> {
+  const { entry, ...permit } = await permitDeleted(caller, id);
+  return { ...permit, memory: { ...entry.memory, ...(entry.file && columnsOf(entry.file)) } };
+}
+
+/** Takes an entry out of the bin. It is read again under the lock, so only one caller gets it. */
 function leaveBin<Result>(
   caller: Caller,
   id: string,
-  work: (inside: Caller, permit: Permit & { memory: DeletedRow }) => Promise<Result>,
+  work: (inside: Caller, permit: Permit, entry: BinEntry) => Promise<Result>,
 ): Promise<Result> {
   return transact(caller, async inside => {
     await lockPalace(inside.db, (await permitDeleted(inside, id)).palace.id);
     const permit = await permitDeleted(inside, id);
-    await cancelJob(inside.db, 'purge-memory', id);
-    return work(inside, permit);
+    return work(inside, permit, permit.entry);
   });
 }
 
-/** Never into another room unasked, since that room may have other visitors. */
-export function restoreMemory(caller: Caller, id: string, chosenRoomId?: string): Promise<Memory> {
-  return leaveBin(caller, id, async (inside, permit) => {
-    const { db } = inside;
-    const { memory } = permit;
-    const roomId = chosenRoomId ?? memory.roomId;
-    if (!roomId) throw new Refusal('invalid_input', 'Its room is gone. Name another in roomId.');
-    const room = await roomToReceive(inside, permit, roomId);
-    const wish = roomId === memory.roomId ? memory.formerSlot : null;
-    const slotIndex = await findSlot(db, roomId, wish ?? undefined);
+async function countAgain(db: Db, palaceId: string, id: string, bytes: number): Promise<void> {
+  await cancelJob(db, 'purge-memory', id);
+  await reserveBytes(db, palaceId, bytes);
+  await adjustBytes(db, palaceId, { used: bytes, reserved: -bytes });
+}
 
-    const bytes = bytesOf(memory);
-    await reserveBytes(db, memory.palaceId, bytes);
-    await adjustBytes(db, memory.palaceId, { used: bytes, reserved: -bytes });
-    await db
+/** Never into another room unasked, since that room may have other visitors. */
+async function hangAgain(
+  inside: Caller,
+  permit: Permit,
+  memory: MemoryRow,
+  roomId = memory.roomId,
+): Promise<void> {
+  const { db } = inside;
+  if (!roomId) throw new Refusal('invalid_input', 'Its room is gone. Name another in roomId.');
+  const room = await roomToReceive(inside, permit, roomId);
+  const wish = roomId === memory.roomId ? memory.formerSlot : null;
+  const slotIndex = await findSlot(db, roomId, wish ?? undefined);
+  await countAgain(db, memory.palaceId, memory.id, bytesOf(memory));
+  await db
+    .updateTable('memories')
+    .set({ ...placement(inside, memory, room, slotIndex), deletedAt: null })
+    .where('id', '=', memory.id)
+    .execute();
+}
+
+/** What had taken its place goes to the bin in turn, so restoring can be undone too. */
+async function putBack(inside: Caller, file: ReplacedFileRow): Promise<void> {
+  const { db } = inside;
+  const permit = await permitMemory(inside, file.memoryId, 'change');
+  await db.deleteFrom('replacedFiles').where('id', '=', file.id).execute();
+  const isSwapped = await swapFile(inside, permit.memory, columnsOf(file));
+  await countAgain(db, permit.palace.id, file.id, file.bytes);
+  await resumeConversion(inside, file);
+  if (isSwapped) await demandBinFits(db, permit);
+}
+
+/** An earlier file of a memory that was deleted since brings that memory back with it. */
+export function restoreMemory(caller: Caller, id: string, roomId?: string): Promise<Memory> {
+  return leaveBin(caller, id, async (inside, permit, { memory, file }) => {
+    if (memory.deletedAt !== null) await hangAgain(inside, permit, memory, roomId);
+    if (file) await putBack(inside, file);
+    await inside.db
       .updateTable('memories')
-      .set({
-        ...placement(inside, memory, room, slotIndex),
-        deletedAt: null,
-        version: memory.version + 1,
-      })
-      .where('id', '=', id)
+      .set({ version: memory.version + 1 })
+      .where('id', '=', memory.id)
       .execute();
-    return showMemory(inside, id);
+    return showMemory(inside, memory.id);
   });
 }
 
 export const eraseDeleted = (caller: Caller, id: string): Promise<unknown> =>
-  leaveBin(caller, id, (inside, { memory }) => eraseMemory(inside, memory));
+  leaveBin(caller, id, (inside, _permit, entry) => eraseEntry(inside, entry));

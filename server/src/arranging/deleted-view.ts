@@ -1,19 +1,22 @@
 import { type DeletedMemory, KEEP_DELETED_DAYS } from '@palace/domain';
 
-import type { DeletedRow, Permit } from '../access/permit';
+import type { Permit } from '../access/permit';
 import { DAY_MS, isoTime } from '../infra/clock';
 import { openRow } from '../infra/sealed-text';
 import type { Caller } from '../services';
+import type { BinEntry } from './bin-entries';
 
-export function showDeleted({ now }: Caller, { key }: Permit, row: DeletedRow): DeletedMemory {
-  const { title, dateValue } = openRow(key, 'memories', row);
+export function showDeleted({ now }: Caller, { key }: Permit, entry: BinEntry): DeletedMemory {
+  const { id, deletedAt, memory, file } = entry;
+  const { title, dateValue } = openRow(key, 'memories', memory);
   return {
-    id: row.id,
-    palaceId: row.palaceId,
-    roomId: row.roomId,
+    id,
+    kind: file?.kind ?? 'memory',
+    palaceId: memory.palaceId,
+    roomId: memory.roomId,
     title,
     dateValue,
-    deletedAt: isoTime(row.deletedAt),
-    daysLeft: Math.max(1, KEEP_DELETED_DAYS - Math.floor((now() - row.deletedAt) / DAY_MS)),
+    deletedAt: isoTime(deletedAt),
+    daysLeft: Math.max(1, KEEP_DELETED_DAYS - Math.floor((now() - deletedAt) / DAY_MS)),
   };
 }

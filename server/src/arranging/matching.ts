@@ -11,24 +11,22 @@ export const byDate = (a: Dated, b: Dated): number =>
   a.title.localeCompare(b.title) ||
   a.id.localeCompare(b.id);
 
-/** Null unless every term is somewhere in it. Otherwise, how many are in its title or year. */
+/** Null unless every term is in one of these plain texts. Otherwise, how many are in the heading. */
 export function searchScore(
   terms: readonly string[],
-  { title, story, dateValue }: { title: string; story: string; dateValue: string | null },
+  heading: string,
+  body: string,
 ): number | null {
-  const heading = `${plainText(title)} ${dateValue?.slice(0, 4) ?? ''}`;
   const others = terms.filter(term => !heading.includes(term));
-  const body = others.length ? plainText(story) : '';
   return others.every(term => body.includes(term)) ? terms.length - others.length : null;
 }
 
 /** The words around the first term in a story, as they were written. */
 export function excerptOf(terms: readonly string[], story: string): string {
   const words = story.trim().split(/\s+/);
-  const hit = words.findIndex(word => {
-    const plain = plainText(word);
-    return terms.some(term => plain.includes(term));
-  });
+  // One pass over the whole story, with a mark between the words that no term can hold.
+  const plainWords = plainText(words.join('\n')).split('\n');
+  const hit = plainWords.findIndex(word => terms.some(term => word.includes(term)));
   if (hit < 0) return '';
   const from = Math.max(0, hit - EXCERPT_WORDS.before);
   const rest = [...words.slice(from).join(' ')];

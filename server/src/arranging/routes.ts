@@ -11,10 +11,9 @@ import {
   swapInput,
 } from '@palace/domain';
 
-import { permitDeleted } from '../access/permit';
 import { type Api, params } from '../http/api';
 import { sendMedia } from '../media/send-media';
-import { eraseDeleted, restoreMemory, showBin } from './bin';
+import { eraseDeleted, permitDeletedPicture, restoreMemory, showBin } from './bin';
 import { showOverflow } from './bin-size';
 import { changeDates, changeForms, moveMemories, swapMemories } from './moving';
 import { searchMemories } from './search';
@@ -33,7 +32,12 @@ function binRoutes(api: Api): void {
     '/deleted-memories/:id/picture',
     { compress: false, schema: { params } },
     async (request, reply) =>
-      sendMedia(request, reply, await permitDeleted(request.caller, request.params.id), 'wall'),
+      sendMedia(
+        request,
+        reply,
+        await permitDeletedPicture(request.caller, request.params.id),
+        'wall',
+      ),
   );
   api.post(
     '/deleted-memories/:id/restore',

@@ -1,62 +1,62 @@
-import { setImmediate as letOthersIn } from 'node:timers/promises';
-
 import {
   type FoundMemory,
+  plainText,
   SEARCH_MAX_RESULTS,
   type SearchResult,
   searchTerms,
 } from '@palace/domain';
 
-import { allPermits, type LiveMemory, type Permit } from '../access/permit';
+import { allPermits, peopleSeenBy, type Permit } from '../access/permit';
 import type { Db } from '../infra/database';
 import { openRow } from '../infra/sealed-text';
 import type { Caller } from '../services';
 import { byDate, excerptOf, searchScore } from './matching';
+import { searchTextsIn } from './search-texts';
 
-// Titles, stories and dates are sealed, and an index would give them away. So a search opens them all.
-
-const BATCH_ROWS = 200;
-
-type Hit = Omit<FoundMemory, 'excerpt'> & { score: number; story: string };
-
-/** A batch at a time, so that a large palace holds up neither memory nor other requests. */
-async function* hungIn(db: Db, permit: Permit): AsyncGenerator<LiveMemory[]> {
-  const hung = db
-    .selectFrom('memories')
-    .where('palaceId', '=', permit.palace.id)
-    .where('deletedAt', 'is', null);
-  const rooms = await hung.select('roomId').distinct().$castTo<{ roomId: string }>().execute();
-  let batch: LiveMemory[] = [];
-  for (const { roomId } of rooms.filter(room => permit.roleIn(room.roomId))) {
-    const inRoom = db.selectFrom('memories').where(eb => eb.and({ roomId, deletedAt: null }));
-    batch.push(...(await inRoom.selectAll().$castTo<LiveMemory>().execute()));
-    if (batch.length < BATCH_ROWS) continue;
-    yield batch;
-    batch = [];
-    await letOthersIn();
-  }
-  yield batch;
-}
+type Hit = Omit<FoundMemory, 'excerpt'> & { score: number; key: Buffer };
 
 /** Hits in the title, the year or a name come first. */
 const byRank = (a: Hit, b: Hit): number => b.score - a.score || byDate(a, b);
 
+/** By memory, the names in it that hold any of the terms. */
+async function namesFound(db: Db, permit: Permit, terms: string[]): Promise<Map<string, string>> {
+  const names = new Map<string, string>();
+  for (const row of await peopleSeenBy(db, permit).select(['id', 'sealed']).execute()) {
+    const name = plainText(openRow(permit.key, 'people', row).name);
+    if (!terms.some(term => name.includes(term))) continue;
+    const tags = db.selectFrom('tags').select('memoryId').where('personId', '=', row.id);
+    for (const { memoryId } of await tags.execute())
+      names.set(memoryId, `${names.get(memoryId) ?? ''} ${name}`);
+  }
+  return names;
+}
+
+async function withExcerpt(db: Db, terms: string[], { key, ...hit }: Hit): Promise<FoundMemory> {
+  const row = await db
+    .selectFrom('memories')
+    .select(['id', 'sealed'])
+    .where('id', '=', hit.id)
+    .executeTakeFirst();
+  return { ...hit, excerpt: row ? excerptOf(terms, openRow(key, 'memories', row).story) : '' };
+}
+
 export async function searchMemories(caller: Caller, query: string): Promise<SearchResult> {
+  const { db } = caller;
   const terms = searchTerms(query);
-  let best: Hit[] = [];
-  let total = 0;
+  const hits: Hit[] = [];
   for (const permit of terms.length ? await allPermits(caller) : []) {
-    for await (const rows of hungIn(caller.db, permit)) {
-      for (const row of rows) {
-        const text = openRow(permit.key, 'memories', row);
-        const score = searchScore(terms, text);
+    const names = await namesFound(db, permit, terms);
+    for await (const texts of searchTextsIn(db, permit)) {
+      for (const text of texts) {
+        const score = searchScore(terms, text.heading + (names.get(text.id) ?? ''), text.body);
         if (score === null) continue;
-        const { id, palaceId, roomId, pictureVersion } = row;
-        best.push({ id, palaceId, roomId, pictureVersion, score, ...text });
-        total += 1;
+        const { id, palaceId, roomId, pictureVersion, title, dateValue } = text;
+        const { key } = permit;
+        hits.push({ id, palaceId, roomId, pictureVersion, title, dateValue, score, key });
       }
-      best = best.sort(byRank).slice(0, SEARCH_MAX_RESULTS);
     }
   }
-  return { total, memories: best.map(hit => ({ ...hit, excerpt: excerptOf(terms, hit.story) })) };
+  const best = hits.sort(byRank).slice(0, SEARCH_MAX_RESULTS);
+  const memories = await Promise.all(best.map(hit => withExcerpt(db, terms, hit)));
+  return { total: hits.length, memories };
 }

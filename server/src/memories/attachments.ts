@@ -1,6 +1,6 @@
 import { permitUpload, type Upload } from '../access/permit';
 import { Refusal } from '../infra/refusal';
-import type { MemoryRow } from '../infra/tables';
+import type { MediaColumns, VoiceColumns } from '../infra/tables';
 import { queueConversion } from '../media/converting';
 import { stageCopy } from '../media/copies';
 import { recordCopy, type StagedCopy } from '../media/files';
@@ -16,19 +16,6 @@ export interface Attachment extends Developed {
   key: Buffer;
   staged: StagedCopy[];
 }
-
-type MediaColumns = Pick<
-  MemoryRow,
-  | 'fileId'
-  | 'mediaType'
-  | 'mediaBytes'
-  | 'mediaStatus'
-  | 'mediaMs'
-  | 'width'
-  | 'height'
-  | 'rotation'
->;
-type VoiceColumns = Pick<MemoryRow, 'voiceFileId' | 'voiceBytes' | 'voiceStatus' | 'voiceMs'>;
 
 /** `developed` spares the check, for a file that has had it already. */
 export async function prepareAttachment(

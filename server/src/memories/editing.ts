@@ -1,61 +1,32 @@
-import { KEEP_DELETED_DAYS, type Memory, type MemoryChanges } from '@palace/domain';
+import type { Memory, MemoryChanges } from '@palace/domain';
 
 import { permitMemory } from '../access/permit';
 import { adjustBytes } from '../account/quota';
-import { makeRoomInBin } from '../arranging/bin-size';
-import { DAY_MS } from '../infra/clock';
+import { bytesOf, KEEP_DELETED_MS } from '../arranging/bin-entries';
+import { demandBinFits, makeRoomInBin } from '../arranging/bin-size';
 import { lockPalace } from '../infra/database';
 import { queueJob } from '../infra/jobs';
 import { Refusal } from '../infra/refusal';
 import { openRow, sealRow } from '../infra/sealed-text';
 import type { MemoryRow } from '../infra/tables';
 import { queueConversion } from '../media/converting';
-import { dropCopies, dropFile } from '../media/files';
+import { dropCopies } from '../media/files';
 import { setTags } from '../people/tags';
-import { type Caller, type Services, transact } from '../services';
+import { type Caller, transact } from '../services';
 import {
-  type Attachment,
   keepAttachment,
   mediaColumns,
   prepareAttachment,
   prepareVoice,
   voiceColumns,
 } from './attachments';
-import { bytesOf, eraseMemory } from './erasing';
+import { swapFile } from './replacing';
 import { findSlot } from './slots';
 import { showMemory } from './views';
-
-const KEEP_DELETED_MS = KEEP_DELETED_DAYS * DAY_MS;
 
 function demandVersion(memory: MemoryRow, version: number): void {
   if (memory.version !== version)
     throw new Refusal('version_conflict', 'This memory was changed since you opened it.');
-}
-
-/** An original that its memory no longer names leaves the quota, and is erased. */
-async function release(inside: Caller, palaceId: string, id: string, bytes: number): Promise<void> {
-  await adjustBytes(inside.db, palaceId, { used: -bytes });
-  await dropFile(inside, id);
-}
-
-async function replaceMedia(inside: Caller, old: MemoryRow, media: Attachment): Promise<void> {
-  await keepAttachment(inside, media);
-  await inside.db
-    .updateTable('memories')
-    .set({ ...mediaColumns(media), pictureVersion: old.pictureVersion + 1 })
-    .where('id', '=', old.id)
-    .execute();
-  await release(inside, old.palaceId, old.fileId, old.mediaBytes);
-}
-
-async function replaceVoice(inside: Caller, old: MemoryRow, voice?: Attachment): Promise<void> {
-  if (voice) await keepAttachment(inside, voice);
-  await inside.db
-    .updateTable('memories')
-    .set(voiceColumns(voice))
-    .where('id', '=', old.id)
-    .execute();
-  if (old.voiceFileId) await release(inside, old.palaceId, old.voiceFileId, old.voiceBytes);
 }
 
 /** The copies are made again from the original, so turning never costs quality. */
@@ -114,8 +85,12 @@ export async function changeMemory(
       .where('id', '=', id)
       .execute();
     await setTags(inside, permit, id, { personIds, newPeople });
-    if (media) await replaceMedia(inside, memory, media);
-    if (voiceUploadId !== undefined) await replaceVoice(inside, memory, voice);
+    for (const attachment of [media, voice])
+      if (attachment) await keepAttachment(inside, attachment);
+    const lostMedia = media && (await swapFile(inside, memory, mediaColumns(media)));
+    const lostVoice =
+      voiceUploadId !== undefined && (await swapFile(inside, memory, voiceColumns(voice)));
+    if (lostMedia || lostVoice) await demandBinFits(db, permit);
     if (rotateBy) await rotate(inside, id, rotateBy);
     return showMemory(inside, id);
   });
@@ -128,7 +103,7 @@ export function discardMemory(caller: Caller, id: string, drop = 0): Promise<voi
     await lockPalace(db, (await permitMemory(inside, id, 'change')).palace.id);
     const permit = await permitMemory(inside, id, 'change');
     const { memory } = permit;
-    await makeRoomInBin(inside, permit, drop);
+    await makeRoomInBin(inside, permit, bytesOf(memory), drop);
     await db
       .updateTable('memories')
       .set({ deletedAt: now(), slotIndex: null, formerSlot: memory.slotIndex })
@@ -136,21 +111,5 @@ export function discardMemory(caller: Caller, id: string, drop = 0): Promise<voi
       .execute();
     await adjustBytes(db, memory.palaceId, { used: -bytesOf(memory) });
     await queueJob(db, 'purge-memory', id, now() + KEEP_DELETED_MS);
-  });
-}
-
-/** Goes by the row and not by the job's time, so a memory that is no longer deleted is safe. */
-export function purgeMemory(services: Services, id: string): Promise<number | void> {
-  return transact(services, async inside => {
-    const { db, now } = inside;
-    const memory = await db
-      .selectFrom('memories')
-      .select(['id', 'fileId', 'voiceFileId', 'deletedAt'])
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (!memory?.deletedAt) return undefined;
-    const dueAt = memory.deletedAt + KEEP_DELETED_MS;
-    if (dueAt > now()) return dueAt;
-    return eraseMemory(inside, memory);
   });
 }

@@ -15,7 +15,7 @@ import { openRow } from '../infra/sealed-text';
 import type { PersonRow } from '../infra/tables';
 import type { Caller } from '../services';
 
-async function peopleOf(db: Db, permit: Permit, onlyId?: string): Promise<Person[]> {
+export async function peopleOf(db: Db, permit: Permit, onlyId?: string): Promise<Person[]> {
   const rows = await peopleSeenBy(db, permit)
     .$if(!!onlyId, people => people.where('id', '=', onlyId ?? ''))
     .selectAll()

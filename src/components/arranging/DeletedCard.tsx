@@ -23,7 +23,9 @@ interface Props {
 
 export function DeletedCard({ memory, isRestoring, onRestore, onErase }: Props): ReactElement {
   const { t } = useTranslation();
-  const { title, date } = useMemoryText()(memory);
+  const { title: memoryTitle, date } = useMemoryText()(memory);
+  const title =
+    memory.kind === 'memory' ? memoryTitle : t(`earlier.${memory.kind}`, { title: memoryTitle });
   const { data: uri } = useQuery(deletedPictureQuery(memory));
   const room = useSite(memory.roomId ?? undefined).site?.room;
   const isWide = useIsWide();

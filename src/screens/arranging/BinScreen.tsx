@@ -27,13 +27,13 @@ interface Homeless {
   reason: 'roomGone' | 'roomFull';
 }
 
-function Restored({ memory }: { memory: Memory }): ReactElement {
+function Restored({ memory, isWhole }: { memory: Memory; isWhole: boolean }): ReactElement {
   const { t } = useTranslation();
   const goToMemory = useGoToMemory();
   const { title } = useMemoryText()(memory);
   const room = useSite(memory.roomId).site?.room?.title;
   return (
-    <Notice text={t('bin.restored', { title, room })}>
+    <Notice text={isWhole ? t('bin.restored', { title, room }) : t('earlier.restored', { title })}>
       <Button label={t('bin.see')} onPress={() => goToMemory(memory)} />
     </Notice>
   );
@@ -65,8 +65,25 @@ export function BinScreen({ navigation }: ScreenProps<'Bin'>): ReactElement {
     setDoomed(memory);
   }
 
+  function warningFor(memory: DeletedMemory): { question: string; consequence: string } {
+    const { title } = describe(memory);
+    if (memory.kind === 'memory')
+      return {
+        question: t('bin.eraseQuestion', { title }),
+        consequence: t('bin.eraseConsequence'),
+      };
+    const name = t(`earlier.${memory.kind}`, { title });
+    return {
+      question: t('earlier.eraseQuestion'),
+      consequence: t('earlier.eraseConsequence', { name }),
+    };
+  }
+
   function renderOutcome(): ReactElement | undefined {
-    if (restoring.isSuccess) return <Restored memory={restoring.data} />;
+    if (restoring.isSuccess)
+      return (
+        <Restored memory={restoring.data} isWhole={restoring.variables.memory.kind === 'memory'} />
+      );
     if (!restoring.isError || homeless) return undefined;
     if (codeOf(restoring.error) !== 'quota_exceeded')
       return <ProblemNotice error={restoring.error} />;
@@ -116,8 +133,7 @@ export function BinScreen({ navigation }: ScreenProps<'Bin'>): ReactElement {
       )}
       {doomed && (
         <Confirm
-          question={t('bin.eraseQuestion', { title: describe(doomed).title })}
-          consequence={t('bin.eraseConsequence')}
+          {...warningFor(doomed)}
           confirmLabel={t('bin.eraseConfirm')}
           keepLabel={t('common.keep')}
           busy={erasing.isPending}

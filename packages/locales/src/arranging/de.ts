@@ -63,7 +63,7 @@ export const arranging: typeof english = {
     start: 'Suchen',
     title: 'Erinnerung suchen',
     label: 'Wörter oder ein Jahr',
-    hint: 'Aus dem Titel oder der Geschichte, etwa Hochzeit 1962.',
+    hint: 'Aus Titel, Geschichte oder den Namen, etwa Anna Hochzeit 1962.',
     found_zero: 'Nichts gefunden. Versuchen Sie weniger Wörter oder einen Wortteil.',
     found_one: '{{count}} Erinnerung gefunden',
     found_other: '{{count}} Erinnerungen gefunden',

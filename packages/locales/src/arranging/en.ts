@@ -59,7 +59,7 @@ export const arranging = {
     start: 'Find',
     title: 'Find a memory',
     label: 'Words or a year',
-    hint: 'From its title or its story, such as wedding 1962.',
+    hint: 'From its title, its story or who is in it, such as Anna wedding 1962.',
     found_zero: 'Nothing was found. Try fewer words, or part of a word.',
     found_one: '{{count}} memory found',
     found_other: '{{count}} memories found',

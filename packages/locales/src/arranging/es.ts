@@ -62,7 +62,7 @@ export const arranging: typeof english = {
     start: 'Buscar',
     title: 'Buscar un recuerdo',
     label: 'Palabras o un año',
-    hint: 'De su título o de su historia, como boda 1962.',
+    hint: 'De su título, su historia o quién aparece, como Ana boda 1962.',
     found_zero: 'No se ha encontrado nada. Pruebe con menos palabras o con parte de una.',
     found_one: '{{count}} recuerdo encontrado',
     found_other: '{{count}} recuerdos encontrados',

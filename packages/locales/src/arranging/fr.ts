@@ -63,7 +63,7 @@ export const arranging: typeof english = {
     start: 'Chercher',
     title: 'Chercher un souvenir',
     label: 'Des mots ou une année',
-    hint: 'Tirés de son titre ou de son histoire, comme mariage 1962.',
+    hint: 'Tirés de son titre, de son histoire ou des noms, comme Anna mariage 1962.',
     found_zero: 'Aucun résultat. Essayez moins de mots, ou une partie d’un mot.',
     found_one: '{{count}} souvenir trouvé',
     found_other: '{{count}} souvenirs trouvés',

@@ -63,7 +63,7 @@ export const arranging: typeof english = {
     start: 'Zoeken',
     title: 'Een herinnering zoeken',
     label: 'Woorden of een jaar',
-    hint: 'Uit de titel of het verhaal, zoals bruiloft 1962.',
+    hint: 'Uit de titel, het verhaal of wie erop staan, zoals Anna bruiloft 1962.',
     found_zero: 'Niets gevonden. Probeer minder woorden, of een deel van een woord.',
     found_one: '{{count}} herinnering gevonden',
     found_other: '{{count}} herinneringen gevonden',

@@ -37,6 +37,34 @@ export interface MemoryRow {
   deletedAt: number | null;
 }
 
+export type MediaColumns = Pick<
+  MemoryRow,
+  | 'fileId'
+  | 'mediaType'
+  | 'mediaBytes'
+  | 'mediaStatus'
+  | 'mediaMs'
+  | 'width'
+  | 'height'
+  | 'rotation'
+>;
+export type VoiceColumns = Pick<
+  MemoryRow,
+  'voiceFileId' | 'voiceBytes' | 'voiceStatus' | 'voiceMs'
+>;
+
+/** An original that was taken out of a memory, and waits in the bin. It shares its id with the file. */
+export interface ReplacedFileRow extends Pick<MemoryRow, 'width' | 'height' | 'rotation'> {
+  id: string;
+  memoryId: string;
+  kind: 'photo' | 'video' | 'voice';
+  bytes: number;
+  status: MediaStatus;
+  ms: number | null;
+  deletedAt: number;
+}
+
 export interface MemoryTables {
+  replacedFiles: ReplacedFileRow;
   memories: MemoryRow;
 }

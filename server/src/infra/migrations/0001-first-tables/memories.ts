@@ -32,4 +32,18 @@ create table "memories" (
 create index "memoriesByRoom" on "memories" ("roomId", "deletedAt", "createdAt");
 create index "memoriesByCorridor" on "memories" ("wingId", "deletedAt", "corridorAt");
 create index "memoriesByAuthor" on "memories" ("palaceId", "authorId", "deletedAt", "createdAt");
+
+create table "replacedFiles" (
+  "id" text primary key not null references "files",
+  "memoryId" text not null references "memories",
+  "kind" text not null,
+  "bytes" bigint not null,
+  "status" text not null,
+  "ms" integer,
+  "width" integer not null,
+  "height" integer not null,
+  "rotation" integer not null,
+  "deletedAt" bigint not null
+);
+create index "replacedFilesByMemory" on "replacedFiles" ("memoryId");
 `;
