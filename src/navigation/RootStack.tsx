@@ -9,6 +9,7 @@ import { lazy, type ReactElement, type ReactNode, Suspense, useState } from 'rea
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DropZone } from '@/components/shoebox/DropZone';
 import { Waiting } from '@/components/ui/states';
 import { usePalette } from '@/components/ui/tinted';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
@@ -82,6 +83,7 @@ function withWalk({
           fixedResolution={asksFixedResolution(state)}
         />
       )}
+      <DropZone state={state} />
     </View>
   );
 }

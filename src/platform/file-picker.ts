@@ -14,10 +14,11 @@ import {
 import { Image, Video } from 'react-native-compressor';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
-import type { FileSource, MediaKind, PickedFile, PickOutcome } from './files';
+import type { FileSource, PickedFile, PickOutcome, PickRequest } from './files';
 import { bytesAt } from './local-files';
 
 export const HAS_CAMERA: boolean = true;
+export const HAS_FOLDERS: boolean = false;
 
 const SHRUNK_VIDEO_SIDE_PX = 1920;
 
@@ -31,19 +32,31 @@ async function localCopy(uri: string, fileName: string): Promise<string> {
   return copy.localUri;
 }
 
-async function fromFiles(kind: MediaKind): Promise<PickOutcome> {
-  const [chosen] = await pick({ type: [types.images, types.video] });
-  const name = chosen.name ?? kind;
-  const uri = await localCopy(chosen.uri, name);
-  const isVideo = chosen.type ? chosen.type.startsWith('video/') : kind === 'video';
-  return { kind: isVideo ? 'video' : 'photo', name, uri, bytes: await bytesAt(uri) };
+function listed(
+  asked: PickRequest['kind'],
+  given: { uri: string; name?: string | null; type?: string | null; seconds?: number },
+): PickedFile {
+  const isVideo = given.type ? given.type.startsWith('video/') : asked === 'video';
+  const kind = isVideo ? 'video' : 'photo';
+  return { kind, name: given.name ?? kind, uri: given.uri, bytes: 0, seconds: given.seconds };
 }
 
-async function fromPhotos(kind: MediaKind, source: FileSource): Promise<PickOutcome> {
+async function fromFiles({ kind, several }: PickRequest): Promise<PickOutcome> {
+  const chosen = await pick({ type: [types.images, types.video], allowMultiSelection: several });
+  return chosen.map(file => listed(kind, file));
+}
+
+async function fromPhotos({ kind, source, several }: PickRequest): Promise<PickOutcome> {
   const launch = source === 'camera' ? launchCamera : launchImageLibrary;
   // With no size asked for, and as it is stored, the file keeps its date.
-  const { assets, didCancel, errorCode } = await launch({
+  const {
+    assets = [],
+    didCancel,
+    errorCode,
+  } = await launch({
     mediaType: kind,
+    // Zero is any number.
+    selectionLimit: several ? 0 : 1,
     assetRepresentationMode: 'current',
     videoQuality: 'high',
     // A camera overshoots its limit by a few frames.
@@ -51,10 +64,10 @@ async function fromPhotos(kind: MediaKind, source: FileSource): Promise<PickOutc
   });
   if (didCancel) return 'cancelled';
   if (errorCode === 'permission') return 'denied';
-  const { uri: given, fileName: name = kind, duration } = assets?.[0] ?? {};
-  if (!given) return 'unavailable';
-  const uri = given.startsWith('content:') ? await localCopy(given, name) : given;
-  return { kind, name, uri, bytes: await bytesAt(uri), seconds: duration };
+  if (!assets.length) return 'unavailable';
+  return assets.map(({ uri = '', fileName, type, duration }) =>
+    listed(kind, { uri, name: fileName, type, seconds: duration }),
+  );
 }
 
 /** Shrinking costs detail and may lose the date, so it is only for what would be refused. */
@@ -69,10 +82,21 @@ async function withinLimits(file: PickedFile): Promise<PickedFile> {
   return { ...file, uri, bytes: await bytesAt(uri) };
 }
 
-export async function pickFile(kind: MediaKind, source: FileSource): Promise<PickOutcome> {
+async function madeReady(file: PickedFile, source: FileSource): Promise<PickedFile> {
+  const isLent = source === 'files' || file.uri.startsWith('content:');
+  const uri = isLent ? await localCopy(file.uri, file.name) : file.uri;
+  return withinLimits({ ...file, uri, bytes: await bytesAt(uri) });
+}
+
+export async function pickFiles(request: PickRequest): Promise<PickOutcome> {
   try {
-    const outcome = await (source === 'files' ? fromFiles(kind) : fromPhotos(kind, source));
-    return typeof outcome === 'string' ? outcome : await withinLimits(outcome);
+    const outcome = await (request.source === 'files' ? fromFiles(request) : fromPhotos(request));
+    if (typeof outcome === 'string') return outcome;
+    if (outcome.length === 1) return [await madeReady(outcome[0], request.source)];
+    const files: PickedFile[] = [];
+    // One of many that can't be had stays in the list, to be reported by name.
+    for (const file of outcome) files.push(await madeReady(file, request.source).catch(() => file));
+    return files;
   } catch (error) {
     const isCancelled = isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
     return isCancelled ? 'cancelled' : 'unavailable';

@@ -1,7 +1,10 @@
-import type { FileSource, MediaKind, PickedFile, PickOutcome } from './files';
+import { pickedFileOf } from './browser-file.web';
+import type { PickOutcome, PickRequest } from './files';
 
 /** A phone's browser offers the camera in its own file chooser. */
 export const HAS_CAMERA: boolean = false;
+/** Phones and tablets have nothing to drag from, and their choosers give no folder. */
+export const HAS_FOLDERS: boolean = matchMedia('(any-pointer: fine)').matches;
 
 /** Systems know no type for some kinds that the server reads, so those go by their endings. */
 const ACCEPTED = {
@@ -12,24 +15,19 @@ const ACCEPTED = {
 // One input, kept for good: Safari drops the event of an input that was collected meanwhile.
 const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
 
-/** A chooser can be told to show all files, so it may give the other kind. */
-function described(blob: File, asked: MediaKind): PickedFile {
-  const kind = blob.type.startsWith('video/')
-    ? 'video'
-    : blob.type.startsWith('image/')
-    ? 'photo'
-    : asked;
-  return { kind, blob, name: blob.name, bytes: blob.size, uri: URL.createObjectURL(blob) };
-}
-
-export function pickFile(kind: MediaKind, _source: FileSource): Promise<PickOutcome> {
+export function pickFiles({ kind, source, several }: PickRequest): Promise<PickOutcome> {
   return new Promise(resolve => {
     input.value = '';
-    input.accept = ACCEPTED[kind];
+    input.accept = kind === 'mixed' ? Object.values(ACCEPTED).join() : ACCEPTED[kind];
+    input.multiple = several;
+    input.webkitdirectory = source === 'folder';
     input.oncancel = () => resolve('cancelled');
     input.onchange = () => {
-      const blob = input.files?.[0];
-      resolve(blob ? described(blob, kind) : 'cancelled');
+      const asked = kind === 'video' ? kind : 'photo';
+      const files = Array.from(input.files ?? [], blob =>
+        pickedFileOf(blob, blob.webkitRelativePath, asked),
+      );
+      resolve(files.length ? files : 'cancelled');
     };
     document.body.append(input);
     input.click();

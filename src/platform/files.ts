@@ -6,6 +6,8 @@ export interface PickedFile {
   /** Of a recording, whose file may not say. */
   seconds?: number;
   name: string;
+  /** With the folders that it came in. */
+  path?: string;
   bytes: number;
   /** Shows it, and on phones also reads it. */
   uri: string;
@@ -14,9 +16,20 @@ export interface PickedFile {
 }
 
 /** `files` needs no permission, so it stands in when the library is denied. */
-export type FileSource = 'library' | 'camera' | 'files';
+export type FileSource = 'library' | 'camera' | 'files' | 'folder';
 
-export type PickOutcome = PickedFile | 'cancelled' | 'denied' | 'unavailable';
+export interface PickRequest {
+  kind: MediaKind | 'mixed';
+  source: FileSource;
+  several: boolean;
+}
+
+export interface DropWatcher {
+  onHover: (isOver: boolean) => void;
+  onFiles: (files: PickedFile[]) => void;
+}
+
+export type PickOutcome = PickedFile[] | 'cancelled' | 'denied' | 'unavailable';
 
 export interface Transfer {
   file: PickedFile;

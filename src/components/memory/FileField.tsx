@@ -1,20 +1,22 @@
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Film from 'lucide-react-native/icons/film';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Images from 'lucide-react-native/icons/images';
 import VideoIcon from 'lucide-react-native/icons/video';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsWide } from '@/hooks/use-layout';
-import { HAS_CAMERA, pickFile } from '@/platform/file-picker';
-import type { FileSource, MediaKind, PickedFile } from '@/platform/files';
+import { usePicking } from '@/hooks/use-picking';
+import { HAS_CAMERA } from '@/platform/file-picker';
+import type { PickedFile } from '@/platform/files';
+import { useArrivals } from '@/stores/shoebox';
 
 import { Button } from '../ui/button';
 import { IconDisc } from '../ui/icon';
-import { Notice } from '../ui/notice';
 
 interface Props {
   /** The kind of the file that there is already, which `children` show. */
@@ -25,26 +27,28 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Chooses a memory's photo or video. */
-export function FileField({ holds, onPick, children }: Props): ReactElement {
+/** Chooses a memory's photo or video. Several at once go to the shoebox. */
+export function FileField({ holds, roomId, onPick, children }: Props): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const [trouble, setTrouble] = useState<'denied' | 'unavailable'>();
-  const [waitingFor, setWaitingFor] = useState<string>();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const dropped = useArrivals(({ single }) => (roomId && isFocused ? single : null));
 
-  /** A phone may need a while to copy or shrink a file, so the button shows that it is at work. */
-  const picking = (kind: MediaKind, source: FileSource) => ({
-    busy: waitingFor === kind + source,
-    async onPress() {
-      // An older browser never says that its chooser was cancelled.
-      if (HAS_CAMERA) setWaitingFor(kind + source);
-      const outcome = await pickFile(kind, source);
-      setWaitingFor(undefined);
-      if (outcome === 'cancelled') return;
-      setTrouble(typeof outcome === 'string' ? outcome : undefined);
-      if (typeof outcome !== 'string') onPick(outcome);
-    },
-  });
+  function openShoebox(many: PickedFile[] | null): void {
+    useArrivals.setState({ many });
+    navigation.dispatch(StackActions.replace('Shoebox', { roomId }));
+  }
+
+  const { picking, trouble } = usePicking(!!roomId, files =>
+    files.length > 1 ? openShoebox(files) : onPick(files[0]),
+  );
+
+  useEffect(() => {
+    if (!dropped) return;
+    useArrivals.setState({ single: null });
+    onPick(dropped);
+  }, [dropped, onPick]);
 
   const buttons = (
     <View className="gap-3 self-stretch">
@@ -91,21 +95,17 @@ export function FileField({ holds, onPick, children }: Props): ReactElement {
         >
           <IconDisc of={ImagePlus} large />
           {buttons}
+          {!!roomId && (
+            <Button
+              kind="plain"
+              icon={Images}
+              label={t('shoebox.title')}
+              onPress={() => openShoebox(null)}
+            />
+          )}
         </View>
       )}
-      {trouble && (
-        <Notice alarming text={t(`form.${trouble}`)}>
-          {trouble === 'denied' && (
-            <Button label={t('form.openSettings')} onPress={() => Linking.openSettings()} />
-          )}
-          <Button
-            kind="soft"
-            icon={FolderOpen}
-            label={t('form.chooseFile')}
-            {...picking('photo', 'files')}
-          />
-        </Notice>
-      )}
+      {trouble}
     </View>
   );
 }

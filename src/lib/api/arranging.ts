@@ -1,5 +1,13 @@
-import type { FormInput, Memory, MoveInput, SearchResult } from '@palace/domain';
+import {
+  ARRANGE_MAX_MEMORIES,
+  type DateInput,
+  type FormInput,
+  type Memory,
+  type MoveInput,
+  type SearchResult,
+} from '@palace/domain';
 
+import { inLots } from '../shoebox/lots';
 import { refreshWalls } from './memories';
 import { memoryQuery, type Query } from './queries';
 import { queryClient } from './query-client';
@@ -21,6 +29,12 @@ export const swapMemories = (memoryIds: string[]): Promise<void> =>
   arrange('/memories/swap', { memoryIds });
 
 export const changeForms = (input: FormInput): Promise<void> => arrange('/memories/form', input);
+
+/** A shoebox holds more than one call takes. Setting a date twice does no harm, so a failure can be retried. */
+export async function changeDates({ memoryIds, dateValue }: DateInput): Promise<void> {
+  for (const some of inLots(memoryIds, ARRANGE_MAX_MEMORIES))
+    await arrange('/memories/date', { memoryIds: some, dateValue });
+}
 
 export const searchQuery = (query: string): Query<SearchResult> => ({
   queryKey: ['search', query],
