@@ -8,8 +8,9 @@ export const HAS_FOLDERS: boolean = matchMedia('(any-pointer: fine)').matches;
 
 /** Systems know no type for some kinds that the server reads, so those go by their endings. */
 const ACCEPTED = {
-  photo: 'image/*,.heic,.heif,.hif,.avif,.webp,.tif,.tiff',
-  video: 'video/*,.mov,.m4v,.mkv,.3gp,.mts,.avi',
+  photo: 'image/*,.heic,.heif,.hif,.avif,.webp,.tif,.tiff,.bmp',
+  video:
+    'video/*,.mov,.m4v,.mkv,.3gp,.3g2,.mts,.m2ts,.ts,.avi,.divx,.dv,.wmv,.asf,.mpg,.mpeg,.vob,.mod,.tod,.flv',
 };
 
 // One input, kept for good: Safari drops the event of an input that was collected meanwhile.

@@ -10,6 +10,7 @@ export * from './file-dates';
 export * from './file-kinds';
 export * from './limits';
 export * from './memory';
+export * from './old-formats';
 export * from './palace';
 export * from './people';
 export * from './plain-text';

@@ -1,8 +1,10 @@
 import type { Memory } from '@palace/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import Move from 'lucide-react-native/icons/move';
 import Shapes from 'lucide-react-native/icons/shapes';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,6 +28,8 @@ interface Props {
   onMove: () => void;
   onSwap: () => void;
   onForm: () => void;
+  onDate: () => void;
+  onPeople: () => void;
   onDone: () => void;
 }
 
@@ -37,13 +41,15 @@ export function ArrangeBar({
   onMove,
   onSwap,
   onForm,
+  onDate,
+  onPeople,
   onDone,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const describe = useProblemText();
-  const { iconsOnly, isNarrow } = useWalkLayout();
+  const { iconsOnly } = useWalkLayout();
   const count = chosen.length;
-  const cell = { iconOnly: iconsOnly, className: isNarrow ? 'grow px-2' : 'px-3' };
+  const cell = { iconOnly: iconsOnly, className: 'grow px-2' };
   const actions = count > 0 && (
     <View className="flex-row flex-wrap">
       <GlassButton {...cell} icon={Move} label={t('arrange.move')} onPress={onMove} />
@@ -51,6 +57,8 @@ export function ArrangeBar({
         <GlassButton {...cell} icon={ArrowLeftRight} label={t('arrange.swap')} onPress={onSwap} />
       )}
       <GlassButton {...cell} icon={Shapes} label={t('arrange.form')} onPress={onForm} />
+      <GlassButton {...cell} icon={Calendar} label={t('selection.date')} onPress={onDate} />
+      <GlassButton {...cell} icon={Users} label={t('selection.people')} onPress={onPeople} />
     </View>
   );
   return (
@@ -80,7 +88,6 @@ export function ArrangeBar({
           </Text>
           {count > 0 && !inList && !iconsOnly && <Text size="label">{t('arrange.hintPlace')}</Text>}
         </View>
-        {!isNarrow && actions}
         <GlassButton
           icon={Check}
           iconOnly={iconsOnly}
@@ -95,7 +102,7 @@ export function ArrangeBar({
           {describe(error)}
         </Text>
       )}
-      {isNarrow && actions}
+      {actions}
     </Glass>
   );
 }

@@ -11,10 +11,12 @@ import { findSite, mayArrange, type Site } from '@/lib/palace/sites';
 import { isAmong, setChosen, useArranging } from '@/stores/arranging';
 
 import { ArrangeBar } from './ArrangeBar';
+import { DateDialog } from './DateDialog';
 import { FormDialog } from './FormDialog';
 import { MoveDialog } from './MoveDialog';
+import { PeopleDialog } from './PeopleDialog';
 
-export type ArrangeDialog = 'move' | 'form';
+export type ArrangeDialog = 'move' | 'form' | 'date' | 'people';
 
 export interface ArrangerHandle {
   /** False if the stop keeps its usual meaning, as a door does. */
@@ -95,6 +97,13 @@ export function Arranger({
   }
   useImperativeHandle(ref, () => ({ take }));
 
+  const selection = {
+    memoryIds,
+    busy: change.isPending,
+    error: change.error,
+    onRun: run,
+    onClose: () => show(),
+  };
   const firstRoom =
     site.room && !site.room.isCorridor
       ? site.room
@@ -109,6 +118,8 @@ export function Arranger({
         onMove={() => show('move')}
         onSwap={() => swap(memoryIds)}
         onForm={() => show('form')}
+        onDate={() => show('date')}
+        onPeople={() => show('people')}
         onDone={() => setChosen(null)}
       />
       {dialog === 'move' && firstRoom && (
@@ -123,6 +134,8 @@ export function Arranger({
           onClose={() => show()}
         />
       )}
+      {dialog === 'date' && <DateDialog {...selection} />}
+      {dialog === 'people' && <PeopleDialog palaceId={palace.id} {...selection} />}
       {dialog === 'form' && chosen.length > 0 && (
         <FormDialog
           chosen={chosen}

@@ -5,8 +5,11 @@ import {
   type Memory,
   type MoveInput,
   type SearchResult,
+  TAG_MAX_MEMORIES,
+  type TagInput,
 } from '@palace/domain';
 
+import { peopleQuery } from '../people/queries';
 import { inLots } from '../shoebox/lots';
 import { refreshWalls } from './memories';
 import { memoryQuery, type Query } from './queries';
@@ -34,6 +37,12 @@ export const changeForms = (input: FormInput): Promise<void> => arrange('/memori
 export async function changeDates({ memoryIds, dateValue }: DateInput): Promise<void> {
   for (const some of inLots(memoryIds, ARRANGE_MAX_MEMORIES))
     await arrange('/memories/date', { memoryIds: some, dateValue });
+}
+
+export async function addPeople({ memoryIds, ...tags }: TagInput): Promise<void> {
+  for (const some of inLots(memoryIds, TAG_MAX_MEMORIES))
+    await arrange('/memories/tag', { memoryIds: some, ...tags });
+  await queryClient.invalidateQueries({ queryKey: peopleQuery.queryKey });
 }
 
 export const searchQuery = (query: string): Query<SearchResult> => ({

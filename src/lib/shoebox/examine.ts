@@ -6,9 +6,10 @@ import {
   datesInTags,
   type FileDates,
   isBoxed,
-  isPicture,
   isWhole,
   movieTime,
+  oldFormatOf,
+  opensAsPhoto,
   PHOTO_MAX_BYTES,
   type ReadBytes,
   VIDEO_MAX_BYTES,
@@ -18,21 +19,15 @@ import ExifReader from 'exifreader';
 import type { MediaKind, PickedFile } from '../../platform/files';
 import { type Print, skip, type Skipped, type SkipReason } from './types';
 
-/** Metadata lies within this much of a file's start or end. */
+/** Metadata nearly always lies within this much of a file's start or end. */
 const EDGE_BYTES = 192 * 1024;
 const MOVIE_TAGS_MAX_BYTES = 16 * 1024;
-const TRANSPORT_PACKET_BYTES = 188;
+const OPENING_BYTES = 12;
 
 const JPEG_OR_PNG = /^(\xff\xd8|\x89PNG)/;
 const SOUND_ONLY = /^.{4}ftypM4[ABP]/s;
 const MATROSKA = '\u001aE\xdf\xa3';
 const MOVIE_DATE = /\d{4}-\d\d-\d\dT[\d:]{8}/g;
-
-/** A camcorder's packets each open with `G`, in some files after four bytes of time. */
-const isTransportStream = (opening: string): boolean =>
-  [0, 4].some(lead =>
-    [0, 1, 2].every(packet => opening[lead + packet * (TRANSPORT_PACKET_BYTES + lead)] === 'G'),
-  );
 
 /** TIFF, WebP and HEIC may point to metadata at their end. The picture between is left blank. */
 async function withBothEdges(
@@ -40,7 +35,8 @@ async function withBothEdges(
   read: ReadBytes,
   bytes: number,
 ): Promise<Uint8Array> {
-  if (head.length === bytes || JPEG_OR_PNG.test(asLatin1(head.subarray(0, 4)))) return head;
+  if (head.length === bytes || JPEG_OR_PNG.test(asLatin1(head.subarray(0, OPENING_BYTES))))
+    return head;
   const edges = new Uint8Array(bytes);
   edges.set(head);
   edges.set(await read({ start: bytes - EDGE_BYTES, end: bytes }), bytes - EDGE_BYTES);
@@ -80,12 +76,21 @@ async function judge(
 ): Promise<SkipReason | (FileDates & { kind: MediaKind })> {
   const head = await read({ start: 0, end: Math.min(bytes, EDGE_BYTES) });
   if (!bytes) return 'file_empty';
-  if (isPicture(head)) {
+  if (opensAsPhoto(head)) {
     if (bytes > PHOTO_MAX_BYTES) return 'file_too_large';
-    return { kind: 'photo', ...photoDates(await withBothEdges(head, read, bytes)) };
+    const dates = photoDates(await withBothEdges(head, read, bytes));
+    // A HEIC may keep it in the middle, as when a motion photo's film follows.
+    const isElsewhere = !dates.writtenDates.length && isBoxed(head) && bytes > 2 * EDGE_BYTES;
+    return {
+      kind: 'photo',
+      ...(isElsewhere ? photoDates(await read({ start: 0, end: bytes })) : dates),
+    };
   }
-  const opening = asLatin1(head.subarray(0, 3 * TRANSPORT_PACKET_BYTES));
-  const isMovie = isBoxed(head) || opening.startsWith(MATROSKA) || isTransportStream(opening);
+  const opening = asLatin1(head.subarray(0, OPENING_BYTES));
+  const isMovie =
+    isBoxed(head) ||
+    opening.startsWith(MATROSKA) ||
+    oldFormatOf(head)?.contentType.startsWith('video');
   if (!isMovie || SOUND_ONLY.test(opening)) return 'file_unsupported';
   if (bytes > VIDEO_MAX_BYTES) return 'file_too_large';
   if (!isBoxed(head)) return { kind: 'video', writtenDates: [] };

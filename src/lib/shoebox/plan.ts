@@ -1,13 +1,15 @@
 import { ALL_SLOTS, NAME_MAX_CHARS, SLOTS_PER_ROOM } from '@palace/domain';
 
-import { type Print, skip, type Skipped } from './types';
+import { nameOf, type Print, skip, type Skipped } from './types';
 
 const NUMBER_DIGITS = 20;
 const UNDATED_LAST = '9';
 
 /** As people count: `scan 2` comes before `Scan 10`. */
-const naturalName = ({ file: { name, path = name } }: Print): string =>
-  path.toLowerCase().replace(/\d+/g, digits => digits.padStart(NUMBER_DIGITS, '0'));
+const naturalName = ({ file }: Print): string =>
+  nameOf(file)
+    .toLowerCase()
+    .replace(/\d+/g, digits => digits.padStart(NUMBER_DIGITS, '0'));
 
 /** From old to new, and then those with no date. Names settle the rest. */
 export function inDateOrder(prints: readonly Print[]): Print[] {

@@ -19,6 +19,7 @@ export type SkipReason =
   | 'waiting'
   | 'no_storage'
   | 'no_place'
+  | 'device_full'
   | 'stopped';
 
 export interface Skipped {
@@ -26,8 +27,10 @@ export interface Skipped {
   reason: SkipReason;
 }
 
-export const skip = ({ name, path = name }: PickedFile, reason: SkipReason): Skipped => ({
-  name: path,
+export const nameOf = ({ name, path }: Pick<PickedFile, 'name' | 'path'>): string => path ?? name;
+
+export const skip = (file: PickedFile, reason: SkipReason): Skipped => ({
+  name: nameOf(file),
   reason,
 });
 

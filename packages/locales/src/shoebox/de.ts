@@ -18,9 +18,10 @@ export const shoebox: typeof english = {
     step: {
       reading: 'Sie werden sortiert',
       comparing: 'Doppelte werden gesucht',
-      storing: 'Sie werden bereitgelegt',
     },
-    stayOpen: 'Lassen Sie den Palast für diesen Schritt geöffnet.',
+    stored: 'Auf diesem Gerät bereit: {{stored}} von {{total}}',
+    bytesOf: '{{sent}} von {{total}}',
+    stayOpen: 'Lassen Sie den Palast geöffnet, bis alle auf diesem Gerät bereitliegen.',
     ready_zero: 'Es gibt nichts Neues aufzuhängen',
     ready_one: '{{count}} Erinnerung zum Aufhängen',
     ready_other: '{{count}} Erinnerungen zum Aufhängen',
@@ -61,6 +62,7 @@ export const shoebox: typeof english = {
       waiting: 'Sie wartet schon auf das Hochladen.',
       no_storage: 'Der Palast hat dafür keinen Speicherplatz mehr.',
       no_place: 'Im Raum ist dafür kein Platz mehr.',
+      device_full: 'Dieses Gerät hat zu wenig Platz, um sie so lange aufzubewahren.',
       stopped: 'Das Aufhängen endete, bevor sie an der Reihe war.',
     },
     hanging: 'Ihre Erinnerungen werden aufgehängt',
@@ -88,7 +90,6 @@ export const shoebox: typeof english = {
     wholeRoomNamed: 'Diese wählen in {{room}}',
     noDate: 'Kein Datum',
     addStories: 'Geschichten ergänzen',
-    stories: 'Geschichten',
     finish: 'Abschließen',
   },
   selection: {

@@ -16,9 +16,10 @@ export const shoebox = {
     step: {
       reading: 'Putting them in order',
       comparing: 'Looking for doubles',
-      storing: 'Getting them ready',
     },
-    stayOpen: 'Keep the palace open for this step.',
+    stored: 'Ready on this device: {{stored}} of {{total}}',
+    bytesOf: '{{sent}} of {{total}}',
+    stayOpen: 'Keep the palace open until all of them are ready on this device.',
     ready_zero: 'There is nothing new to hang',
     ready_one: '{{count}} memory to hang',
     ready_other: '{{count}} memories to hang',
@@ -58,6 +59,7 @@ export const shoebox = {
       waiting: 'It is waiting to upload already.',
       no_storage: 'The palace has no storage left for it.',
       no_place: 'The room has no place left for it.',
+      device_full: 'This device has too little space to hold it meanwhile.',
       stopped: 'Hanging stopped before its turn.',
     },
     hanging: 'Hanging your memories',
@@ -85,7 +87,6 @@ export const shoebox = {
     wholeRoomNamed: 'Choose these in {{room}}',
     noDate: 'No date',
     addStories: 'Add stories',
-    stories: 'Stories',
     finish: 'Finish',
   },
   selection: {

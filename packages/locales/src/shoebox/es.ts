@@ -18,9 +18,10 @@ export const shoebox: typeof english = {
     step: {
       reading: 'Poniéndolos en orden',
       comparing: 'Buscando repetidos',
-      storing: 'Preparándolos',
     },
-    stayOpen: 'Mantenga el palacio abierto durante este paso.',
+    stored: 'Listos en este dispositivo: {{stored}} de {{total}}',
+    bytesOf: '{{sent}} de {{total}}',
+    stayOpen: 'Mantenga el palacio abierto hasta que todos estén listos en este dispositivo.',
     ready_zero: 'No hay nada nuevo que colgar',
     ready_one: '{{count}} recuerdo para colgar',
     ready_other: '{{count}} recuerdos para colgar',
@@ -61,6 +62,7 @@ export const shoebox: typeof english = {
       waiting: 'Ya está esperando para subirse.',
       no_storage: 'Al palacio no le queda espacio para él.',
       no_place: 'En la sala no queda sitio para él.',
+      device_full: 'Este dispositivo no tiene espacio para guardarlo mientras tanto.',
       stopped: 'Se dejó de colgar antes de su turno.',
     },
     hanging: 'Colgando sus recuerdos',
@@ -88,7 +90,6 @@ export const shoebox: typeof english = {
     wholeRoomNamed: 'Elegir estos en {{room}}',
     noDate: 'Sin fecha',
     addStories: 'Añadir historias',
-    stories: 'Historias',
     finish: 'Terminar',
   },
   selection: {

@@ -18,9 +18,10 @@ export const shoebox: typeof english = {
     step: {
       reading: 'Classement en cours',
       comparing: 'Recherche des doublons',
-      storing: 'Préparation en cours',
     },
-    stayOpen: 'Gardez le palais ouvert pendant cette étape.',
+    stored: 'Prêts sur cet appareil\u00a0: {{stored}} sur {{total}}',
+    bytesOf: '{{sent}} sur {{total}}',
+    stayOpen: 'Gardez le palais ouvert jusqu’à ce que tout soit prêt sur cet appareil.',
     ready_zero: 'Il n’y a rien de nouveau à accrocher',
     ready_one: '{{count}} souvenir à accrocher',
     ready_other: '{{count}} souvenirs à accrocher',
@@ -62,6 +63,7 @@ export const shoebox: typeof english = {
       waiting: 'Il est déjà en attente d’envoi.',
       no_storage: 'Le palais n’a plus de stockage pour lui.',
       no_place: 'Il n’y a plus de place pour lui dans la salle.',
+      device_full: 'Cet appareil manque d’espace pour le garder en attendant.',
       stopped: 'L’accrochage s’est arrêté avant son tour.',
     },
     hanging: 'Accrochage de vos souvenirs',
@@ -89,7 +91,6 @@ export const shoebox: typeof english = {
     wholeRoomNamed: 'Choisir ceux-ci dans {{room}}',
     noDate: 'Sans date',
     addStories: 'Ajouter des histoires',
-    stories: 'Histoires',
     finish: 'Terminer',
   },
   selection: {

@@ -18,9 +18,10 @@ export const shoebox: typeof english = {
     step: {
       reading: 'Op volgorde leggen',
       comparing: 'Zoeken naar dubbele',
-      storing: 'Klaarzetten',
     },
-    stayOpen: 'Houd het paleis tijdens deze stap open.',
+    stored: 'Klaar op dit apparaat: {{stored}} van {{total}}',
+    bytesOf: '{{sent}} van {{total}}',
+    stayOpen: 'Houd het paleis open tot ze allemaal klaarstaan op dit apparaat.',
     ready_zero: 'Er is niets nieuws om op te hangen',
     ready_one: '{{count}} herinnering om op te hangen',
     ready_other: '{{count}} herinneringen om op te hangen',
@@ -61,6 +62,7 @@ export const shoebox: typeof english = {
       waiting: 'Het wacht al op uploaden.',
       no_storage: 'Het paleis heeft er geen opslag meer voor.',
       no_place: 'In de kamer is er geen plek meer voor.',
+      device_full: 'Dit apparaat heeft te weinig ruimte om het zolang te bewaren.',
       stopped: 'Het ophangen stopte voordat het aan de beurt was.',
     },
     hanging: 'Uw herinneringen worden opgehangen',
@@ -88,7 +90,6 @@ export const shoebox: typeof english = {
     wholeRoomNamed: 'Deze kiezen in {{room}}',
     noDate: 'Geen datum',
     addStories: 'Verhalen toevoegen',
-    stories: 'Verhalen',
     finish: 'Afronden',
   },
   selection: {
