@@ -11,7 +11,11 @@ const ZONE_RANGE_HOURS = [-12, 0, 14];
 const WRITTEN_DATE = /^\s*(\d{4})(?:[:/.-](\d\d)(?:[:/.-](\d\d))?)?(?!\d)/;
 /** `IMG-20190714-WA0007`, `20190714153000`, `Scan 1962-07-14`; not digits in the middle of a longer number. */
 const DATE_IN_NAME =
-  /(?<!\d)((?:18|19|20)\d\d)([-_. ]?)(\d\d)\2(\d\d)(?=\D|$|\d{6}(?:\d{3})?(?!\d))/g;
+  /(?<!\d)((?:18|19|20)\d\d)([-_. ]?)(\d\d)\2(\d\d)(?=\D|$|(?:[01]\d|2[0-3])[0-5]\d(?:\d\d|\d{5})?(?!\d))/g;
+/** `14-07-1962` and `07.14.1962`. */
+const YEAR_LAST_IN_NAME = /(?<!\d)(\d\d?)([-_.])(\d\d?)\2((?:18|19|20)\d\d)(?!\d)/g;
+/** A clock that was never set, a moment after the camera was switched on. */
+const UNSET_CLOCK = /^\s*(?:1904|1970)\D01\D01\D00:(?!00:00)/;
 
 type Tag = { description: string } | undefined;
 
@@ -44,8 +48,17 @@ const asCalendarText = (written: string): string =>
     .filter(part => Number(part))
     .join('-');
 
-const datesInName = (fileName: string): string[] =>
-  [...fileName.matchAll(DATE_IN_NAME)].map(([, year, , month, day]) => `${year}-${month}-${day}`);
+/** Nothing where either number could be the month. */
+function onlyReading([, first, , second, year]: string[]): string[] {
+  const [a, b] = [first, second].map(number => number.padStart(2, '0'));
+  const readings = [...new Set([`${year}-${a}-${b}`, `${year}-${b}-${a}`])].filter(isCalendarText);
+  return readings.length === 1 ? readings : [];
+}
+
+const datesInName = (fileName: string): string[] => [
+  ...[...fileName.matchAll(DATE_IN_NAME)].map(([, year, , month, day]) => `${year}-${month}-${day}`),
+  ...[...fileName.matchAll(YEAR_LAST_IN_NAME)].flatMap(onlyReading),
+];
 
 const utcDay = (time: number): string => new Date(time).toISOString().slice(0, 10);
 
@@ -65,7 +78,7 @@ export function dateOfFile(
   const others = madeAt && madeAt <= now + DAY_MS ? daysOfMovie(madeAt, named) : named;
   const tomorrow = utcDay(now + DAY_MS);
   return (
-    [...writtenDates.map(asCalendarText), ...others].find(
+    [...writtenDates.filter(date => !UNSET_CLOCK.test(date)).map(asCalendarText), ...others].find(
       date => isCalendarText(date) && date >= FIRST_PHOTOGRAPH_YEAR && date <= tomorrow,
     ) ?? null
   );

@@ -16,14 +16,24 @@ const LONG_HEADER_BYTES = 16;
 const MAX_BOXES = 2000;
 const ESSENTIAL_TYPES = ['meta', 'moov', 'moof', 'mdat'];
 const SECONDS_FROM_1904_TO_1970 = 2_082_844_800;
+const DAY_SECONDS = 86_400;
 
+export const SIGNATURE_BYTES = 12;
+
+const PICTURE_OPENING =
+  /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|GIF8|II[*+]\0|MM\0[*+]|BM.{4}\0{4}|.{4}ftyp(avi[fs]|he[iv][cx]|m[is]f1))/s;
 const BOX_OPENING = /^.{4}(ftyp|moov|mdat|wide|free)/s;
 
 export const asLatin1 = (bytes: Uint8Array): string =>
   Array.from(bytes, byte => String.fromCharCode(byte)).join('');
 
-export const isBoxed = (file: Uint8Array): boolean =>
-  BOX_OPENING.test(asLatin1(file.subarray(0, 8)));
+const opensWith = (pattern: RegExp, file: Uint8Array): boolean =>
+  pattern.test(asLatin1(file.subarray(0, SIGNATURE_BYTES)));
+
+/** Checked before a decoder sees the bytes, since it would also read SVG and more that is no photo. */
+export const isPicture = (file: Uint8Array): boolean => opensWith(PICTURE_OPENING, file);
+
+export const isBoxed = (file: Uint8Array): boolean => opensWith(BOX_OPENING, file);
 
 const numberIn = (bytes: Uint8Array, at: number, length: number): number =>
   bytes.subarray(at, at + length).reduce((sum, byte) => sum * 256 + byte, 0);
@@ -59,8 +69,8 @@ export async function movieTime(read: ReadBytes, boxes: Box[]): Promise<number |
   if (!header || header.start + 12 > movie.end) return undefined;
   const fields = await read({ start: header.start, end: header.start + 12 });
   const seconds = numberIn(fields, 4, fields[0] ? 8 : 4);
-  // Some cameras count from 1970. Zero by either count means that the clock was not set.
+  // Some cameras count from 1970. A clock that was never set runs on from zero by either count.
   const since1970 =
     seconds < SECONDS_FROM_1904_TO_1970 ? seconds : seconds - SECONDS_FROM_1904_TO_1970;
-  return since1970 * 1000 || undefined;
+  return since1970 < DAY_SECONDS ? undefined : since1970 * 1000;
 }

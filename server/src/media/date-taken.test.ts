@@ -24,7 +24,8 @@ test.each(['jpeg', 'png', 'webp'] as const)(
         exif({ DateTimeOriginal: '0000:00:00 00:00:00', DateTimeDigitized: '2007:02:19 09:00:00' }),
       ),
     ).toBe('2007-02-19');
-    expect(await dateOf(exif({ DateTimeOriginal: '0000:00:00 00:00:00' }))).toBe('2020-01-01');
+    for (const unset of ['0000:00:00 00:00:00', '1970:01:01 00:02:09'])
+      expect(await dateOf(exif({ DateTimeOriginal: unset }))).toBe('2020-01-01');
     expect(
       await dateOf(quarters().withXmp(xmp('xmp:CreateDate', '1999-12-31T23:30:00-05:00'))),
     ).toBe('1999-12-31');
@@ -44,6 +45,10 @@ test.each([
   ['IMG20190714153000.jpg', '2019-07-14'],
   ['Screenshot 2023-01-05 at 10.00.00.png', '2023-01-05'],
   ['Oma 1898.03.02.jpg', '1898-03-02'],
+  ['202103041015.jpg', '2021-03-04'],
+  ['Bruiloft 14-07-1962.jpg', '1962-07-14'],
+  ['7.14.1962.jpg', '1962-07-14'],
+  ['03-04-1962.jpg', null],
   ['IMG_1962.jpg', null],
   ['20190230.jpg', null],
   ['20991231.jpg', null],

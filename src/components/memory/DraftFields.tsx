@@ -32,7 +32,7 @@ interface Props {
 }
 
 /** Says how the date was understood, so that a misreading is seen before it is saved. */
-function DateField({ control, dateHint }: Props): ReactElement {
+export function DateField({ control, dateHint }: Props): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const typed = parseTypedDate(useWatch({ control, name: 'dateValue' }), locale);

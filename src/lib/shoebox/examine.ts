@@ -6,10 +6,10 @@ import {
   datesInTags,
   type FileDates,
   isBoxed,
+  isPicture,
   isWhole,
   movieTime,
   oldFormatOf,
-  opensAsPhoto,
   PHOTO_MAX_BYTES,
   type ReadBytes,
   VIDEO_MAX_BYTES,
@@ -76,7 +76,7 @@ async function judge(
 ): Promise<SkipReason | (FileDates & { kind: MediaKind })> {
   const head = await read({ start: 0, end: Math.min(bytes, EDGE_BYTES) });
   if (!bytes) return 'file_empty';
-  if (opensAsPhoto(head)) {
+  if (isPicture(head)) {
     if (bytes > PHOTO_MAX_BYTES) return 'file_too_large';
     const dates = photoDates(await withBothEdges(head, read, bytes));
     // A HEIC may keep it in the middle, as when a motion photo's film follows.
