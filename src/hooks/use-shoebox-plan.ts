@@ -1,4 +1,4 @@
-import { ALL_SLOTS, QUOTA_BYTES, type StorageLeft } from '@palace/domain';
+import { ALL_SLOTS, type StorageLeft } from '@palace/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
@@ -6,6 +6,7 @@ import { roomMemoriesQuery } from '@/lib/api/queries';
 import { requestJson, route } from '@/lib/api/request';
 import type { RoomSite } from '@/lib/palace/sites';
 import { withWaiting } from '@/lib/queue/overlay';
+import { bytesLeft } from '@/lib/queue/refusals';
 import { bytesOf } from '@/lib/queue/store';
 import type { Capacity } from '@/lib/shoebox/plan';
 import { type Survey, surveyFiles, type SurveyStep } from '@/lib/shoebox/survey';
@@ -63,13 +64,13 @@ export function useCapacity({ palace, room }: RoomSite): Capacity | undefined {
   if (!hung.isFetched || !storage.isFetched) return undefined;
 
   // With no network it goes by what is known. The queue holds whatever the server then refuses.
-  const lastKnown = isOwner ? QUOTA_BYTES[user.plan] - user.storageUsedBytes : Infinity;
+  const waitingBytes = jobs.reduce((bytes, job) => bytes + (job.problem ? 0 : bytesOf(job)), 0);
   const inRoom = jobs.filter(({ base }) => base.roomId === room.id);
   const taken = hung.data
     ? withWaiting(room, hung.data, inRoom).map(({ slotIndex }) => slotIndex)
     : ALL_SLOTS.slice(0, room.memoryCount + inRoom.filter(({ kind }) => kind === 'hang').length);
   return {
-    bytesLeft: jobs.reduce((left, job) => left - bytesOf(job), storage.data?.bytes ?? lastKnown),
+    bytesLeft: storage.data ? storage.data.bytes - waitingBytes : bytesLeft(user, palace),
     freeSlots: ALL_SLOTS.filter(slot => !taken.includes(slot)),
     mayAddRooms: isOwner,
   };

@@ -21,6 +21,7 @@ jest.mock('react-native-image-picker', () => ({
 
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
+  saveDocuments: jest.fn(),
   keepLocalCopy: async ({ files }) =>
     files.map(({ uri }) => ({ status: 'success', localUri: uri.replace('content:', 'file:') })),
   types: {},
@@ -31,6 +32,7 @@ jest.mock('@react-native-documents/picker', () => ({
 jest.mock('react-native-compressor', () => ({
   Image: { compress: jest.fn() },
   Video: { compress: jest.fn() },
+  createVideoThumbnail: jest.fn(),
 }));
 
 jest.mock('react-native-nitro-sound', () => ({ createSound: () => require('../sound').recorder }));
@@ -52,7 +54,10 @@ jest.mock('react-native-keychain', () => {
 jest.mock('react-native-webview', () => ({ WebView: require('../web-view').WebView }));
 
 jest.mock('react-native-blob-util', () => {
-  const { readFile, stat, unlink, writeFile } = require('node:fs/promises');
+  const { createHash } = require('node:crypto');
+  const { existsSync, mkdtempSync } = require('node:fs');
+  const { copyFile, mkdir, readFile, rm, stat, writeFile } = require('node:fs/promises');
+  const newFolder = () => mkdtempSync(`${require('node:os').tmpdir()}/palace-phone-`);
   async function send(method, url, headers, file) {
     const reply = await fetch(url, { method, headers, body: file && (await readFile(file.path)) });
     const text = await reply.text();
@@ -68,11 +73,20 @@ jest.mock('react-native-blob-util', () => {
       return Object.assign(reply, { uploadProgress: () => reply });
     },
     fs: {
-      dirs: { CacheDir: require('node:os').tmpdir() },
+      dirs: { CacheDir: newFolder(), DocumentDir: newFolder() },
       slice: async (from, to, start, end) =>
         writeFile(to, (await readFile(from)).subarray(start, end)),
       stat,
-      unlink,
+      mkdir,
+      readFile,
+      writeFile,
+      cp: copyFile,
+      exists: async path => existsSync(path),
+      unlink: path => rm(path, { recursive: true, force: true }),
+      hash: async (path, algorithm) =>
+        createHash(algorithm)
+          .update(await readFile(path))
+          .digest('hex'),
     },
   };
 });
