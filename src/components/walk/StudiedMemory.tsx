@@ -11,7 +11,7 @@ import type { Hung } from '@/lib/queue/types';
 import { boxAround, matrixOnto, roomBy } from '@/lib/walk/placing';
 import { textScale } from '@/platform/device';
 import { SilentVideo } from '@/platform/SilentVideo';
-import { stopTour } from '@/stores/walk';
+import { stopTour, useWalk } from '@/stores/walk';
 
 import { Glass } from '../ui/glass';
 import { Text } from '../ui/text';
@@ -41,6 +41,8 @@ function AlbumStory({ memory, corners }: Props): ReactElement | null {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { isShort } = useWalkLayout();
+  // Until then, the hint on how to move has this place.
+  const hasMoved = useWalk(walk => walk.hasMoved);
   const top = insets.top + CONTROLS_PX.top * textScale();
   const bottom = insets.bottom + CONTROLS_PX[isShort ? 'bottomWhenShort' : 'bottom'] * textScale();
   const { side, ...room } = roomBy(boxAround(corners), {
@@ -50,7 +52,7 @@ function AlbumStory({ memory, corners }: Props): ReactElement | null {
     height: height - top - bottom,
   });
   // With no room for it here, the story is still one tap away.
-  if (room.height < TWO_LINES_PX * textScale()) return null;
+  if (!hasMoved || room.height < TWO_LINES_PX * textScale()) return null;
   return (
     <View
       pointerEvents="box-none"

@@ -32,7 +32,7 @@ test('the matrix lays each corner of the box on the picture’s', () => {
   );
 });
 
-test('a story goes beside its album on a wide screen, and above it on a narrow one', () => {
+test('a story goes beside its album on a low screen, and above it on a tall one', () => {
   const wide = roomBy(
     { left: 500, top: 300, width: 280, height: 200 },
     { left: 12, top: 100, width: 1256, height: 500 },

@@ -36,12 +36,14 @@ export function matrixOnto(corners: Studied['corners']): number[] {
 const GAP_PX = 24;
 const WIDEST_PX = 520;
 const NARROWEST_BESIDE_PX = 260;
+const AMPLE_ABOVE_PX = 200;
 
-/** The free room beside a picture, or on a narrow screen above it. */
+/** The free room above a picture, where it hides no neighbour, or on a low screen beside it. */
 export function roomBy(picture: Box, free: Box): Box & { side: 'right' | 'above' } {
   const left = picture.left + picture.width * 1.2 + GAP_PX;
   const beside = free.left + free.width - left;
-  if (beside >= NARROWEST_BESIDE_PX)
+  const above = picture.top - GAP_PX - free.top;
+  if (above < AMPLE_ABOVE_PX && beside >= NARROWEST_BESIDE_PX)
     return { ...free, side: 'right', left, width: Math.min(beside, WIDEST_PX) };
   const width = Math.min(free.width, WIDEST_PX);
   return {
@@ -49,6 +51,6 @@ export function roomBy(picture: Box, free: Box): Box & { side: 'right' | 'above'
     left: free.left + (free.width - width) / 2,
     top: free.top,
     width,
-    height: picture.top - GAP_PX - free.top,
+    height: above,
   };
 }
