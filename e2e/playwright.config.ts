@@ -16,6 +16,8 @@ export default defineConfig({
   expect: { timeout: STEP_TIMEOUT_MS, toPass: { timeout: STEP_TIMEOUT_MS } },
   use: {
     ...SMALL,
+    // It would copy the whole app into each test's browser. The offline tests allow it.
+    serviceWorkers: 'block',
     launchOptions: chromiumLaunch(),
     actionTimeout: STEP_TIMEOUT_MS,
     navigationTimeout: STEP_TIMEOUT_MS,

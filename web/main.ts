@@ -11,9 +11,14 @@ import { queryClient } from '@/lib/api/query-client';
 import { findSite } from '@/lib/palace/sites';
 import { usePreferences } from '@/stores/preferences';
 
+import { keepAppOnDevice, takeWaitingRelease } from './releases';
+
+// The service worker also answers for the server's bare address.
+if (!location.pathname.startsWith('/app/')) history.replaceState(null, '', '/app/');
+
 // This entry is small, and asks at once for all that the address will need. Left to the screens,
 // each of these would wait for the one before it. They ask again, and show why if that fails too.
-void import('./mount');
+void takeWaitingRelease().then(() => import('./mount'));
 
 const { locale, prefersList } = usePreferences.getState();
 void loadText(locale);
@@ -21,8 +26,10 @@ void queryClient.prefetchQuery(meQuery);
 void queryClient.prefetchQuery(palacesQuery);
 
 const walk = /^\/app\/(?:rooms\/([\w-]+)|palaces\/([\w-]+)\/hall)\/?$/.exec(location.pathname);
-if (walk && !prefersList) void fetchScene(walk[1] ?? walk[2]);
+const opensScene = !!walk && !prefersList;
+if (opensScene) void fetchScene(walk[1] ?? walk[2]);
 if (walk?.[1]) void fetchRoom(walk[1]);
+void keepAppOnDevice(opensScene);
 
 async function fetchScene(spaceId: string): Promise<void> {
   const [scene, palaces] = await Promise.all([

@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 import tailwind from 'tailwindcss';
 import { defineConfig, type Plugin } from 'vite';
 
+import { installable } from './installable';
+
 const inProject = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js'].flatMap(ending => [`.web${ending}`, ending]);
@@ -30,7 +32,7 @@ const preloadApp: Plugin = {
 export default defineConfig(({ mode }) => ({
   root: inProject('web'),
   base: BASE,
-  plugins: [preloadApp],
+  plugins: [preloadApp, installable],
   define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
   resolve: {
     extensions: [...extensions, '.json'],

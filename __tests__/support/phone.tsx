@@ -12,6 +12,7 @@ import { Dimensions, Linking } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { queryClient } from '@/lib/api/query-client';
+import { deviceCache } from '@/lib/offline/device-cache';
 import { keepAddress, keepToken } from '@/platform/server';
 import { useLink } from '@/stores/link';
 import { usePreferences } from '@/stores/preferences';
@@ -38,6 +39,7 @@ afterEach(async () => {
   cleanup();
   await queryClient.cancelQueries();
   queryClient.clear();
+  await deviceCache.handTo(null);
   await keepToken(null);
   await AsyncStorage.clear();
   await keepAddress('');

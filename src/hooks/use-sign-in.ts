@@ -12,7 +12,7 @@ export function useSignIn(
   return useMutation({
     mutationFn: signIn,
     onSuccess(user) {
-      adoptUser(user);
+      void adoptUser(user);
       onSignedIn?.();
       usePreferences.setState({ pathAfterSignIn: null });
     },

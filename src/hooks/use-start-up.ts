@@ -8,9 +8,11 @@ import { watchLinks } from '@/platform/links';
 import { useLink } from '@/stores/link';
 import { usePreferences } from '@/stores/preferences';
 
+import { useReconnecting } from './use-offline';
+
 const LANGUAGE_RETRY_MS = 3000;
 
-/** Follows the language, incoming links and the foreground. True once a screen can be chosen. */
+/** Follows the language, incoming links, the foreground and the network. True once a screen can be chosen. */
 export function useStartUp(): boolean {
   const { onFinishHydration, hasHydrated } = usePreferences.persist;
   const hasPreferences = useSyncExternalStore(onFinishHydration, hasHydrated);
@@ -38,6 +40,8 @@ export function useStartUp(): boolean {
     );
     return () => subscription.remove();
   }, []);
+
+  useReconnecting();
 
   return hasText && hasLink;
 }

@@ -47,3 +47,15 @@ export async function keepToken(token: string | null): Promise<void> {
   }
   known = undefined;
 }
+
+/** The token is dropped whether or not the server hears of it. */
+export async function abandonSession(): Promise<void> {
+  const { address, headers } = await connection();
+  await keepToken(null);
+  if (headers)
+    fetch(`${address}/auth/sign-out`, { method: 'POST', credentials: COOKIES, headers }).catch(
+      () => undefined,
+    );
+}
+
+export async function settleSignOut(): Promise<void> {}

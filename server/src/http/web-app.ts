@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { extname, join, relative, sep } from 'node:path';
+import { basename, extname, join, relative, sep } from 'node:path';
 
 import fastifyStatic from '@fastify/static';
 
@@ -7,6 +7,7 @@ import { Refusal } from '../infra/refusal';
 import type { Api } from './api';
 
 const PAGE = 'index.html';
+const WORKER = 'worker.js';
 
 /** Serves the web build under /app. Any address there that is not a file is one of the app's screens. */
 export async function webAppRoutes(api: Api, webDir: string): Promise<void> {
@@ -19,6 +20,8 @@ export async function webAppRoutes(api: Api, webDir: string): Promise<void> {
       // Only what is in assets/ has a hash in its name.
       const isHashed = relative(webDir, path).split(sep)[0] === 'assets';
       reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      // So that the server's bare address opens offline too.
+      if (basename(path).startsWith(WORKER)) reply.header('service-worker-allowed', '/');
     },
   });
 

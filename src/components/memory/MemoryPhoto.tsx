@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { pictureQuery } from '@/lib/api/pictures';
+import { codeOf } from '@/lib/api/problem';
 
+import { OfflineNote } from '../offline/OfflineNote';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { Photo } from './Photo';
@@ -22,6 +24,8 @@ export function MemoryPhoto({ memory, size, label, onZoom }: Props): ReactElemen
   const { t } = useTranslation();
   const { id, pictureVersion } = memory;
   const picture = useQuery(pictureQuery(id, size, pictureVersion));
+  const hasSmallCopy = useQuery(pictureQuery(id, 'wall', pictureVersion)).isSuccess;
+  const isUnreachable = codeOf(picture.error) === 'network';
   return (
     <View className="flex-1">
       <Pressable accessible={false} tabIndex={-1} onPress={onZoom} className="flex-1">
@@ -34,7 +38,12 @@ export function MemoryPhoto({ memory, size, label, onZoom }: Props): ReactElemen
           className="flex-1"
         />
       </Pressable>
-      {picture.isError && (
+      {isUnreachable && (
+        <View pointerEvents="none" className="absolute inset-x-3 bottom-3">
+          <OfflineNote text={t(hasSmallCopy ? 'offline.smallerCopy' : 'offline.noPicture')} />
+        </View>
+      )}
+      {picture.isError && !isUnreachable && (
         <View className="absolute inset-x-3 bottom-3">
           <Notice alarming text={t('memory.noPicture')}>
             <Button kind="soft" label={t('common.retry')} onPress={picture.refetch} />

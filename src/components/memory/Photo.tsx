@@ -4,7 +4,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 
-import { pictureQuery } from '@/lib/api/pictures';
+import { keptPictureQuery, pictureQuery } from '@/lib/api/pictures';
 
 interface Props {
   memoryId: string;
@@ -18,8 +18,16 @@ interface Props {
   className?: string;
 }
 
-function Copy({ memoryId, version, size, whole }: Props): ReactElement | null {
-  const { data: uri } = useQuery(pictureQuery(memoryId, size, version));
+function Copy({
+  memoryId,
+  version,
+  size,
+  whole,
+  ifKept,
+}: Props & { ifKept?: boolean }): ReactElement | null {
+  const { data: uri } = useQuery(
+    (ifKept ? keptPictureQuery : pictureQuery)(memoryId, size, version),
+  );
   if (!uri) return null;
   return (
     <Image
@@ -30,7 +38,7 @@ function Copy({ memoryId, version, size, whole }: Props): ReactElement | null {
   );
 }
 
-/** The small copy, which is usually at hand, shows until a larger one has come. */
+/** The best copy at hand shows until the wanted one has come, or if that never does. */
 export function Photo({ label, className, ...copy }: Props): ReactElement {
   const meaning = label
     ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
@@ -38,7 +46,12 @@ export function Photo({ label, className, ...copy }: Props): ReactElement {
   return (
     <View {...meaning} className={clsx('overflow-hidden', className)}>
       <Copy {...copy} size="wall" />
-      {copy.size !== 'wall' && <Copy {...copy} />}
+      {copy.size !== 'wall' && (
+        <>
+          <Copy {...copy} ifKept size={copy.size === 'full' ? 'near' : 'full'} />
+          <Copy {...copy} />
+        </>
+      )}
     </View>
   );
 }

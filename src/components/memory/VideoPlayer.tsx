@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { useMediaSource } from '@/hooks/use-media-source';
+import { useIsOffline } from '@/hooks/use-offline';
 import { useTurnToSound } from '@/hooks/use-turn-to-sound';
 import { mediaPath, playableSize } from '@/lib/api/pictures';
 import { clockText } from '@/lib/memory/clock-text';
 import { VideoView } from '@/platform/VideoView';
 
+import { OfflineNote } from '../offline/OfflineNote';
 import { Button } from '../ui/button';
 import { Glass } from '../ui/glass';
 import { Icon } from '../ui/icon';
@@ -23,6 +25,7 @@ export function VideoPlayer({ memory, label }: { memory: Memory; label: string }
   const palette = usePalette();
   const { id, pictureVersion, mediaStatus, mediaSeconds } = memory;
   const source = useMediaSource(mediaPath(id, playableSize(mediaStatus), pictureVersion));
+  const isOffline = useIsOffline();
   const { hasTurn, takeTurn } = useTurnToSound();
   const [phase, setPhase] = useState<'poster' | 'playing' | 'failed'>('poster');
 
@@ -47,6 +50,7 @@ export function VideoPlayer({ memory, label }: { memory: Memory; label: string }
   }
 
   function overlay(): ReactElement {
+    if (isOffline) return <OfflineNote text={t('offline.video')} />;
     if (mediaStatus === 'preparing') {
       return (
         <Glass className="max-w-full flex-row items-center gap-3 px-5 py-4">

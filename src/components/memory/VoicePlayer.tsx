@@ -4,6 +4,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsOffline } from '@/hooks/use-offline';
 import { useTurnToSound } from '@/hooks/use-turn-to-sound';
 import { clockText } from '@/lib/memory/clock-text';
 import { SeekBar } from '@/platform/SeekBar';
@@ -26,6 +27,7 @@ export function VoicePlayer({
   const { t } = useTranslation();
   const palette = usePalette();
   const sound = useRef<SoundHandle>(null);
+  const isOffline = useIsOffline();
   const { hasTurn, takeTurn } = useTurnToSound();
   const [isPlaying, setIsPlaying] = useState(false);
   const [position, setPosition] = useState(0);
@@ -54,7 +56,7 @@ export function VoicePlayer({
 
   if (hasFailed) {
     return (
-      <Notice alarming text={t('voice.cannotPlay')}>
+      <Notice alarming={!isOffline} text={t(isOffline ? 'offline.voice' : 'voice.cannotPlay')}>
         <Button kind="soft" label={t('common.retry')} onPress={handleRetry} />
       </Notice>
     );

@@ -8,9 +8,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useIsOffline } from '@/hooks/use-offline';
 import { useWalkLayout } from '@/hooks/use-walk-layout';
 import { type Site, titleOf } from '@/lib/palace/sites';
 
+import { OfflineNote } from '../offline/OfflineNote';
 import { Glass, GlassButton } from '../ui/glass';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -41,12 +43,13 @@ export function WalkHeader({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { iconsOnly, isNarrow, showsTools } = useWalkLayout();
+  const isOffline = useIsOffline();
   const back = wayBackFrom(site);
   const title = titleOf(site);
   const padding = isNarrow ? 'px-2.5' : 'min-w-32 px-5';
   // Equal sides keep the name in the middle.
   const side = showsTools ? 'min-w-80 flex-1 flex-row gap-1.5' : 'flex-row';
-  return (
+  const buttons = (
     <View pointerEvents="box-none" className="flex-row items-stretch justify-between gap-1.5">
       <View pointerEvents="box-none" className={side}>
         <Glass solid={showsList}>
@@ -107,6 +110,12 @@ export function WalkHeader({
           />
         </Glass>
       </View>
+    </View>
+  );
+  return (
+    <View pointerEvents="box-none" className="gap-2">
+      {buttons}
+      {isOffline && <OfflineNote text={t('offline.note')} />}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { Locale, MagicLinkSent, Session, User } from '@palace/domain';
 
-import { keepToken } from '@/platform/server';
+import { abandonSession, keepToken, settleSignOut } from '@/platform/server';
 
 import { forgetDrafts } from '../memory/kept-drafts';
-import { adoptUser, endSession, ME_KEY, queryClient } from './query-client';
-import { request, requestJson } from './request';
+import { adoptUser, signedInId, updateUser } from './query-client';
+import { requestJson } from './request';
 
 export function requestSignInMail(email: string, locale: Locale): Promise<MagicLinkSent> {
   return requestJson('POST', '/auth/magic-link', { email, locale });
@@ -13,21 +13,23 @@ export function requestSignInMail(email: string, locale: Locale): Promise<MagicL
 export async function signIn(
   proof: { token: string } | { email: string; code: string },
 ): Promise<User> {
+  await settleSignOut();
   const { token, user } = await requestJson<Session>('POST', '/auth/magic-link/verify', proof);
   await keepToken(token);
   return user;
 }
 
+/** It needs no network. */
 export async function signOut(): Promise<void> {
-  const user = queryClient.getQueryData<User | null>(ME_KEY);
-  await request('POST', '/auth/sign-out');
+  const userId = signedInId();
+  await abandonSession();
   // Drafts outlive a session that runs out, but not one that is ended to leave the device to others.
-  if (user) await forgetDrafts(user.id);
-  await endSession();
+  if (userId) await forgetDrafts(userId);
+  await adoptUser(null);
 }
 
 export async function changeAccount(
   changes: Partial<Pick<User, 'displayName' | 'locale'>>,
 ): Promise<void> {
-  adoptUser(await requestJson<User>('PATCH', '/me', changes));
+  updateUser(await requestJson<User>('PATCH', '/me', changes));
 }

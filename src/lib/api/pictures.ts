@@ -1,8 +1,10 @@
 import type { MediaStatus, PictureSize } from '@palace/domain';
-import type { QueryObserverOptions } from '@tanstack/query-core';
+import { hashKey, type QueryKey, type QueryObserverOptions } from '@tanstack/query-core';
 
 import { releaseUrl, urlOfBlob } from '@/platform/blob-url';
 
+import { deviceCache, PICTURES } from '../offline/device-cache';
+import { noticingReach } from '../offline/reach';
 import { ApiProblem, codeOf, isPassing, unreachable } from './problem';
 import { queryClient } from './query-client';
 import { request, route } from './request';
@@ -22,10 +24,16 @@ export const mediaPath = (
 export const playableSize = (status: MediaStatus | null): 'original' | 'full' =>
   status === 'original_only' ? 'original' : 'full';
 
-async function fetchPicture(path: string): Promise<string> {
-  const reply = await request('GET', path);
+const storeKeyOf = (memoryId: string, size: PictureSize, version: number): string =>
+  `${PICTURES}${memoryId}/${size}/${version}`;
+
+const liveQuery = (queryKey: QueryKey): unknown =>
+  queryClient.getQueryCache().get(hashKey(queryKey));
+
+async function fetchPicture(memoryId: string, size: PictureSize, version: number): Promise<Blob> {
+  const reply = await noticingReach(request('GET', mediaPath(memoryId, size, version)));
   if (reply.status === STILL_PREPARING) throw new ApiProblem('busy');
-  return urlOfBlob(await reply.blob().catch(unreachable));
+  return reply.blob().catch(unreachable);
 }
 
 /** A memory's picture as a local URL, which needs no session to read. */
@@ -36,11 +44,34 @@ export function pictureQuery(
 ): QueryObserverOptions<string> {
   return {
     queryKey: [PICTURE_KEY, memoryId, size, version],
-    queryFn: () => fetchPicture(mediaPath(memoryId, size, version)),
+    async queryFn({ queryKey }) {
+      const asker = liveQuery(queryKey);
+      const storeKey = storeKeyOf(memoryId, size, version);
+      const kept = await deviceCache.readPicture(storeKey);
+      if (kept) return kept;
+      const picture = await fetchPicture(memoryId, size, version);
+      // Signing out, or losing the room, removes the query while its reply is on the way.
+      if (asker === liveQuery(queryKey)) void deviceCache.write(storeKey, picture);
+      return urlOfBlob(picture);
+    },
     staleTime: Infinity,
     gcTime: KEPT_UNUSED_MS[size],
     retry: (failures, error) => isPassing(error) && failures < (codeOf(error) === 'busy' ? 40 : 2),
     retryDelay: failures => Math.min(200 * 2 ** failures, 2000),
+  };
+}
+
+/** The picture if the device has it, and else an empty string. The server is not asked. */
+export function keptPictureQuery(
+  memoryId: string,
+  size: PictureSize,
+  version = 0,
+): QueryObserverOptions<string> {
+  return {
+    queryKey: [PICTURE_KEY, memoryId, size, version, 'kept'],
+    queryFn: async () => (await deviceCache.readPicture(storeKeyOf(memoryId, size, version))) ?? '',
+    staleTime: Infinity,
+    gcTime: 0,
   };
 }
 

@@ -2,7 +2,7 @@ import type { BillingTerms, Receipt, User } from '@palace/domain';
 
 import { billing } from '../billing/billing';
 import type { Query } from './queries';
-import { adoptUser } from './query-client';
+import { updateUser } from './query-client';
 import { requestJson } from './request';
 
 export const billingTermsQuery: Query<BillingTerms> = {
@@ -11,7 +11,7 @@ export const billingTermsQuery: Query<BillingTerms> = {
 };
 
 export async function sendReceipt(receipt: Receipt): Promise<void> {
-  adoptUser(await requestJson<User>('POST', '/billing/receipts', receipt));
+  updateUser(await requestJson<User>('POST', '/billing/receipts', receipt));
 }
 
 /** If an earlier receipt never reached the server, the plan is not bought a second time. */

@@ -3,7 +3,7 @@ import type { Memory, Palace, User } from '@palace/domain';
 import { connection } from '@/platform/server';
 
 import { codeOf } from './problem';
-import { adoptUser, ME_KEY } from './query-client';
+import { adoptUser, ME_KEY, queryClient, signedInId } from './query-client';
 import { requestJson, route } from './request';
 
 export interface Query<Data> {
@@ -11,14 +11,20 @@ export interface Query<Data> {
   queryFn: () => Promise<Data>;
 }
 
-async function fetchMe(): Promise<User | null> {
+async function askWhoIsSignedIn(): Promise<User | null> {
   if (!(await connection()).headers) return null;
-  const user = await requestJson<User>('GET', '/me').catch(error => {
+  return requestJson<User>('GET', '/me').catch(error => {
     if (codeOf(error) === 'signed_out') return null;
     throw error;
   });
-  adoptUser(user);
-  return user;
+}
+
+async function fetchMe(): Promise<User | null> {
+  const before = signedInId();
+  const user = await askWhoIsSignedIn();
+  // Signing in or out meanwhile is newer than this reply.
+  if (before === undefined || before === signedInId()) void adoptUser(user);
+  return queryClient.getQueryData<User | null>(ME_KEY) ?? null;
 }
 
 export const meQuery = {
@@ -44,3 +50,7 @@ export const memoryQuery = (memoryId: string): Query<Memory> => ({
   queryKey: ['memory', memoryId],
   queryFn: () => requestJson('GET', route`/memories/${memoryId}`),
 });
+
+/** The copy in memory or on the device, which is then checked. Only with neither does it wait. */
+export const atHand = <Data>(query: Query<Data>): Promise<Data> =>
+  queryClient.ensureQueryData({ ...query, revalidateIfStale: true });

@@ -2,7 +2,11 @@ import type { User } from '@palace/domain';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/query-core';
 
 import { keepToken } from '@/platform/server';
+import { announceUser, watchAnnouncedUser } from '@/platform/user-changes';
 
+import { deviceCache } from '../offline/device-cache';
+import { forgetMissing, forgetRefused } from '../offline/forgetting';
+import { deviceFirst, isKept, writeKept } from '../offline/kept-queries';
 import { codeOf, isPassing } from './problem';
 
 const FRESH_FOR_MS = 30_000;
@@ -20,6 +24,7 @@ export const queryClient = new QueryClient({
     // The server may be this very computer, so being offline says nothing about reaching it.
     queries: {
       networkMode: 'always',
+      persister: deviceFirst,
       refetchOnReconnect: true,
       staleTime: FRESH_FOR_MS,
       retry: (failures, error) => failures < 2 && isPassing(error),
@@ -28,16 +33,52 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** All that is cached belongs to one user, and goes when another, or nobody, takes their place. */
-export function adoptUser(user: User | null): void {
-  const before = queryClient.getQueryData<User | null>(ME_KEY);
-  queryClient.setQueryData(ME_KEY, user);
-  if (before !== undefined && before?.id !== user?.id) {
-    queryClient.removeQueries({ predicate: query => query.queryKey[0] !== ME_KEY[0] });
+queryClient.getQueryCache().subscribe(event => {
+  if (event.type !== 'updated' || !isKept(event.query)) return;
+  const { action, query } = event;
+  if (action.type === 'success') {
+    // The persister sees only what a query fetches.
+    if (action.manual) void writeKept(query.queryKey, action.data);
+    void forgetMissing(queryClient, query, action.data);
   }
+  if (action.type === 'error' && ['no_access', 'not_found'].includes(codeOf(action.error)))
+    void forgetRefused(queryClient, query.queryKey);
+});
+
+/** Null if nobody is signed in, and undefined until that is known. */
+export function signedInId(): string | null | undefined {
+  const user = queryClient.getQueryData<User | null>(ME_KEY);
+  return user && user.id;
+}
+
+function showUser(user: User | null): void {
+  const before = signedInId();
+  queryClient.setQueryData(ME_KEY, user);
+  if (before !== undefined && before !== signedInId())
+    queryClient.removeQueries({ predicate: query => query.queryKey[0] !== ME_KEY[0] });
+}
+
+/** All that is cached belongs to one user, and goes when another, or nobody, takes their place. */
+export async function adoptUser(user: User | null): Promise<void> {
+  const userId = user?.id ?? null;
+  if (userId === signedInId()) return showUser(user);
+  const handedOver = deviceCache.handTo(userId);
+  showUser(user);
+  announceUser(userId);
+  await handedOver;
+}
+
+/** A reply that comes after signing out signs nobody in again. */
+export function updateUser(user: User): void {
+  if (user.id === signedInId()) showUser(user);
 }
 
 export async function endSession(): Promise<void> {
-  adoptUser(null);
-  await keepToken(null);
+  await Promise.all([adoptUser(null), keepToken(null)]);
 }
+
+watchAnnouncedUser(userId => {
+  if (userId === signedInId()) return;
+  showUser(null);
+  if (userId) void queryClient.refetchQueries({ queryKey: ME_KEY });
+});

@@ -13,6 +13,7 @@ import { Field } from '@/components/ui/field';
 import { Notice, useProblemText } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useGoToMemory } from '@/hooks/use-go-to-memory';
+import { useIsOffline } from '@/hooks/use-offline';
 import { searchQuery } from '@/lib/api/arranging';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -21,6 +22,7 @@ const TYPING_PAUSE_MS = 250;
 export function FindScreen({ navigation }: ScreenProps<'Find'>): ReactElement {
   const { t } = useTranslation();
   const describe = useProblemText();
+  const isOffline = useIsOffline();
   const goToMemory = useGoToMemory();
   const { control } = useForm({
     resolver: zodResolver(searchInput),
@@ -40,7 +42,7 @@ export function FindScreen({ navigation }: ScreenProps<'Find'>): ReactElement {
   const isFocused = useIsFocused();
   const search = useQuery({
     ...searchQuery(query),
-    enabled: !!query && isFocused,
+    enabled: !!query && isFocused && !isOffline,
     staleTime: 0,
     placeholderData: keepPreviousData,
   });
@@ -65,7 +67,9 @@ export function FindScreen({ navigation }: ScreenProps<'Find'>): ReactElement {
         autoComplete="off"
         enterKeyHint="search"
       />
-      {search.error ? (
+      {isOffline ? (
+        <Notice text={t('offline.search')} />
+      ) : search.error ? (
         <Notice alarming text={describe(search.error)}>
           <Button kind="soft" label={t('common.retry')} onPress={search.refetch} />
         </Notice>

@@ -1,3 +1,13 @@
 import type { offline as english } from './en';
 
-export const offline: typeof english = {};
+export const offline: typeof english = {
+  offline: {
+    note: 'Keine Verbindung',
+    smallerCopy: 'Keine Verbindung: Dies ist eine kleinere Kopie',
+    noPicture:
+      'Dieses Foto ist nicht auf diesem Gerät. Es erscheint, sobald die Verbindung wieder da ist.',
+    video: 'Keine Verbindung. Das Video lässt sich abspielen, sobald sie wieder da ist.',
+    voice: 'Keine Verbindung. Die Aufnahme lässt sich abspielen, sobald sie wieder da ist.',
+    search: 'Keine Verbindung. Die Suche geht wieder, sobald sie zurück ist.',
+  },
+};

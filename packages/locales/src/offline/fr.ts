@@ -1,3 +1,14 @@
 import type { offline as english } from './en';
 
-export const offline: typeof english = {};
+export const offline: typeof english = {
+  offline: {
+    note: 'Hors connexion',
+    smallerCopy: 'Hors connexion : ceci est une copie réduite',
+    noPicture:
+      'Cette photo n’est pas sur cet appareil. Elle s’affichera au retour de la connexion.',
+    video: 'Vous êtes hors connexion. La vidéo pourra être lue au retour de la connexion.',
+    voice:
+      'Vous êtes hors connexion. L’enregistrement pourra être écouté au retour de la connexion.',
+    search: 'Vous êtes hors connexion. La recherche fonctionnera au retour de la connexion.',
+  },
+};

@@ -1,3 +1,12 @@
 import type { offline as english } from './en';
 
-export const offline: typeof english = {};
+export const offline: typeof english = {
+  offline: {
+    note: 'Geen verbinding',
+    smallerCopy: 'Geen verbinding: dit is een kleinere kopie',
+    noPicture: 'Deze foto staat niet op dit apparaat. Hij verschijnt zodra er weer verbinding is.',
+    video: 'Er is geen verbinding. De video kan worden afgespeeld zodra die terug is.',
+    voice: 'Er is geen verbinding. De opname kan worden afgespeeld zodra die terug is.',
+    search: 'Er is geen verbinding. Zoeken kan weer zodra die terug is.',
+  },
+};
