@@ -15,8 +15,9 @@ const pause = (ms: number): Promise<void> => new Promise(done => setTimeout(done
  * when the only tab starts: before the app is on screen, so before anything can have been typed.
  */
 export async function takeWaitingRelease(): Promise<void> {
+  if (!workers) return;
   void navigator.locks.request(TAB_LOCK, { mode: 'shared' }, () => new Promise(() => {}));
-  const waiting = workers?.controller && (await workers.getRegistration())?.waiting;
+  const waiting = workers.controller && (await workers.getRegistration())?.waiting;
   if (!waiting) return;
   const { held = [], pending = [] } = await navigator.locks.query();
   if ([...held, ...pending].filter(({ name }) => name === TAB_LOCK).length > 1) return;

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { MessagePage, Unloaded, Waiting } from '@/components/ui/states';
+import { useSession } from '@/hooks/use-session';
 import { UserContext } from '@/hooks/use-user';
 import { meQuery } from '@/lib/api/queries';
 import { signInTokenOf } from '@/lib/links';
@@ -24,6 +25,7 @@ const Welcome = lazy(async () => ({
 function Doorway(): ReactElement {
   const { data: user, error, refetch } = useQuery(meQuery);
   const token = useLink(({ path }) => signInTokenOf(path ?? ''));
+  useSession(user?.id);
   const locale = user?.locale;
   useEffect(() => {
     if (locale) usePreferences.setState({ locale });

@@ -13,7 +13,6 @@ export async function connection(): Promise<{
   address: string;
   headers: Record<string, string> | null;
 }> {
-  void settleSignOut();
   return { address: '', headers: storage.getItem(OWED_KEY) ? null : {} };
 }
 

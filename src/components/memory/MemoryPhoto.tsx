@@ -25,7 +25,19 @@ export function MemoryPhoto({ memory, size, label, onZoom }: Props): ReactElemen
   const { id, pictureVersion } = memory;
   const picture = useQuery(pictureQuery(id, size, pictureVersion));
   const hasSmallCopy = useQuery(pictureQuery(id, 'wall', pictureVersion)).isSuccess;
-  const isUnreachable = codeOf(picture.error) === 'network';
+
+  function whyMissing(): ReactElement {
+    const code = codeOf(picture.error);
+    if (code === 'network')
+      return <OfflineNote text={t(hasSmallCopy ? 'offline.smallerCopy' : 'offline.noPicture')} />;
+    if (code === 'file_unsupported') return <Notice text={t('offline.noPreview')} />;
+    return (
+      <Notice alarming text={t('memory.noPicture')}>
+        <Button kind="soft" label={t('common.retry')} onPress={picture.refetch} />
+      </Notice>
+    );
+  }
+
   return (
     <View className="flex-1">
       <Pressable accessible={false} tabIndex={-1} onPress={onZoom} className="flex-1">
@@ -38,16 +50,9 @@ export function MemoryPhoto({ memory, size, label, onZoom }: Props): ReactElemen
           className="flex-1"
         />
       </Pressable>
-      {isUnreachable && (
-        <View pointerEvents="none" className="absolute inset-x-3 bottom-3">
-          <OfflineNote text={t(hasSmallCopy ? 'offline.smallerCopy' : 'offline.noPicture')} />
-        </View>
-      )}
-      {picture.isError && !isUnreachable && (
-        <View className="absolute inset-x-3 bottom-3">
-          <Notice alarming text={t('memory.noPicture')}>
-            <Button kind="soft" label={t('common.retry')} onPress={picture.refetch} />
-          </Notice>
+      {picture.error && (
+        <View pointerEvents="box-none" className="absolute inset-x-3 bottom-3">
+          {whyMissing()}
         </View>
       )}
     </View>

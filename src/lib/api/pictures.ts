@@ -5,6 +5,8 @@ import { releaseUrl, urlOfBlob } from '@/platform/blob-url';
 
 import { deviceCache, PICTURES } from '../offline/device-cache';
 import { noticingReach } from '../offline/reach';
+import { waitingPicture } from '../queue/local-copies';
+import { isLocalVersion } from '../queue/overlay';
 import { ApiProblem, codeOf, isPassing, unreachable } from './problem';
 import { queryClient } from './query-client';
 import { request, route } from './request';
@@ -47,11 +49,14 @@ export function pictureQuery(
     async queryFn({ queryKey }) {
       const asker = liveQuery(queryKey);
       const storeKey = storeKeyOf(memoryId, size, version);
-      const kept = await deviceCache.readPicture(storeKey);
-      if (kept) return kept;
+      const local =
+        (await waitingPicture(memoryId, size, version)) ??
+        (await deviceCache.readPicture(storeKey));
+      if (local) return local;
       const picture = await fetchPicture(memoryId, size, version);
       // Signing out, or losing the room, removes the query while its reply is on the way.
-      if (asker === liveQuery(queryKey)) void deviceCache.write(storeKey, picture);
+      if (asker === liveQuery(queryKey) && !isLocalVersion(version))
+        void deviceCache.write(storeKey, picture);
       return urlOfBlob(picture);
     },
     staleTime: Infinity,

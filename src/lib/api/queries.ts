@@ -1,6 +1,6 @@
 import type { Memory, Palace, User } from '@palace/domain';
 
-import { connection } from '@/platform/server';
+import { connection, settleSignOut } from '@/platform/server';
 
 import { codeOf } from './problem';
 import { adoptUser, ME_KEY, queryClient, signedInId } from './query-client';
@@ -12,6 +12,7 @@ export interface Query<Data> {
 }
 
 async function askWhoIsSignedIn(): Promise<User | null> {
+  void settleSignOut();
   if (!(await connection()).headers) return null;
   return requestJson<User>('GET', '/me').catch(error => {
     if (codeOf(error) === 'signed_out') return null;

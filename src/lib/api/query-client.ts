@@ -37,12 +37,12 @@ queryClient.getQueryCache().subscribe(event => {
   if (event.type !== 'updated' || !isKept(event.query)) return;
   const { action, query } = event;
   if (action.type === 'success') {
-    // The persister sees only what a query fetches.
-    if (action.manual) void writeKept(query.queryKey, action.data);
-    void forgetMissing(queryClient, query, action.data);
+    // The persister sees only what a query fetches. What is dated 0 is a copy out of a list.
+    if (action.manual && action.dataUpdatedAt !== 0) void writeKept(query.queryKey, action.data);
+    void forgetMissing(queryClient, query);
   }
   if (action.type === 'error' && ['no_access', 'not_found'].includes(codeOf(action.error)))
-    void forgetRefused(queryClient, query.queryKey);
+    void forgetRefused(queryClient, query);
 });
 
 /** Null if nobody is signed in, and undefined until that is known. */

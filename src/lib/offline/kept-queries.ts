@@ -6,7 +6,10 @@ import { deviceCache } from './device-cache';
 import { noticingReach } from './reach';
 import { CACHE_SHAPE } from './shape';
 
-const KEPT_KINDS = ['me', 'palaces', 'room-memories', 'memory'] as const;
+/** A query's kind is the first part of its key. These hold a memory, or a list of them. */
+export const MEMORY_KINDS = ['room-memories', 'person-memories', 'memory'] as const;
+export const PEOPLE_KINDS = ['people', 'relations'] as const;
+const KEPT_KINDS = ['me', 'palaces', ...MEMORY_KINDS, ...PEOPLE_KINDS];
 const PREFIX = 'query';
 
 export const isKept = ({ queryKey }: Pick<Query, 'queryKey'>): boolean =>
@@ -46,7 +49,7 @@ const persister = experimental_createQueryPersister({
   refetchOnRestore: 'always',
 });
 
-export async function keptKeys(kind: (typeof KEPT_KINDS)[number]): Promise<string[][]> {
+export async function keptKeys(kind: (typeof MEMORY_KINDS)[number]): Promise<string[][]> {
   return (await deviceCache.keys(`${PREFIX}-["${kind}",`)).map(queryKeyOf);
 }
 

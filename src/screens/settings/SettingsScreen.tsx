@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LanguageDialog } from '@/components/account/LanguageDialog';
 import { PlanSection } from '@/components/billing/PlanSection';
+import { SignOutQuestion } from '@/components/queue/SignOutQuestion';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { NameForm } from '@/components/ui/name-form';
@@ -21,6 +22,7 @@ import { Page } from '@/components/ui/page';
 import { InfoRow, Row, RowGroup, SwitchRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-language';
+import { useJobs } from '@/hooks/use-queue';
 import { useUser } from '@/hooks/use-user';
 import { changeAccount, signOut } from '@/lib/api/account';
 import { HOME_PATH } from '@/lib/links';
@@ -33,7 +35,8 @@ export function SettingsScreen(): ReactElement {
   const user = useUser();
   const locale = useLocale();
   const showsDailyCard = usePreferences(preferences => preferences.showsDailyCard);
-  const [dialog, setDialog] = useState<'name' | 'language'>();
+  const [dialog, setDialog] = useState<'name' | 'language' | 'sign-out'>();
+  const hasWaiting = useJobs().length > 0;
   const handleClose = (): void => setDialog(undefined);
   const changing = useMutation({ mutationFn: changeAccount, onSuccess: handleClose });
   const leaving = useMutation({ mutationFn: signOut, onSuccess: () => replaceLink(HOME_PATH) });
@@ -77,9 +80,12 @@ export function SettingsScreen(): ReactElement {
         icon={LogOut}
         label={t('settings.signOut')}
         busy={leaving.isPending}
-        onPress={leaving.mutate}
+        onPress={() => (hasWaiting ? setDialog('sign-out') : leaving.mutate())}
       />
 
+      {dialog === 'sign-out' && (
+        <SignOutQuestion onSignOut={() => leaving.mutate()} onClose={handleClose} />
+      )}
       {dialog === 'language' && (
         <LanguageDialog
           onChoose={chosen => changing.mutate({ locale: chosen })}

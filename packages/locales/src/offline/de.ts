@@ -6,6 +6,8 @@ export const offline: typeof english = {
     smallerCopy: 'Keine Verbindung: Dies ist eine kleinere Kopie',
     noPicture:
       'Dieses Foto ist nicht auf diesem Gerät. Es erscheint, sobald die Verbindung wieder da ist.',
+    noPreview:
+      'Dieses Gerät kann die Datei nicht anzeigen. Sie erscheint, sobald sie hochgeladen ist.',
     video: 'Keine Verbindung. Das Video lässt sich abspielen, sobald sie wieder da ist.',
     voice: 'Keine Verbindung. Die Aufnahme lässt sich abspielen, sobald sie wieder da ist.',
     search: 'Keine Verbindung. Die Suche geht wieder, sobald sie zurück ist.',

@@ -6,6 +6,7 @@ export const offline: typeof english = {
     smallerCopy: 'Hors connexion : ceci est une copie réduite',
     noPicture:
       'Cette photo n’est pas sur cet appareil. Elle s’affichera au retour de la connexion.',
+    noPreview: 'Cet appareil ne peut pas afficher ce fichier. Il apparaîtra une fois envoyé.',
     video: 'Vous êtes hors connexion. La vidéo pourra être lue au retour de la connexion.',
     voice:
       'Vous êtes hors connexion. L’enregistrement pourra être écouté au retour de la connexion.',
