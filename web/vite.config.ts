@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import tailwind from 'tailwindcss';
 import { defineConfig, type Plugin } from 'vite';
 
-import { installable } from './installable';
+import { installable } from './installable.ts';
 
 const inProject = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
