@@ -1,12 +1,14 @@
+import type { Memory } from '@palace/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormSubscribe } from 'react-hook-form';
 
 import type { Draft } from '@/lib/memory/draft';
-import { keepDraft, type KeptDraft, readDraft } from '@/lib/memory/kept-drafts';
+import { forgetDraft, keepDraft, type KeptDraft, readDraft } from '@/lib/memory/kept-drafts';
+import type { PickedFile } from '@/platform/files';
 
 import { useUser } from './use-user';
 
-/** What was written here before a reload or an expired session. Undefined until it is known. */
+/** What was left here before a reload or an expired session. Undefined until it is known. */
 export function useKeptDraft(subject: string): KeptDraft | null | undefined {
   const userId = useUser().id;
   const [read, setRead] = useState<{ subject: string; draft: KeptDraft | null }>();
@@ -16,25 +18,49 @@ export function useKeptDraft(subject: string): KeptDraft | null | undefined {
   return read?.subject === subject ? read.draft : undefined;
 }
 
-/** Keeps on this device whatever differs from `blank`, until the result is called. */
-export function useDraftKeeping(
-  subject: string,
-  subscribe: UseFormSubscribe<Draft>,
-  blank: Draft,
-  version?: number,
-): () => void {
+interface Keeping {
+  subject: string;
+  kept: KeptDraft | null;
+  subscribe: UseFormSubscribe<Draft>;
+  blank: Draft;
+  start?: Memory;
+}
+
+interface DraftFiles {
+  file?: PickedFile;
+  voice?: PickedFile | null;
+  setFile: (file: PickedFile) => void;
+  setVoice: (voice?: PickedFile | null) => void;
+  forget: () => void;
+}
+
+/** Holds a form's files, and keeps them and whatever differs from `blank` on this device. */
+export function useDraftKeeping({ subject, kept, subscribe, blank, start }: Keeping): DraftFiles {
   const userId = useUser().id;
+  const [files, setFiles] = useState({ file: kept?.file, voice: kept?.voice });
+
   const handleChange = useEffectEvent((values: Draft) => {
     const changed = Object.entries(values).filter(
-      ([field, value]) => value !== blank[field as keyof Draft],
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(blank[field as keyof Draft]),
     );
-    const draft = { fields: Object.fromEntries(changed), version };
-    void keepDraft(userId, subject, changed.length > 0 ? draft : undefined);
+    const fields = changed.length > 0 ? Object.fromEntries(changed) : undefined;
+    void keepDraft(userId, subject, { fields, start });
   });
   useEffect(
     () =>
       subscribe({ formState: { values: true }, callback: ({ values }) => handleChange(values) }),
     [subscribe],
   );
-  return () => keepDraft(userId, subject);
+
+  function handleFiles(changed: Pick<KeptDraft, 'file' | 'voice'>): void {
+    setFiles(before => ({ ...before, ...changed }));
+    void keepDraft(userId, subject, { ...changed, start });
+  }
+
+  return {
+    ...files,
+    setFile: file => handleFiles({ file }),
+    setVoice: voice => handleFiles({ voice }),
+    forget: () => forgetDraft(userId, subject),
+  };
 }

@@ -1,25 +1,26 @@
-import type { Memory } from '@palace/domain';
 import type { Space } from '@palace/scene/protocol';
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isPassing } from '@/lib/api/problem';
-import { roomMemoriesQuery } from '@/lib/api/queries';
-import { queryClient } from '@/lib/api/query-client';
+import { atHand, roomMemoriesQuery } from '@/lib/api/queries';
 import { findSite, type Site } from '@/lib/palace/sites';
+import { jobsIn, withWaiting } from '@/lib/queue/overlay';
+import { openJobs, queueStore } from '@/lib/queue/store';
+import type { Hung } from '@/lib/queue/types';
 import { spaceOf, type SpaceWords, withChosen } from '@/lib/walk/spaces';
 import { useArranging } from '@/stores/arranging';
 
 import { useWingTexts } from './use-language';
 import { useSite } from './use-site';
 import { useUser } from './use-user';
+import { useWalls } from './use-walls';
 
 /** A site with all that hangs in it. */
 export interface Visit {
   site: Site;
   space: Space;
-  memories: Memory[];
+  memories: Hung[];
 }
 
 interface Spaces {
@@ -32,7 +33,7 @@ interface Spaces {
   fetchAhead: (doorId: string) => Promise<Space | undefined>;
 }
 
-const NONE: Memory[] = [];
+const NONE: Hung[] = [];
 
 export function useSpaces(spaceId: string): Spaces {
   const { t } = useTranslation();
@@ -48,8 +49,8 @@ export function useSpaces(spaceId: string): Spaces {
     [t, wings],
   );
   const { site, error, refetch } = useSite(spaceId);
-  const walls = useQuery({ ...roomMemoriesQuery(spaceId), enabled: !!site?.room });
-  const memories = site?.room ? walls.data : NONE;
+  const walls = useWalls(site);
+  const memories = site?.room ? walls.memories : NONE;
   const chosen = useArranging(arranging => arranging.chosen);
   const visit = useMemo(
     () =>
@@ -64,10 +65,10 @@ export function useSpaces(spaceId: string): Spaces {
 
   async function fetchAhead(doorId: string): Promise<Space | undefined> {
     const behind = site && findSite([site.palace], doorId);
-    const hung = behind?.room
-      ? await queryClient.fetchQuery(roomMemoriesQuery(doorId)).catch(() => undefined)
-      : NONE;
-    return behind && hung && spaceOf(behind, hung, userId, words);
+    if (!behind?.room) return behind && spaceOf(behind, NONE, userId, words);
+    const hung = await atHand(roomMemoriesQuery(doorId)).catch(() => undefined);
+    const jobs = jobsIn(behind, openJobs(queueStore.getState().jobs));
+    return hung && spaceOf(behind, withWaiting(behind.room, hung, jobs), userId, words);
   }
 
   return {

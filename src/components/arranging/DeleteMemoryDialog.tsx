@@ -1,30 +1,47 @@
-import { type DeletedMemory, KEEP_DELETED_DAYS } from '@palace/domain';
-import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { KEEP_DELETED_DAYS, type Memory } from '@palace/domain';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMemoryText } from '@/hooks/use-memory-text';
-import { moveToBin } from '@/lib/api/bin';
+import { useJob } from '@/hooks/use-queue';
+import { binOverflow } from '@/lib/api/bin';
+import { queueDeletion } from '@/lib/queue/actions';
 
+import { DiscardDialog } from '../queue/DiscardDialog';
 import { Confirm } from '../ui/confirm';
 
 const MOST_TITLES = 8;
 
 interface Props {
-  memoryId: string;
+  memory: Memory;
   onDeleted: () => void;
   onKeep: () => void;
 }
 
-/** Asks once, and once more if a full bin would have to erase older memories. */
-export function DeleteMemoryDialog({ memoryId, onDeleted, onKeep }: Props): ReactElement {
+/** After a full bin has held the deletion, it also names the older memories that would be erased. */
+export function DeleteMemoryDialog({ memory, onDeleted, onKeep }: Props): ReactElement {
   const { t } = useTranslation();
   const describe = useMemoryText();
-  const [overflow, setOverflow] = useState<DeletedMemory[]>([]);
-  const deleting = useMutation({ mutationFn: () => moveToBin(memoryId, overflow.length) });
-  const titles = overflow.slice(0, MOST_TITLES).map(memory => describe(memory).title);
+  const job = useJob(memory.id);
+  const asking = useQuery({
+    queryKey: ['bin-overflow', memory.id],
+    queryFn: () => binOverflow(memory.id),
+    enabled: job?.problem === 'bin_full',
+    gcTime: 0,
+  });
+  const overflow = asking.data ?? [];
+  const deleting = useMutation({
+    mutationFn: () => queueDeletion(memory, overflow.length),
+    onSuccess: onDeleted,
+  });
+  const titles = overflow.slice(0, MOST_TITLES).map(each => describe(each).title);
   if (overflow.length > MOST_TITLES) titles.push('…');
 
+  if (job?.kind === 'hang') {
+    const { title } = describe(memory);
+    return <DiscardDialog job={job} title={title} onDiscarded={onDeleted} onKeep={onKeep} />;
+  }
   const words = overflow.length
     ? {
         question: t('bin.fullQuestion'),
@@ -40,13 +57,9 @@ export function DeleteMemoryDialog({ memoryId, onDeleted, onKeep }: Props): Reac
     <Confirm
       {...words}
       keepLabel={t('common.keep')}
-      busy={deleting.isPending}
-      error={deleting.error}
-      onConfirm={() =>
-        deleting.mutate(undefined, {
-          onSuccess: inTheWay => (inTheWay ? setOverflow(inTheWay) : onDeleted()),
-        })
-      }
+      busy={deleting.isPending || asking.isFetching}
+      error={deleting.error ?? asking.error}
+      onConfirm={deleting.mutate}
       onKeep={onKeep}
     />
   );

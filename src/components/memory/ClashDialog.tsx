@@ -10,16 +10,37 @@ import { Dialog } from '../ui/dialog';
 import { Text } from '../ui/text';
 
 interface Props {
+  mine: Memory;
   theirs: Memory;
   onKeepMine: () => void;
   onTakeTheirs: () => void;
   onClose: () => void;
 }
 
-/** Two people edited one memory. Closing this goes back to the draft, untouched. */
-export function ClashDialog({ theirs, onKeepMine, onTakeTheirs, onClose }: Props): ReactElement {
+function Version({ label, memory }: { label: string; memory: Memory }): ReactElement {
+  const { title, date } = useMemoryText()(memory);
+  const facts = [date, ...memory.people.map(({ name }) => name)].filter(Boolean);
+  return (
+    <View className="gap-1 rounded-field border border-border bg-card p-4">
+      <Text tone="primary">{label}</Text>
+      <Text bold selectable size="lead">
+        {title}
+      </Text>
+      {facts.length > 0 && <Text tone="subtle">{facts.join(' · ')}</Text>}
+      {!!memory.story && <Text selectable>{memory.story}</Text>}
+    </View>
+  );
+}
+
+/** Two people changed the same thing. Closing this leaves both versions as they are. */
+export function ClashDialog({
+  mine,
+  theirs,
+  onKeepMine,
+  onTakeTheirs,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { title, date } = useMemoryText()(theirs);
   const answers = (
     <>
       <Button label={t('form.keepMine')} onPress={onKeepMine} />
@@ -29,13 +50,8 @@ export function ClashDialog({ theirs, onKeepMine, onTakeTheirs, onClose }: Props
   return (
     <Dialog title={t('form.clashTitle')} onClose={onClose} footer={answers}>
       <Text>{t('form.clashText')}</Text>
-      <View className="gap-1 rounded-field border border-border bg-card p-4">
-        <Text bold selectable size="lead">
-          {title}
-        </Text>
-        {!!date && <Text tone="subtle">{date}</Text>}
-        {!!theirs.story && <Text selectable>{theirs.story}</Text>}
-      </View>
+      <Version label={t('queue.theirs')} memory={theirs} />
+      <Version label={t('queue.mine')} memory={mine} />
     </Dialog>
   );
 }

@@ -10,18 +10,26 @@ import { Button } from '../ui/button';
 import { Confirm } from '../ui/confirm';
 import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';
+import { Text } from '../ui/text';
+
+/** Where one is among the memories that are being gone through. */
+export interface Series {
+  place: number;
+  total: number;
+}
 
 interface Props {
   title: string;
   notice?: string;
   photo: ReactNode;
-  /** Progress and problems, which stay in view beside Save. */
+  series?: Series;
+  /** Problems, which stay in view beside Save. */
   status: ReactNode;
   isChanged: boolean;
   isSaving: boolean;
   isSaved: boolean;
   onSave: () => void;
-  /** Called once it is saved and may be left without a question. */
+  /** Called once it is saved and may be left without a question, or is skipped. */
   onDone: () => void;
   /** It was saved or given up, so nothing of it needs keeping. */
   onSettled: () => void;
@@ -33,6 +41,7 @@ export function DraftPage({
   title,
   notice,
   photo,
+  series,
   status,
   isChanged,
   isSaving,
@@ -64,16 +73,25 @@ export function DraftPage({
       <View className={isWide ? 'flex-1' : undefined}>
         {status && <View className={isWide ? undefined : 'pb-3'}>{status}</View>}
       </View>
-      <Button
-        label={t('common.save')}
-        busy={isSaving || isSaved}
-        onPress={onSave}
-        className={isWide ? 'min-w-60' : undefined}
-      />
+      <View className="flex-row flex-wrap gap-3">
+        {/* What was written stays as a draft. */}
+        {series && <Button kind="soft" label={t('queue.skip')} onPress={onDone} />}
+        <Button
+          label={t(series && series.place < series.total ? 'queue.saveAndNext' : 'common.save')}
+          busy={isSaving || isSaved}
+          onPress={onSave}
+          className={isWide ? 'min-w-60' : 'grow'}
+        />
+      </View>
     </View>
   );
   return (
     <Page wide={isWide} title={title} onBack={navigation.goBack} footer={footer}>
+      {series && (
+        <Text bold size="lead" tone="primary" aria-live="polite" className="-mt-4">
+          {t('memory.position', { place: series.place, total: series.total })}
+        </Text>
+      )}
       {!!notice && <Notice text={notice} />}
       {/* What is changed during a save would not be in it. */}
       <View
@@ -86,7 +104,7 @@ export function DraftPage({
       {leaving && (
         <Confirm
           question={t('form.leaveQuestion')}
-          consequence={t(isSaving ? 'form.leaveSaving' : 'form.leaveConsequence')}
+          consequence={t('form.leaveConsequence')}
           confirmLabel={t('form.leave')}
           keepLabel={t('form.stay')}
           onConfirm={() => {

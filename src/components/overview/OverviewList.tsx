@@ -5,11 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { useTextWidth } from '@/hooks/use-layout';
+import { useJobs } from '@/hooks/use-queue';
 import { useUser } from '@/hooks/use-user';
 import { type OverviewRow, overviewRows } from '@/lib/palace/overview-rows';
 import { corridorOf } from '@/lib/palace/sites';
+import { withWaitingCounts } from '@/lib/queue/overlay';
 
 import type { BuildJob } from '../palace/BuildDialog';
+import { QueueStatus } from '../queue/QueueStatus';
 import { Button } from '../ui/button';
 import { Clearance } from '../ui/clearance';
 import { Grid } from '../ui/grid';
@@ -52,7 +55,12 @@ function OverviewEntry({
             onFind={onFind}
             onRename={editing(palace.id)}
           />
-          {palace === palaces[0] && <DailyCard palaces={palaces} onHang={onHang} />}
+          {palace === palaces[0] && (
+            <>
+              <QueueStatus solid className="items-start pt-5" />
+              <DailyCard palaces={palaces} onHang={onHang} />
+            </>
+          )}
         </View>
       );
     case 'wing':
@@ -105,10 +113,12 @@ function OverviewEntry({
 export function OverviewList(props: Props): ReactElement {
   const user = useUser();
   const columns = Math.min(3, Math.max(1, Math.floor(useTextWidth() / ROOM_TILE_MIN_PX)));
-  const rows = useMemo(
-    () => overviewRows(props.palaces, user.id, columns),
-    [props.palaces, user.id, columns],
+  const jobs = useJobs();
+  const palaces = useMemo(
+    () => props.palaces.map(palace => withWaitingCounts(palace, jobs)),
+    [props.palaces, jobs],
   );
+  const rows = useMemo(() => overviewRows(palaces, user.id, columns), [palaces, user.id, columns]);
   return (
     <FlatList
       data={rows}
@@ -117,7 +127,7 @@ export function OverviewList(props: Props): ReactElement {
       ListFooterComponent={Clearance}
       renderItem={({ item }) => (
         <View className="w-full max-w-page self-center px-5">
-          <OverviewEntry {...props} row={item} columns={columns} />
+          <OverviewEntry {...props} palaces={palaces} row={item} columns={columns} />
         </View>
       )}
     />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useJobText } from '@/hooks/use-job-text';
 import { useMemoryText } from '@/hooks/use-memory-text';
 import type { Visit } from '@/hooks/use-spaces';
 import { useUser } from '@/hooks/use-user';
@@ -25,6 +26,7 @@ function useCaption(stop: Stop | null, { site, space, memories }: Visit): Captio
   const describe = useMemoryText();
   const user = useUser();
   const chosen = useArranging(arranging => arranging.chosen);
+  const status = useJobText(stop?.kind === 'exhibit' ? stop.id : '');
   if (!stop) return undefined;
   if (stop.kind === 'vacancy')
     return {
@@ -44,7 +46,7 @@ function useCaption(stop: Stop | null, { site, space, memories }: Visit): Captio
   if (!memory) return undefined;
   const { title, date } = describe(memory);
   if (!chosen || !mayArrange(site.palace, memory, user.id))
-    return { title, detail: date, action: t('walk.open') };
+    return { title, detail: status?.text ?? date, action: t('walk.open') };
   return { title, action: t(isAmong(chosen, memory.id) ? 'arrange.letGo' : 'arrange.choose') };
 }
 

@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useJobText } from '@/hooks/use-job-text';
 import { useIsCramped, useIsWide } from '@/hooks/use-layout';
 import { useMemoryText } from '@/hooks/use-memory-text';
 import { spaceKeyProps } from '@/platform/page';
 
 import { Tick } from '../arranging/Tick';
 import { Photo } from '../memory/Photo';
+import { JobStatus } from '../queue/JobStatus';
 import { Text } from '../ui/text';
 
 interface Props {
@@ -27,11 +29,12 @@ export function MemoryTile({ memory, chosen, onPress }: Props): ReactElement {
   // A frame is the usual form, so only the others are named.
   const form = memory.displayForm !== 'frame' && t(`displayForm.${memory.displayForm}`);
   const details = [date, form].filter(Boolean);
+  const status = useJobText(memory.id);
   const isChoosable = chosen !== undefined;
   return (
     <Pressable
       role={isChoosable ? 'checkbox' : 'button'}
-      aria-label={[title, ...details].join(', ')}
+      aria-label={[title, ...details, ...(status ? [status.text] : [])].join(', ')}
       aria-checked={chosen}
       onPress={onPress}
       {...(isChoosable && spaceKeyProps(onPress))}
@@ -53,6 +56,7 @@ export function MemoryTile({ memory, chosen, onPress }: Props): ReactElement {
           {title}
         </Text>
         <Text tone="subtle">{details.join(' · ')}</Text>
+        <JobStatus memoryId={memory.id} />
       </View>
       {isChoosable && (
         <View className={isStacked ? 'absolute right-4 top-4' : 'pr-2'}>

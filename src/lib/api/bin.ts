@@ -3,10 +3,10 @@ import type { QueryObserverOptions } from '@tanstack/query-core';
 
 import { urlOfBlob } from '@/platform/blob-url';
 
-import { refreshWalls, showSaved } from './memories';
+import { showSaved } from './memories';
 import { pictureQuery } from './pictures';
-import { codeOf, unreachable } from './problem';
-import { memoryQuery, type Query } from './queries';
+import { unreachable } from './problem';
+import { type Query } from './queries';
 import { queryClient } from './query-client';
 import { request, requestJson, route } from './request';
 
@@ -35,18 +35,9 @@ export function deletedPictureQuery({
   };
 }
 
-/** Null once it is deleted. If more than `drop` would be erased to fit it in, gives those instead. */
-export async function moveToBin(id: string, drop: number): Promise<DeletedMemory[] | null> {
-  try {
-    await request('DELETE', route`/memories/${id}?drop=${String(drop)}`);
-  } catch (error) {
-    if (codeOf(error) !== 'bin_full') throw error;
-    return requestJson('GET', route`/memories/${id}/bin-overflow`);
-  }
-  await queryClient.invalidateQueries({ queryKey: memoryQuery(id).queryKey, refetchType: 'none' });
-  await Promise.all([refreshWalls(), refreshBin()]);
-  return null;
-}
+/** What would be erased for good to fit this memory into a full bin. */
+export const binOverflow = (id: string): Promise<DeletedMemory[]> =>
+  requestJson('GET', route`/memories/${id}/bin-overflow`);
 
 export async function restoreMemory(id: string, roomId: string): Promise<Memory> {
   try {

@@ -1,8 +1,8 @@
-import type { Memory, MemoryChanges } from '@palace/domain';
+import type { Memory } from '@palace/domain';
 
+import type { Hung } from '../queue/types';
 import { meQuery, memoryQuery, palacesQuery, ROOM_MEMORIES_KEY } from './queries';
 import { queryClient } from './query-client';
-import { requestJson, route } from './request';
 
 /** A memory shows in its room, in a corridor, in the counts and in the storage meter. */
 export async function refreshWalls(): Promise<void> {
@@ -14,7 +14,8 @@ export async function refreshWalls(): Promise<void> {
 }
 
 /** Lets Memory Detail open at once with a wall's copy. It counts as old, so it is checked. */
-export function offerMemory(memory: Memory): void {
+export function offerMemory(memory: Hung): void {
+  if (memory.waiting) return;
   queryClient.setQueryData(memoryQuery(memory.id).queryKey, memory, { updatedAt: 0 });
 }
 
@@ -22,8 +23,4 @@ export async function showSaved(memory: Memory): Promise<Memory> {
   queryClient.setQueryData(memoryQuery(memory.id).queryKey, memory);
   await refreshWalls();
   return memory;
-}
-
-export async function changeMemory(id: string, changes: MemoryChanges): Promise<Memory> {
-  return showSaved(await requestJson<Memory>('PATCH', route`/memories/${id}`, changes));
 }

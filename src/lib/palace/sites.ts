@@ -1,12 +1,13 @@
 import {
   mayChangeMemory,
   mayHang,
-  type Memory,
   type Palace,
   type Room,
   SLOTS_PER_ROOM,
   type Wing,
 } from '@palace/domain';
+
+import type { Hung } from '../queue/types';
 
 /** A room or a corridor, with what it lies in. */
 export interface RoomSite {
@@ -32,9 +33,9 @@ export function findSite(palaces: readonly Palace[], spaceId: string): Site | un
   return undefined;
 }
 
-export function mayArrange(palace: Palace, memory: Memory, userId: string): boolean {
+export function mayArrange(palace: Palace, memory: Hung, userId: string): boolean {
   const role = findSite([palace], memory.roomId)?.room?.role;
-  return !!role && mayChangeMemory(role, memory.authorId === userId);
+  return !memory.waiting && !!role && mayChangeMemory(role, memory.authorId === userId);
 }
 
 export const roomsOf = (wing: Wing): Room[] => wing.rooms.filter(room => !room.isCorridor);

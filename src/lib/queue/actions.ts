@@ -1,12 +1,13 @@
 // The only way in which the app hangs, edits or deletes a memory. Each call resolves once the device
 // holds it, and rejects with `device_full` if it can't.
-import { type Memory, nearestFreeSlot, type User } from '@palace/domain';
+import { type Memory, nearestFreeSlot, type Room, type User } from '@palace/domain';
 import uuid from 'react-native-uuid';
 
 import type { PickedFile } from '@/platform/files';
 import { measure } from '@/platform/local-picture';
-import { askToKeep } from '@/platform/locker';
+import { askToKeep, openFile, saveToDevice } from '@/platform/locker';
 
+import { ApiProblem, type ProblemCode } from '../api/problem';
 import { roomMemoriesQuery } from '../api/queries';
 import { ME_KEY, queryClient } from '../api/query-client';
 import { courierOf } from './courier';
@@ -141,10 +142,22 @@ export function sendNow(): void {
 export const retryJob = (id: string): Promise<void> =>
   revise(id, job => (job.theirs ? rebased(job, job.theirs) : released(job)));
 
-export const moveJob = (id: string, to: { palaceId: string; roomId: string }): Promise<void> =>
+/** All that is held, or all that is held for one reason. A clash needs a choice of its own. */
+export async function retryHeld(reason?: ProblemCode): Promise<void> {
+  for (const { id, problem, theirs } of openJobs(queueStore.getState().jobs))
+    if (problem && !theirs && problem === (reason ?? problem)) await retryJob(id);
+}
+
+/** For a file or a recording of which there may be no other copy. */
+export async function saveCopy(held: HeldFile): Promise<void> {
+  const file = await openFile(held);
+  if (!file) throw new ApiProblem('file_lost');
+  await saveToDevice(file).catch(() => Promise.reject(new ApiProblem('device_full')));
+}
+
+export const moveJob = (id: string, { id: roomId, palaceId }: Room): Promise<void> =>
   revise(id, job => {
     if (job.kind !== 'hang') return job;
-    const { palaceId, roomId } = to;
     const base = { ...job.base, palaceId, roomId, slotIndex: slotIn(roomId) };
     if (palaceId === job.base.palaceId) return { ...released(job), base };
     // People belong to one palace.

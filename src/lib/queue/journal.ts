@@ -41,7 +41,8 @@ export class Journal {
     this.tabs = joinTabs<News>(`queue:${userId}`, news => {
       void this.loaded.then(() => this.hear(news));
     });
-    this.loaded = this.load();
+    // Where the locker can't be opened, the palace can still be visited.
+    this.loaded = this.load().catch(() => queueStore.setState({ isLoaded: true }));
   }
 
   close(): void {

@@ -8,6 +8,7 @@ import {
 } from '@palace/domain';
 
 import type { RoomSite } from '../palace/sites';
+import { peopleIn } from '../people/tags';
 import type { Outcome } from './outcome';
 import type { Hung, Job } from './types';
 
@@ -18,14 +19,13 @@ const USUAL_SHAPE = { width: 1200, height: 900 };
 export const isLocalVersion = (pictureVersion: number): boolean => pictureVersion < 0;
 
 export function shownAs({ base, details, file, voice, problem }: Job, known = base): Hung {
-  const { newPeople = [], personIds = known.personIds, ...written } = details;
-  const named = new Map([...known.people, ...newPeople].map(person => [person.id, person]));
-  const tagged = [...new Set([...personIds, ...newPeople.map(({ id }) => id)])];
+  const { newPeople, personIds = known.personIds, ...written } = details;
+  const people = peopleIn({ personIds, newPeople }, known.people);
   return {
     ...known,
     ...written,
-    personIds: tagged,
-    people: tagged.flatMap(id => named.get(id) ?? []),
+    people,
+    personIds: people.map(({ id }) => id),
     ...(file && {
       mediaType: file.kind === 'video' ? 'video' : 'photo',
       mediaBytes: file.bytes,

@@ -4,11 +4,14 @@ import {
   QUOTA_BYTES,
   type User,
   VIDEO_MAX_BYTES,
+  VIDEO_MAX_SECONDS,
 } from '@palace/domain';
 
 import type { PickedFile } from '@/platform/files';
 
 import { ApiProblem } from '../api/problem';
+import { palacesQuery } from '../api/queries';
+import { ME_KEY, queryClient } from '../api/query-client';
 import { bytesOf, filesOf, openJobs, queueStore } from './store';
 import type { Wish } from './types';
 
@@ -20,14 +23,24 @@ export function bytesLeft(user: User, palace: Palace): number {
     .reduce((left, job) => left - bytesOf(job), QUOTA_BYTES[user.plan] - user.storageUsedBytes);
 }
 
-/** Throws what the server is sure to say of these files, while the user can still choose others. */
-export function refuseEarly(user: User, palace: Palace | undefined, wish: Wish<PickedFile>): void {
-  for (const { kind, bytes } of filesOf(wish)) {
+function fits(palaceId: string, bytes: number): boolean {
+  const user = queryClient.getQueryData<User | null>(ME_KEY);
+  const palaces = queryClient.getQueryData<Palace[]>(palacesQuery.queryKey);
+  const palace = palaces?.find(({ id }) => id === palaceId);
+  return !user || !palace || bytes === 0 || bytes <= bytesLeft(user, palace);
+}
+
+/** Rejects with what the server is sure to say of these files, while the user can still choose others. */
+export async function refuseEarly(palaceId: string, wish: Wish<PickedFile>): Promise<void> {
+  for (const { kind, bytes, seconds = 0 } of filesOf(wish)) {
     if (bytes === 0) throw new ApiProblem('file_empty');
     if (bytes > (kind === 'photo' ? PHOTO_MAX_BYTES : VIDEO_MAX_BYTES))
       throw new ApiProblem('file_too_large');
+    if (kind === 'video' && Math.floor(seconds) > VIDEO_MAX_SECONDS)
+      throw new ApiProblem('file_too_long');
   }
-  const bytes = bytesOf(wish);
-  if (palace && bytes > 0 && bytes > bytesLeft(user, palace))
-    throw new ApiProblem('quota_exceeded');
+  if (fits(palaceId, bytesOf(wish))) return;
+  // Room may have been made a moment ago.
+  await queryClient.refetchQueries({ queryKey: ME_KEY });
+  if (!fits(palaceId, bytesOf(wish))) throw new ApiProblem('quota_exceeded');
 }

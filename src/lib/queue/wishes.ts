@@ -5,6 +5,8 @@ import { filesOf } from './store';
 import type { Details, HeldFile, Job, Wish } from './types';
 
 const WRITTEN = ['title', 'story', 'dateValue', 'displayForm', 'inCorridor', 'personIds'] as const;
+/** These only make sense together. */
+const TAGS = ['personIds', 'newPeople'];
 /** The recorder's clock and the server's measurement differ a little. */
 const SAME_TAKE_SECONDS = 1.5;
 
@@ -35,15 +37,15 @@ function spending(job: Job, next: Job): Job {
   return { ...next, spent: [...job.spent, ...loose] };
 }
 
+export const isEmptyWish = ({ details, file, voice, degrees }: Wish<unknown>): boolean =>
+  Object.keys(details).length === 0 && !file && voice === undefined && !degrees;
+
 export const released = (job: Job): Job => ({ ...job, problem: undefined, theirs: undefined });
 
 export function merged(job: Job, edit: Wish): Job {
-  const { personIds } = edit.details;
-  const stillNew = job.details.newPeople?.filter(({ id }) => personIds?.includes(id) ?? true) ?? [];
-  const newPeople = [...stillNew, ...(edit.details.newPeople ?? [])];
   return spending(job, {
     ...released(job),
-    details: { ...job.details, ...edit.details, ...(newPeople.length > 0 && { newPeople }) },
+    details: { ...job.details, ...edit.details },
     file: edit.file ?? job.file,
     voice: edit.voice === undefined ? job.voice : edit.voice,
     degrees: ((edit.file ? 0 : job.degrees ?? 0) + (edit.degrees ?? 0)) % 360,
@@ -71,9 +73,11 @@ export const askedOf = (job: Job): Wish =>
 /** What is left of a job once the server has done `sent`: whatever was edited meanwhile. */
 export function remainder(job: Job, sent: Wish, memory: Memory): Job | undefined {
   if (job.kind === 'delete' || job.kind === 'release') return { ...job, base: memory };
+  const isEdited = (field: string): boolean =>
+    !isSame(job.details[field as keyof Details], sent.details[field as keyof Details]);
   const details = Object.fromEntries(
-    Object.entries(job.details).filter(
-      ([field, value]) => !isSame(value, sent.details[field as keyof Details]),
+    Object.entries(job.details).filter(([field]) =>
+      TAGS.includes(field) ? TAGS.some(isEdited) : isEdited(field),
     ),
   );
   const file = job.file?.key === sent.file?.key ? undefined : job.file;
@@ -87,7 +91,7 @@ export function remainder(job: Job, sent: Wish, memory: Memory): Job | undefined
     base: memory,
     asked: undefined,
   };
-  if (Object.keys(details).length > 0 || file || voice !== undefined || degrees) return left;
+  if (!isEmptyWish(left)) return left;
   return job.spent.length > 0 ? { ...left, kind: 'release' } : undefined;
 }
 

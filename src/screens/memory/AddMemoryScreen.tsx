@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Memory, SLOTS_PER_ROOM } from '@palace/domain';
+import { SLOTS_PER_ROOM } from '@palace/domain';
+import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,22 +11,23 @@ import { FileField } from '@/components/memory/FileField';
 import { FilePreview, FileThumbnail } from '@/components/memory/FilePreview';
 import { RoomField } from '@/components/memory/RoomField';
 import { SaveProblem } from '@/components/memory/SaveProblem';
-import { UploadProgress } from '@/components/memory/UploadProgress';
 import { VoiceField } from '@/components/memory/VoiceField';
 import { Notice } from '@/components/ui/notice';
 import { Unloaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Tinted } from '@/components/ui/tinted';
-import { useHanging } from '@/hooks/use-hanging';
 import { useDraftKeeping, useKeptDraft } from '@/hooks/use-kept-draft';
 import { useLocale } from '@/hooks/use-language';
+import { useCounted } from '@/hooks/use-queue';
 import { useRecorder } from '@/hooks/use-recorder';
 import { useSite } from '@/hooks/use-site';
 import { useUser } from '@/hooks/use-user';
 import { BLANK_DRAFT, type DraftDetails, draftSchema } from '@/lib/memory/draft';
 import type { KeptDraft } from '@/lib/memory/kept-drafts';
-import { bytesOf } from '@/lib/memory/uploads';
 import { isFull, type RoomSite, roomToHangIn } from '@/lib/palace/sites';
+import { queueMemories } from '@/lib/queue/actions';
+import { refuseEarly } from '@/lib/queue/refusals';
+import type { NewMemory } from '@/lib/queue/types';
 import type { ScreenProps } from '@/navigation/routes';
 import { showOnWall } from '@/navigation/walk-routes';
 import type { PickedFile } from '@/platform/files';
@@ -40,49 +42,57 @@ interface FormProps extends Props {
 function NewMemoryForm({ site, kept, route, navigation }: FormProps): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
-  const { palace, wing, room: from } = site;
+  const { palace, room: from } = site;
+  const wing = useCounted(palace).wings.find(({ id }) => id === site.wing.id) ?? site.wing;
   const { slot, idea } = route.params;
   const [roomId, setRoomId] = useState(from.isCorridor ? roomToHangIn(wing)?.id : from.id);
-  const [file, setFile] = useState<PickedFile>();
-  const [voice, setVoice] = useState<PickedFile>();
-  const recorder = useRecorder(setVoice);
-  const { hanging, saving, sentBytes } = useHanging(palace.id);
   const blank = { ...BLANK_DRAFT, inCorridor: from.isCorridor };
   const { control, handleSubmit, formState, subscribe, getValues, setValue } = useForm({
     resolver: zodResolver(draftSchema(useLocale())),
     defaultValues: { ...blank, ...kept?.fields },
   });
-  const forgetDraft = useDraftKeeping(from.id, subscribe, blank);
+  const draft = useDraftKeeping({ subject: from.id, kept, subscribe, blank });
+  const { file, voice } = draft;
+  const recorder = useRecorder(draft.setVoice);
+  const saving = useMutation({
+    async mutationFn(memory: NewMemory) {
+      await refuseEarly(palace.id, memory);
+      return queueMemories([memory]);
+    },
+  });
   const room = wing.rooms.find(({ id }) => id === roomId);
 
   function handlePick(picked: PickedFile): void {
     if (saving.isPending) return;
     saving.reset();
-    setFile(picked);
+    draft.setFile(picked);
     // A screen plays its video in the room, so that is where one belongs unless told otherwise.
     if (picked.kind === 'video' && getValues('displayForm') === blank.displayForm)
       setValue('displayForm', 'screen');
   }
 
   function handleSave({ dateValue, ...written }: DraftDetails): void {
-    if (!file || !room || (isFull(room) && !hanging.mayExist)) return;
-    const place = { roomId: room.id, slotIndex: room.id === from.id ? slot : undefined };
+    if (!file || !room || isFull(room)) return;
+    const slotIndex = room.id === from.id ? slot : undefined;
     // With no date at all, the server takes the file's own.
     saving.mutate({
-      files: { file, voice },
-      details: { ...written, ...place, dateValue: dateValue ?? undefined },
+      palaceId: palace.id,
+      roomId: room.id,
+      file,
+      voice: voice ?? undefined,
+      details: { ...written, slotIndex, dateValue: dateValue ?? undefined },
     });
   }
 
   function handleDone(): void {
-    const memory = saving.data as Memory;
-    const spaceId = from.isCorridor && memory.inCorridor ? from.id : memory.roomId;
-    navigation.dispatch(showOnWall(memory.id, spaceId, navigation.getState()));
+    if (!saving.isSuccess) return;
+    const { details, roomId: hungIn } = saving.variables;
+    const spaceId = from.isCorridor && details.inCorridor ? from.id : hungIn;
+    navigation.dispatch(showOnWall(saving.data[0], spaceId, navigation.getState()));
   }
 
   function status(): ReactElement | null {
-    if (saving.isPending || saving.isSuccess)
-      return <UploadProgress sentBytes={sentBytes} bytes={bytesOf(saving.variables.files)} />;
+    if (saving.isPending || saving.isSuccess) return null;
     if (saving.error)
       return (
         <SaveProblem error={saving.error} palaceId={palace.id} onRetry={handleSubmit(handleSave)} />
@@ -110,7 +120,7 @@ function NewMemoryForm({ site, kept, route, navigation }: FormProps): ReactEleme
           {t('common.idea', { idea })}
         </Text>
       )}
-      <FileField holds={file?.kind} onPick={handlePick}>
+      <FileField roomId={roomId} holds={file?.kind} onPick={handlePick}>
         {file && <FilePreview key={file.uri} file={file} />}
       </FileField>
       <RoomField
@@ -124,7 +134,7 @@ function NewMemoryForm({ site, kept, route, navigation }: FormProps): ReactEleme
   return (
     <DraftPage
       title={t('form.addTitle')}
-      notice={kept && !file ? t('form.keptNew') : undefined}
+      notice={kept ? t('form.keptEdit') : undefined}
       photo={photo}
       status={status()}
       isChanged={formState.isDirty || !!(kept || file || voice) || recorder.phase === 'recording'}
@@ -132,14 +142,14 @@ function NewMemoryForm({ site, kept, route, navigation }: FormProps): ReactEleme
       isSaved={saving.isSuccess}
       onSave={handleSubmit(handleSave)}
       onDone={handleDone}
-      onSettled={forgetDraft}
+      onSettled={draft.forget}
     >
       <DraftFields
         palaceId={site.palace.id}
         control={control}
         dateHint={`${t('form.dateHint')} ${t('form.dateOfPhoto')}`}
         thumbnail={<FileThumbnail file={file} />}
-        voice={<VoiceField recorder={recorder} take={voice} onRemove={() => setVoice(undefined)} />}
+        voice={<VoiceField recorder={recorder} take={voice} onRemove={() => draft.setVoice()} />}
       />
     </DraftPage>
   );

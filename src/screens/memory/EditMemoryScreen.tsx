@@ -1,20 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Memory } from '@palace/domain';
 import { StackActions } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ClashDialog } from '@/components/memory/ClashDialog';
 import { DraftFields } from '@/components/memory/DraftFields';
-import { DraftPage } from '@/components/memory/DraftPage';
+import { DraftPage, type Series } from '@/components/memory/DraftPage';
 import { FileField } from '@/components/memory/FileField';
 import { FilePreview, FileThumbnail, PreviewStage } from '@/components/memory/FilePreview';
 import { Photo } from '@/components/memory/Photo';
 import { SaveProblem } from '@/components/memory/SaveProblem';
-import { UploadProgress } from '@/components/memory/UploadProgress';
 import { VoiceField } from '@/components/memory/VoiceField';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -23,104 +20,78 @@ import { Tinted } from '@/components/ui/tinted';
 import { useDraftKeeping, useKeptDraft } from '@/hooks/use-kept-draft';
 import { useLocale } from '@/hooks/use-language';
 import { useMemory } from '@/hooks/use-memory';
+import { useJob } from '@/hooks/use-queue';
 import { useRecorder } from '@/hooks/use-recorder';
 import { useSite } from '@/hooks/use-site';
-import { changeMemory } from '@/lib/api/memories';
-import { codeOf } from '@/lib/api/problem';
+import { isForNow } from '@/lib/api/problem';
 import { changesSince, type DraftDetails, draftOf, draftSchema } from '@/lib/memory/draft';
 import type { KeptDraft } from '@/lib/memory/kept-drafts';
-import { bytesOf, Uploads } from '@/lib/memory/uploads';
+import { queueChange } from '@/lib/queue/actions';
+import { refuseEarly } from '@/lib/queue/refusals';
+import type { Hung } from '@/lib/queue/types';
+import { isEmptyWish } from '@/lib/queue/wishes';
 import type { ScreenProps } from '@/navigation/routes';
 import type { PickedFile } from '@/platform/files';
 
-const TURNS = [undefined, 90, 180, 270] as const;
+const NO_TURN = { degrees: 0, of: 0 };
 
 interface FormProps {
-  latest: Memory;
+  latest: Hung;
   kept: KeptDraft | null;
-  refetch: () => Promise<unknown>;
+  series?: Series;
   onDone: () => void;
 }
 
-function EditForm({ latest, kept, refetch, onDone }: FormProps): ReactElement {
+function EditForm({ latest, kept, series, onDone }: FormProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const [start, setStart] = useState({ ...latest, version: kept?.version ?? latest.version });
-  const [isRestored, setIsRestored] = useState(!!kept);
-  const [file, setFile] = useState<PickedFile>();
-  const [voice, setVoice] = useState<PickedFile | null>();
-  const [turns, setTurns] = useState(0);
-  const [uploads] = useState(() => new Uploads(latest.palaceId));
-  const [sentBytes, setSentBytes] = useState(0);
-  const recorder = useRecorder(setVoice);
-  const { control, handleSubmit, formState, reset, subscribe } = useForm({
+  const [start] = useState(kept?.start ?? latest);
+  const blank = draftOf(start, locale);
+  const { control, handleSubmit, formState, subscribe } = useForm({
     resolver: zodResolver(draftSchema(locale)),
-    defaultValues: { ...draftOf(start, locale), ...kept?.fields },
+    defaultValues: { ...blank, ...kept?.fields },
   });
-  const forgetDraft = useDraftKeeping(start.id, subscribe, draftOf(start, locale), start.version);
+  const draft = useDraftKeeping({ subject: start.id, kept, subscribe, blank, start });
+  const { file, voice } = draft;
+  const recorder = useRecorder(draft.setVoice);
+
   // A turn is meant for the picture that was seen, not for one turned or replaced meanwhile.
-  const rotateBy =
-    file || latest.pictureVersion === start.pictureVersion ? TURNS[turns] : undefined;
+  const [turn, setTurn] = useState(NO_TURN);
+  const waitingDegrees = useJob(start.id)?.degrees ?? 0;
+  const isSamePicture = file || turn.of === latest.pictureVersion || turn.of < 0;
+  const degrees = isSamePicture ? turn.degrees : 0;
 
   const saving = useMutation({
-    async mutationFn({ details, version }: { details: DraftDetails; version: number }) {
-      setSentBytes(0);
-      const sent = await uploads.send({ file, voice }, setSentBytes);
-      return changeMemory(start.id, {
-        ...changesSince(start, details),
-        ...sent,
-        rotateBy,
-        version,
-      });
+    async mutationFn(details: DraftDetails) {
+      const change = { details: changesSince(start, details), file, voice, degrees };
+      if (isEmptyWish(change)) return;
+      await refuseEarly(start.palaceId, change);
+      await queueChange({ ...start, pictureVersion: latest.pictureVersion }, change);
     },
-    onError: error => codeOf(error) === 'version_conflict' && refetch(),
   });
-  const saveOver = ({ version }: Memory) =>
-    handleSubmit(details => saving.mutate({ details, version }));
-  const isClashing =
-    codeOf(saving.error) === 'version_conflict' && latest.version !== start.version;
-
-  function handleTakeTheirs(): void {
-    setStart(latest);
-    reset(draftOf(latest, locale));
-    setIsRestored(false);
-    setTurns(0);
-    forgetDraft();
-    saving.reset();
-  }
+  const handleSave = handleSubmit(details => saving.mutate(details));
 
   function handlePick(picked: PickedFile): void {
     if (saving.isPending) return;
     saving.reset();
-    setFile(picked);
-    setTurns(0);
+    draft.setFile(picked);
+    setTurn(NO_TURN);
   }
 
-  function handleRotate(): void {
-    setTurns((TURNS.indexOf(rotateBy) + 1) % TURNS.length);
-    setStart({ ...start, pictureVersion: latest.pictureVersion });
-  }
+  const handleRotate = (): void =>
+    setTurn({ degrees: (degrees + 90) % 360, of: latest.pictureVersion });
 
-  function status(): ReactElement | null {
-    const bytes = bytesOf({ file, voice });
-    if (saving.isPending && bytes > 0)
-      return <UploadProgress sentBytes={sentBytes} bytes={bytes} />;
-    if (!saving.error || isClashing) return null;
-    return <SaveProblem error={saving.error} palaceId={start.palaceId} onRetry={saveOver(start)} />;
-  }
-
-  const kind = file?.kind ?? latest.mediaType;
   const saved = { memoryId: latest.id, version: latest.pictureVersion };
   const photo = (
-    <FileField holds={kind} onPick={handlePick}>
+    <FileField holds={file?.kind ?? latest.mediaType} onPick={handlePick}>
       {file ? (
-        <FilePreview key={file.uri} file={file} degrees={rotateBy} />
+        <FilePreview key={file.uri} file={file} degrees={degrees} />
       ) : (
-        <PreviewStage degrees={rotateBy}>
+        <PreviewStage degrees={(waitingDegrees + degrees) % 360}>
           <Photo whole {...saved} size="near" className="flex-1" />
         </PreviewStage>
       )}
-      {file && <Notice text={t('form.replacing')} />}
+      {file && <Notice text={t(latest.version > 0 ? 'form.replacing' : 'form.replacingNew')} />}
       {/* A new video's preview is a player, whose controls would turn with it. */}
       {file?.kind !== 'video' && (
         <Button kind="soft" icon={RotateCw} label={t('form.rotate')} onPress={handleRotate} />
@@ -130,21 +101,25 @@ function EditForm({ latest, kept, refetch, onDone }: FormProps): ReactElement {
   return (
     <DraftPage
       title={t('form.editTitle')}
-      notice={isRestored ? t('form.keptEdit') : undefined}
+      notice={kept ? t('form.keptEdit') : undefined}
       photo={photo}
-      status={status()}
+      series={series}
+      status={
+        saving.error && (
+          <SaveProblem error={saving.error} palaceId={start.palaceId} onRetry={handleSave} />
+        )
+      }
       isChanged={
         formState.isDirty ||
-        isRestored ||
-        !!(file || rotateBy) ||
+        !!(kept || file || degrees) ||
         voice !== undefined ||
         recorder.phase === 'recording'
       }
       isSaving={saving.isPending}
       isSaved={saving.isSuccess}
-      onSave={saveOver(start)}
+      onSave={handleSave}
       onDone={onDone}
-      onSettled={forgetDraft}
+      onSettled={draft.forget}
     >
       <DraftFields
         palaceId={start.palaceId}
@@ -163,27 +138,36 @@ function EditForm({ latest, kept, refetch, onDone }: FormProps): ReactElement {
             recorder={recorder}
             take={voice}
             memory={latest}
-            onRemove={() => setVoice(latest.voiceStatus ? null : undefined)}
+            onRemove={() => draft.setVoice(latest.voiceStatus ? null : undefined)}
           />
         }
       />
-      {isClashing && (
-        <ClashDialog
-          theirs={latest}
-          onKeepMine={saveOver(latest)}
-          onTakeTheirs={handleTakeTheirs}
-          onClose={saving.reset}
-        />
-      )}
     </DraftPage>
   );
 }
 
 export function EditMemoryScreen({ route, navigation }: ScreenProps<'EditMemory'>): ReactElement {
-  const { memoryId } = route.params;
-  const { data: memory, error, refetch } = useMemory(memoryId);
+  const { memoryId, nextIds } = route.params;
+  const { memory, error, refetch } = useMemory(memoryId);
   const kept = useKeptDraft(memoryId);
   const { site } = useSite(memory?.roomId);
+  const coming = nextIds ? nextIds.split(',') : [];
+  const [total] = useState(coming.length + 1);
+
+  function handleDone(): void {
+    const [nextId, ...later] = coming;
+    if (nextId) navigation.setParams({ memoryId: nextId, nextIds: later.join() || undefined });
+    else if (total > 1) navigation.goBack();
+    else navigation.dispatch(StackActions.popTo('Memory', { memoryId }));
+  }
+
+  // One that has been deleted meanwhile does not end the series.
+  const isMissing = total > 1 && !!error && !isForNow(error);
+  const handleMissing = useEffectEvent(handleDone);
+  useEffect(() => {
+    if (isMissing) handleMissing();
+  }, [isMissing, memoryId]);
+
   if (!memory || kept === undefined)
     return <Unloaded error={error} onRetry={refetch} onLeave={() => navigation.popToTop()} />;
   return (
@@ -192,8 +176,8 @@ export function EditMemoryScreen({ route, navigation }: ScreenProps<'EditMemory'
         key={memoryId}
         latest={memory}
         kept={kept}
-        refetch={refetch}
-        onDone={() => navigation.dispatch(StackActions.popTo('Memory', { memoryId }))}
+        series={total > 1 ? { place: total - coming.length, total } : undefined}
+        onDone={handleDone}
       />
     </Tinted>
   );

@@ -1,5 +1,4 @@
 import { mayChangeMemory, type Memory } from '@palace/domain';
-import { useQuery } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { lazy, type ReactElement, Suspense, useState } from 'react';
@@ -8,15 +7,17 @@ import { View } from 'react-native';
 
 import { MemoryView } from '@/components/memory/MemoryView';
 import { Stepper } from '@/components/memory/Stepper';
+import { JobStatus } from '@/components/queue/JobStatus';
 import { Button } from '@/components/ui/button';
 import { Unloaded } from '@/components/ui/states';
 import { Tinted } from '@/components/ui/tinted';
 import { useMemory } from '@/hooks/use-memory';
+import { useJob } from '@/hooks/use-queue';
 import { useSite } from '@/hooks/use-site';
 import { useUser } from '@/hooks/use-user';
+import { useWalls } from '@/hooks/use-walls';
 import { offerMemory } from '@/lib/api/memories';
 import { isPassing } from '@/lib/api/problem';
-import { roomMemoriesQuery } from '@/lib/api/queries';
 import type { ScreenProps } from '@/navigation/routes';
 import { showOnWall, spaceIdBelow } from '@/navigation/walk-routes';
 import { useWalk } from '@/stores/walk';
@@ -24,16 +25,20 @@ import { useWalk } from '@/stores/walk';
 const DeleteMemoryDialog = lazy(async () => ({
   default: (await import('@/components/arranging/DeleteMemoryDialog')).DeleteMemoryDialog,
 }));
+const HeldChoices = lazy(async () => ({
+  default: (await import('@/components/queue/HeldChoices')).HeldChoices,
+}));
 
 export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
   const { memoryId } = route.params;
-  const { data: memory, error, refetch } = useMemory(memoryId);
+  const { memory, error, refetch } = useMemory(memoryId);
   const { site } = useSite(memory?.roomId);
   const cameFrom = useSite(spaceIdBelow(navigation.getState())).site?.room;
   const spaceId = cameFrom?.isCorridor && memory?.inCorridor ? cameFrom.id : memory?.roomId;
-  const neighbours = useQuery({ ...roomMemoriesQuery(spaceId ?? ''), enabled: !!spaceId });
+  const neighbours = useWalls(useSite(spaceId).site).memories;
+  const job = useJob(memoryId);
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (!memory || (error && !isPassing(error))) {
@@ -44,7 +49,8 @@ export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): Reac
   const leave = (facingId: string | null): void => {
     const state = navigation.getState();
     if (!navigation.isFocused()) return;
-    if (spaceIdBelow(state)) navigation.goBack();
+    const isFromList = ['Person', 'Find', 'Waiting'].includes(state.routes[state.index - 1]?.name);
+    if (isFromList || spaceIdBelow(state)) navigation.goBack();
     else navigation.dispatch(showOnWall(facingId, memory.roomId, state));
   };
 
@@ -55,7 +61,8 @@ export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): Reac
     if (cameFrom?.id === spaceId) useWalk.setState({ awaitedMemoryId: to.id });
   }
 
-  const actions = site?.room && mayChangeMemory(site.room.role, memory.authorId === user.id) && (
+  const mayChange = site?.room && mayChangeMemory(site.room.role, memory.authorId === user.id);
+  const actions = (job || mayChange) && (
     <View className="flex-row flex-wrap gap-3">
       <Button
         kind="soft"
@@ -78,16 +85,20 @@ export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): Reac
       <MemoryView
         memory={memory}
         place={site?.room && `${site.wing.title} · ${site.room.title}`}
-        actions={actions}
-        footer={
-          <Stepper memories={neighbours.data ?? []} memoryId={memoryId} onStep={handleStep} />
+        actions={
+          <>
+            <JobStatus memoryId={memoryId} />
+            <Suspense>{job?.problem && <HeldChoices job={job} />}</Suspense>
+            {actions}
+          </>
         }
+        footer={<Stepper memories={neighbours ?? []} memoryId={memoryId} onStep={handleStep} />}
         onBack={() => leave(memoryId)}
       />
       <Suspense>
         {isConfirming && (
           <DeleteMemoryDialog
-            memoryId={memoryId}
+            memory={memory}
             onDeleted={() => leave(null)}
             onKeep={() => setIsConfirming(false)}
           />

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { ArrangeDialog, ArrangerHandle } from '@/components/arranging/Arranger';
+import { QueueStatus } from '@/components/queue/QueueStatus';
 import { Unloaded, Waiting } from '@/components/ui/states';
 import { Tinted } from '@/components/ui/tinted';
 import { MovingHint } from '@/components/walk/MovingHint';
@@ -149,7 +150,7 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
       ) : (
         <Waiting />
       )}
-      {arrangeBar}
+      {arrangeBar || <QueueStatus solid className="items-center px-3 pb-3 pt-2" />}
     </SafeAreaView>
   );
   const scene = (
@@ -171,6 +172,7 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
           <View pointerEvents="box-none" className="flex-1 justify-between p-3">
             <View pointerEvents="box-none">
               {header}
+              {!chosen && <QueueStatus className="items-center pt-2" />}
               {arrangeBar || <MovingHint />}
             </View>
             <WalkFooter

@@ -187,12 +187,8 @@ export const app: typeof english = {
     shownAs: 'Zeigen als',
     inCorridor: 'In den Flur hängen',
     inCorridorHint: 'Auch dort zu sehen, als großes Gemälde.',
-    sending: 'Wird gesendet: {{sent}} von {{total}}',
-    hanging: 'Es wird aufgehängt …',
     leaveQuestion: 'Ohne Speichern verlassen?',
     leaveConsequence: 'Was Sie hier gewählt und geschrieben haben, geht verloren.',
-    leaveSaving:
-      'Es wird noch gespeichert. Misslingt das, nachdem Sie gegangen sind, geht Ihr Text verloren.',
     leave: 'Verlassen',
     stay: 'Weiterschreiben',
     clashTitle: 'Inzwischen geändert',
@@ -203,9 +199,9 @@ export const app: typeof english = {
     chooseFile: 'Aus Ihren Dateien wählen',
     noPreview: 'Dieses Gerät kann die Datei noch nicht zeigen. Speichern können Sie sie trotzdem.',
     rotate: 'Drehen',
-    replacing: 'Beim Speichern ersetzt dies die alte Datei. Sie wird nicht aufbewahrt.',
-    keptNew:
-      'Ihr Text ist noch da. Ein Foto, ein Video oder eine Sprachnotiz müssen Sie erneut hinzufügen.',
+    replacing:
+      'Beim Speichern kommt die frühere Datei nach „Zuletzt gelöscht“ in den Einstellungen. Dort können Sie sie 30 Tage lang wiederherstellen.',
+    replacingNew: 'Beim Speichern ersetzt dies die alte Datei. Sie wird nicht aufbewahrt.',
     keptEdit: 'Ihr Text ist noch da. Er ist noch nicht gespeichert.',
   },
   memory: {

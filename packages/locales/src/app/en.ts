@@ -184,12 +184,8 @@ export const app = {
     shownAs: 'Show it as',
     inCorridor: 'Hang in the corridor',
     inCorridorHint: 'Also shown there, as a large painting.',
-    sending: 'Sending: {{sent}} of {{total}}',
-    hanging: 'Hanging it on the wall…',
     leaveQuestion: 'Leave without saving?',
     leaveConsequence: 'What you have chosen and written here will be lost.',
-    leaveSaving:
-      'It is still being saved. If that fails after you leave, what you wrote will be lost.',
     leave: 'Leave',
     stay: 'Keep writing',
     clashTitle: 'It was changed meanwhile',
@@ -200,8 +196,9 @@ export const app = {
     chooseFile: 'Choose from your files',
     noPreview: 'This device cannot show it yet. You can still save it.',
     rotate: 'Rotate',
-    replacing: 'When you save, this takes the place of the old file, which is not kept.',
-    keptNew: 'What you wrote is still here. A photo, video or voice note has to be added again.',
+    replacing:
+      'When you save, the earlier one goes to Recently deleted, in Settings. You can restore it there for 30 days.',
+    replacingNew: 'When you save, this takes the place of the old file, which is not kept.',
     keptEdit: 'What you wrote is still here. It has not been saved yet.',
   },
   memory: {

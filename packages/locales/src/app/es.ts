@@ -186,12 +186,8 @@ export const app: typeof english = {
     shownAs: 'Mostrar como',
     inCorridor: 'Colgar en la galería',
     inCorridorHint: 'También se verá allí, como un gran cuadro.',
-    sending: 'Enviando: {{sent}} de {{total}}',
-    hanging: 'Colgándola en la pared…',
     leaveQuestion: '¿Salir sin guardar?',
     leaveConsequence: 'Se perderá lo que ha elegido y escrito aquí.',
-    leaveSaving:
-      'Aún se está guardando. Si falla después de que salga, se perderá lo que ha escrito.',
     leave: 'Salir',
     stay: 'Seguir escribiendo',
     clashTitle: 'Ha cambiado mientras tanto',
@@ -202,9 +198,9 @@ export const app: typeof english = {
     chooseFile: 'Elegir entre sus archivos',
     noPreview: 'Este dispositivo aún no puede mostrarlo. Puede guardarlo de todos modos.',
     rotate: 'Girar',
-    replacing: 'Al guardar, este archivo sustituye al anterior, que no se conserva.',
-    keptNew:
-      'Lo que escribió sigue aquí. La foto, el vídeo o la nota de voz hay que añadirlos de nuevo.',
+    replacing:
+      'Al guardar, el archivo anterior pasa a Eliminados hace poco, en Ajustes. Allí podrá restaurarlo durante 30 días.',
+    replacingNew: 'Al guardar, este archivo sustituye al anterior, que no se conserva.',
     keptEdit: 'Lo que escribió sigue aquí. Aún no se ha guardado.',
   },
   memory: {

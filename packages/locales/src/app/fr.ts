@@ -186,12 +186,8 @@ export const app: typeof english = {
     shownAs: 'Présentation',
     inCorridor: 'Accrocher dans la galerie',
     inCorridorHint: 'Visible aussi là-bas, en grand tableau.',
-    sending: 'Envoi\u00a0: {{sent}} sur {{total}}',
-    hanging: 'Accrochage en cours…',
     leaveQuestion: 'Quitter sans enregistrer\u00a0?',
     leaveConsequence: 'Ce que vous avez choisi et écrit ici sera perdu.',
-    leaveSaving:
-      'L’enregistrement est en cours. S’il échoue après votre départ, votre texte sera perdu.',
     leave: 'Quitter',
     stay: 'Continuer à écrire',
     clashTitle: 'Modifié entre-temps',
@@ -203,9 +199,9 @@ export const app: typeof english = {
     noPreview:
       'Cet appareil ne peut pas encore l’afficher. Vous pouvez tout de même l’enregistrer.',
     rotate: 'Pivoter',
-    replacing: 'À l’enregistrement, ce fichier remplace l’ancien, qui n’est pas conservé.',
-    keptNew:
-      'Votre texte est toujours là. La photo, la vidéo ou la note vocale est à ajouter de nouveau.',
+    replacing:
+      'À l’enregistrement, l’ancien fichier va dans Supprimés récemment, dans les Réglages. Vous pourrez l’y restaurer pendant 30 jours.',
+    replacingNew: 'À l’enregistrement, ce fichier remplace l’ancien, qui n’est pas conservé.',
     keptEdit: 'Votre texte est toujours là. Il n’est pas encore enregistré.',
   },
   memory: {

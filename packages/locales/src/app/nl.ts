@@ -185,12 +185,8 @@ export const app: typeof english = {
     shownAs: 'Tonen als',
     inCorridor: 'In de gang hangen',
     inCorridorHint: 'Daar ook te zien, als groot schilderij.',
-    sending: 'Versturen: {{sent}} van {{total}}',
-    hanging: 'Bezig met ophangen…',
     leaveQuestion: 'Weggaan zonder bewaren?',
     leaveConsequence: 'Wat u hier hebt gekozen en geschreven, gaat verloren.',
-    leaveSaving:
-      'Het bewaren is nog bezig. Als dat mislukt nadat u weg bent, gaat uw tekst verloren.',
     leave: 'Weggaan',
     stay: 'Verder schrijven',
     clashTitle: 'Intussen gewijzigd',
@@ -201,9 +197,9 @@ export const app: typeof english = {
     chooseFile: 'Kiezen uit uw bestanden',
     noPreview: 'Dit apparaat kan het nog niet tonen. U kunt het wel opslaan.',
     rotate: 'Draaien',
-    replacing: 'Als u opslaat, vervangt dit het oude bestand. Dat wordt niet bewaard.',
-    keptNew:
-      'Wat u schreef, staat er nog. Een foto, video of gesproken bericht moet u opnieuw toevoegen.',
+    replacing:
+      'Als u bewaart, gaat het eerdere bestand naar Onlangs verwijderd, in Instellingen. Daar kunt u het 30 dagen lang terugzetten.',
+    replacingNew: 'Als u opslaat, vervangt dit het oude bestand. Dat wordt niet bewaard.',
     keptEdit: 'Wat u schreef, staat er nog. Het is nog niet opgeslagen.',
   },
   memory: {

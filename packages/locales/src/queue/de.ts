@@ -27,11 +27,11 @@ export const queue: typeof english.queue = {
     emptyText: 'Alles, was Sie gespeichert haben, ist im Palast.',
     move: 'In einen anderen Raum',
     saveFile: 'Datei auf diesem Gerät sichern',
-    saveVoice: 'Aufnahme auf diesem Gerät sichern',
+    saveVoice: 'Sprachnotiz auf diesem Gerät sichern',
     discard: 'Verwerfen',
     discardQuestion: '„{{title}}“ verwerfen?',
     discardNew:
-      'Diese Erinnerung ist noch nicht im Palast und lässt sich daher nicht wiederherstellen. Geschichte und Aufnahme gehen mit verloren.',
+      'Diese Erinnerung ist noch nicht im Palast und lässt sich daher nicht wiederherstellen. Geschichte und Sprachnotiz gehen mit verloren.',
     discardChange: 'Ihre Änderungen gehen verloren. Die Erinnerung bleibt, wie sie im Palast ist.',
     discardConfirm: 'Ja, verwerfen',
     clash: 'Diese Erinnerung wurde geändert, während Sie schrieben. Ihr Text ist noch da.',

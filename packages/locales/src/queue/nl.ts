@@ -26,11 +26,11 @@ export const queue: typeof english.queue = {
     emptyText: 'Alles wat u hebt bewaard, is in het paleis.',
     move: 'Naar een andere kamer',
     saveFile: 'Bestand op dit apparaat opslaan',
-    saveVoice: 'Opname op dit apparaat opslaan',
+    saveVoice: 'Gesproken bericht op dit apparaat opslaan',
     discard: 'Weggooien',
     discardQuestion: '‘{{title}}’ weggooien?',
     discardNew:
-      'Dit is nog niet in het paleis en kan dus niet worden teruggezet. Het verhaal en de opname verdwijnen ook.',
+      'Dit is nog niet in het paleis en kan dus niet worden teruggezet. Het verhaal en het gesproken bericht verdwijnen ook.',
     discardChange: 'Uw wijzigingen gaan verloren. De herinnering blijft zoals ze in het paleis is.',
     discardConfirm: 'Ja, weggooien',
     clash: 'Deze herinnering is gewijzigd terwijl u schreef. Uw tekst is er nog.',
