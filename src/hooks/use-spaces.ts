@@ -45,6 +45,7 @@ export function useSpaces(spaceId: string): Spaces {
       addWing: t('build.addWing'),
       addRoom: t('build.addRoom'),
       wings,
+      notices: { waiting: t('queue.title'), held: t('queue.held') },
     }),
     [t, wings],
   );

@@ -36,7 +36,7 @@ export const JobCard = memo(function Card({ job }: { job: Job }): ReactElement {
   const isDeletion = job.kind === 'delete';
 
   return (
-    <View role="listitem" className="gap-3 rounded-card border border-border bg-card p-3">
+    <View className="gap-3 rounded-card border border-border bg-card p-3">
       <Pressable
         role="button"
         aria-label={title}

@@ -45,8 +45,9 @@ interface FormProps {
 function EditForm({ latest, kept, series, onDone }: FormProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const [start] = useState(kept?.start ?? latest);
-  const blank = draftOf(start, locale);
+  const [opened] = useState(latest);
+  const start = kept?.start ?? opened;
+  const blank = draftOf(opened, locale);
   const { control, handleSubmit, formState, subscribe } = useForm({
     resolver: zodResolver(draftSchema(locale)),
     defaultValues: { ...blank, ...kept?.fields },
@@ -63,7 +64,7 @@ function EditForm({ latest, kept, series, onDone }: FormProps): ReactElement {
 
   const saving = useMutation({
     async mutationFn(details: DraftDetails) {
-      const change = { details: changesSince(start, details), file, voice, degrees };
+      const change = { details: changesSince(opened, details), file, voice, degrees };
       if (isEmptyWish(change)) return;
       await refuseEarly(start.palaceId, change);
       await queueChange({ ...start, pictureVersion: latest.pictureVersion }, change);
@@ -123,7 +124,7 @@ function EditForm({ latest, kept, series, onDone }: FormProps): ReactElement {
     >
       <DraftFields
         palaceId={start.palaceId}
-        people={start.people}
+        people={opened.people}
         control={control}
         dateHint={t('form.dateHint')}
         thumbnail={

@@ -1,1 +1,55 @@
-export const WaitingScreen = (): null => null;
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListPage } from '@/components/arranging/ListPage';
+import { JobCard } from '@/components/queue/JobCard';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { MessagePage, Waiting } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useJobs, useQueue } from '@/hooks/use-queue';
+import { retryHeld, sendNow } from '@/lib/queue/actions';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): ReactElement {
+  const { t } = useTranslation();
+  const jobs = useJobs();
+  const isLoaded = useQueue(queue => queue.isLoaded);
+  const isStalled = useQueue(queue => queue.isStalled);
+  const held = jobs.filter(job => job.problem);
+  const going = jobs.filter(job => !job.problem);
+
+  if (!isLoaded) return <Waiting />;
+  if (jobs.length === 0) {
+    return (
+      <MessagePage icon={CloudCheck} title={t('queue.emptyTitle')} text={t('queue.emptyText')}>
+        <Button label={t('common.back')} onPress={navigation.goBack} />
+      </MessagePage>
+    );
+  }
+  return (
+    <ListPage
+      title={t('queue.title')}
+      onBack={navigation.goBack}
+      items={[...held, ...going]}
+      renderItem={job => <JobCard job={job} />}
+    >
+      {going.length > 0 && <Text tone="subtle">{t('queue.safe')}</Text>}
+      {going.length > 0 && isStalled && (
+        <Notice text={t('queue.stalled')}>
+          <Button label={t('queue.tryNow')} onPress={sendNow} />
+        </Notice>
+      )}
+      {held.filter(job => !job.theirs).length > 1 && (
+        <Button
+          kind="soft"
+          icon={RotateCw}
+          label={t('queue.retryAll')}
+          onPress={() => retryHeld()}
+        />
+      )}
+    </ListPage>
+  );
+}
