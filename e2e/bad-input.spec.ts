@@ -16,7 +16,7 @@ test.describe('in Dutch', () => {
     owner,
     screens,
   }) => {
-    const { common, form, problem } = (await loadText('nl')).app;
+    const { common, form, problem, queue } = (await loadText('nl')).app;
     const photo = await markedPhoto(WIDE);
     const { room } = await owner.createPalace();
     const hung = async () => must(await owner.get(`/rooms/${room.id}/memories`));
@@ -33,9 +33,7 @@ test.describe('in Dutch', () => {
     await expect(page.getByRole('alert')).toHaveText(form.noPhoto);
 
     for (const [file, message] of [
-      [Buffer.from('Boodschappen: melk, eieren, brood.'), problem.file_unsupported],
       [Buffer.alloc(0), problem.file_empty],
-      [photo.subarray(0, 700), problem.file_damaged],
       [Buffer.alloc(PHOTO_MAX_BYTES + 1), problem.file_too_large.replace('{{megabytes}}', '25')],
     ] as const) {
       await saveWith(file);
@@ -43,11 +41,21 @@ test.describe('in Dutch', () => {
       await expect(screens.field(form.title)).toHaveValue(TITLE);
       await expect(screens.field(form.story)).toHaveValue(STORY);
     }
-    expect(await hung()).toEqual([]);
 
-    await saveWith(photo);
-    await expect(screens.heading(form.addTitle)).toBeHidden();
-    expect(await hung()).toMatchObject([{ title: TITLE, story: STORY, ...WIDE }]);
+    // Only the server can tell these, so the memory is held, and mended by editing it.
+    await saveWith(Buffer.from('Boodschappen: melk, eieren, brood.'));
+    await screens.press(queue.heldCount_one.replace('{{count}}', '1'));
+    await screens.press(TITLE);
+    for (const [message, next] of [
+      [problem.file_unsupported, photo.subarray(0, 700)],
+      [problem.file_damaged, photo],
+    ] as const) {
+      await expect(page.getByRole('alert')).toHaveText(message);
+      expect(await hung()).toEqual([]);
+      await screens.press(common.edit);
+      await saveWith(next);
+    }
+    await expect.poll(hung).toMatchObject([{ title: TITLE, story: STORY, ...WIDE }]);
   });
 });
 
@@ -106,8 +114,8 @@ test.describe('in German', () => {
     await screens.field(form.date).fill('3. März 1962');
     await screens.press(common.save);
     await expect(screens.heading(form.addTitle)).toBeHidden();
-    expect(must(await owner.get(`/rooms/${room.id}/memories`))).toMatchObject([
-      { title: 'Omas Garten', story: typed[form.story], dateValue: '1962-03-03' },
-    ]);
+    await expect
+      .poll(async () => must(await owner.get(`/rooms/${room.id}/memories`)))
+      .toMatchObject([{ title: 'Omas Garten', story: typed[form.story], dateValue: '1962-03-03' }]);
   });
 });

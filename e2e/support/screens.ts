@@ -90,7 +90,12 @@ export class Screens {
     await chooser.setFiles({ name, mimeType: 'image/jpeg', buffer });
   }
 
-  /** Fills in Add Memory and saves it. */
+  /** After a save, until the server has it. */
+  async allSent() {
+    await expect(this.page.getByText(/waiting to upload|^Uploading: /i)).toHaveCount(0);
+  }
+
+  /** Fills in Add Memory, saves it, and waits until it is uploaded. */
   async hang({ photo, title, story = '', date = '', form, inCorridor }: Draft) {
     await this.chooseFile(photo);
     await this.field('Title').fill(title);
@@ -100,5 +105,6 @@ export class Screens {
     if (inCorridor) await this.press(this.find('switch', 'Hang in the corridor'));
     await this.press('Save');
     await expect(this.heading('Hang a memory')).toBeHidden();
+    await this.allSent();
   }
 }
