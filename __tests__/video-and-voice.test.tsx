@@ -7,6 +7,7 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 import { video, voice } from '../server/test/recordings';
 import { choosePhoto, launch, press, sceneIsTold, sceneSays } from './support/phone';
+import { hungIn } from './support/queue';
 import { newOwner, server } from './support/server';
 import { players, recorder } from './support/sound';
 
@@ -20,10 +21,10 @@ async function openForm() {
   return owner;
 }
 
-async function save({ api, room }) {
+async function save(owner) {
   await press('Save');
   await sceneIsTold({ type: 'show', space: { exhibits: [{}] } });
-  return (await api('GET', `/rooms/${room.id}/memories`))[0];
+  return (await hungIn(owner))[0];
 }
 
 async function speakFor(seconds) {

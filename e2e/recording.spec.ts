@@ -50,6 +50,7 @@ test('a video that this browser cannot show is hung all the same, and then plays
   });
   await screens.press('Save');
   await expect(screens.heading('Hang a memory')).toBeHidden();
+  await screens.allSent();
 
   const [memory] = must(await owner.get(`/rooms/${room.id}/memories`));
   const address = `/memories/${memory.id}`;
@@ -84,6 +85,7 @@ test('a voice note is recorded through the microphone, saved, played and sought 
   await expect.poll(() => secondsPlayed(page.locator('audio'))).toBeGreaterThan(0);
   await screens.press('Save');
   await expect(screens.heading('Hang a memory')).toBeHidden();
+  await screens.allSent();
 
   const [{ id }] = must(await owner.get(`/rooms/${room.id}/memories`));
   await page.goto(`/app/memories/${id}`);
@@ -127,6 +129,7 @@ test('a story survives a reload, and is hung with a HEIC that has no preview', a
   await expect(page.getByText('IMG_0007.HEIC')).toBeVisible();
   await screens.press('Save');
   await expect(screens.heading('Hang a memory')).toBeHidden();
+  await screens.allSent();
   expect(must(await owner.get(`/rooms/${room.id}/memories`))).toMatchObject([
     { story: 'She grew dahlias.' },
   ]);

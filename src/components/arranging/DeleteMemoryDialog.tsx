@@ -35,7 +35,10 @@ export function DeleteMemoryDialog({ memory, onDeleted, onKeep }: Props): ReactE
     mutationFn: () => queueDeletion(memory, overflow.length),
     onSuccess: onDeleted,
   });
-  const titles = overflow.slice(0, MOST_TITLES).map(each => describe(each).title);
+  const titles = overflow.slice(0, MOST_TITLES).map(each => {
+    const { title } = describe(each);
+    return each.kind === 'memory' ? title : t(`earlier.${each.kind}`, { title });
+  });
   if (overflow.length > MOST_TITLES) titles.push('…');
 
   if (job?.kind === 'hang') {

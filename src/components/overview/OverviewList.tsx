@@ -13,6 +13,7 @@ import { withWaitingCounts } from '@/lib/queue/overlay';
 
 import type { BuildJob } from '../palace/BuildDialog';
 import { QueueStatus } from '../queue/QueueStatus';
+import { ShoeboxRows } from '../shoebox/ShoeboxRows';
 import { Button } from '../ui/button';
 import { Clearance } from '../ui/clearance';
 import { Grid } from '../ui/grid';
@@ -58,6 +59,7 @@ function OverviewEntry({
           {palace === palaces[0] && (
             <>
               <QueueStatus solid className="items-start pt-5" />
+              <ShoeboxRows />
               <DailyCard palaces={palaces} onHang={onHang} />
             </>
           )}

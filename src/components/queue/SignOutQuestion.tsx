@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useJobs } from '@/hooks/use-queue';
 import { discardAll } from '@/lib/queue/actions';
+import { forgetShoebox, readShoeboxes } from '@/lib/shoebox/records';
 
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
@@ -15,11 +16,16 @@ interface Props {
   onClose: () => void;
 }
 
+async function discardEverything(): Promise<void> {
+  await discardAll();
+  for (const { id } of await readShoeboxes()) await forgetShoebox(id);
+}
+
 /** For signing out while something waits to upload. */
 export function SignOutQuestion({ onSignOut, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const count = useJobs().length;
-  const discarding = useMutation({ mutationFn: () => discardAll(), onSuccess: onSignOut });
+  const discarding = useMutation({ mutationFn: discardEverything, onSuccess: onSignOut });
   const answers = (
     <>
       <Button label={t('queue.signOutKeep')} onPress={onSignOut} />

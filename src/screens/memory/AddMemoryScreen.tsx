@@ -120,7 +120,7 @@ function NewMemoryForm({ site, kept, route, navigation }: FormProps): ReactEleme
           {t('common.idea', { idea })}
         </Text>
       )}
-      <FileField roomId={roomId} holds={file?.kind} onPick={handlePick}>
+      <FileField roomId={roomId ?? from.id} holds={file?.kind} onPick={handlePick}>
         {file && <FilePreview key={file.uri} file={file} />}
       </FileField>
       <RoomField

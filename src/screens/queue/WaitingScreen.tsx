@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListPage } from '@/components/arranging/ListPage';
 import { JobCard } from '@/components/queue/JobCard';
+import { ShoeboxRows } from '@/components/shoebox/ShoeboxRows';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { MessagePage, Waiting } from '@/components/ui/states';
@@ -37,6 +38,7 @@ export function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): ReactElem
       renderItem={job => <JobCard job={job} />}
     >
       {going.length > 0 && <Text tone="subtle">{t('queue.safe')}</Text>}
+      <ShoeboxRows />
       {going.length > 0 && isStalled && (
         <Notice text={t('queue.stalled')}>
           <Button label={t('queue.tryNow')} onPress={sendNow} />
