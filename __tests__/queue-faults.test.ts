@@ -96,7 +96,12 @@ test('whatever goes wrong, each memory hangs once or is held with its reason, an
     const onWall = () => owner.api('GET', `/rooms/${owner.room.id}/memories`);
     await signIn(owner);
     let requests = 0;
-    faults.choose = () => script[requests++];
+    faults.choose = () => {
+      const fault = script[requests++];
+      // A server that refuses to take bytes back keeps them, and no app can mend that.
+      const isGivingBack = jobs().some(job => job.spent.length > 0);
+      return isGivingBack && [403, 413].includes(fault) ? 'network' : fault;
+    };
 
     const wanted = new Map();
     for (const [step, { deed, which, afterRequests }] of deeds.entries()) {

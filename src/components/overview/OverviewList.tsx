@@ -59,7 +59,9 @@ function OverviewEntry({
           {palace === palaces[0] && (
             <>
               <QueueStatus solid className="items-start pt-5" />
-              <ShoeboxRows />
+              <View className="max-w-reading">
+                <ShoeboxRows />
+              </View>
               <DailyCard palaces={palaces} onHang={onHang} />
             </>
           )}

@@ -124,7 +124,7 @@ class Courier {
     } catch (error) {
       if (stopping.signal.aborted) return;
       const problem = codeOf(error);
-      if (isForNow(error)) throw error;
+      if (isForNow(error) || job.kind === 'release') throw error;
       // A refusal of what the user has since replaced or moved is no refusal of the job.
       const isAsSent = (now?: Job): now is Job =>
         now?.kind === job.kind && now.base.roomId === job.base.roomId;
