@@ -27,7 +27,8 @@ const OPENING_BYTES = 12;
 const JPEG_OR_PNG = /^(\xff\xd8|\x89PNG)/;
 const SOUND_ONLY = /^.{4}ftypM4[ABP]/s;
 const MATROSKA = '\u001aE\xdf\xa3';
-const MOVIE_DATE = /\d{4}-\d\d-\d\dT[\d:]{8}/g;
+/** Not one in UTC, which only repeats the header. */
+const MOVIE_DATE = /\d{4}-\d\d-\d\dT[\d:]{8}(?![.Z])/g;
 
 /** TIFF, WebP and HEIC may point to metadata at their end. The picture between is left blank. */
 async function withBothEdges(
