@@ -6,7 +6,9 @@ import { takeTurn } from '@/platform/tabs';
 import { refreshBin } from '../api/bin';
 import { refreshWalls } from '../api/memories';
 import { ApiProblem, codeOf, isForNow, type ProblemCode } from '../api/problem';
-import { endSession } from '../api/query-client';
+import { roomMemoriesQuery } from '../api/queries';
+import { endSession, queryClient } from '../api/query-client';
+import { isOffline, watchOffline } from '../offline/reach';
 import { Delivery, uploadsOf } from './delivery';
 import type { Journal } from './journal';
 import { queueStore } from './store';
@@ -39,13 +41,14 @@ class Courier {
   private readonly backoffs = new Map<string, Backoff>();
   private stall = new Backoff();
   private timer?: ReturnType<typeof setTimeout>;
-  private hasNews = false;
+  private readonly touchedRoomIds = new Set<string>();
   private readonly watchers: (() => void)[];
 
   constructor(private readonly journal: Journal) {
     this.watchers = [
       queueStore.subscribe((state, before) => state.jobs !== before.jobs && this.sendDue()),
       watchNetwork(isConnected => isConnected && this.wake()),
+      watchOffline(() => isOffline() || this.wake()),
       focusManager.subscribe(isFocused => isFocused && this.wake()),
     ];
     this.sendDue();
@@ -68,7 +71,7 @@ class Courier {
       .filter(job => !job.problem && !this.running.has(job.id))
       .sort((a, b) => a.order - b.order);
     const due = open.filter(job => dueAt(job) <= now);
-    for (const { id } of due.slice(0, AT_ONCE - this.running.size)) void this.send(id);
+    for (const job of due.slice(0, AT_ONCE - this.running.size)) void this.send(job);
 
     const nextAt = Math.min(...open.map(dueAt).filter(at => at > now));
     if (nextAt < Infinity) this.timer = setTimeout(() => this.sendDue(), nextAt - now);
@@ -77,15 +80,19 @@ class Courier {
 
   /** The cache was amended all along, so it is checked only once, at the end. */
   private rest(): void {
-    if (!this.hasNews) return;
-    this.hasNews = false;
+    if (this.touchedRoomIds.size === 0) return;
     queueStore.setState({ isStalled: false });
     void refreshWalls();
     void refreshBin();
+    // Rooms that are not open too, so that their new memories are there to see offline.
+    for (const roomId of this.touchedRoomIds)
+      void queryClient.prefetchQuery(roomMemoriesQuery(roomId));
+    this.touchedRoomIds.clear();
   }
 
-  private async send(id: string): Promise<void> {
+  private async send({ id, base }: Job): Promise<void> {
     this.running.add(id);
+    this.touchedRoomIds.add(base.roomId);
     const backoff = this.backoffs.get(id) ?? new Backoff();
     this.backoffs.set(id, backoff);
     const stall = this.stall;
@@ -106,7 +113,6 @@ class Courier {
     const left = queueStore.getState().jobs[id];
     if (!left || left.problem) this.backoffs.delete(id);
     this.running.delete(id);
-    this.hasNews = true;
     this.sendDue();
   }
 

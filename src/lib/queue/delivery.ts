@@ -61,7 +61,7 @@ export class Delivery {
   private async confirmUser(): Promise<void> {
     const user = await requestJson<User>('GET', '/me');
     if (user.id === this.journal.userId) return;
-    adoptUser(user);
+    if (!this.journal.isClosed) void adoptUser(user);
     unreachable();
   }
 

@@ -47,5 +47,6 @@ export function showOutcome({ kind, memory }: Outcome): void {
 
   const { queryKey } = memoryQuery(id);
   if (isGone) void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
-  else if (queryClient.getQueryState(queryKey)) queryClient.setQueryData(queryKey, memory);
+  else if (kind === 'change' || queryClient.getQueryState(queryKey))
+    queryClient.setQueryData(queryKey, memory);
 }
