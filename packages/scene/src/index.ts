@@ -1,5 +1,5 @@
 import type { SceneEvent, SceneHandle } from './protocol';
-import { Director } from './visit/director';
+import { Usher } from './visit/usher';
 
 export { preloadSpace } from './visit/yard';
 
@@ -9,9 +9,9 @@ export function mountScene(
   onEvent: (event: SceneEvent) => void,
 ): SceneHandle {
   try {
-    const director = new Director(container, onEvent);
-    director.emit({ type: 'ready' });
-    return director;
+    const usher = new Usher(container, onEvent);
+    usher.emit({ type: 'ready' });
+    return usher;
   } catch {
     queueMicrotask(() => onEvent({ type: 'failed', reason: 'no-graphics' }));
     return { send: () => undefined, dispose: () => undefined };

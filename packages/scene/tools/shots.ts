@@ -55,9 +55,7 @@ try {
     const [width, height] =
       words.size?.split('x').map(Number) ??
       ('upright' in words || 'cost' in words ? [390, 844] : [1200, 750]);
-    await page.evaluate(() =>
-      studio.director.send({ type: 'settings', settings: { active: false } }),
-    );
+    await page.evaluate(() => studio.usher.send({ type: 'settings', settings: { active: false } }));
     await page.setViewportSize({ width, height });
     const space = sampleSpace(subject, {
       fill: Number(words.fill ?? 40),
@@ -68,10 +66,7 @@ try {
     await page.evaluate(
       command => {
         const settled = studio.sendAndAwait(command, 'settled');
-        setTimeout(
-          () => studio.director.send({ type: 'settings', settings: { active: true } }),
-          300,
-        );
+        setTimeout(() => studio.usher.send({ type: 'settings', settings: { active: true } }), 300);
         return settled;
       },
       { type: 'show' as const, space, arrival: arrivalOf(words) },

@@ -1,7 +1,8 @@
+import { PAINTINGS_PER_CORRIDOR } from '@palace/domain';
+
 import type { CorridorSpace, Door, HallSpace } from '../protocol';
 import { MIN_BAYS } from './building';
 
-export const PAINTINGS = 12;
 const DOOR_EVERY = 3;
 
 export type Occupant =
@@ -13,7 +14,7 @@ export type Occupant =
 export function assignPlaces(space: CorridorSpace | HallSpace, placesPerBay: number): Occupant[] {
   const doors =
     space.kind === 'hall' && space.addDoor ? [...space.doors, space.addDoor] : [...space.doors];
-  const paintings = space.kind === 'corridor' ? PAINTINGS : 0;
+  const paintings = space.kind === 'corridor' ? PAINTINGS_PER_CORRIDOR : 0;
   const bays = Math.max(MIN_BAYS, Math.ceil((doors.length + paintings) / placesPerBay));
   const occupants: Occupant[] = [];
   let slot = 0;

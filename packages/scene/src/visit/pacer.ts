@@ -2,7 +2,7 @@ import type { SceneEvent, SceneSettings, Studied } from '../protocol';
 import { Resolution } from '../render/resolution';
 import type { Screen } from '../render/screen';
 import type { Steering } from '../walk/walker';
-import type { Visit } from './visit';
+import type { Stay } from './stay';
 
 const REST_AFTER_MS = 200;
 const REST_FADE_MS = 250;
@@ -17,7 +17,7 @@ const isSame = (a: Studied | null, b: Studied | null): boolean =>
   JSON.stringify(a) === JSON.stringify(b);
 
 export interface PacerHost {
-  visit: Visit | null;
+  stay: Stay | null;
   settings: SceneSettings;
   steering(): Steering;
   emit(event: SceneEvent): void;
@@ -47,9 +47,7 @@ export class Pacer {
   wake(): void {
     clearTimeout(this.timer);
     if (!this.frameRequest && this.host.settings.active)
-      this.frameRequest = requestAnimationFrame(now =>
-        this.guarded(visit => this.frame(visit, now)),
-      );
+      this.frameRequest = requestAnimationFrame(now => this.guarded(stay => this.frame(stay, now)));
   }
 
   /** Something has changed that shows. */
@@ -75,8 +73,8 @@ export class Pacer {
   }
 
   /** Puts the present picture on the canvas and begins to fade it. */
-  dissolve(visit: Visit, ms: number): void {
-    visit.drawWalking(this.scale);
+  dissolve(stay: Stay, ms: number): void {
+    stay.drawWalking(this.scale);
     this.screen.dissolve(ms);
     this.restingOnScreen = false;
   }
@@ -92,10 +90,10 @@ export class Pacer {
     return this.host.settings.fixedResolution ? 1 : this.resolution.scale;
   }
 
-  private guarded(work: (visit: Visit) => void): void {
+  private guarded(work: (stay: Stay) => void): void {
     this.frameRequest = 0;
     try {
-      if (this.host.visit) work(this.host.visit);
+      if (this.host.stay) work(this.host.stay);
     } catch (error) {
       this.host.fail(error);
     }
@@ -104,7 +102,7 @@ export class Pacer {
   private later(ms: number): void {
     clearTimeout(this.timer);
     if (this.host.settings.active)
-      this.timer = setTimeout(() => this.guarded(visit => this.idle(visit)), ms);
+      this.timer = setTimeout(() => this.guarded(stay => this.idle(stay)), ms);
   }
 
   private study(studied: Studied | null): void {
@@ -113,63 +111,63 @@ export class Pacer {
     this.host.emit({ type: 'studying', studied });
   }
 
-  private frame(visit: Visit, now: number): void {
+  private frame(stay: Stay, now: number): void {
     const elapsed = this.moving ? now - this.lastFrameAt : 1000 / 60;
-    const moved = visit.walker.advance(
+    const moved = stay.walker.advance(
       Math.min(elapsed, LONGEST_FRAME_MS) / 1000,
       this.host.steering(),
     );
-    if (moved && this.moving && visit.isPolished) this.resolution.record(elapsed);
+    if (moved && this.moving && stay.isPolished) this.resolution.record(elapsed);
     if (moved && this.restingOnScreen) this.screen.endDissolve();
-    if (moved && !visit.isPolished && ++this.frames % POLISH_EVERY === 0) visit.polishOneStep();
+    if (moved && !stay.isPolished && ++this.frames % POLISH_EVERY === 0) stay.polishOneStep();
     this.lastFrameAt = now;
     this.moving = moved;
 
-    const complete = !visit.awaitsWallPictures;
+    const complete = !stay.awaitsWallPictures;
     if (
       this.wallChangedAt !== null &&
       (complete || performance.now() - this.wallChangedAt > PATIENCE_MS)
     ) {
-      visit.hangWallPictures();
+      stay.hangWallPictures();
       this.wallChangedAt = null;
       this.stale = true;
     }
     if (moved || this.stale) {
-      visit.drawWalking(this.scale);
+      stay.drawWalking(this.scale);
       this.stale = this.restingOnScreen = false;
       this.stoppedAt = performance.now();
-      if (this.studied && !isSame(this.studied, visit.studied())) this.study(null);
+      if (this.studied && !isSame(this.studied, stay.studied())) this.study(null);
     }
     if (this.shownOwed && complete) {
       this.shownOwed = false;
-      this.host.emit({ type: 'shown', spaceId: visit.plan.space.id });
+      this.host.emit({ type: 'shown', spaceId: stay.plan.space.id });
     }
     if (moved) this.wake();
     else this.later(0);
   }
 
-  private idle(visit: Visit): void {
-    const { pose } = visit.walker;
-    const spaceId = visit.plan.space.id;
+  private idle(stay: Stay): void {
+    const { pose } = stay.walker;
+    const spaceId = stay.plan.space.id;
     const still = performance.now() - this.stoppedAt;
     // The family's pictures come before the building's finish.
     if (this.shownOwed && still < PATIENCE_MS * 4) return this.later(PATIENCE_MS);
-    const copies = visit.needSharpPictures(pose);
-    if (!visit.isPolished) {
-      visit.polishOneStep();
+    const copies = stay.needSharpPictures(pose);
+    if (!stay.isPolished) {
+      stay.polishOneStep();
       return this.later(0);
     }
     if (still < REST_AFTER_MS) return this.later(REST_AFTER_MS - still);
-    const sharp = visit.hasAll(copies);
+    const sharp = stay.hasAll(copies);
     if (!sharp && this.restingOnScreen) return;
     if (!sharp && still < PATIENCE_MS) return this.later(PATIENCE_MS - still);
 
-    if (visit.hangSharpPictures(copies) || !this.restingOnScreen) {
-      if (!this.restingOnScreen) this.dissolve(visit, REST_FADE_MS);
-      visit.drawResting();
+    if (stay.hangSharpPictures(copies) || !this.restingOnScreen) {
+      if (!this.restingOnScreen) this.dissolve(stay, REST_FADE_MS);
+      stay.drawResting();
       this.restingOnScreen = true;
       this.host.emit({ type: 'rested', spaceId, pose });
-      this.study(visit.studied());
+      this.study(stay.studied());
     }
     if (!sharp || this.shownOwed) return;
     this.host.emit({ type: 'settled', spaceId });

@@ -1,10 +1,10 @@
+import { PICTURE_SIDE_PX } from '@palace/domain';
+
 import type { Furnishing } from '../forms/furnishing';
 import { distance, mix, type Vec3 } from '../kit/maths';
 import type { Exhibit, PictureSize } from '../protocol';
 import type { Lens } from '../render/lens';
 
-/** The long side of the host's copies. */
-export const SIDE_PX = { wall: 320, near: 1280 };
 const MOST_AT_ONCE = 8;
 const LARGEST_PX = 2560;
 const BUDGET_PIXELS = 5e6;
@@ -46,7 +46,7 @@ export function sharpCopies({ prints, orbs }: Furnishing, lens: Lens, height: nu
   ];
   let budget = BUDGET_PIXELS;
   return seen
-    .filter(({ shown }) => shown > SIDE_PX.wall * 0.8)
+    .filter(({ shown }) => shown > PICTURE_SIDE_PX.wall * 0.8)
     .sort((a, b) => a.aside - b.aside)
     .slice(0, MOST_AT_ONCE)
     .map(({ exhibit, shown }, rank): SharpCopy => {
@@ -56,9 +56,9 @@ export function sharpCopies({ prints, orbs }: Furnishing, lens: Lens, height: nu
       budget = Math.max(0, budget - side ** 2 / longOverShort(exhibit));
       return {
         picture: exhibit.picture,
-        size: !rank && shown > SIDE_PX.near ? 'full' : 'near',
+        size: !rank && shown > PICTURE_SIDE_PX.near ? 'full' : 'near',
         side,
       };
     })
-    .filter(({ side }) => side > SIDE_PX.wall);
+    .filter(({ side }) => side > PICTURE_SIDE_PX.wall);
 }

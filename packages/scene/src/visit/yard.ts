@@ -6,7 +6,7 @@ import { loadHall, loadWing } from '../space/designs';
 import { planSpace, bakeName, type Plan } from '../space/plan';
 import { FloorMap } from '../walk/floor-map';
 
-export interface Site {
+export interface Plot {
   building: PreparedBuilding;
   floor: FloorMap;
 }
@@ -37,14 +37,14 @@ export function preloadSpace(kind: Space['kind'], theme?: string): void {
 
 /** Where buildings are fetched and put together ahead of need. Nothing here is on the GPU. */
 export class Yard {
-  private readonly sites = new Map<string, Site>();
+  private readonly plots = new Map<string, Plot>();
 
   /** Gives the plan, and the work that is left, which takes long enough to be felt while walking. */
-  async fetch(space: Space): Promise<{ plan: Plan; assemble(): Site }> {
+  async fetch(space: Space): Promise<{ plan: Plan; assemble(): Plot }> {
     const name = bakeName(space.kind, space.kind === 'hall' ? undefined : space.theme);
     const [plan, bake] = await Promise.all([planSpace(space), bakeOf(name)]);
     const assemble = () =>
-      remember(this.sites, plan.buildingKey, () => {
+      remember(this.plots, plan.buildingKey, () => {
         const building = plan.build();
         if (layoutHash(building) !== bake.layout)
           throw new Error(`The light of ${name} was baked for another building`);

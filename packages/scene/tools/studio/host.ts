@@ -1,12 +1,12 @@
 // The least host that a scene can have. The `shots` tool drives it from outside.
 import type { SceneCommand, SceneEvent } from '../../src/protocol';
-import { Director } from '../../src/visit/director';
+import { Usher } from '../../src/visit/usher';
 
 const listeners = new Set<(event: SceneEvent) => void>();
-const director = new Director(document.body, event => {
+const usher = new Usher(document.body, event => {
   if (event.type === 'need-pictures') {
     for (const picture of event.pictures)
-      director.send({
+      usher.send({
         type: 'picture',
         picture,
         size: event.size,
@@ -26,30 +26,30 @@ const studio = {
         else resolve();
       };
       listeners.add(listener);
-      director.send(command);
+      usher.send(command);
     }),
 
   /** Leaves the walking frame on screen. */
   freezeWalking(): void {
-    director.send({ type: 'settings', settings: { active: false } });
-    director.visit?.drawWalking(1);
+    usher.send({ type: 'settings', settings: { active: false } });
+    usher.stay?.drawWalking(1);
   },
 
   /** Draws the frames of a short walk straight ahead, and gives their mean count of triangles. */
   walk(frames: number): number {
-    const { visit } = director;
-    const { renderer } = director.screen;
+    const { stay } = usher;
+    const { renderer } = usher.screen;
     const gl = renderer.getContext();
     let triangles = 0;
-    for (let frame = 0; visit && frame < frames; frame++) {
-      visit.walker.advance(1.6 / frames, { ahead: 1, right: 0, turn: 0 });
-      visit.drawWalking(1);
+    for (let frame = 0; stay && frame < frames; frame++) {
+      stay.walker.advance(1.6 / frames, { ahead: 1, right: 0, turn: 0 });
+      stay.drawWalking(1);
       gl.readPixels(0, 0, 1, 1, gl.RGBA, gl.UNSIGNED_BYTE, new Uint8Array(4));
       triangles += renderer.info.render.triangles / frames;
     }
     return Math.round(triangles);
   },
-  director,
+  usher,
 };
 export type StudioHost = typeof studio;
 Object.assign(window, { studio });

@@ -1,3 +1,4 @@
+import { PICTURE_SIDE_PX } from '@palace/domain';
 import { chromium, type Browser, type Page } from '@playwright/test';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
@@ -7,7 +8,6 @@ import { createServer } from 'vite';
 
 import { chromiumLaunch } from '../../../../scripts/lib/chromium.mjs';
 import { times } from '../../src/kit/maths';
-import { SIDE_PX } from '../../src/visit/sharpness';
 import type { Sampling } from './samples';
 
 export interface Studio {
@@ -56,7 +56,7 @@ export async function openStudio(photoDir?: string): Promise<Studio> {
   page.on('pageerror', error => console.error(error));
   await page.route('**/pictures/*/*', async route => {
     const [size, n] = route.request().url().split('/').slice(-2);
-    const side = size === 'wall' ? SIDE_PX.wall : SIDE_PX.near;
+    const side = size === 'wall' ? PICTURE_SIDE_PX.wall : PICTURE_SIDE_PX.near;
     await route.fulfill({
       body: await pictures[Number(n)]
         .clone()

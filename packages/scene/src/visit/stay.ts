@@ -1,3 +1,5 @@
+import { PICTURE_SIDE_PX } from '@palace/domain';
+
 import { furnish } from '../forms/furnish';
 import type { Furnishing } from '../forms/furnishing';
 import type { Arrival, Exhibit, Pose, Space, Studied } from '../protocol';
@@ -10,8 +12,8 @@ import { MAX_BUILT_BAYS, type Plan } from '../space/plan';
 import { Ground } from '../walk/ground';
 import { Walker, type WalkerHost } from '../walk/walker';
 import type { Pictures } from './pictures';
-import { sharpCopies, SIDE_PX, type SharpCopy } from './sharpness';
-import type { Site } from './yard';
+import { sharpCopies, type SharpCopy } from './sharpness';
+import type { Plot } from './yard';
 
 const exhibitsOf = (space: Space): Exhibit[] => (space.kind === 'hall' ? [] : space.exhibits);
 export const picturesOf = (space: Space): string[] =>
@@ -20,7 +22,7 @@ const LEAST_DEPTH = 0.2;
 const isMisty = ({ gallery }: Plan): boolean => (gallery?.bays ?? 0) > MAX_BUILT_BAYS;
 
 /** A stay in one building: the visitor, the stage, and the pictures on its walls. */
-export class Visit {
+export class Stay {
   readonly walker: Walker;
   private readonly stage: Stage;
   private polishing: Generator<void, void> | null;
@@ -32,15 +34,15 @@ export class Visit {
 
   constructor(
     public plan: Plan,
-    private readonly site: Site,
+    private readonly plot: Plot,
     arrival: Arrival,
     private readonly screen: Screen,
     private readonly pictures: Pictures,
     host: WalkerHost,
   ) {
-    this.stage = new Stage(screen.renderer, site.building, plan.forms, isMisty(plan));
+    this.stage = new Stage(screen.renderer, plot.building, plan.forms, isMisty(plan));
     this.polishing = this.stage.polish();
-    const ground = new Ground(plan, site.building, site.floor);
+    const ground = new Ground(plan, plot.building, plot.floor);
     this.walker = new Walker(ground, ground.arrive(arrival), host);
     this.walker.reground(ground, this.walker.pose);
     this.refurnish();
@@ -53,9 +55,9 @@ export class Visit {
   }
 
   update(plan: Plan, arrival: Arrival | undefined): void {
-    const { walker, site } = this;
+    const { walker, plot } = this;
     this.plan = plan;
-    const ground = new Ground(plan, site.building, site.floor);
+    const ground = new Ground(plan, plot.building, plot.floor);
     walker.reground(ground, ground.arrive(arrival ?? { at: 'pose', pose: walker.pose }));
     this.refurnish();
     this.hangWallPictures();
@@ -154,21 +156,23 @@ export class Visit {
 
   private refurnish(): void {
     this.furnishedFrom = this.walker.ground.firstBay;
-    this.furnishing = furnish(this.plan, this.site.building, this.furnishedFrom);
+    this.furnishing = furnish(this.plan, this.plot.building, this.furnishedFrom);
     this.stage.display.furnish(this.furnishing);
   }
 
   /** While an exhibit's new picture is on its way, its last one stays up. */
   private wallItem(exhibit: Exhibit): SheetItem | undefined {
     const bitmap = this.pictures.get(exhibit.picture, 'wall');
-    if (bitmap === null) return titleCardItem(exhibit, SIDE_PX.wall);
+    if (bitmap === null) return titleCardItem(exhibit, PICTURE_SIDE_PX.wall);
     if (bitmap) this.lastPictures.set(exhibit.id, exhibit.picture);
     const source = this.lastPictures.get(exhibit.id);
     const shown = source && this.pictures.get(source, 'wall');
-    return shown ? { ...pictureItem(exhibit.picture, shown, SIDE_PX.wall), source } : undefined;
+    return shown
+      ? { ...pictureItem(exhibit.picture, shown, PICTURE_SIDE_PX.wall), source }
+      : undefined;
   }
 
-  private paintIfChanged(sheet: keyof Visit['painted'], items: SheetItem[]): boolean {
+  private paintIfChanged(sheet: keyof Stay['painted'], items: SheetItem[]): boolean {
     const contents = items.map(({ key, source, width }) => `${key} ${source} ${width}`).join();
     if (contents === this.painted[sheet]) return false;
     this.painted[sheet] = contents;

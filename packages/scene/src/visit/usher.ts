@@ -5,7 +5,7 @@ import type { Station } from '../space/stations';
 import type { Steering, WalkerHost } from '../walk/walker';
 import { Pacer, type PacerHost } from './pacer';
 import { Pictures } from './pictures';
-import { picturesOf, Visit } from './visit';
+import { picturesOf, Stay } from './stay';
 import { Yard } from './yard';
 
 const DOOR_FADE_MS = 650;
@@ -13,9 +13,9 @@ const JUMP_FADE_MS = 400;
 /** A drag across an upright phone should turn one well round, though its view is narrow. */
 const LEAST_TURN_A_SCREEN = 1.5;
 
-/** Takes the host's commands and the visitor's input, and runs the visits. */
-export class Director implements PacerHost, WalkerHost {
-  visit: Visit | null = null;
+/** Takes the host's commands and the visitor's input, and runs each stay. */
+export class Usher implements PacerHost, WalkerHost {
+  stay: Stay | null = null;
   settings: SceneSettings = {
     reducedMotion: false,
     fixedResolution: false,
@@ -54,7 +54,7 @@ export class Director implements PacerHost, WalkerHost {
 
   send(command: SceneCommand): void {
     if (this.over) return;
-    const walker = this.visit?.walker;
+    const walker = this.stay?.walker;
     switch (command.type) {
       case 'show':
         this.show(command.space, command.arrival).catch(error => this.fail(error));
@@ -96,7 +96,7 @@ export class Director implements PacerHost, WalkerHost {
   }
 
   beforeJump(): void {
-    if (this.visit) this.pacer.dissolve(this.visit, JUMP_FADE_MS);
+    if (this.stay) this.pacer.dissolve(this.stay, JUMP_FADE_MS);
     this.pacer.redraw();
   }
 
@@ -111,8 +111,8 @@ export class Director implements PacerHost, WalkerHost {
     this.pacer.pause();
     this.resizing.disconnect();
     this.controls.dispose();
-    this.visit?.dispose();
-    this.visit = null;
+    this.stay?.dispose();
+    this.stay = null;
     this.pictures.dispose();
     this.screen.dispose();
   }
@@ -133,7 +133,7 @@ export class Director implements PacerHost, WalkerHost {
     if (this.awaited !== request || this.over) return;
     this.awaited = null;
 
-    const { visit: left, pacer } = this;
+    const { stay: left, pacer } = this;
     const sameSpace = left?.plan.space.id === space.id;
     if (
       sameSpace &&
@@ -147,7 +147,7 @@ export class Director implements PacerHost, WalkerHost {
     const entry = arrival ?? (sameSpace ? undefined : { at: 'entrance' as const });
     if (left?.canBecome(plan)) left.update(plan, entry);
     else {
-      this.visit = new Visit(
+      this.stay = new Stay(
         plan,
         assemble(),
         entry ?? (left ? { at: 'pose', pose: left.walker.pose } : { at: 'entrance' }),
@@ -156,7 +156,7 @@ export class Director implements PacerHost, WalkerHost {
         this,
       );
       // Drawn before the old stage goes, so that the shaders they share need not be compiled again.
-      if (left) this.visit.drawWalking(1);
+      if (left) this.stay.drawWalking(1);
       left?.dispose();
     }
     pacer.spaceChanged();
@@ -165,25 +165,25 @@ export class Director implements PacerHost, WalkerHost {
   private async prepare(space: Space): Promise<void> {
     // Used last, the present space's pictures are the last to be dropped.
     this.pictures.need(picturesOf(space), 'wall');
-    if (this.visit) this.pictures.need(picturesOf(this.visit.plan.space), 'wall');
+    if (this.stay) this.pictures.need(picturesOf(this.stay.plan.space), 'wall');
     this.pacer.chore = (await this.yard.fetch(space)).assemble;
     this.pacer.lookAgain();
   }
 
   private goTo(station: Station | undefined, chooses: boolean): void {
-    if (station) this.visit?.walker.goTo(station, chooses);
+    if (station) this.stay?.walker.goTo(station, chooses);
     this.setOff();
   }
 
   private setOff(): void {
-    const destination = this.visit?.walker.destination;
-    if (destination) this.visit?.needSharpPictures(destination);
+    const destination = this.stay?.walker.destination;
+    if (destination) this.stay?.needSharpPictures(destination);
     this.pacer.wake();
   }
 
   private intents(): Intents {
     const pick = (x: number, y: number) =>
-      this.visit?.walker.ground.pick(this.visit.lensAt(this.visit.walker.pose), x, y);
+      this.stay?.walker.ground.pick(this.stay.lensAt(this.stay.walker.pose), x, y);
     return {
       touch: () => {
         this.emit({ type: 'touched' });
@@ -191,21 +191,21 @@ export class Director implements PacerHost, WalkerHost {
       },
       tap: (x, y) => {
         const target = pick(x, y);
-        if (target && 'point' in target) this.visit?.walker.walkTo(target.point);
+        if (target && 'point' in target) this.stay?.walker.walkTo(target.point);
         this.goTo(target && 'station' in target ? target.station : undefined, true);
       },
       drag: (dx, dy) => {
-        if (!this.visit) return;
-        const { walker } = this.visit;
+        if (!this.stay) return;
+        const { walker } = this.stay;
         walker.look(
           dx *
-            Math.max(LEAST_TURN_A_SCREEN, 2 * Math.atan(this.visit.lensAt(walker.pose).halfWidth)),
+            Math.max(LEAST_TURN_A_SCREEN, 2 * Math.atan(this.stay.lensAt(walker.pose).halfWidth)),
           dy,
         );
         this.pacer.wake();
       },
       hover: (x, y) => 'station' in (pick(x, y) ?? {}),
-      choose: () => this.goTo(this.visit?.walker.facing ?? undefined, true),
+      choose: () => this.goTo(this.stay?.walker.facing ?? undefined, true),
       step: by => this.send({ type: 'step', by }),
     };
   }
