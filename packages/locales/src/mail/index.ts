@@ -1,1 +1,2 @@
-export { type Mail, signInMail } from './sign-in-mail';
+export type { Mail } from './compose';
+export * from './sign-in-mail';
