@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import type { Visit } from '@/hooks/use-spaces';
+import { isOffline, watchOffline } from '@/lib/offline/reach';
 import type { Director } from '@/lib/walk/director';
 import { exhibitsOf } from '@/lib/walk/spaces';
 import { SceneView } from '@/platform/SceneView';
@@ -53,6 +54,8 @@ export function SceneStage({
       : undefined;
 
   useEffect(() => () => director.attach(null), [director]);
+
+  useEffect(() => watchOffline(() => isOffline() || director.showAgain()), [director]);
 
   useEffect(() => {
     if (starts > 0)

@@ -37,6 +37,11 @@ export class Director {
     this.lastSpaceId = space.id;
   }
 
+  /** Makes the scene ask once more for the pictures that could not be had. */
+  showAgain(): void {
+    if (this.shown) this.send({ type: 'show', space: this.shown });
+  }
+
   /** The visitor went elsewhere while no scene was showing. */
   passThrough(spaceId: string): void {
     if (spaceId !== this.lastSpaceId) this.pose = undefined;

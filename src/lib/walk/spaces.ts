@@ -12,7 +12,7 @@ export interface SpaceWords {
   hall: string;
   addWing: string;
   addRoom: string;
-  notices?: Record<NonNullable<Hung['waiting']>, string>;
+  notices: Record<NonNullable<Hung['waiting']>, string>;
   wings: WingTexts;
 }
 
@@ -35,7 +35,7 @@ function exhibitOf(memory: Hung, slot: number, { notices }: SpaceWords): Exhibit
     height,
     picture: pictureNameOf(memory),
     playable: mediaType === 'video',
-    notice: waiting && notices?.[waiting],
+    notice: waiting && notices[waiting],
   };
 }
 

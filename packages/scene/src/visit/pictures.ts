@@ -26,12 +26,15 @@ export class Pictures {
     return this.held[size].has(picture) && this.get(picture, size) === undefined;
   }
 
-  /** With `retry`, those that could not be had before are asked for again. */
-  need(pictures: string[], size: PictureSize, retry = false): void {
+  /** Those that could not be had are asked for again when they are next needed. */
+  forgetFailures(): void {
+    for (const held of Object.values(this.held))
+      held.forEach((bitmap, picture) => bitmap === null && held.delete(picture));
+  }
+
+  need(pictures: string[], size: PictureSize): void {
     const held = this.held[size];
-    const missing = pictures.filter(
-      picture => !held.has(picture) || (retry && held.get(picture) === null),
-    );
+    const missing = pictures.filter(picture => !held.has(picture));
     for (const picture of pictures) {
       const bitmap = missing.includes(picture) ? undefined : held.get(picture);
       held.delete(picture);

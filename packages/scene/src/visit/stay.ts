@@ -30,7 +30,8 @@ export class Stay {
   private furnishedFrom = 0;
   /** Names what each sheet holds, to tell when it must be painted again. */
   private readonly painted = { wall: '', sharp: '' };
-  private readonly lastPictures = new Map<string, string>();
+  /** By exhibit. Null stands for its title card. */
+  private readonly lastPictures = new Map<string, string | null>();
 
   constructor(
     public plan: Plan,
@@ -163,9 +164,9 @@ export class Stay {
   /** While an exhibit's new picture is on its way, its last one stays up. */
   private wallItem(exhibit: Exhibit): SheetItem | undefined {
     const bitmap = this.pictures.get(exhibit.picture, 'wall');
-    if (bitmap === null) return titleCardItem(exhibit, PICTURE_SIDE_PX.wall);
-    if (bitmap) this.lastPictures.set(exhibit.id, exhibit.picture);
+    if (bitmap !== undefined) this.lastPictures.set(exhibit.id, bitmap && exhibit.picture);
     const source = this.lastPictures.get(exhibit.id);
+    if (source === null) return titleCardItem(exhibit, PICTURE_SIDE_PX.wall);
     const shown = source && this.pictures.get(source, 'wall');
     return shown
       ? { ...pictureItem(exhibit.picture, shown, PICTURE_SIDE_PX.wall), source }

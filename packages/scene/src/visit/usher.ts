@@ -128,7 +128,8 @@ export class Usher implements PacerHost, WalkerHost {
       wanted ?? (this.awaited?.space.id === space.id ? this.awaited.arrival : undefined);
     const request = (this.awaited = { space, arrival });
     const fetching = this.yard.fetch(space);
-    this.pictures.need(picturesOf(space), 'wall', true);
+    this.pictures.forgetFailures();
+    this.pictures.need(picturesOf(space), 'wall');
     const { plan, assemble } = await fetching;
     if (this.awaited !== request || this.over) return;
     this.awaited = null;
