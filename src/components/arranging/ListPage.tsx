@@ -16,6 +16,8 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactElement;
   /** Stays in view under the list. */
   footer?: ReactNode;
+  /** After the list's last item. */
+  ending?: ReactNode;
   /** Between the title and the list. */
   children: ReactNode;
 }
@@ -27,6 +29,7 @@ export function ListPage<Item extends { id: string }>({
   items,
   renderItem,
   footer,
+  ending,
   children,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
@@ -54,6 +57,7 @@ export function ListPage<Item extends { id: string }>({
               {children}
             </View>
           }
+          ListFooterComponent={ending ? <View className={`${COLUMN} pt-3`}>{ending}</View> : null}
           renderItem={({ item }) => <View className={`${COLUMN} pb-3`}>{renderItem(item)}</View>}
         />
         {footer && (

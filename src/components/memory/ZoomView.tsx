@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { fingersOf } from '@/hooks/use-dragging';
 import { useIsCramped } from '@/hooks/use-layout';
 import { type Move, moved, moveOfFingers, sizeIn, WHOLE } from '@/lib/memory/zoom';
 import { wheelAndKeyProps } from '@/platform/zoom-input';
@@ -17,9 +18,6 @@ import { Tinted } from '../ui/tinted';
 import { Photo } from './Photo';
 
 const BUTTON_FACTOR = 2;
-
-const fingersOf = ({ nativeEvent }: GestureResponderEvent): Point[] =>
-  nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX, y: pageY }));
 
 interface Props {
   memory: Memory;

@@ -31,8 +31,14 @@ export interface Move {
 }
 
 /** Enlarges and shifts the picture, but never away from an edge that it could cover. */
-export function moved(zoom: Zoom, { factor = 1, at, by }: Move, frame: Size, picture: Size): Zoom {
-  const scale = clamp(zoom.scale * factor, 1, MOST_SCALE);
+export function moved(
+  zoom: Zoom,
+  { factor = 1, at, by }: Move,
+  frame: Size,
+  picture: Size,
+  mostScale = MOST_SCALE,
+): Zoom {
+  const scale = clamp(zoom.scale * factor, 1, mostScale);
   const shown = sizeIn(frame, picture, scale);
   function along(axis: keyof Point, side: keyof Size): number {
     const pivot = at ? at[axis] - frame[side] / 2 : 0;

@@ -1,1 +1,97 @@
-export const PersonScreen = (): null => null;
+import { StackActions } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FoundCard } from '@/components/arranging/FoundCard';
+import { ListPage } from '@/components/arranging/ListPage';
+import { PersonActions } from '@/components/people/PersonActions';
+import { Portrait } from '@/components/people/Portrait';
+import { Relatives } from '@/components/people/Relatives';
+import { Button } from '@/components/ui/button';
+import { Notice, useProblemText } from '@/components/ui/notice';
+import { Unloaded } from '@/components/ui/states';
+import { Heading, Text } from '@/components/ui/text';
+import { useFreshQuery, useYearsText } from '@/hooks/use-people';
+import { useSite } from '@/hooks/use-site';
+import { useUser } from '@/hooks/use-user';
+import { ApiProblem } from '@/lib/api/problem';
+import { peopleQuery, personMemoriesQuery } from '@/lib/people/queries';
+import type { ScreenProps } from '@/navigation/routes';
+
+const PORTRAIT_PX = 120;
+const GONE = new ApiProblem('not_found');
+
+export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): ReactElement {
+  const { t } = useTranslation();
+  const { personId } = route.params;
+  const user = useUser();
+  const describe = useProblemText();
+  const yearsOf = useYearsText();
+  const everyone = useFreshQuery(peopleQuery);
+  const memories = useFreshQuery(personMemoriesQuery(personId));
+  const person = everyone.data?.find(({ id }) => id === personId);
+  const isOwner = useSite(person?.palaceId).site?.palace.ownerId === user.id;
+
+  if (!everyone.data || !person) {
+    const error = everyone.isFetching ? null : everyone.error ?? GONE;
+    return (
+      <Unloaded error={error} onRetry={everyone.refetch} onLeave={() => navigation.popToTop()} />
+    );
+  }
+  const people = everyone.data.filter(({ palaceId }) => palaceId === person.palaceId);
+  const years = yearsOf(person);
+  return (
+    <ListPage
+      title={person.name}
+      onBack={navigation.goBack}
+      items={memories.data ?? []}
+      renderItem={memory => (
+        <FoundCard
+          memory={memory}
+          onPress={() => navigation.dispatch(StackActions.push('Memory', { memoryId: memory.id }))}
+        />
+      )}
+      ending={
+        isOwner && (
+          <View className="gap-1">
+            <Heading level={2}>{t('person.interviews')}</Heading>
+            <Text tone="subtle">{t('person.noInterviews')}</Text>
+          </View>
+        )
+      }
+    >
+      {isOwner && (
+        <>
+          <View className="flex-row flex-wrap items-center gap-4">
+            <Portrait person={person} size={PORTRAIT_PX} />
+            <View className="min-w-40 flex-1">
+              {!!years && (
+                <Text bold size="lead" tone="primary">
+                  {years}
+                </Text>
+              )}
+              {person.memoryCount > 0 && (
+                <Text tone="subtle">{t('count.memories', { count: person.memoryCount })}</Text>
+              )}
+            </View>
+          </View>
+          <PersonActions person={person} people={people} onDeleted={navigation.goBack} />
+          <Relatives person={person} people={people} />
+        </>
+      )}
+      <Heading level={2} className="pt-2">
+        {t('person.memories')}
+      </Heading>
+      {memories.isPending && <Text tone="subtle">{t('common.loading')}</Text>}
+      {memories.data?.length === 0 && (
+        <Text tone="subtle">{t('person.noMemories', { name: person.name })}</Text>
+      )}
+      {!memories.data && memories.error && (
+        <Notice alarming text={describe(memories.error)}>
+          <Button kind="soft" label={t('common.retry')} onPress={memories.refetch} />
+        </Notice>
+      )}
+    </ListPage>
+  );
+}

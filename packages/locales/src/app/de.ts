@@ -51,8 +51,6 @@ export const app: typeof english = {
     Settings: 'Einstellungen',
   },
   absent: {
-    people:
-      'Den Stammbaum gibt es in dieser Version nicht. Wer auf einem Foto zu sehen ist, können Sie in seine Geschichte schreiben.',
     record:
       'Gespräche lassen sich in dieser Version nicht aufnehmen. Zu jedem Foto können Sie die Geschichte aufschreiben.',
   },

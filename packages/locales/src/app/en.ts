@@ -50,8 +50,6 @@ export const app = {
     Settings: 'Settings',
   },
   absent: {
-    people:
-      'The family tree is not in this version. You can name the people in a photo in its story.',
     record:
       'Recorded interviews are not in this version. You can write down the story with each photo that you hang.',
   },

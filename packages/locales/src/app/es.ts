@@ -51,8 +51,6 @@ export const app: typeof english = {
     Settings: 'Ajustes',
   },
   absent: {
-    people:
-      'El árbol genealógico no está en esta versión. Puede nombrar a quienes salen en una foto al contar su historia.',
     record:
       'Las entrevistas grabadas no están en esta versión. Puede escribir la historia de cada foto que cuelgue.',
   },

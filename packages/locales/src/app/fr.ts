@@ -51,8 +51,6 @@ export const app: typeof english = {
     Settings: 'Réglages',
   },
   absent: {
-    people:
-      'L’arbre généalogique n’est pas dans cette version. Vous pouvez nommer les personnes d’une photo dans son histoire.',
     record:
       'Les entretiens enregistrés ne sont pas dans cette version. Vous pouvez écrire l’histoire de chaque photo que vous accrochez.',
   },

@@ -51,8 +51,6 @@ export const app: typeof english = {
     Settings: 'Instellingen',
   },
   absent: {
-    people:
-      'De stamboom zit niet in deze versie. In het verhaal bij een foto kunt u vertellen wie erop staan.',
     record:
       'Gesprekken opnemen kan niet in deze versie. Bij elke foto die u ophangt, kunt u het verhaal opschrijven.',
   },

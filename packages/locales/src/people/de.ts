@@ -28,8 +28,6 @@ export const people: typeof english = {
     title: 'Stammbaum',
     asTree: 'Baum',
     asList: 'Liste',
-    larger: 'Größer',
-    smaller: 'Kleiner',
     friends: 'Freunde',
     friendOf: 'Befreundet mit {{names}}',
     unlinked: 'Noch nicht verbunden',
@@ -48,6 +46,7 @@ export const people: typeof english = {
     deleteQuestion: '{{name}} löschen?',
     deleteConsequence:
       'Name, Porträt und Platz im Stammbaum sind dann endgültig weg. Alle Erinnerungen bleiben hängen.',
+    deleteConfirm: 'Diese Person löschen',
     keep: 'Diese Person behalten',
     memories: 'Erinnerungen',
     noMemories:

@@ -25,8 +25,6 @@ export const people = {
     title: 'Family tree',
     asTree: 'Tree',
     asList: 'List',
-    larger: 'Larger',
-    smaller: 'Smaller',
     friends: 'Friends',
     friendOf: 'Friend of {{names}}',
     unlinked: 'Not linked yet',
@@ -45,6 +43,7 @@ export const people = {
     deleteQuestion: 'Delete {{name}}?',
     deleteConsequence:
       'The name, portrait and place in the tree will be gone for good. All memories stay where they hang.',
+    deleteConfirm: 'Delete this person',
     keep: 'Keep this person',
     memories: 'Memories',
     noMemories: 'None yet. When you hang or edit a memory, add {{name}} under “Who is in it?”.',

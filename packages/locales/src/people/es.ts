@@ -27,8 +27,6 @@ export const people: typeof english = {
     title: 'Árbol familiar',
     asTree: 'Árbol',
     asList: 'Lista',
-    larger: 'Ampliar',
-    smaller: 'Reducir',
     friends: 'Amigos',
     friendOf: 'Amistad de {{names}}',
     unlinked: 'Aún sin enlazar',
@@ -47,6 +45,7 @@ export const people: typeof english = {
     deleteQuestion: '¿Eliminar a {{name}}?',
     deleteConsequence:
       'El nombre, el retrato y su lugar en el árbol desaparecerán para siempre. Todos los recuerdos siguen colgados.',
+    deleteConfirm: 'Eliminar esta persona',
     keep: 'Conservar esta persona',
     memories: 'Recuerdos',
     noMemories:

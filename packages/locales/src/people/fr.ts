@@ -27,8 +27,6 @@ export const people: typeof english = {
     title: 'Arbre généalogique',
     asTree: 'Arbre',
     asList: 'Liste',
-    larger: 'Agrandir',
-    smaller: 'Réduire',
     friends: 'Amis',
     friendOf: 'Ami(e) de {{names}}',
     unlinked: 'Pas encore reliés',
@@ -47,6 +45,7 @@ export const people: typeof english = {
     deleteQuestion: 'Supprimer {{name}} ?',
     deleteConsequence:
       'Son nom, son portrait et sa place dans l’arbre disparaîtront pour de bon. Tous les souvenirs restent accrochés.',
+    deleteConfirm: 'Supprimer cette personne',
     keep: 'Garder cette personne',
     memories: 'Souvenirs',
     noMemories:

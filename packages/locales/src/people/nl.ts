@@ -27,8 +27,6 @@ export const people: typeof english = {
     title: 'Stamboom',
     asTree: 'Boom',
     asList: 'Lijst',
-    larger: 'Groter',
-    smaller: 'Kleiner',
     friends: 'Vrienden',
     friendOf: 'Bevriend met {{names}}',
     unlinked: 'Nog niet verbonden',
@@ -47,6 +45,7 @@ export const people: typeof english = {
     deleteQuestion: '{{name}} verwijderen?',
     deleteConsequence:
       'De naam, het portret en de plek in de stamboom verdwijnen voorgoed. Alle herinneringen blijven hangen.',
+    deleteConfirm: 'Deze persoon verwijderen',
     keep: 'Deze persoon houden',
     memories: 'Herinneringen',
     noMemories:

@@ -33,15 +33,15 @@ export const problems: typeof english = {
       '„Zuletzt gelöscht“ ist voll. Die ältesten Erinnerungen müssen erst endgültig gelöscht werden, und das kann nur der Eigentümer des Palasts.',
     last_wing: 'Ein Palast braucht einen Flügel, darum lässt sich dieser nicht löschen.',
     version_conflict:
-      'Diese Erinnerung wurde geändert, während Sie schrieben. Ihr Text ist noch da. Speichern Sie erneut, um zu vergleichen.',
-    upload_incomplete: 'Die Datei kam nicht vollständig an. Speichern Sie noch einmal.',
+      'Diese Erinnerung wurde geändert, während Sie schrieben. Ihr Text ist noch da.',
+    upload_incomplete: 'Die Datei kam nicht vollständig an. Versuchen Sie es noch einmal.',
     quota_exceeded:
       'Für diese Datei reicht der Speicherplatz nicht mehr. Löschen Sie eine Erinnerung, oder fragen Sie den Betreiber des Servers nach dem Keeper-Tarif.',
     file_too_large:
       'Diese Datei ist zu groß. Ein Foto darf bis zu 25 MB haben, ein Video oder eine Sprachnotiz bis zu 500 MB.',
     file_empty: 'Diese Datei ist leer. Wählen Sie eine andere.',
     file_unsupported:
-      'Diese Art Datei lässt sich hier nicht verwenden. Wählen Sie ein Foto wie JPEG oder HEIC, ein Video wie MP4 oder eine Tonaufnahme für eine Sprachnotiz.',
+      'Diese Art Datei lässt sich hier nicht verwenden. Wählen Sie ein Foto, ein Video oder eine Tonaufnahme für eine Sprachnotiz.',
     file_damaged: 'Diese Datei ist beschädigt oder unvollständig. Versuchen Sie eine andere Kopie.',
     file_too_long: 'Das ist zu lang. Ein Video darf 5 Minuten dauern, eine Sprachnotiz 10.',
     too_many_pixels: 'Dieses Foto hat zu viele Bildpunkte. Wählen Sie eine kleinere Kopie.',

@@ -28,16 +28,15 @@ export const problems = {
     bin_full:
       'Recently deleted is full. Its oldest memories must be erased for good first, which only the palace’s owner can do.',
     last_wing: 'A palace needs one wing, so this one cannot be deleted.',
-    version_conflict:
-      'This memory was changed while you were writing. Your text is still here. Save again to compare.',
-    upload_incomplete: 'The file did not arrive whole. Save again.',
+    version_conflict: 'This memory was changed while you were writing. Your text is still here.',
+    upload_incomplete: 'The file did not arrive whole. Try again.',
     quota_exceeded:
       'The palace has too little storage left for this file. Make room by deleting a memory, or ask whoever runs the server for the Keeper plan.',
     file_too_large:
       'This file is too large. A photo may be up to 25 MB, and a video or voice note up to 500 MB.',
     file_empty: 'This file is empty. Choose another.',
     file_unsupported:
-      'This kind of file can’t be used here. Choose a photo such as a JPEG or HEIC, a video such as an MP4, or a sound recording for a voice note.',
+      'This kind of file can’t be used here. Choose a photo or a video, or a sound recording for a voice note.',
     file_damaged: 'This file is damaged or cut short. Try another copy of it.',
     file_too_long: 'This is too long. A video may last 5 minutes, and a voice note 10.',
     too_many_pixels: 'This photo has too many pixels. Choose a smaller copy.',

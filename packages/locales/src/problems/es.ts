@@ -30,16 +30,15 @@ export const problems: typeof english = {
     bin_full:
       '«Eliminados recientemente» está lleno. Antes hay que borrar para siempre los recuerdos más antiguos, y eso solo puede hacerlo el propietario del palacio.',
     last_wing: 'Un palacio necesita un ala, así que esta no se puede eliminar.',
-    version_conflict:
-      'Este recuerdo cambió mientras escribía. Su texto sigue aquí. Guarde de nuevo para comparar.',
-    upload_incomplete: 'El archivo no ha llegado entero. Guarde de nuevo.',
+    version_conflict: 'Este recuerdo cambió mientras escribía. Su texto sigue aquí.',
+    upload_incomplete: 'El archivo no ha llegado entero. Inténtelo de nuevo.',
     quota_exceeded:
       'No queda espacio para este archivo. Elimine un recuerdo o pida el plan Keeper a quien gestiona el servidor.',
     file_too_large:
       'Este archivo es demasiado grande. Una foto puede ocupar hasta 25 MB, y un vídeo o una nota de voz hasta 500 MB.',
     file_empty: 'Este archivo está vacío. Elija otro.',
     file_unsupported:
-      'Este tipo de archivo no se puede usar aquí. Elija una foto como JPEG o HEIC, un vídeo como MP4 o una grabación de sonido para una nota de voz.',
+      'Este tipo de archivo no se puede usar aquí. Elija una foto, un vídeo o una grabación de sonido para una nota de voz.',
     file_damaged: 'Este archivo está dañado o incompleto. Pruebe con otra copia.',
     file_too_long: 'Es demasiado largo. Un vídeo puede durar 5 minutos, y una nota de voz 10.',
     too_many_pixels: 'Esta foto tiene demasiados píxeles. Elija una copia más pequeña.',

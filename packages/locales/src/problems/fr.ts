@@ -32,15 +32,15 @@ export const problems: typeof english = {
       '« Supprimés récemment » est plein. Il faut d’abord effacer pour de bon les souvenirs les plus anciens, ce que seul le propriétaire du palais peut faire.',
     last_wing: 'Un palais a besoin d’une aile\u00a0: celle-ci ne peut pas être supprimée.',
     version_conflict:
-      'Ce souvenir a changé pendant que vous écriviez. Votre texte est toujours là. Enregistrez à nouveau pour comparer.',
-    upload_incomplete: 'Le fichier n’est pas arrivé en entier. Enregistrez à nouveau.',
+      'Ce souvenir a changé pendant que vous écriviez. Votre texte est toujours là.',
+    upload_incomplete: 'Le fichier n’est pas arrivé en entier. Réessayez.',
     quota_exceeded:
       'Il ne reste pas assez de place pour ce fichier. Supprimez un souvenir, ou demandez la formule Keeper à la personne qui gère le serveur.',
     file_too_large:
       'Ce fichier est trop lourd. Une photo peut faire jusqu’à 25 Mo, une vidéo ou une note vocale jusqu’à 500 Mo.',
     file_empty: 'Ce fichier est vide. Choisissez-en un autre.',
     file_unsupported:
-      'Ce type de fichier ne convient pas ici. Choisissez une photo (JPEG ou HEIC, par exemple), une vidéo (MP4, par exemple) ou un enregistrement sonore pour une note vocale.',
+      'Ce type de fichier ne convient pas ici. Choisissez une photo, une vidéo ou un enregistrement sonore pour une note vocale.',
     file_damaged: 'Ce fichier est abîmé ou incomplet. Essayez une autre copie.',
     file_too_long: 'C’est trop long. Une vidéo peut durer 5 minutes, et une note vocale 10.',
     too_many_pixels: 'Cette photo a trop de pixels. Choisissez une copie plus petite.',

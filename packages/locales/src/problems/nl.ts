@@ -30,16 +30,15 @@ export const problems: typeof english = {
     bin_full:
       'Onlangs verwijderd is vol. De oudste herinneringen moeten eerst voorgoed worden gewist, en dat kan alleen de eigenaar van het paleis.',
     last_wing: 'Een paleis heeft een vleugel nodig, dus deze kan niet weg.',
-    version_conflict:
-      'Deze herinnering is gewijzigd terwijl u schreef. Uw tekst is er nog. Bewaar opnieuw om te vergelijken.',
-    upload_incomplete: 'Het bestand is niet helemaal aangekomen. Bewaar opnieuw.',
+    version_conflict: 'Deze herinnering is gewijzigd terwijl u schreef. Uw tekst is er nog.',
+    upload_incomplete: 'Het bestand is niet helemaal aangekomen. Probeer het opnieuw.',
     quota_exceeded:
       'Het paleis heeft te weinig opslag over voor dit bestand. Verwijder een herinnering, of vraag de beheerder van de server om het Keeper-abonnement.',
     file_too_large:
       'Dit bestand is te groot. Een foto mag hoogstens 25 MB zijn, een video of spraakbericht 500 MB.',
     file_empty: 'Dit bestand is leeg. Kies een ander.',
     file_unsupported:
-      'Dit soort bestand kan hier niet worden gebruikt. Kies een foto zoals JPEG of HEIC, een video zoals MP4, of een geluidsopname voor een spraakbericht.',
+      'Dit soort bestand kan hier niet worden gebruikt. Kies een foto, een video, of een geluidsopname voor een spraakbericht.',
     file_damaged: 'Dit bestand is beschadigd of onvolledig. Probeer een andere kopie.',
     file_too_long: 'Dit duurt te lang. Een video mag 5 minuten duren, een spraakbericht 10.',
     too_many_pixels: 'Deze foto heeft te veel pixels. Kies een kleinere kopie.',

@@ -1,0 +1,105 @@
+import type { Palace } from '@palace/domain';
+import { clsx } from 'clsx';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsWide } from '@/hooks/use-layout';
+
+import { Button } from '../ui/button';
+import { Choice } from '../ui/choice';
+import { Dialog } from '../ui/dialog';
+import { Row, RowGroup } from '../ui/rows';
+import { Heading, Text } from '../ui/text';
+
+const VIEWS = ['asTree', 'asList'] as const;
+export type PeopleView = (typeof VIEWS)[number];
+
+interface PalaceProps {
+  palaces: Palace[];
+  palace: Palace;
+  onPalace: (id: string) => void;
+}
+
+/** Nothing for someone who owns just one. */
+export function PalaceChoice({ palaces, palace, onPalace }: PalaceProps): ReactElement | null {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  if (palaces.length < 2) return null;
+  return (
+    <>
+      <Button
+        kind="plain"
+        icon={ChevronDown}
+        label={palace.name}
+        name={`${palace.name}, ${t('people.choosePalace')}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Dialog title={t('people.choosePalace')} onClose={() => setIsOpen(false)}>
+          <RowGroup>
+            {palaces.map(({ id, name }) => (
+              <Row
+                key={id}
+                label={name}
+                current={id === palace.id}
+                onPress={() => {
+                  setIsOpen(false);
+                  onPalace(id);
+                }}
+              />
+            ))}
+          </RowGroup>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+interface Props extends PalaceProps {
+  view: PeopleView;
+  onView: (view: PeopleView) => void;
+  onAdd: () => void;
+}
+
+export function PeopleHeader({ view, onView, onAdd, ...choice }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  return (
+    <View className="w-full max-w-reading gap-2 self-center px-5 pb-3 pt-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Heading level={1}>{t('tabs.People')}</Heading>
+        <PalaceChoice {...choice} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <View
+          role="radiogroup"
+          aria-label={t('tree.title')}
+          className={clsx('flex-row gap-1', isWide && 'grow')}
+        >
+          {VIEWS.map(each => (
+            <Choice
+              key={each}
+              label={t(`tree.${each}`)}
+              chosen={each === view}
+              onChoose={() => onView(each)}
+              className={clsx('min-h-14 justify-center', isWide ? 'px-6' : 'px-3')}
+            >
+              <Text size="label" bold={each === view}>
+                {t(`tree.${each}`)}
+              </Text>
+            </Choice>
+          ))}
+        </View>
+        <Button
+          icon={UserPlus}
+          label={t('people.add')}
+          onPress={onAdd}
+          className={isWide ? undefined : 'grow'}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Person } from '@palace/domain';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useIsCramped } from '@/hooks/use-layout';
+
+import { Text } from '../ui/text';
+import { Portrait } from './Portrait';
+
+const PORTRAIT_PX = 56;
+
+interface Props {
+  person: Person;
+  details: string[];
+  onPress: () => void;
+}
+
+export function PersonRow({ person, details, onPress }: Props): ReactElement {
+  const shown = details.filter(Boolean);
+  return (
+    <Pressable
+      role="button"
+      aria-label={[person.name, ...shown].join(', ')}
+      onPress={onPress}
+      className="min-h-14 shrink grow flex-row items-center gap-3 rounded-button p-2 hover:bg-accent active:bg-accent"
+    >
+      {!useIsCramped() && <Portrait person={person} size={PORTRAIT_PX} />}
+      <View className="flex-1">
+        <Text bold>{person.name}</Text>
+        {shown.length > 0 && <Text tone="subtle">{shown.join(' · ')}</Text>}
+      </View>
+    </Pressable>
+  );
+}
