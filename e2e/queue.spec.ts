@@ -2,11 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { QUOTA_BYTES } from '@palace/domain';
 
-import { startFaultSwitch } from '../server/test/fault-switch';
 import { test as base, expect } from './support/fixtures';
 import { fillRoom } from './support/palace';
 import { expectPhoto, markedPhoto, WIDE } from './support/pixels';
-import { must } from './support/project';
+import { must, startFaultSwitch } from './support/project';
 import { Screens } from './support/screens';
 
 const PART_BYTES = 4 * 2 ** 20;

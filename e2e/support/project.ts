@@ -20,3 +20,6 @@ export const { findSite }: typeof import('../../src/lib/palace/sites') =
 export const { spaceOf }: typeof import('../../src/lib/walk/spaces') =
   fromRoot('src/lib/walk/spaces');
 export const { DWELL_MS }: typeof import('../../src/lib/walk/tour') = fromRoot('src/lib/walk/tour');
+export const { startFaultSwitch }: typeof import('../../server/test/fault-switch') = fromRoot(
+  'server/test/fault-switch',
+);
