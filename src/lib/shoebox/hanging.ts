@@ -8,6 +8,7 @@ import { addRoom, deletePlace } from '../api/building';
 import { codeOf, isPassing } from '../api/problem';
 import type { RoomSite } from '../palace/sites';
 import { discardJob, forgetBatch, queueMemories } from '../queue/actions';
+import { openJournal } from '../queue/session';
 import { type Batch, batchOf, queueStore } from '../queue/store';
 import type { NewMemory } from '../queue/types';
 import type { Placing } from './plan';
@@ -26,7 +27,6 @@ import { nameOf, skip, type Skipped, type SkipReason } from './types';
 const WAIT_FOR_SPACE_MS = 2000;
 
 const batchNow = (id: string): Batch => batchOf(queueStore.getState(), id);
-const isStopped = async (id: string): Promise<boolean> => !!(await readRecord(keyOf('stop', id)));
 
 /** The server refuses to delete a room in which anything hangs. Gives those that could not be tried. */
 async function removeRooms(roomIds: string[]): Promise<string[]> {
@@ -37,7 +37,11 @@ async function removeRooms(roomIds: string[]): Promise<string[]> {
 }
 
 /** A device that is full gets room as the earlier files go up. Gives the reason if this one can't be held. */
-async function handOver(id: string, memory: NewMemory): Promise<SkipReason | undefined> {
+async function handOver(
+  id: string,
+  memory: NewMemory,
+  isStopped: () => Promise<boolean>,
+): Promise<SkipReason | undefined> {
   for (;;) {
     const ahead = batchNow(id).waiting.length;
     try {
@@ -50,19 +54,25 @@ async function handOver(id: string, memory: NewMemory): Promise<SkipReason | und
     if (!ahead) return 'device_full';
     while (batchNow(id).waiting.length >= ahead)
       await new Promise<void>(resolve => setTimeout(resolve, WAIT_FOR_SPACE_MS));
-    if (await isStopped(id)) return 'stopped';
+    if (await isStopped()) return 'stopped';
   }
 }
 
 async function handAllOver(record: ShoeboxRecord, memories: NewMemory[]): Promise<void> {
   const { id } = record;
-  // Named now, since the user may sign out meanwhile.
-  const countKey = keyOf('count', id);
+  // Taken now, since another user may sign in meanwhile.
+  const [journal, countKey, stopKey] = [
+    openJournal(),
+    keyOf('count', id),
+    keyOf('stop', id),
+  ] as const;
+  const isStopped = async (): Promise<boolean> => !!(await readRecord(stopKey)) || journal.isClosed;
   const skipped = [...record.skipped];
   for (const [index, memory] of memories.entries()) {
-    if (await isStopped(id)) return;
-    const reason = await handOver(id, memory);
+    if (await isStopped()) return;
+    const reason = await handOver(id, memory, isStopped);
     if (reason) {
+      if (journal.isClosed) return;
       skipped.unshift(skip(memory.file, reason));
       await keepShoebox({ ...record, skipped });
     }
