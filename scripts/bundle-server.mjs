@@ -19,6 +19,7 @@ function isExternal(id, importer) {
 await build({
   input: {
     'main.js': 'server/src/cli/main.ts',
+    'bmp-worker.mjs': 'server/src/media/bmp-worker.mjs',
     'heic-worker.mjs': 'server/src/media/heic-worker.mjs',
     'probe-worker.mjs': 'server/src/media/probe-worker.mjs',
   },

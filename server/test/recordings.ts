@@ -10,7 +10,7 @@ import { quarters } from './photos';
 const run = promisify(execFile);
 
 /** `{in}` and `{out}` stand for files. With no `{out}`, it gives what the program printed. */
-async function pass(input: Buffer, command: string): Promise<Buffer> {
+export async function pass(input: Buffer, command: string): Promise<Buffer> {
   const folder = await mkdtemp(join(tmpdir(), 'palace-recording-'));
   try {
     await writeFile(join(folder, 'in'), input);

@@ -129,7 +129,7 @@ test('any range of an original comes back right', async () => {
   expect(Object.fromEntries(headers)).toMatchObject({
     'content-length': `${total}`,
     'content-type': 'image/jpeg',
-    'cache-control': 'private, no-cache',
+    'cache-control': 'no-store',
   });
 });
 

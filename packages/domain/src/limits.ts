@@ -25,14 +25,6 @@ export const VIDEO_MAX_SECONDS = 300;
 export const VOICE_MAX_SECONDS = 600;
 export const DUPLICATES_PER_QUESTION = 1000;
 
-export const PHOTO_OPENING_BYTES = 18;
-const PHOTO_OPENING =
-  /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|GIF8|II[*+]\0|MM\0[*+]|BM.{13}\0{3}|.{4}ftyp(avi[fs]|he[iv][cx]|m[is]f1))/s;
-
-/** A file's first bytes, and not its name, say whether the photo's limits apply or the video's. */
-export const opensAsPhoto = (file: Uint8Array): boolean =>
-  PHOTO_OPENING.test(String.fromCharCode(...file.subarray(0, PHOTO_OPENING_BYTES)));
-
 /** The long side of each derived copy. A smaller photo is never enlarged. */
 export const PICTURE_SIDE_PX = { wall: 320, near: 1280, full: 4096 } as const;
 export type PictureSize = keyof typeof PICTURE_SIDE_PX;

@@ -9,7 +9,7 @@ import { type Services, transact } from '../services';
 import { inDarkroom } from './darkroom';
 import { FfmpegFailure, runFfmpeg } from './ffmpeg';
 import { findFile, labelOf, openFile, recordCopy, type StagedCopy } from './files';
-import { type Copy, makeCopies } from './pictures';
+import { type Copy, makeCopies, openPicture } from './pictures';
 import { posterRecipe } from './recipes';
 import { Staging } from './staging';
 
@@ -66,7 +66,7 @@ async function addCopies(
   const original = await findFile(services.db, source.fileId, 'original');
   if (!original) return;
   const copies = await inDarkroom(async () =>
-    makeCopies(await stillOf(services, key, original), sizes, source.rotation),
+    makeCopies(await openPicture(await stillOf(services, key, original)), sizes, source.rotation),
   );
   const staged = await Promise.all(copies.map(copy => stageCopy(services, key, copy)));
   await transact(services, async ({ db }) => {

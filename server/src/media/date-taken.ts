@@ -32,5 +32,3 @@ export async function dateTaken(
   );
   return dateOfFile(datesInTags({ exif, xmp }), fileName, now);
 }
-
-export { dateOfFile as dateRecorded };

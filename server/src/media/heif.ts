@@ -2,13 +2,7 @@ import { crc32, deflateSync } from 'node:zlib';
 
 import sharp, { type Metadata, type Sharp } from 'sharp';
 
-import { runWorker } from './run-worker';
-
-interface Pixels {
-  width: number;
-  height: number;
-  data: Uint8ClampedArray;
-}
+import { runPixelWorker } from './run-worker';
 
 /** The signature and the IHDR chunk. */
 const PNG_HEADER_BYTES = 33;
@@ -30,11 +24,6 @@ function withProfile(png: Buffer, profile: Buffer): Buffer {
   return Buffer.concat([png.subarray(0, PNG_HEADER_BYTES), chunk, png.subarray(PNG_HEADER_BYTES)]);
 }
 
-async function decodeHeic(file: Buffer, page: number): Promise<Sharp> {
-  const { data, ...shape } = await runWorker<Pixels>('heic-worker', { file, page });
-  return sharp(data, { raw: { ...shape, channels: 4 } });
-}
-
 /**
  * Opens a HEIC or AVIF photo, upright whatever EXIF says. The HEIC decoder drops the colour profile,
  * and sharp takes one only from a file, so the shrunk pixels return to it as a PNG.
@@ -48,7 +37,7 @@ export async function openHeif(
   const decoded =
     header.compression === 'av1'
       ? sharp(file, { page, failOn: 'error', ignoreIcc: true })
-      : await decodeHeic(file, page);
+      : await runPixelWorker('heic-worker', { file, page });
   const picture = shrink(header.hasAlpha ? decoded : decoded.removeAlpha());
   const profile = await profileOf(file, header);
   if (!profile) return picture;

@@ -1,21 +1,22 @@
 import { createHash } from 'node:crypto';
 
 import {
+  dateOfFile,
+  isPicture,
   type MediaStatus,
-  opensAsPhoto,
   PHOTO_MAX_BYTES,
-  PHOTO_OPENING_BYTES,
   type PictureSize,
+  SIGNATURE_BYTES,
 } from '@palace/domain';
 
 import { Refusal } from '../infra/refusal';
 import type { FileRow, Recording } from '../infra/tables';
 import type { Services } from '../services';
 import { inDarkroom } from './darkroom';
-import { dateRecorded, dateTaken } from './date-taken';
+import { dateTaken } from './date-taken';
 import { hasFfmpeg } from './ffmpeg';
 import { labelOf, type OpenFile, openFile } from './files';
-import { type Copy, inspectPicture, makeCopies } from './pictures';
+import { type Copy, makeCopies, openPicture } from './pictures';
 import { inspectRecording } from './recordings';
 import { abandonUpload, tooLarge } from './uploads';
 
@@ -45,15 +46,17 @@ export async function developPhoto(
   fileName: string,
   now: number,
 ): Promise<Developed> {
-  const facts = await inspectPicture(file);
+  const picture = await openPicture(file);
+  const { contentType, header } = picture;
   // A JPEG decodes at an eighth of its size in half the time. The others cost the same for any copy.
-  const sizes: PictureSize[] = facts.contentType === 'image/jpeg' ? ['wall'] : ['near', 'wall'];
+  const sizes: PictureSize[] = contentType === 'image/jpeg' ? ['wall'] : ['near', 'wall'];
   return {
-    ...facts,
+    contentType,
+    ...header.autoOrient,
     sha256: await sha256Of([file]),
     status: 'ready',
-    copies: await makeCopies(file, sizes),
-    dateValue: await dateTaken(file, fileName, now),
+    copies: await makeCopies(picture, sizes),
+    dateValue: await dateTaken(picture.file, fileName, now),
   };
 }
 
@@ -63,14 +66,18 @@ async function developRecording(
   fileName: string,
   kind: 'video' | 'voice',
 ): Promise<Developed> {
-  const { contentType, recording, ...dates } = await inspectRecording(file, kind);
+  const { contentType, recording, ...dates } = await inspectRecording(
+    config.ffmpegPath,
+    file,
+    kind,
+  );
   return {
     contentType,
     sha256: await sha256Of(file.stream({ start: 0, end: file.bytes })),
     recording,
     width: recording.picture?.width ?? 0,
     height: recording.picture?.height ?? 0,
-    dateValue: dateRecorded(dates, fileName, now()),
+    dateValue: dateOfFile(dates, fileName, now()),
     status: (await hasFfmpeg(config.ffmpegPath)) ? 'preparing' : 'original_only',
     copies: [],
   };
@@ -83,8 +90,8 @@ async function develop(
   fileName: string,
   use: 'media' | 'voice',
 ): Promise<Developed> {
-  const opening = await file.read({ start: 0, end: Math.min(PHOTO_OPENING_BYTES, file.bytes) });
-  if (!opensAsPhoto(opening))
+  const opening = await file.read({ start: 0, end: Math.min(SIGNATURE_BYTES, file.bytes) });
+  if (!isPicture(opening))
     return developRecording(services, file, fileName, use === 'media' ? 'video' : use);
   if (use === 'voice') throw new Refusal('file_unsupported', 'A photo can’t be a voice note.');
   if (file.bytes > PHOTO_MAX_BYTES) throw tooLarge('photo');

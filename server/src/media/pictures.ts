@@ -1,8 +1,14 @@
-import { PHOTO_MAX_PIXELS, PICTURE_SIDE_PX, type PictureSize } from '@palace/domain';
+import {
+  boxesIn,
+  isWhole,
+  PHOTO_MAX_PIXELS,
+  PICTURE_SIDE_PX,
+  type PictureSize,
+} from '@palace/domain';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 
 import { Refusal } from '../infra/refusal';
-import { boxesIn, isWhole } from './boxes';
+import { bmpAsPng, isBmp, pixelsInBmp } from './bmp';
 import { openHeif } from './heif';
 
 export interface Copy {
@@ -11,11 +17,13 @@ export interface Copy {
   bytes: Buffer;
 }
 
-export interface PictureFacts {
+/** A photo whose header has been read and checked. */
+export interface Picture {
+  /** As libvips can read it. */
+  file: Buffer;
+  header: Metadata;
+  /** The original's. */
   contentType: string;
-  /** Upright. */
-  width: number;
-  height: number;
 }
 
 // No photo is read twice, so the cache would only hold memory.
@@ -44,22 +52,30 @@ function contentTypeOf({ format, compression }: Metadata): string {
   return compression === 'av1' ? 'image/avif' : 'image/heic';
 }
 
-/** Reads the header alone, of a file that `opensAsPhoto`: libvips would also read SVG and more. */
-export async function inspectPicture(file: Buffer): Promise<PictureFacts> {
-  const header = await readHeader(file);
-  if (header.width * header.height > PHOTO_MAX_PIXELS) {
+function demandFewPixels(pixels: number): void {
+  if (pixels > PHOTO_MAX_PIXELS) {
     throw new Refusal(
       'too_many_pixels',
       `A photo may have at most ${PHOTO_MAX_PIXELS / 1e6} megapixels.`,
     );
   }
+}
+
+/** Only for a file for which `isPicture` holds, since libvips would also read SVG and more. */
+export async function openPicture(file: Buffer): Promise<Picture> {
+  if (isBmp(file)) {
+    demandFewPixels(pixelsInBmp(file));
+    return { ...(await bmpAsPng(file).then(openPicture, damaged)), contentType: 'image/bmp' };
+  }
+  const header = await readHeader(file);
+  demandFewPixels(header.width * header.height);
   if (header.format === 'heif') {
     const read = async ({ start, end }: { start: number; end: number }): Promise<Buffer> =>
       file.subarray(start, end);
     const boxes = await boxesIn(read, { start: 0, end: file.length });
     if (!isWhole(boxes, file.length)) return damaged();
   }
-  return { contentType: contentTypeOf(header), ...header.autoOrient };
+  return { file, header, contentType: contentTypeOf(header) };
 }
 
 const shrink = (picture: Sharp, size: PictureSize): Sharp =>
@@ -68,8 +84,7 @@ const shrink = (picture: Sharp, size: PictureSize): Sharp =>
     withoutEnlargement: true,
   });
 
-async function openUpright(file: Buffer, size: PictureSize): Promise<Sharp> {
-  const header = await readHeader(file);
+async function openUpright({ file, header }: Picture, size: PictureSize): Promise<Sharp> {
   if (header.format === 'heif') return openHeif(file, header, picture => shrink(picture, size));
   // sharp's default would also refuse whole photos that only raise a warning, as some phones' panoramas do.
   const original = sharp(file, {
@@ -82,11 +97,11 @@ async function openUpright(file: Buffer, size: PictureSize): Promise<Sharp> {
 
 /** Upright, sRGB, over white and without metadata. The photo is decoded once, for the first and largest size. */
 export async function makeCopies(
-  file: Buffer,
+  photo: Picture,
   sizes: PictureSize[],
   rotation = 0,
 ): Promise<Copy[]> {
-  const { data: pixels, info } = await openUpright(file, sizes[0])
+  const { data: pixels, info } = await openUpright(photo, sizes[0])
     .then(picture =>
       picture.flatten({ background: 'white' }).raw().toBuffer({ resolveWithObject: true }),
     )

@@ -2,6 +2,9 @@ import { parentPort, workerData } from 'node:worker_threads';
 
 import * as media from 'mediabunny';
 
+// It would warn on the terminal of each old codec, which ffmpeg decodes all the same.
+media.Logging.level = media.LogLevel.Silent;
+
 /** Each with ffmpeg's name for it. No playlists, since they lead to other files. */
 const DEMUXERS = new Map(
   /** @type {[media.InputFormat, string][]} */ ([
@@ -12,7 +15,6 @@ const DEMUXERS = new Map(
     [media.WAVE, 'wav'],
     [media.OGG, 'ogg'],
     [media.FLAC, 'flac'],
-    [media.MPEG_TS, 'mpegts'],
     [media.MP3, 'mp3'],
     [media.ADTS, 'aac'],
   ]),
@@ -43,7 +45,9 @@ async function probe(input) {
   // Browsers state no length, so it is taken from the last packet.
   const end = await input.computeDuration(tracks);
   const demuxer = DEMUXERS.get(format) ?? '';
-  const statedEnd = demuxer === 'matroska' ? await input.getDurationFromMetadata(tracks) : null;
+  const statedEnd = ['matroska', 'flac', 'mp3'].includes(demuxer)
+    ? await input.getDurationFromMetadata(tracks)
+    : null;
   return {
     demuxer,
     contentType: format.mimeType,

@@ -1,10 +1,20 @@
-import { PHOTO_MAX_PIXELS, VIDEO_MAX_SECONDS, VOICE_MAX_SECONDS } from '@palace/domain';
+import {
+  boxesIn,
+  isBoxed,
+  isWhole,
+  movieTime,
+  PHOTO_MAX_PIXELS,
+  VIDEO_MAX_SECONDS,
+  VOICE_MAX_SECONDS,
+} from '@palace/domain';
 
 import { Refusal } from '../infra/refusal';
 import type { Recording } from '../infra/tables';
-import { boxesIn, isWhole, movieTime } from './boxes';
+import { isCutShort } from './endings';
+import { FfmpegFailure } from './ffmpeg';
 import type { OpenFile } from './files';
 import { lend } from './lending';
+import { oldFormatOf, probeOldFormat } from './old-formats';
 import { runWorker } from './run-worker';
 
 export interface Probe extends Recording {
@@ -27,43 +37,61 @@ const KINDS = {
   video: {
     maxSeconds: VIDEO_MAX_SECONDS,
     tooLong: `A video may last at most ${VIDEO_MAX_SECONDS / 60} minutes.`,
-    unsupported:
-      'This is not a JPEG, HEIC, PNG, WebP, AVIF, TIFF or GIF photo, nor an MP4, MOV, WebM or MKV video.',
+    unsupported: 'This is not a photo or a video in a format that the palace knows.',
   },
   voice: {
     maxSeconds: VOICE_MAX_SECONDS,
     tooLong: `A voice note may last at most ${VOICE_MAX_SECONDS / 60} minutes.`,
-    unsupported: 'This is not an M4A, MP3, WAV, Ogg, WebM, FLAC or AAC sound recording.',
+    unsupported: 'This is not a sound recording in a format that the palace knows.',
   },
 };
 
-const OPENING_BOX = /^.{4}(ftyp|moov|mdat|wide|free)/s;
 const MISSING_SECONDS_ALLOWED = 1;
+const OPENING_BYTES = 512 * 1024;
+/** Enough for a few seconds of a browser's video. */
+const CLOSING_BYTES = 4 * 1024 * 1024;
 
 const damaged = (): Refusal =>
   new Refusal('file_damaged', 'The recording is damaged or cut short.');
 
-async function checkedMovieTime({ read, bytes }: OpenFile): Promise<number | undefined> {
-  const opening = await read({ start: 0, end: Math.min(8, bytes) });
-  if (!OPENING_BOX.test(opening.toString('latin1'))) return undefined;
+async function checkedMovieTime(
+  { read, bytes }: OpenFile,
+  opening: Buffer,
+): Promise<number | undefined> {
+  if (!isBoxed(opening)) return undefined;
   const boxes = await boxesIn(read, { start: 0, end: bytes });
   if (!isWhole(boxes, bytes)) throw damaged();
   return movieTime(read, boxes);
 }
 
-/** Goes by the bytes, reads few of them, and needs no ffmpeg. */
+function explainFailure(error: unknown): never {
+  if (!(error instanceof FfmpegFailure)) throw error;
+  if (error.reason === 'interrupted') throw new Refusal('busy', 'The server is stopping.');
+  if (error.reason === 'unusable') throw damaged();
+  throw new Refusal('file_unsupported', 'This older format needs ffmpeg, which the server lacks.');
+}
+
+/** Goes by the bytes. Only the old formats need ffmpeg for it. */
 export async function inspectRecording(
+  ffmpegPath: string,
   file: OpenFile,
   kind: keyof typeof KINDS,
 ): Promise<RecordingFacts> {
   const { maxSeconds, tooLong, unsupported } = KINDS[kind];
-  const madeAt = await checkedMovieTime(file);
-  const probe = await lend(file, loan =>
-    runWorker<Probe | null>('probe-worker', loan).catch(() => Promise.reject(damaged())),
-  );
+  const { bytes } = file;
+  const opening = await file.read({ start: 0, end: Math.min(OPENING_BYTES, bytes) });
+  const madeAt = await checkedMovieTime(file, opening);
+  const oldFormat = oldFormatOf(opening);
+  const probe = oldFormat
+    ? await probeOldFormat(ffmpegPath, file, opening, oldFormat, maxSeconds).catch(explainFailure)
+    : await lend(file, loan =>
+        runWorker<Probe | null>('probe-worker', loan).catch(() => Promise.reject(damaged())),
+      );
   if (!probe) throw new Refusal('file_unsupported', unsupported);
   const { demuxer, seconds, contentType, writtenDates } = probe;
   if (!(seconds > 0) || probe.missingSeconds > MISSING_SECONDS_ALLOWED) throw damaged();
+  const closing = await file.read({ start: Math.max(0, bytes - CLOSING_BYTES), end: bytes });
+  if (isCutShort(demuxer, { opening, closing, bytes })) throw damaged();
   const picture = kind === 'video' ? probe.picture : undefined;
   if (kind === 'video' ? !picture : !probe.hasSound)
     throw new Refusal('file_unsupported', unsupported);

@@ -1,7 +1,17 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
+import sharp, { type Sharp } from 'sharp';
+
 import { MINUTE_MS } from '../infra/clock';
+
+type PixelWorker = 'bmp-worker' | 'heic-worker';
+
+interface Pixels {
+  width: number;
+  height: number;
+  data: Uint8ClampedArray;
+}
 
 const TIME_LIMIT_MS = 2 * MINUTE_MS;
 const HEAP_LIMIT_MB = 256;
@@ -11,7 +21,7 @@ const HEAP_LIMIT_MB = 256;
  * Workers are plain JavaScript, which runs alike from the source and beside the bundle.
  */
 export async function runWorker<Answer>(
-  name: 'heic-worker' | 'probe-worker',
+  name: PixelWorker | 'probe-worker',
   workerData: unknown,
 ): Promise<Answer> {
   const worker = new Worker(new URL(`./${name}.mjs`, import.meta.url), {
@@ -26,4 +36,9 @@ export async function runWorker<Answer>(
     // A late error has no listener left, and would end the process.
     await worker.on('error', () => undefined).terminate();
   }
+}
+
+export async function runPixelWorker(name: PixelWorker, workerData: unknown): Promise<Sharp> {
+  const { data, ...shape } = await runWorker<Pixels>(name, workerData);
+  return sharp(data, { raw: { ...shape, channels: 4 } });
 }

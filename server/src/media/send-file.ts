@@ -16,9 +16,9 @@ export async function sendSealedFile(
   key: Buffer,
   file: FileRow,
 ): Promise<FastifyReply> {
-  // A file never changes, so its id is its ETag. With no-cache, a browser asks each time and access is checked again.
+  // A file never changes, so its id is its ETag. No browser may keep it, since access can be taken back.
   const etag = `"${file.id}"`;
-  reply.headers({ etag, 'cache-control': 'private, no-cache', 'accept-ranges': 'bytes' });
+  reply.headers({ etag, 'cache-control': 'no-store', 'accept-ranges': 'bytes' });
   if (headers['if-none-match']?.includes(etag)) return reply.code(304).send();
 
   const isSameFile = (headers['if-range'] ?? etag) === etag;
