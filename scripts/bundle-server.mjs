@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { isBuiltin } from 'node:module';
 import { isAbsolute } from 'node:path';
 import { build } from 'rolldown';
@@ -18,7 +19,7 @@ function isExternal(id, importer) {
 
 await build({
   input: {
-    'main.js': 'server/src/cli/main.ts',
+    'command.mjs': 'server/src/cli/main.ts',
     'bmp-worker.mjs': 'server/src/media/bmp-worker.mjs',
     'heic-worker.mjs': 'server/src/media/heic-worker.mjs',
     'probe-worker.mjs': 'server/src/media/probe-worker.mjs',
@@ -26,16 +27,18 @@ await build({
   platform: 'node',
   external: isExternal,
   transform: { target: 'node20' },
-  output: { dir: 'dist/server', format: 'esm', entryFileNames: '[name]', cleanDir: true },
-  plugins: [
-    {
-      name: 'node-command',
-      renderChunk: (code, { name }) =>
-        name === 'main.js' && !code.startsWith('#!') ? `#!/usr/bin/env node\n${code}` : null,
-      // The root package is CommonJS, for React Native's tools.
-      generateBundle() {
-        this.emitFile({ type: 'asset', fileName: 'package.json', source: '{"type":"module"}\n' });
-      },
-    },
-  ],
+  output: {
+    dir: 'dist/server',
+    format: 'esm',
+    entryFileNames: '[name]',
+    chunkFileNames: '[name]-[hash].mjs',
+    cleanDir: true,
+  },
 });
+
+// Node sizes its pool of threads at the first use, which for an ES module comes before its first line.
+// So the command opens as CommonJS. Photos take up to four threads, and the disk needs the others.
+await writeFile(
+  'dist/server/main.js',
+  "#!/usr/bin/env node\nprocess.env.UV_THREADPOOL_SIZE ??= '8';\nimport('./command.mjs');\n",
+);

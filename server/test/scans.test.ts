@@ -10,7 +10,8 @@ const server = await serverForFile();
 const { red, green, blue } = QUARTERS;
 const BLACK = [0, 0, 0];
 
-const blackCorner = () => quarters().extractChannel('green').threshold(60);
+const blackCorner = () =>
+  sharp(Buffer.from([0, 255, 255, 255]), { raw: { width: 2, height: 2, channels: 1 } }).resize(120, 80, { kernel: 'nearest', fit: 'fill' });
 const still = (codec: string, format: string, picture = quarters()) =>
   video(`-an -frames:v 1 -c:v ${codec} -pix_fmt ${format} -f image2 -update 1`, 1, picture);
 const withHead = async (...head: string[]) =>
@@ -65,6 +66,7 @@ test.each([
     BLACK,
   ],
   ['TIFF of 48 bits', () => still('tiff', 'rgb48le'), red],
+  ['TIFF in subsampled YCbCr', () => still('tiff', 'yuv422p'), red],
   ['TIFF in YCbCr', () => still('tiff', 'yuv444p -color_range pc -vf scale=out_range=pc'), red],
   [
     'TIFF in Lab',

@@ -137,7 +137,7 @@ test('an upload left for a month gives its bytes back, and stray blobs are swept
   const own = await serverForTest();
   const { owner, palace, bytes } = await newOwner(own);
   const { uploadUrl } = must(await owner.intend(palace.id, 100));
-  await own.running.services.blobs.put('00stray', Buffer.alloc(9));
+  await own.running.services.blobs.put('00stray', [Buffer.alloc(9)]);
   await own.skipAhead(20 * HOUR_MS);
   expect(await blobNames(own)).toEqual([]);
   must(await owner.send('PATCH', uploadUrl, Buffer.alloc(50), tusHeaders()));

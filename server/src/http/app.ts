@@ -13,6 +13,7 @@ import { accountRoutes } from '../account/routes';
 import { arrangingRoutes } from '../arranging/routes';
 import { authRoutes } from '../auth/routes';
 import { billingRoutes } from '../billing/routes';
+import { untilDurable } from '../infra/database';
 import { Refusal } from '../infra/refusal';
 import { mediaRoutes } from '../media/routes';
 import { memoryRoutes } from '../memories/routes';
@@ -27,6 +28,7 @@ import { webAppRoutes } from './web-app';
 
 /** Room for the longest story, even with every character escaped. */
 const BODY_MAX_BYTES = 256 * 1024;
+const COMPRESS_AT_ONCE_BYTES = 64 * 1024;
 const WRITES_PER_MINUTE = 12_000;
 const SILENT_SOCKET_MS = 120_000;
 
@@ -86,6 +88,8 @@ export function createApp(services: Services, addresses: Addresses): Api {
     await api.register(compress, {
       encodings: ['br', 'gzip'],
       globalDecompression: false,
+      // A room's list takes less time to compress than to hand to another thread and back.
+      syncThreshold: COMPRESS_AT_ONCE_BYTES,
       customTypes: /^application\/json/,
     });
     await api.register(rateLimit, {
@@ -96,6 +100,10 @@ export function createApp(services: Services, addresses: Addresses): Api {
     });
     api.addHook('onRequest', async (_, reply) => {
       reply.header('cache-control', 'no-store');
+    });
+    // A repeated request may be answered from what the first has just written.
+    api.addHook('preSerialization', async request => {
+      if (!isRead(request)) await untilDurable(services.db);
     });
 
     api.get('/health', { config: { isPublic: true } }, async () => {

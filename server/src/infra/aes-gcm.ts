@@ -7,11 +7,13 @@ export const TAG_BYTES = 16;
 export const deriveKey = (key: Buffer, purpose: string, salt: Buffer | string = ''): Buffer =>
   Buffer.from(hkdfSync('sha256', key, salt, purpose, KEY_BYTES));
 
-/** The ciphertext, then its tag. */
-export function encrypt(key: Buffer, nonce: Buffer, plain: Buffer, context = ''): Buffer {
+/** The ciphertext in pieces, then its tag. */
+export function encrypt(key: Buffer, nonce: Buffer, plain: Uint8Array[], context = ''): Buffer[] {
   const cipher = createCipheriv('aes-256-gcm', key, nonce);
   cipher.setAAD(Buffer.from(context));
-  return Buffer.concat([cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
+  const pieces = plain.map(piece => cipher.update(piece));
+  cipher.final();
+  return [...pieces, cipher.getAuthTag()];
 }
 
 /** Throws unless key, nonce, bytes and context are all as they were. */

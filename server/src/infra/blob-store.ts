@@ -6,7 +6,7 @@ import type { ByteRange } from './sealed-blob';
 
 /** Holds sealed bytes under random names. A blob never changes, and counts only once a row names it. */
 export interface BlobStore {
-  put(name: string, bytes: Buffer): Promise<void>;
+  put(name: string, pieces: Buffer[]): Promise<void>;
   get(name: string, range: ByteRange): Promise<Buffer>;
   remove(name: string): Promise<void>;
   list(): AsyncIterable<{ name: string; storedAt: number }>;
@@ -17,7 +17,7 @@ export async function openFolderStore(root: string): Promise<BlobStore> {
   const pathOf = (name: string): string => join(root, name.slice(0, 2), name);
 
   return {
-    put: (name, bytes) => writeNewFile(pathOf(name), bytes),
+    put: (name, pieces) => writeNewFile(pathOf(name), pieces),
 
     async get(name, { start, end }) {
       const file = await open(pathOf(name));

@@ -10,6 +10,7 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 
+import { LogSync } from './log-sync';
 import * as firstTables from './migrations/0001-first-tables';
 import type { Tables } from './tables';
 
@@ -20,8 +21,8 @@ const MIGRATIONS = { '0001-first-tables': firstTables };
 
 const PRAGMAS = [
   'journal_mode = WAL',
-  // WAL's default would let a power cut undo writes that we have acknowledged.
-  'synchronous = FULL',
+  // This leaves syncing each commit to the driver below. Without that, a power cut could undo it.
+  'synchronous = NORMAL',
   'fullfsync = ON',
   'foreign_keys = ON',
   'secure_delete = ON',
@@ -30,12 +31,37 @@ const PRAGMAS = [
 /** Longer ones hold a list of values, and each length of list would be kept for good. */
 const REUSED_SQL_MAX_CHARS = 1000;
 
-/** Takes the write lock at once, so that another process can't write between our read and our write. */
-class LockingDriver extends SqliteDriver {
+class DurableDriver extends SqliteDriver {
+  private readonly countChanges: Sqlite.Statement;
+  private changes: unknown = 0;
+
+  constructor(database: Sqlite.Database, private readonly log?: LogSync) {
+    super({ database });
+    this.countChanges = database.prepare('select total_changes()').pluck();
+  }
+
+  /** Takes the write lock at once, so that another process can't write between our read and our write. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
+
+  /** Ends every query and transaction. One that wrote returns only when that is on the disk, while others go on. */
+  override async releaseConnection(): Promise<void> {
+    const before = this.changes;
+    this.changes = this.countChanges.get();
+    await Promise.all([this.changes !== before && this.log?.sync(), super.releaseConnection()]);
+  }
+
+  override async destroy(): Promise<void> {
+    await this.log?.close();
+    await super.destroy();
+  }
 }
+
+const logs = new WeakMap<Db, LogSync | undefined>();
+
+/** A read may see a commit a moment before it is on the disk. Await this before acting for good on one. */
+export const untilDurable = async (db: Db): Promise<void> => logs.get(db)?.settled();
 
 /** Makes a failed migration roll back whole. */
 class AtomicMigrationAdapter extends SqliteAdapter {
@@ -59,14 +85,16 @@ export async function openDatabase(path: string): Promise<Db> {
   const database = new Sqlite(path);
   PRAGMAS.forEach(pragma => database.pragma(pragma));
   reuseStatements(database);
+  const log = database.memory ? undefined : new LogSync(`${path}-wal`);
   const db = new Kysely<Tables>({
     dialect: {
-      createDriver: () => new LockingDriver({ database }),
+      createDriver: () => new DurableDriver(database, log),
       createAdapter: () => new AtomicMigrationAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: kysely => new SqliteIntrospector(kysely),
     },
   });
+  logs.set(db, log);
   const provider = { getMigrations: async () => MIGRATIONS };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) {

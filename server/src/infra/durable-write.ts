@@ -9,12 +9,15 @@ async function syncFolder(folder: string): Promise<void> {
 }
 
 /** Writes a private file that survives a power cut once this resolves. It never overwrites. */
-export async function writeNewFile(path: string, bytes: Buffer | string): Promise<void> {
+export async function writeNewFile(path: string, pieces: Buffer[]): Promise<void> {
   const folder = dirname(path);
   const firstMade = await mkdir(folder, { recursive: true, mode: 0o700 });
   const file = await open(path, 'wx', 0o600);
   try {
-    await file.writeFile(bytes);
+    const { bytesWritten } = await file.writev(pieces);
+    // A full disk first gives a short write, and the error only for the rest.
+    if (bytesWritten < pieces.reduce((sum, piece) => sum + piece.length, 0))
+      await file.writeFile(Buffer.concat(pieces).subarray(bytesWritten));
     await file.sync();
   } finally {
     await file.close();

@@ -45,7 +45,7 @@ export async function unlock(
   }
   if (!existsSync(keyFile)) {
     if (proof) throw refuse('is missing');
-    await writeNewFile(keyFile, `${randomBytes(KEY_BYTES).toString('hex')}\n`);
+    await writeNewFile(keyFile, [Buffer.from(`${randomBytes(KEY_BYTES).toString('hex')}\n`)]);
   }
   const masterKey = Buffer.from((await readFile(keyFile, 'utf8')).trim(), 'hex');
   if (masterKey.length !== KEY_BYTES)

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { decrypt, deriveKey, encrypt, NONCE_BYTES, TAG_BYTES } from './aes-gcm';
 
@@ -8,6 +9,9 @@ const SALT_END = 33;
 const HEADER_BYTES = 40;
 const SEGMENT_BYTES = 64 * 1024;
 const SEGMENT_PLAIN_BYTES = SEGMENT_BYTES - TAG_BYTES;
+const SEGMENTS_PER_TURN = 4;
+/** A slow network brings tiny pieces, and each would cost more than its bytes. */
+const MAX_LOOSE_PIECES = 4;
 
 /** From `start` up to, but not including, `end`. */
 export interface ByteRange {
@@ -17,6 +21,7 @@ export interface ByteRange {
 
 export interface SealedBlob {
   plainBytes: number;
+  /** Gives a buffer of its own, which is overwritten. */
   read(range: ByteRange): Promise<Buffer>;
 }
 
@@ -31,27 +36,50 @@ const blobKey = (key: Buffer, context: string, header: Buffer): Buffer =>
   deriveKey(key, context, header.subarray(1, SALT_END));
 
 /** The counter exposes swapped segments, and the last-segment flag a cut-off blob. */
-function nonceFor(header: Buffer, segment: number, lastSegment: number): Buffer {
+function nonceFor(header: Buffer, segment: number, isLast: boolean): Buffer {
   const nonce = Buffer.alloc(NONCE_BYTES);
   const prefixBytes = header.copy(nonce, 0, SALT_END, HEADER_BYTES);
   nonce.writeUInt32BE(segment, prefixBytes);
-  nonce[NONCE_BYTES - 1] = Number(segment === lastSegment);
+  nonce[NONCE_BYTES - 1] = Number(isLast);
   return nonce;
 }
 
-export function sealBlob(key: Buffer, context: string, plain: Buffer): Buffer {
-  const header = randomBytes(HEADER_BYTES);
-  header[0] = HEADER_BYTES;
-  const ownKey = blobKey(key, context, header);
-  const last = segmentAt(plain.length - 1);
-  const segments = Array.from({ length: last + 1 }, (_, segment) =>
-    encrypt(
-      ownKey,
-      nonceFor(header, segment, last),
-      plain.subarray(plainStartOf(segment), plainStartOf(segment + 1)),
-    ),
-  );
-  return Buffer.concat([header, ...segments]);
+/** Seals bytes as they come, and never joins them, so that a blob is in memory only once. */
+export class BlobSealer {
+  plainBytes = 0;
+  private readonly header = randomBytes(HEADER_BYTES).fill(HEADER_BYTES, 0, 1);
+  private readonly sealed: Buffer[] = [this.header];
+  private readonly ownKey: Buffer;
+  private segment = 0;
+  /** A segment is held until more comes, since the last one is marked as such. */
+  private readonly held: Uint8Array[] = [];
+
+  constructor(key: Buffer, context: string) {
+    this.ownKey = blobKey(key, context, this.header);
+  }
+
+  add(plain: Uint8Array): void {
+    for (let rest = plain; rest.length; ) {
+      if (segmentAt(this.plainBytes) > this.segment) this.sealHeld(false);
+      const piece = rest.subarray(0, plainStartOf(this.segment + 1) - this.plainBytes);
+      this.held.push(piece);
+      this.plainBytes += piece.length;
+      rest = rest.subarray(piece.length);
+    }
+  }
+
+  /** The whole blob, in pieces. */
+  finish(): Buffer[] {
+    this.sealHeld(true);
+    return this.sealed;
+  }
+
+  private sealHeld(isLast: boolean): void {
+    const nonce = nonceFor(this.header, this.segment++, isLast);
+    const held = this.held.splice(0);
+    const plain = held.length > MAX_LOOSE_PIECES ? [Buffer.concat(held)] : held;
+    this.sealed.push(...encrypt(this.ownKey, nonce, plain));
+  }
 }
 
 export async function openBlob(
@@ -68,17 +96,23 @@ export async function openBlob(
     start: readFrom,
     end: Math.min(sealedStartOf(to + 1), sealedBytes),
   });
-  const header = from === 0 ? sealed : await blob.read({ start: 0, end: HEADER_BYTES });
+  const header =
+    from === 0
+      ? Buffer.from(sealed.subarray(0, HEADER_BYTES))
+      : await blob.read({ start: 0, end: HEADER_BYTES });
   if (header[0] !== HEADER_BYTES) throw new Error('Not a sealed blob');
 
   const ownKey = blobKey(key, context, header);
-  const plain: Buffer[] = [];
+  // Each segment's plain bytes take the place of sealed ones that are done with.
+  let plainBytes = 0;
   for (let segment = from; segment <= to; segment++) {
+    if (segment > from && segment % SEGMENTS_PER_TURN === 0) await nextTurn();
     const bytes = sealed.subarray(
       sealedStartOf(segment) - readFrom,
       sealedStartOf(segment + 1) - readFrom,
     );
-    plain.push(decrypt(ownKey, nonceFor(header, segment, last), bytes));
+    const plain = decrypt(ownKey, nonceFor(header, segment, segment === last), bytes);
+    plainBytes += plain.copy(sealed, plainBytes);
   }
-  return Buffer.concat(plain).subarray(start - plainStartOf(from), end - plainStartOf(from));
+  return sealed.subarray(start - plainStartOf(from), end - plainStartOf(from));
 }

@@ -8,7 +8,7 @@ export type Sealed<Value> = Buffer & { readonly holds?: Value };
 /** `place` names where the bytes are kept, so that they don't open when moved elsewhere. */
 export function sealBytes(key: Buffer, place: string, plain: Buffer): Buffer {
   const nonce = randomBytes(NONCE_BYTES);
-  return Buffer.concat([nonce, encrypt(key, nonce, plain, place)]);
+  return Buffer.concat([nonce, ...encrypt(key, nonce, [plain], place)]);
 }
 
 export const openBytes = (key: Buffer, place: string, sealed: Buffer): Buffer =>

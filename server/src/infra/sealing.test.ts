@@ -3,13 +3,20 @@ import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { type ByteRange, openBlob, sealBlob } from './sealed-blob';
+import { BlobSealer, type ByteRange, openBlob } from './sealed-blob';
 import { openRow, sealRow } from './sealed-text';
 
 const SEGMENT = 65_536;
 const key = randomBytes(32);
 const plain = randomBytes(200_000);
-const sealed = sealBlob(key, 'file/0', plain);
+const sealed = seal(plain);
+
+function seal(bytes: Buffer, chunkBytes = bytes.length) {
+  const sealer = new BlobSealer(key, 'file/0');
+  for (let at = 0; at < bytes.length; at += chunkBytes)
+    sealer.add(bytes.subarray(at, at + chunkBytes));
+  return Buffer.concat(sealer.finish());
+}
 
 function open(
   bytes: Buffer,
@@ -23,7 +30,10 @@ function open(
   return openBlob(
     withKey,
     context,
-    { plainBytes, read: async ({ start, end }: ByteRange) => bytes.subarray(start, end) },
+    {
+      plainBytes,
+      read: async ({ start, end }: ByteRange) => Buffer.from(bytes.subarray(start, end)),
+    },
     range,
   );
 }
@@ -65,7 +75,7 @@ test('any range of a blob of any length opens to what was sealed', async () => {
   const property = fc.asyncProperty(offset, offset, offset, async (...offsets) => {
     const [start, last, lastOfBlob] = offsets.sort((a, b) => a - b);
     const part = plain.subarray(0, lastOfBlob + 1);
-    const opened = await open(sealBlob(key, 'file/0', part), {
+    const opened = await open(seal(part, 500 + offsets[0]), {
       plainBytes: part.length,
       range: { start, end: last + 1 },
     });
@@ -75,7 +85,7 @@ test('any range of a blob of any length opens to what was sealed', async () => {
 });
 
 test('the same bytes never seal the same way twice', () => {
-  expect(sealBlob(key, 'file/0', plain).subarray(40, 80)).not.toEqual(sealed.subarray(40, 80));
+  expect(seal(plain).subarray(40, 80)).not.toEqual(sealed.subarray(40, 80));
   expect(sealRow(key, 'rooms', 'a', 'Kitchen')).not.toEqual(sealRow(key, 'rooms', 'a', 'Kitchen'));
 });
 

@@ -4,8 +4,13 @@ import pLimit from 'p-limit';
 
 import { Refusal } from '../infra/refusal';
 
-/** sharp and the disk share Node's four threads. One is left free, so that rooms stay quick to read. */
-const darkroom = pLimit(Math.min(availableParallelism(), 3));
+const NODE_THREADS = Number(process.env.UV_THREADPOOL_SIZE) || 4;
+const MOST_AT_ONCE = 4;
+
+/** sharp and the disk share Node's threads. Some are left free, so that pictures stay quick to read. */
+const darkroom = pLimit(
+  Math.max(1, Math.min(availableParallelism(), NODE_THREADS - 1, MOST_AT_ONCE)),
+);
 const MAX_WAITING = 100;
 
 /** `work` should read its file only when its turn comes, so that a long queue takes no memory. */

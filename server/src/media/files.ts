@@ -2,9 +2,10 @@ import { randomBytes } from 'node:crypto';
 
 import type { BlobStore } from '../infra/blob-store';
 import { DAY_MS, HOUR_MS } from '../infra/clock';
-import type { Db } from '../infra/database';
+import { type Db, untilDurable } from '../infra/database';
 import { queueJob } from '../infra/jobs';
-import { type ByteRange, openBlob, sealBlob } from '../infra/sealed-blob';
+import { type Chunks, paced } from '../infra/pacing';
+import { BlobSealer, type ByteRange, openBlob } from '../infra/sealed-blob';
 import { openRow } from '../infra/sealed-text';
 import type { FileLabel, FilePartRow, FileRow } from '../infra/tables';
 import type { Services } from '../services';
@@ -29,34 +30,32 @@ const bytesIn = (parts: FilePartRow[]): number => parts.reduce((sum, part) => su
 const contextOf = ({ fileId, start }: Pick<FilePartRow, 'fileId' | 'start'>): string =>
   `${fileId}/${start}`;
 
-export async function stagePart(
+/** Seals and stores the stream, a part at a time. When it breaks off, what did arrive is still a part. */
+export async function* stageParts(
   blobs: BlobStore,
   key: Buffer,
-  place: Pick<FilePartRow, 'fileId' | 'start'>,
-  plain: Buffer,
-): Promise<FilePartRow> {
-  const blobName = randomBytes(16).toString('hex');
-  await blobs.put(blobName, sealBlob(key, contextOf(place), plain));
-  return { ...place, bytes: plain.length, blobName };
-}
+  from: Pick<FilePartRow, 'fileId' | 'start'>,
+  chunks: Chunks,
+): AsyncGenerator<FilePartRow> {
+  let place = from;
+  let sealer = new BlobSealer(key, contextOf(place));
 
-/** Gathers the stream into parts. When it breaks off, what did arrive is still handed on. */
-export async function* inParts(
-  stream: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
-): AsyncGenerator<Buffer> {
-  let chunks: Uint8Array[] = [];
-  let bytes = 0;
+  async function store(): Promise<FilePartRow> {
+    const part = { ...place, bytes: sealer.plainBytes, blobName: randomBytes(16).toString('hex') };
+    const pieces = sealer.finish();
+    place = { ...place, start: part.start + part.bytes };
+    sealer = new BlobSealer(key, contextOf(place));
+    await blobs.put(part.blobName, pieces);
+    return part;
+  }
+
   try {
-    for await (const chunk of stream) {
-      chunks.push(chunk);
-      bytes += chunk.length;
-      if (bytes < PART_BYTES) continue;
-      const part = Buffer.concat(chunks);
-      [chunks, bytes] = [[], 0];
-      yield part;
+    for await (const chunk of paced(chunks)) {
+      sealer.add(chunk);
+      if (sealer.plainBytes >= PART_BYTES) yield await store();
     }
   } finally {
-    if (bytes) yield Buffer.concat(chunks);
+    if (sealer.plainBytes) yield await store();
   }
 }
 
@@ -175,7 +174,9 @@ export async function sweepBlobs({ db, blobs, now }: Services): Promise<number> 
       .select('fileId')
       .where('blobName', '=', name)
       .executeTakeFirst();
-    if (!part) await blobs.remove(name);
+    if (part) continue;
+    await untilDurable(db);
+    await blobs.remove(name);
   }
   return now() + DAY_MS;
 }

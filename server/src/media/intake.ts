@@ -9,6 +9,7 @@ import {
   SIGNATURE_BYTES,
 } from '@palace/domain';
 
+import { type Chunks, paced } from '../infra/pacing';
 import { Refusal } from '../infra/refusal';
 import type { FileRow, Recording } from '../infra/tables';
 import type { Services } from '../services';
@@ -34,9 +35,9 @@ export interface Developed {
   recording?: Recording;
 }
 
-async function sha256Of(chunks: Iterable<Buffer> | AsyncIterable<Buffer>): Promise<string> {
+async function sha256Of(chunks: Chunks): Promise<string> {
   const hash = createHash('sha256');
-  for await (const chunk of chunks) hash.update(chunk);
+  for await (const chunk of paced(chunks)) hash.update(chunk);
   return hash.digest('hex');
 }
 
@@ -47,12 +48,12 @@ export async function developPhoto(
   now: number,
 ): Promise<Developed> {
   const picture = await openPicture(file);
-  const { contentType, header } = picture;
+  const { contentType, shape } = picture;
   // A JPEG decodes at an eighth of its size in half the time. The others cost the same for any copy.
   const sizes: PictureSize[] = contentType === 'image/jpeg' ? ['wall'] : ['near', 'wall'];
   return {
     contentType,
-    ...header.autoOrient,
+    ...shape,
     sha256: await sha256Of([file]),
     status: 'ready',
     copies: await makeCopies(picture, sizes),

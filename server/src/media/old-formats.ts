@@ -5,6 +5,7 @@ import { camcorderDates } from './camcorder-dates';
 import { runFfmpeg } from './ffmpeg';
 import type { OpenFile } from './files';
 import type { Probe } from './recordings';
+import { inSquarePixels } from './shape';
 
 // What camcorders, cameras and dictaphones wrote before MP4. Mediabunny can't read these, so ffmpeg does.
 
@@ -60,16 +61,12 @@ function secondsOf(list: string): number {
   }, 0);
 }
 
-/** Television's pixels are not square. The picture is stretched to its true shape, never squeezed. */
+/** Television's pixels are not square. */
 function pictureOf(list: string): Probe['picture'] {
   const [width, height] = numbersOf(list, 'dimensions', 0);
   if (width === undefined) return undefined;
   const [across, down] = numbersOf(list, 'sar', 0);
-  const stretch = across / down || 1;
-  return {
-    width: Math.round(width * Math.max(1, stretch)),
-    height: Math.round(height / Math.min(1, stretch)),
-  };
+  return inSquarePixels({ width, height }, across / down || 1);
 }
 
 /** Decodes next to nothing, and stops soon after `maxSeconds`. */

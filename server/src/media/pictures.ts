@@ -5,11 +5,13 @@ import {
   PICTURE_SIDE_PX,
   type PictureSize,
 } from '@palace/domain';
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import sharp, { type FailOnOptions, type Metadata, type OutputInfo, type Sharp } from 'sharp';
 
 import { Refusal } from '../infra/refusal';
 import { bmpAsPng, isBmp, pixelsInBmp } from './bmp';
 import { openHeif } from './heif';
+import { inSquarePixels, type Shape, within } from './shape';
+import { fromYCbCr, quirksOf, type TiffQuirks } from './tiff';
 
 export interface Copy {
   size: PictureSize;
@@ -24,6 +26,9 @@ export interface Picture {
   header: Metadata;
   /** The original's. */
   contentType: string;
+  /** Upright, and in square pixels. */
+  shape: Shape;
+  quirks?: TiffQuirks;
 }
 
 // No photo is read twice, so the cache would only hold memory.
@@ -35,6 +40,8 @@ const ENCODERS: Record<PictureSize, (picture: Sharp) => Sharp> = {
   // WebP takes four times as long at this size.
   full: picture => picture.jpeg({ quality: 88 }),
 };
+
+const JPEG_END_MARK = Buffer.from('ffd9', 'hex');
 
 const damaged = (): Promise<never> =>
   Promise.reject(new Refusal('file_damaged', 'The photo is damaged or cut short.'));
@@ -75,7 +82,11 @@ export async function openPicture(file: Buffer): Promise<Picture> {
     const boxes = await boxesIn(read, { start: 0, end: file.length });
     if (!isWhole(boxes, file.length)) return damaged();
   }
-  return { file, header, contentType: contentTypeOf(header) };
+  const quirks = header.format === 'tiff' ? quirksOf(file) : undefined;
+  const { orientation = 1, autoOrient } = header;
+  const pixelHeight = quirks?.pixelHeight ?? 1;
+  const shape = inSquarePixels(autoOrient, orientation > 4 ? pixelHeight : 1 / pixelHeight);
+  return { file, header, contentType: contentTypeOf(header), shape, quirks };
 }
 
 const shrink = (picture: Sharp, size: PictureSize): Sharp =>
@@ -84,15 +95,32 @@ const shrink = (picture: Sharp, size: PictureSize): Sharp =>
     withoutEnlargement: true,
   });
 
-async function openUpright({ file, header }: Picture, size: PictureSize): Promise<Sharp> {
+async function openUpright(
+  { file, header, shape, quirks }: Picture,
+  size: PictureSize,
+  failOn: FailOnOptions,
+): Promise<Sharp> {
   if (header.format === 'heif') return openHeif(file, header, picture => shrink(picture, size));
+  const stored = sharp(file, { failOn, autoOrient: true, limitInputPixels: PHOTO_MAX_PIXELS });
+  const original = quirks?.isRawYCbCr ? fromYCbCr(stored) : stored;
+  return quirks && quirks.pixelHeight !== 1
+    ? original.resize({ ...within(shape, PICTURE_SIDE_PX[size]), fit: 'fill' })
+    : shrink(original, size);
+}
+
+async function decode(photo: Picture, size: PictureSize): Promise<{ data: Buffer; info: OutputInfo }> {
+  const attempt = async (file: Buffer, failOn: FailOnOptions) =>
+    (await openUpright({ ...photo, file }, size, failOn))
+      .flatten({ background: 'white' })
+      .raw()
+      .toBuffer({ resolveWithObject: true });
   // sharp's default would also refuse whole photos that only raise a warning, as some phones' panoramas do.
-  const original = sharp(file, {
-    failOn: 'error',
-    autoOrient: true,
-    limitInputPixels: PHOTO_MAX_PIXELS,
-  });
-  return shrink(original, size);
+  return attempt(photo.file, 'error').catch(() =>
+    // Some cameras leave out the end mark alone. If more is missing, the decoder warns.
+    photo.header.format === 'jpeg'
+      ? attempt(Buffer.concat([photo.file, JPEG_END_MARK]), 'warning').catch(damaged)
+      : damaged(),
+  );
 }
 
 /** Upright, sRGB, over white and without metadata. The photo is decoded once, for the first and largest size. */
@@ -101,11 +129,7 @@ export async function makeCopies(
   sizes: PictureSize[],
   rotation = 0,
 ): Promise<Copy[]> {
-  const { data: pixels, info } = await openUpright(photo, sizes[0])
-    .then(picture =>
-      picture.flatten({ background: 'white' }).raw().toBuffer({ resolveWithObject: true }),
-    )
-    .catch(damaged);
+  const { data: pixels, info } = await decode(photo, sizes[0]);
   const raw = { width: info.width, height: info.height, channels: info.channels };
 
   const copies: Copy[] = [];

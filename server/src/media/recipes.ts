@@ -1,4 +1,5 @@
 import type { Recording } from '../infra/tables';
+import { within } from './shape';
 
 type Picture = NonNullable<Recording['picture']>;
 
@@ -14,9 +15,9 @@ const TURNS: Record<number, string[]> = {
 const words = (options: string): string[] => options.split(' ');
 
 /** ffmpeg has turned the picture upright before these. H.264 needs even sides. */
-function scaling({ width, height }: Picture): string[] {
-  const factor = Math.min(1, VIDEO_SIDE_PX / Math.max(width, height));
-  const even = (side: number): number => Math.max(2, 2 * Math.floor(Math.round(side * factor) / 2));
+function scaling(picture: Picture): string[] {
+  const { width, height } = within(picture, VIDEO_SIDE_PX);
+  const even = (side: number): number => Math.max(2, side - (side % 2));
   return [
     'yadif=deint=interlaced',
     `scale=${even(width)}:${even(height)}:out_range=tv`,

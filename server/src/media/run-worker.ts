@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
 import { MINUTE_MS } from '../infra/clock';
@@ -15,6 +16,8 @@ interface Pixels {
 
 const TIME_LIMIT_MS = 2 * MINUTE_MS;
 const HEAP_LIMIT_MB = 256;
+/** Each holds about 300 MB for a phone's photo. */
+const decoders = pLimit(3);
 
 /**
  * Gives one file to a thread of its own, so that no file can stall the server or keep its memory.
@@ -39,6 +42,6 @@ export async function runWorker<Answer>(
 }
 
 export async function runPixelWorker(name: PixelWorker, workerData: unknown): Promise<Sharp> {
-  const { data, ...shape } = await runWorker<Pixels>(name, workerData);
+  const { data, ...shape } = await decoders(() => runWorker<Pixels>(name, workerData));
   return sharp(data, { raw: { ...shape, channels: 4 } });
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { BlobStore } from '../infra/blob-store';
+import type { Chunks } from '../infra/pacing';
 import type { FilePartRow } from '../infra/tables';
-import { inParts, type OpenFile, openParts, stagePart } from './files';
+import { type OpenFile, openParts, stageParts } from './files';
 
 /** A sealed file that no row names yet. After a crash, the sweep erases it. */
 export class Staging {
@@ -11,12 +12,14 @@ export class Staging {
 
   constructor(private readonly blobs: BlobStore, private readonly key: Buffer) {}
 
-  async write(chunks: Parameters<typeof inParts>[0], from = 0): Promise<void> {
-    let start = from;
-    for await (const plain of inParts(chunks)) {
-      this.parts.push(await stagePart(this.blobs, this.key, { fileId: this.fileId, start }, plain));
-      start += plain.length;
-    }
+  async write(chunks: Chunks, start = 0): Promise<void> {
+    for await (const part of stageParts(
+      this.blobs,
+      this.key,
+      { fileId: this.fileId, start },
+      chunks,
+    ))
+      this.parts.push(part);
   }
 
   open(): OpenFile {

@@ -7,7 +7,6 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { permitUpload } from '../access/permit';
 import { Refusal } from '../infra/refusal';
 import type { Caller } from '../services';
-import { inParts } from './files';
 import { abandonUpload, appendToUpload, UPLOADS_PATH } from './uploads';
 
 /** Each part is a blob and a row, so a file can't be sent a byte at a time. */
@@ -42,12 +41,8 @@ class SealingStore extends DataStore {
       .executeTakeFirst();
     if (tooMany)
       throw new Refusal('invalid_input', 'The file came in too many pieces. Send larger ones.');
-    let offset = start;
-    for await (const part of inParts(stream)) {
-      if (!(await appendToUpload(this.caller, this.key, id, offset, part)))
-        throw ERRORS.INVALID_OFFSET;
-      offset += part.length;
-    }
+    const offset = await appendToUpload(this.caller, this.key, id, start, stream);
+    if (offset === null) throw ERRORS.INVALID_OFFSET;
     return offset;
   }
 

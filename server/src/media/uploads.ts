@@ -13,11 +13,12 @@ import { permitPalace, type Upload } from '../access/permit';
 import { adjustBytes, reserveBytes } from '../account/quota';
 import type { Db } from '../infra/database';
 import { cancelJob, queueJob } from '../infra/jobs';
+import type { Chunks } from '../infra/pacing';
 import { Refusal } from '../infra/refusal';
 import { sealRow } from '../infra/sealed-text';
-import type { FileLabel } from '../infra/tables';
+import type { FileLabel, FilePartRow } from '../infra/tables';
 import { type Caller, type Services, transact } from '../services';
-import { dropFile, labelOf, stagePart } from './files';
+import { dropFile, labelOf, stageParts } from './files';
 import { UPLOAD_KEPT_MS, uploadsInTheWay } from './reservations';
 
 export const UPLOADS_PATH = '/media/uploads';
@@ -92,25 +93,33 @@ export function beginUpload(
   });
 }
 
-/** False when the upload is no longer at `start`, because another request got there first or ended it. */
-export async function appendToUpload(
-  services: Services,
-  key: Buffer,
-  id: string,
-  start: number,
-  bytes: Buffer,
-): Promise<boolean> {
-  const part = await stagePart(services.blobs, key, { fileId: id, start }, bytes);
+function recordPart(services: Services, part: FilePartRow): Promise<boolean> {
   return transact(services, async ({ db, now }) => {
     const { numUpdatedRows } = await db
       .updateTable('uploads')
-      .set({ receivedBytes: start + bytes.length, expiresAt: now() + UPLOAD_KEPT_MS })
-      .where(eb => eb.and({ id, receivedBytes: start }))
+      .set({ receivedBytes: part.start + part.bytes, expiresAt: now() + UPLOAD_KEPT_MS })
+      .where(eb => eb.and({ id: part.fileId, receivedBytes: part.start }))
       .executeTakeFirstOrThrow();
     if (numUpdatedRows) await db.insertInto('fileParts').values(part).execute();
     else await queueJob(db, 'erase-blob', part.blobName, now());
     return numUpdatedRows > 0;
   });
+}
+
+/** Gives the new offset, or null if another request got there first or ended the upload. */
+export async function appendToUpload(
+  services: Services,
+  key: Buffer,
+  fileId: string,
+  start: number,
+  chunks: Chunks,
+): Promise<number | null> {
+  let offset = start;
+  for await (const part of stageParts(services.blobs, key, { fileId, start }, chunks)) {
+    if (!(await recordPart(services, part))) return null;
+    offset += part.bytes;
+  }
+  return offset;
 }
 
 /** Whoever removes the row settles the reservation, so that happens exactly once. */
