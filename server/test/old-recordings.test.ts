@@ -64,6 +64,13 @@ test.each([
     expect(colourDistance(await colourAt(still, 0.25, 0.25), QUARTERS.red)).toBeLessThan(20);
 });
 
+test('DV in an old MOV that does not state its shape is still wide', async () => {
+  const file = await video(`${DV} -aspect 16:9 -f mov`, 1);
+  file.write('free', file.lastIndexOf('pasp'));
+  file.writeUInt16BE(720, file.lastIndexOf('tkhd') + 80);
+  expect((await hang(file)).memory).toMatchObject({ width: 1024, height: 576 });
+});
+
 test('an interlaced picture has no comb', async () => {
   const combed = "-vf format=yuv420p,geq=lum='if(mod(Y,2),200,50)':cb=128:cr=128,setfield=tff";
   const { copy } = await hang(await video(`${combed} -r 25 ${FIELDS} -ar 48000 -f vob`, 1));

@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { request } from 'node:http';
+import { setImmediate } from 'node:timers/promises';
 
 import fc from 'fast-check';
 import { Upload } from 'tus-js-client';
 import { expect, test, vi } from 'vitest';
 
 import { DAY_MS, HOUR_MS } from '../src/infra/clock';
+import { inDarkroom } from '../src/media/darkroom';
 import { must, tusHeaders } from './client';
 import { smallPhoto } from './photos';
 import { blobNames, newOwner, outcome, serverForFile, serverForTest } from './with-server';
@@ -131,6 +133,22 @@ test('any range of an original comes back right', async () => {
     'content-type': 'image/jpeg',
     'cache-control': 'no-store',
   });
+});
+
+test('a busy server says when to come back, and keeps the upload', async () => {
+  const { owner, palace, room } = await newOwner(server);
+  const hanging = { roomId: room.id, uploadId: await owner.upload(palace.id, photo) };
+  let release = () => {};
+  const held = new Promise<void>(resolve => (release = resolve));
+  const others = [];
+  while (others.length < 110) {
+    others.push(inDarkroom(() => held).catch(() => {}));
+    await setImmediate();
+  }
+  const reply = await owner.post('/memories', hanging).finally(release);
+  expect([outcome(reply), reply.headers.get('retry-after')]).toEqual(['503 busy', '5']);
+  await Promise.all(others);
+  expect(outcome(await owner.post('/memories', hanging))).toBe('201');
 });
 
 test('an upload left for a month gives its bytes back, and stray blobs are swept', async () => {

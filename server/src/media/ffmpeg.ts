@@ -38,7 +38,8 @@ export function runFfmpeg<Result>(
   consume: (output: Readable) => Promise<Result>,
 ): Promise<Result> {
   return lend(file, async ({ url, proxy }) => {
-    const input = ['-protocol_whitelist', 'http,tcp', '-f', demuxer, '-i', url];
+    const allowed = ['-protocol_whitelist', 'http,tcp', '-format_whitelist', demuxer];
+    const input = [...allowed, '-f', demuxer, '-i', url];
     const child = spawn(program, ['-nostdin', '-v', 'error', ...input, ...recipe, 'pipe:1'], {
       env: { ...process.env, http_proxy: proxy, no_proxy: '' },
       stdio: ['ignore', 'pipe', 'pipe'],

@@ -1,48 +1,17 @@
 import { text } from 'node:stream/consumers';
 
+import type { OldFormat } from '@palace/domain';
+
 import { MINUTE_MS } from '../infra/clock';
 import { camcorderDates } from './camcorder-dates';
-import { runFfmpeg } from './ffmpeg';
+import { FfmpegFailure, runFfmpeg } from './ffmpeg';
 import type { OpenFile } from './files';
 import type { Probe } from './recordings';
 import { inSquarePixels } from './shape';
 
-// What camcorders, cameras and dictaphones wrote before MP4. Mediabunny can't read these, so ffmpeg does.
+// Mediabunny can't read the formats from before MP4, so ffmpeg measures them.
 
-export interface OldFormat {
-  /** Matched against the file's opening, in hexadecimal. */
-  opening: RegExp;
-  demuxer: string;
-  contentType: string;
-}
-
-const OLD_FORMATS: OldFormat[] = [
-  { opening: /^52494646.{8}41564920/, demuxer: 'avi', contentType: 'video/x-msvideo' },
-  { opening: /^3026b2758e66cf11/, demuxer: 'asf', contentType: 'video/x-ms-asf' },
-  { opening: /^(00)*000001ba/, demuxer: 'mpeg', contentType: 'video/mpeg' },
-  { opening: /^000001b3/, demuxer: 'mpegvideo', contentType: 'video/mpeg' },
-  // Packets of 188 bytes, or of 192 in AVCHD.
-  { opening: /^((47.{374}){3}|(.{8}47.{374}){3})/, demuxer: 'mpegts', contentType: 'video/mp2t' },
-  { opening: /^1f0700[3b]f/, demuxer: 'dv', contentType: 'video/dv' },
-  { opening: /^464c5601/, demuxer: 'flv', contentType: 'video/x-flv' },
-  { opening: /^2321414d52/, demuxer: 'amr', contentType: 'audio/amr' },
-  { opening: /^464f524d.{8}4149464[36]/, demuxer: 'aiff', contentType: 'audio/aiff' },
-  { opening: /^636166660001/, demuxer: 'caf', contentType: 'audio/x-caf' },
-  // A WAV whose sound is not plain PCM: ADPCM, GSM, TrueSpeech or MP3.
-  {
-    opening: /^52494646.{8}57415645666d7420.{8}(02|11|22|31|50|55)00/,
-    demuxer: 'wav',
-    contentType: 'audio/wav',
-  },
-];
-
-const FORMAT_OPENING_BYTES = 1024;
 const TIME_LIMIT_MS = 2 * MINUTE_MS;
-
-export function oldFormatOf(opening: Buffer): OldFormat | undefined {
-  const digits = opening.toString('hex', 0, FORMAT_OPENING_BYTES);
-  return OLD_FORMATS.find(format => format.opening.test(digits));
-}
 
 /** The numbers of a line such as `#tb 0: 1/25` in ffmpeg's list of packets. */
 function numbersOf(list: string, field: string, stream: number): number[] {
@@ -69,6 +38,22 @@ function pictureOf(list: string): Probe['picture'] {
   return inSquarePixels({ width, height }, across / down || 1);
 }
 
+const ask = (program: string, file: OpenFile, demuxer: string, recipe: string): Promise<string> =>
+  runFfmpeg(
+    { program, file, demuxer, recipe: recipe.split(' '), timeLimitMs: TIME_LIMIT_MS },
+    text,
+  );
+
+/** Nothing, where ffmpeg is missing or fails. The conversion meets that too, and records it. */
+export const shapeByCodec = (
+  program: string,
+  file: OpenFile,
+  demuxer: string,
+): Promise<Probe['picture']> =>
+  ask(program, file, demuxer, '-map 0:V:0 -c copy -frames:v 1 -f framecrc').then(pictureOf, error =>
+    error instanceof FfmpegFailure ? undefined : Promise.reject(error),
+  );
+
 /** Decodes next to nothing, and stops soon after `maxSeconds`. */
 export async function probeOldFormat(
   program: string,
@@ -77,13 +62,9 @@ export async function probeOldFormat(
   { demuxer, contentType }: OldFormat,
   maxSeconds: number,
 ): Promise<Probe> {
-  const ask = (recipe: string): Promise<string> =>
-    runFfmpeg(
-      { program, file, demuxer, recipe: recipe.split(' '), timeLimitMs: TIME_LIMIT_MS },
-      text,
-    );
-  const list = await ask(`-map 0:V:0? -map 0:a:0? -c copy -t ${maxSeconds + 2} -f framecrc`);
-  const tags = await ask('-map_metadata 0 -f ffmetadata');
+  const listing = `-map 0:V:0? -map 0:a:0? -c copy -t ${maxSeconds + 2} -f framecrc`;
+  const list = await ask(program, file, demuxer, listing);
+  const tags = await ask(program, file, demuxer, '-map_metadata 0 -f ffmetadata');
   const tagged = [...tags.matchAll(/^(?:creation_time|date)=(.*)/gm)].map(([, date]) => date);
   return {
     demuxer,

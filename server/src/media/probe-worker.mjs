@@ -34,6 +34,15 @@ async function describePicture(track) {
 }
 
 /**
+ * DV, H.263 and MPEG-2 state their pixels' shape themselves, and old containers do not repeat it.
+ * @param {media.InputVideoTrack} track
+ */
+const isShapeInCodec = async track =>
+  !(await track.getCodec()) &&
+  (await track.getDisplayWidth()) === (await track.getCodedWidth()) &&
+  (await track.getDisplayHeight()) === (await track.getCodedHeight());
+
+/**
  * @param {media.Input} input
  * @returns {Promise<import('./recordings').Probe>}
  */
@@ -54,6 +63,7 @@ async function probe(input) {
     seconds: end - Math.max(0, await input.getFirstTimestamp(tracks)),
     missingSeconds: (statedEnd ?? end) - end,
     picture: video && (await describePicture(video)),
+    isShapeInCodec: !!video && (await isShapeInCodec(video)),
     hasSound: !!audio,
     writtenDates: DATE_TAGS.map(tag => raw[tag]).filter(date => typeof date === 'string'),
   };

@@ -3,6 +3,7 @@ import {
   isBoxed,
   isWhole,
   movieTime,
+  oldFormatOf,
   PHOTO_MAX_PIXELS,
   VIDEO_MAX_SECONDS,
   VOICE_MAX_SECONDS,
@@ -14,13 +15,15 @@ import { isCutShort } from './endings';
 import { FfmpegFailure } from './ffmpeg';
 import type { OpenFile } from './files';
 import { lend } from './lending';
-import { oldFormatOf, probeOldFormat } from './old-formats';
+import { probeOldFormat, shapeByCodec } from './old-formats';
 import { runWorker } from './run-worker';
 
 export interface Probe extends Recording {
   contentType: string;
   /** How much shorter it is than its header says. */
   missingSeconds: number;
+  /** Then only ffmpeg can tell the picture's true shape. */
+  isShapeInCodec?: boolean;
   hasSound: boolean;
   writtenDates: string[];
 }
@@ -81,7 +84,7 @@ export async function inspectRecording(
   const { bytes } = file;
   const opening = await file.read({ start: 0, end: Math.min(OPENING_BYTES, bytes) });
   const madeAt = await checkedMovieTime(file, opening);
-  const oldFormat = oldFormatOf(opening);
+  const oldFormat = !isBoxed(opening) && oldFormatOf(opening);
   const probe = oldFormat
     ? await probeOldFormat(ffmpegPath, file, opening, oldFormat, maxSeconds).catch(explainFailure)
     : await lend(file, loan =>
@@ -92,7 +95,8 @@ export async function inspectRecording(
   if (!(seconds > 0) || probe.missingSeconds > MISSING_SECONDS_ALLOWED) throw damaged();
   const closing = await file.read({ start: Math.max(0, bytes - CLOSING_BYTES), end: bytes });
   if (isCutShort(demuxer, { opening, closing, bytes })) throw damaged();
-  const picture = kind === 'video' ? probe.picture : undefined;
+  const truer = probe.isShapeInCodec && (await shapeByCodec(ffmpegPath, file, demuxer));
+  const picture = kind === 'video' ? truer || probe.picture : undefined;
   if (kind === 'video' ? !picture : !probe.hasSound)
     throw new Refusal('file_unsupported', unsupported);
   const pixels = picture ? picture.width * picture.height : 1;

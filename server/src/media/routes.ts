@@ -1,7 +1,6 @@
 import {
   duplicatesInput,
   duplicateVerdictSchema,
-  idField,
   mediaQuery,
   uploadIntentInput,
   uploadIntentSchema,
@@ -22,7 +21,7 @@ export function mediaRoutes(api: Api): void {
     '/media/upload-intent',
     {
       schema: {
-        body: uploadIntentInput.extend({ requestId: idField.optional() }),
+        body: uploadIntentInput,
         response: { 201: uploadIntentSchema },
       },
     },

@@ -15,26 +15,26 @@ const JPEG_COMPRESSIONS = [6, 7];
 /** A slighter difference is rounding, and a greater one is nonsense. */
 const UNEVEN_RATIOS = { least: 1.2, most: 5 };
 
-function tagsOf(file: Buffer): Record<string, { value: unknown } | undefined> {
+function tagsOf(file: Buffer): ExifReader.ExpandedTags['exif'] {
   try {
-    return { ...ExifReader.load(file, { expanded: true, includeTags: { exif: true } }).exif };
+    return ExifReader.load(file, { expanded: true, includeTags: { exif: true } }).exif;
   } catch {
-    return {};
+    return undefined;
   }
 }
 
 export function quirksOf(file: Buffer): TiffQuirks {
   const tags = tagsOf(file);
-  const numbers = (name: string): number[] => [tags[name]?.value].flat().map(Number);
+  const numbers = (tag?: { value: unknown }): number[] => [tag?.value].flat().map(Number);
   const fraction = ([above, below]: number[]): number => above / below;
-  const ratio = fraction(numbers('XResolution')) / fraction(numbers('YResolution'));
+  const ratio = fraction(numbers(tags?.XResolution)) / fraction(numbers(tags?.YResolution));
   const unevenness = Math.max(ratio, 1 / ratio);
   return {
     pixelHeight: unevenness >= UNEVEN_RATIOS.least && unevenness <= UNEVEN_RATIOS.most ? ratio : 1,
     isRawYCbCr:
-      numbers('PhotometricInterpretation')[0] === YCBCR &&
-      !JPEG_COMPRESSIONS.includes(numbers('Compression')[0]) &&
-      numbers('YCbCrSubSampling').every(factor => factor === 1),
+      numbers(tags?.PhotometricInterpretation)[0] === YCBCR &&
+      !JPEG_COMPRESSIONS.includes(numbers(tags?.Compression)[0]) &&
+      numbers(tags?.YCbCrSubSampling).every(factor => factor === 1),
   };
 }
 

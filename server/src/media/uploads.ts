@@ -36,13 +36,7 @@ const intentFor = (id: string): UploadIntent => ({
 /** Repeatable: while its upload is open, the same `requestId` for the same file gives that upload again. */
 export function beginUpload(
   caller: Caller,
-  {
-    palaceId,
-    type,
-    bytes,
-    fileName,
-    requestId,
-  }: z.infer<typeof uploadIntentInput> & { requestId?: string },
+  { palaceId, type, bytes, fileName, requestId }: z.infer<typeof uploadIntentInput>,
 ): Promise<UploadIntent> {
   return transact(caller, async inside => {
     const { db, user, now } = inside;
