@@ -28,33 +28,38 @@ async function photoOf(bytes: number) {
 
 const hungIn = async (owner, room) => must(await owner.get(`/rooms/${room.id}/memories`));
 
-test('check 10: offline, a new memory shows as waiting to upload, and uploads after reconnecting', async ({
-  page,
-  context,
-  owner,
-  screens,
-  walk,
-}) => {
-  const { room } = await owner.createPalace();
-  await page.goto(`/app/rooms/${room.id}`);
-  await walk.rest();
-  await screens.press('Hang a photo');
-  await screens.chooseFile(await markedPhoto(WIDE));
-  await context.setOffline(true);
-  await screens.field('Title').fill('Oma');
-  await screens.press('Save');
+test.describe('with the app kept on the device', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await expect(walk.caption).toHaveAccessibleName('Oma, Waiting to upload, Open');
-  await expect(screens.button('1 waiting to upload')).toBeVisible();
-  const spot = await walk.rest();
-  await expectPhoto(page, WIDE);
-  expect(await hungIn(owner, room)).toEqual([]);
+  test('check 10: offline, a new memory shows as waiting to upload, and uploads after reconnecting', async ({
+    page,
+    context,
+    owner,
+    screens,
+    walk,
+  }) => {
+    const { room } = await owner.createPalace();
+    await page.goto(`/app/rooms/${room.id}`);
+    await walk.rest();
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await screens.press('Hang a photo');
+    await screens.chooseFile(await markedPhoto(WIDE));
+    await context.setOffline(true);
+    await screens.field('Title').fill('Oma');
+    await screens.press('Save');
 
-  await context.setOffline(false);
-  await expect(walk.caption).toHaveAccessibleName('Oma, Open');
-  expect(await hungIn(owner, room)).toMatchObject([{ title: 'Oma', slotIndex: 0, ...WIDE }]);
-  expect(await walk.rest()).toEqual(spot);
-  await expectPhoto(page, WIDE);
+    await expect(walk.caption).toHaveAccessibleName('Oma, Waiting to upload, Open');
+    await expect(screens.button('1 waiting to upload')).toBeVisible();
+    const spot = await walk.rest();
+    await expectPhoto(page, WIDE);
+    expect(await hungIn(owner, room)).toEqual([]);
+
+    await context.setOffline(false);
+    await expect(walk.caption).toHaveAccessibleName('Oma, Open');
+    expect(await hungIn(owner, room)).toMatchObject([{ title: 'Oma', slotIndex: 0, ...WIDE }]);
+    expect(await walk.rest()).toEqual(spot);
+    await expectPhoto(page, WIDE);
+  });
 });
 
 test.describe('in the list view', () => {
@@ -62,7 +67,8 @@ test.describe('in the list view', () => {
 
   test.beforeEach(({ context }) =>
     context.addInitScript(() => {
-      localStorage.preferences ??= JSON.stringify({ state: { prefersList: true }, version: 0 });
+      if (location.protocol === 'http:')
+        localStorage.setItem('preferences', '{"state":{"prefersList":true},"version":0}');
     }),
   );
 
@@ -103,9 +109,11 @@ test.describe('in the list view', () => {
     await page.goto(`${faults.url}/app/rooms/${room.id}/add`);
     await screens.chooseFile(photo);
     await screens.field('Title').fill('Oma');
-    await expect
-      .poll(() => page.evaluate(async () => (await navigator.locks.query()).held?.length))
-      .toBe(0);
+    // The draft is written in turns, so this one comes when it is all on the device.
+    await page.evaluate(
+      name => navigator.locks.request(name, () => {}),
+      `draft:${owner.user.id}:${room.id}`,
+    );
     page.once('dialog', question => question.accept());
     await page.reload();
     await expect(screens.field('Title')).toHaveValue('Oma');
