@@ -61,7 +61,7 @@ export function ListPage<Item extends { id: string }>({
           renderItem={({ item }) => <View className={`${COLUMN} pb-3`}>{renderItem(item)}</View>}
         />
         {footer && (
-          <ScrollView className="max-h-[50%] shrink-0 grow-0">
+          <ScrollView className="max-h-[50%] shrink-0 grow-0 border-t border-border bg-card">
             <View className={`${COLUMN} py-3`}>{footer}</View>
           </ScrollView>
         )}

@@ -210,10 +210,10 @@ export function Afterwards({
         renderItem={renderLine}
         footer={footer}
       >
-        {hung.length > 0 && <Text tone="subtle">{t('shoebox.afterwards')}</Text>}
         <ProblemNotice error={error} />
         <HeldFiles held={held} />
         <SkippedFiles skipped={record.skipped} folded={hung.length > 0} />
+        {hung.length > 0 && <Text tone="subtle">{t('shoebox.afterwards')}</Text>}
       </ListPage>
       {dialog === 'date' && <DateDialog {...selection} />}
       {dialog === 'people' && chosen.length > 0 && (

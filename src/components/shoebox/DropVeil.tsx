@@ -10,7 +10,7 @@ export function DropVeil(): ReactElement {
   const { t } = useTranslation();
   return (
     <View pointerEvents="none" className="absolute inset-0 z-30 bg-scrim p-4">
-      <View className="flex-1 items-center justify-center rounded-card border-4 border-dashed border-card p-5">
+      <View className="flex-1 items-center justify-center rounded-card border-4 border-dashed border-primary p-5">
         <View className="items-center gap-4 rounded-card bg-card px-10 py-8">
           <IconDisc of={Images} large />
           <Text bold size="heading" className="text-center">

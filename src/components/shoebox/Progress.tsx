@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useLocale } from '@/hooks/use-language';
 import { useQueue } from '@/hooks/use-queue';
 import type { ShoeboxState } from '@/hooks/use-shoebox';
+import { pictureQuery } from '@/lib/api/pictures';
 import { bytesOf } from '@/lib/queue/store';
 import { stopShoebox } from '@/lib/shoebox/hanging';
 import { minutesLeft, type Reading, withReading } from '@/lib/shoebox/pace';
@@ -24,6 +25,7 @@ import { PRINTS_IN_FAN } from './PrintFan';
 import { ShoeboxCard } from './ShoeboxCard';
 
 const LOOK_EVERY_MS = 2000;
+const FIRST_VERSION = 1;
 const HOURS_FROM_MINUTES = 100;
 
 interface Props {
@@ -35,6 +37,7 @@ interface Props {
 export function Progress({ record, shoebox, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
+  const client = useQueryClient();
   const isStalled = useQueue(queue => queue.isStalled);
   const [isAsking, setIsAsking] = useState(false);
   const stopping = useMutation({ mutationFn: () => stopShoebox(record.id) });
@@ -50,7 +53,11 @@ export function Progress({ record, shoebox, onBack }: Props): ReactElement {
   const [latest, setLatest] = useState(hung.slice(-PRINTS_IN_FAN));
   const look = useEffectEvent(() => {
     setReadings(withReading(readings, { at: Date.now(), bytesLeft: bytes - sentBytes }));
-    setLatest(hung.slice(-PRINTS_IN_FAN));
+    const newest = hung.slice(-PRINTS_IN_FAN);
+    const pictures = newest.map(({ id }) =>
+      client.prefetchQuery(pictureQuery(id, 'wall', FIRST_VERSION)),
+    );
+    void Promise.all(pictures).then(() => setLatest(newest));
   });
   useEffect(() => {
     const timer = setInterval(() => look(), LOOK_EVERY_MS);
@@ -76,7 +83,13 @@ export function Progress({ record, shoebox, onBack }: Props): ReactElement {
         title={t('shoebox.hungOf', { hung: hung.length, total })}
         detail={timeLeft()}
         pictures={latest.map(({ id }) => (
-          <Photo key={id} memoryId={id} size="wall" className="absolute h-full w-full" />
+          <Photo
+            key={id}
+            memoryId={id}
+            version={FIRST_VERSION}
+            size="wall"
+            className="absolute h-full w-full"
+          />
         ))}
       >
         <Meter label={t('shoebox.hanging')} share={share} />
