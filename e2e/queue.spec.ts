@@ -67,7 +67,7 @@ test.describe('in the list view', () => {
 
   test.beforeEach(({ context }) =>
     context.addInitScript(() => {
-      if (location.protocol === 'http:')
+      if (location.host)
         localStorage.setItem('preferences', '{"state":{"prefersList":true},"version":0}');
     }),
   );

@@ -11,10 +11,7 @@ export function useQueue<Part>(select: (queue: QueueState) => Part): Part {
 }
 
 /** All that waits, in order. Progress does not change it. */
-export function useJobs(): Job[] {
-  const jobs = useQueue(queue => queue.jobs);
-  return useMemo(() => openJobs(jobs), [jobs]);
-}
+export const useJobs = (): readonly Job[] => useQueue(queue => openJobs(queue.jobs));
 
 export function useJob(memoryId: string): Job | undefined {
   const job = useQueue(queue => queue.jobs[memoryId]);

@@ -45,7 +45,7 @@ export function useSpaces(spaceId: string): Spaces {
       addWing: t('build.addWing'),
       addRoom: t('build.addRoom'),
       wings,
-      notices: { waiting: t('queue.title'), held: t('queue.held') },
+      notices: { waiting: t('queue.title'), held: t('queue.notSent') },
     }),
     [t, wings],
   );

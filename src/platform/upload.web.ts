@@ -3,6 +3,9 @@ import { DetailedError, Upload } from 'tus-js-client';
 import { PART_BYTES, type Refusal } from './files';
 import type { StoppableTransfer } from './upload-types';
 
+/** A browser may wait for ever on a connection that has died. */
+const SILENT_TOO_LONG_MS = 90_000;
+
 /** Sends what the server still lacks, and rejects if the network fails. */
 export function sendFile({
   file,
@@ -11,7 +14,9 @@ export function sendFile({
   onProgress,
   signal,
 }: StoppableTransfer): Promise<Refusal | null> {
-  return new Promise((resolve, reject) => {
+  let timer: ReturnType<typeof setTimeout>;
+  return new Promise<Refusal | null>((resolve, reject) => {
+    const stop = (): void => void upload.abort().finally(reject);
     const upload = new Upload(file.blob as Blob, {
       uploadUrl: url,
       headers,
@@ -19,7 +24,11 @@ export function sendFile({
       storeFingerprintForResuming: false,
       // The queue decides when to try again.
       retryDelays: null,
-      onProgress,
+      onProgress(sentBytes) {
+        clearTimeout(timer);
+        timer = setTimeout(stop, SILENT_TOO_LONG_MS);
+        onProgress(sentBytes);
+      },
       onSuccess: () => resolve(null),
       onError(error) {
         const reply = error instanceof DetailedError ? error.originalResponse : null;
@@ -27,7 +36,8 @@ export function sendFile({
         else reject(error);
       },
     });
-    signal.addEventListener('abort', () => void upload.abort().finally(reject));
+    timer = setTimeout(stop, SILENT_TOO_LONG_MS);
+    signal.addEventListener('abort', stop);
     upload.start();
-  });
+  }).finally(() => clearTimeout(timer));
 }

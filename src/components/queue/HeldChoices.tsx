@@ -41,6 +41,7 @@ export function HeldChoices({ job }: { job: Job }): ReactElement | null {
   // Someone who has lost the whole palace can still hang it in their own.
   const palace = palaces.find(each => each.id === base.palaceId) ?? palaces[0];
   const mayMove = kind === 'hang' && !!palace && OF_THE_ROOM.includes(problem);
+  const files = filesOf(job);
   const isBinInTheWay = kind === 'delete' && problem === 'bin_full';
   const handleRetry = (): void => attempt(() => retryJob(id));
 
@@ -57,7 +58,7 @@ export function HeldChoices({ job }: { job: Job }): ReactElement | null {
           onRetry={() => retryHeld(problem)}
         />
       )}
-      <View className="flex-row flex-wrap gap-3">
+      <View className={theirs && files.length === 0 ? 'hidden' : 'flex-row flex-wrap gap-3'}>
         {mayMove && (
           <Button
             icon={DoorOpen}
@@ -75,7 +76,7 @@ export function HeldChoices({ job }: { job: Job }): ReactElement | null {
             className="grow"
           />
         )}
-        {filesOf(job).map(file => (
+        {files.map(file => (
           <Button
             key={file.key}
             kind="soft"

@@ -15,11 +15,13 @@ import { Text } from '../ui/text';
 interface Props {
   /** Not over the scene. */
   solid?: boolean;
+  /** Only the number, where words would cover the picture. */
+  terse?: boolean;
   className: string;
 }
 
 /** Says that something waits, and leads to the list of it. */
-export function QueueStatus({ solid, className }: Props): ReactElement | null {
+export function QueueStatus({ solid, terse, className }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const jobs = useJobs();
@@ -39,7 +41,7 @@ export function QueueStatus({ solid, className }: Props): ReactElement | null {
         >
           <Icon of={held ? CircleAlert : CloudUpload} tone={held ? 'danger' : 'primary'} />
           <Text size="label" aria-live={held ? 'polite' : 'off'}>
-            {label}
+            {terse ? held || jobs.length : label}
           </Text>
           <Icon of={ChevronRight} tone="subtle" />
         </Pressable>

@@ -7,6 +7,7 @@ import { useJobText } from '@/hooks/use-job-text';
 import { useMemoryText } from '@/hooks/use-memory-text';
 import type { Visit } from '@/hooks/use-spaces';
 import { useUser } from '@/hooks/use-user';
+import { useWalkLayout } from '@/hooks/use-walk-layout';
 import { mayArrange } from '@/lib/palace/sites';
 import { ADD_DOOR_ID, doorsOf } from '@/lib/walk/spaces';
 import { isAmong, useArranging } from '@/stores/arranging';
@@ -18,6 +19,8 @@ import { Text } from '../ui/text';
 interface Caption {
   title: string;
   detail?: string;
+  /** Of a memory that waits. It takes the place of the detail, where there is room. */
+  status?: string;
   action: string;
 }
 
@@ -46,7 +49,7 @@ function useCaption(stop: Stop | null, { site, space, memories }: Visit): Captio
   if (!memory) return undefined;
   const { title, date } = describe(memory);
   if (!chosen || !mayArrange(site.palace, memory, user.id))
-    return { title, detail: status?.text ?? date, action: t('walk.open') };
+    return { title, detail: date, status: status?.text, action: t('walk.open') };
   return { title, action: t(isAmong(chosen, memory.id) ? 'arrange.letGo' : 'arrange.choose') };
 }
 
@@ -60,13 +63,15 @@ export function FacingCaption({
 }): ReactElement {
   const stop = useWalk(walk => walk.facing);
   const caption = useCaption(stop, visit);
+  const said = caption?.status ?? caption?.detail;
+  const shown = useWalkLayout().isShort ? caption?.detail : said;
   return (
     <View aria-live="polite" pointerEvents="box-none" className="max-w-full shrink items-center">
       {stop && caption && (
         <Glass className="max-w-full">
           <Pressable
             role="button"
-            aria-label={[caption.title, caption.detail, caption.action].filter(Boolean).join(', ')}
+            aria-label={[caption.title, said, caption.action].filter(Boolean).join(', ')}
             onPress={() => onChoose(stop)}
             className="min-h-14 max-w-dialog items-center justify-center rounded-float px-6 py-2 hover:bg-pressed active:bg-pressed"
           >
@@ -74,7 +79,7 @@ export function FacingCaption({
               {caption.title}
             </Text>
             <Text size="label" className="max-w-full text-center">
-              {caption.detail ? `${caption.detail} · ` : ''}
+              {shown ? `${shown} · ` : ''}
               <Text size="label" className="underline">
                 {caption.action}
               </Text>

@@ -1,5 +1,6 @@
 import type { Memory } from '@palace/domain';
 import { clsx } from 'clsx';
+import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -12,6 +13,7 @@ import { spaceKeyProps } from '@/platform/page';
 import { Tick } from '../arranging/Tick';
 import { Photo } from '../memory/Photo';
 import { JobStatus } from '../queue/JobStatus';
+import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
 interface Props {
@@ -44,13 +46,22 @@ export function MemoryTile({ memory, chosen, onPress }: Props): ReactElement {
         !isStacked && 'flex-row items-center',
       )}
     >
-      <Photo
-        whole
-        memoryId={memory.id}
-        version={memory.pictureVersion}
-        size="wall"
-        className={`rounded-field ${isStacked ? 'aspect-[4/3]' : 'h-28 w-28'}`}
-      />
+      <View
+        className={clsx(
+          'items-center justify-center rounded-field',
+          isStacked ? 'aspect-[4/3]' : 'h-28 w-28',
+          status && 'bg-accent',
+        )}
+      >
+        {status && <Icon of={ImageIcon} tone="primary" size={32} />}
+        <Photo
+          whole
+          memoryId={memory.id}
+          version={memory.pictureVersion}
+          size="wall"
+          className="absolute inset-0 rounded-field"
+        />
+      </View>
       <View className={isStacked ? 'px-2 pb-2' : 'flex-1'}>
         <Text bold size="lead" numberOfLines={3}>
           {title}

@@ -170,7 +170,7 @@ export const discardJob = (id: string): Promise<void> => revise(id, discarded);
 
 /** All that still waits, or all of one batch. The last go first, so that none starts meanwhile. */
 export async function discardAll(batchId?: string): Promise<void> {
-  for (const job of openJobs(queueStore.getState().jobs).reverse())
+  for (const job of [...openJobs(queueStore.getState().jobs)].reverse())
     if (!batchId || (job.batchId === batchId && job.kind === 'hang')) await discardJob(job.id);
 }
 

@@ -50,10 +50,6 @@ export class Journal {
     this.tabs.leave();
   }
 
-  read(id: string): Promise<Job | undefined> {
-    return readRecord(this.keyOf('job', id));
-  }
-
   /** Reads, changes and writes a job with nobody in between, and erases the files that it lets go of. */
   update(
     id: string,
@@ -63,11 +59,13 @@ export class Journal {
     const key = this.keyOf('job', id);
     return takeTurn(key, async () => {
       await this.loaded;
-      const before = await this.read(id);
+      const before = await readRecord<Job>(key);
       if (this.isClosed) throw new Error('This queue has been stopped');
       const job = change(before);
       if (job !== before) await (job ? writeRecord(key, job) : removeRecord(key));
-      this.tell({ id, job: job ?? null, outcome });
+      const isNews =
+        outcome || JSON.stringify(job) !== JSON.stringify(queueStore.getState().jobs[id]);
+      if (isNews || job !== before) this.tell({ id, job: job ?? null, outcome });
       const kept = filesOf(job ?? {}).map(file => file.key);
       const loose = filesOf(before ?? {}).filter(file => !kept.includes(file.key));
       await Promise.allSettled(loose.map(removeFile));

@@ -52,16 +52,18 @@ export function corridorWith(paintings: Hung[], memory: Hung): Hung[] {
 }
 
 /** The jobs that can show in a room or a corridor. */
-export function jobsIn({ wing, room }: RoomSite, jobs: Job[]): Job[] {
+export function jobsIn({ wing, room }: RoomSite, jobs: readonly Job[]): Job[] {
   const roomIds = (room.isCorridor ? wing.rooms : [room]).map(({ id }) => id);
   return jobs.filter(job => roomIds.includes(job.base.roomId));
 }
 
-export function withWaiting(room: Room, memories: Memory[], jobs: Job[]): Hung[] {
+export function withWaiting(room: Room, memories: Memory[], jobs: readonly Job[]): Hung[] {
   return jobs.reduce<Hung[]>((shown, job) => {
     if (isDeleting(job)) return shown.filter(({ id }) => id !== job.id);
     const known = shown.find(({ id }) => id === job.id);
     const memory = shownAs(job, known);
+    // A file that this device can't show hangs as a card, which needs a word on it.
+    if (job.file && !job.file.width) memory.title ||= job.file.name;
     if (room.isCorridor)
       return known || job.details.inCorridor ? corridorWith(shown, memory) : shown;
     if (known) return shown.map(each => (each === known ? memory : each));
@@ -89,8 +91,10 @@ function roomAfter(room: Room, { kind, memory }: Outcome): Room {
 /** The palace once these have been hung or deleted. */
 export function withCounts(palace: Palace, outcomes: Outcome[]): Palace {
   const byRoom = new Map<string, Outcome[]>();
-  for (const outcome of outcomes.filter(({ memory }) => memory.palaceId === palace.id))
-    byRoom.set(outcome.memory.roomId, [...(byRoom.get(outcome.memory.roomId) ?? []), outcome]);
+  for (const outcome of outcomes.filter(({ memory }) => memory.palaceId === palace.id)) {
+    const { roomId } = outcome.memory;
+    if (!byRoom.get(roomId)?.push(outcome)) byRoom.set(roomId, [outcome]);
+  }
   if (byRoom.size === 0) return palace;
   return {
     ...palace,
@@ -101,9 +105,10 @@ export function withCounts(palace: Palace, outcomes: Outcome[]): Palace {
   };
 }
 
-export function withWaitingCounts(palace: Palace, jobs: Job[]): Palace {
+export function withWaitingCounts(palace: Palace, jobs: readonly Job[]): Palace {
   const outcomes = jobs.flatMap((job): Outcome[] => {
-    if (job.kind === 'hang') return [{ kind: 'hang', memory: shownAs(job) }];
+    if (job.kind === 'hang')
+      return [{ kind: 'hang', memory: { ...job.base, pictureVersion: -(job.file?.heldAt ?? 0) } }];
     return isDeleting(job) && job.base.version > 0 ? [{ kind: 'delete', memory: job.base }] : [];
   });
   return withCounts(palace, outcomes);

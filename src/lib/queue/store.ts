@@ -18,11 +18,16 @@ export const filesOf = <File = HeldFile>({ file, voice }: Partial<Wish<File>>): 
 export const bytesOf = (wish: Partial<Wish<{ bytes: number }>>): number =>
   filesOf(wish).reduce((bytes, file) => bytes + file.bytes, 0);
 
-/** What the user still waits for, in the order in which it goes. */
-export const openJobs = (jobs: QueueState['jobs']): Job[] =>
-  Object.values(jobs)
-    .filter(job => job.kind !== 'release')
-    .sort((a, b) => a.order - b.order);
+let lastSorted: { of?: QueueState['jobs']; jobs: Job[] } = { jobs: [] };
+
+/** What the user still waits for, in the order in which it goes. Many ask, so it is sorted once. */
+export function openJobs(jobs: QueueState['jobs']): readonly Job[] {
+  if (lastSorted.of !== jobs) {
+    const open = Object.values(jobs).filter(job => job.kind !== 'release');
+    lastSorted = { of: jobs, jobs: open.sort((a, b) => a.order - b.order) };
+  }
+  return lastSorted.jobs;
+}
 
 export interface Batch {
   /** Of all that was not discarded. */

@@ -54,7 +54,7 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
     setDialog('add'),
   );
   const { life, fallback, handleFailure, tryAgain } = useSceneHealth();
-  const { joystick } = useWalkLayout();
+  const { joystick, isNarrow, isShort, showsTools } = useWalkLayout();
   const showsList = usePreferences(preferences => preferences.prefersList) || !!fallback;
   const restoreFocus = useRef<() => void>(null);
   const arranger = useRef<ArrangerHandle>(null);
@@ -172,8 +172,15 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
           <View pointerEvents="box-none" className="flex-1 justify-between p-3">
             <View pointerEvents="box-none">
               {header}
-              {!chosen && <QueueStatus className="items-center pt-2" />}
-              {arrangeBar || <MovingHint />}
+              {arrangeBar || (
+                <View pointerEvents="box-none">
+                  <QueueStatus
+                    terse={isShort || !(isNarrow || showsTools)}
+                    className={isNarrow ? 'items-center pt-2' : 'absolute right-0 top-2 z-10'}
+                  />
+                  <MovingHint />
+                </View>
+              )}
             </View>
             <WalkFooter
               director={director}

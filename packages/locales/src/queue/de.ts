@@ -11,6 +11,7 @@ export const queue: typeof english.queue = {
   queue: {
     title: 'Wartet aufs Hochladen',
     held: 'Braucht Ihre Hilfe',
+    notSent: 'Nicht gesendet',
     sending: 'Wird hochgeladen: {{percent}}\u00a0%',
     change: 'Änderungen warten aufs Hochladen',
     deletion: 'Wartet aufs Löschen',

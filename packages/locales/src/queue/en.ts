@@ -8,6 +8,7 @@ export const queue = {
   queue: {
     title: 'Waiting to upload',
     held: 'Needs your attention',
+    notSent: 'Not uploaded',
     sending: 'Uploading: {{percent}}%',
     change: 'Changes waiting to upload',
     deletion: 'Waiting to be deleted',

@@ -10,6 +10,7 @@ export const queue: typeof english.queue = {
   queue: {
     title: 'Pendiente de subir',
     held: 'Necesita su atención',
+    notSent: 'Sin subir',
     sending: 'Subiendo: {{percent}}\u00a0%',
     change: 'Cambios pendientes de subir',
     deletion: 'Pendiente de eliminar',

@@ -10,6 +10,7 @@ export const queue: typeof english.queue = {
   queue: {
     title: 'En attente d’envoi',
     held: 'Demande votre attention',
+    notSent: 'Non envoyé',
     sending: 'Envoi\u00a0: {{percent}}\u00a0%',
     change: 'Modifications en attente d’envoi',
     deletion: 'En attente de suppression',

@@ -10,6 +10,7 @@ export const queue: typeof english.queue = {
   queue: {
     title: 'Wacht op uploaden',
     held: 'Vraagt uw aandacht',
+    notSent: 'Niet geüpload',
     sending: 'Uploaden: {{percent}}%',
     change: 'Wijzigingen wachten op uploaden',
     deletion: 'Wacht op verwijderen',
