@@ -26,7 +26,9 @@ export function useMediaSource(path: string): MediaSource | undefined {
     if (!key) return undefined;
     const opening = openFile({ key, kind: 'video', name: '', bytes: 0 });
     void opening.then(file => setLocal({ key, file }));
-    return () => void opening.then(file => file && closeFile(file));
+    return () => {
+      void opening.then(file => file && closeFile(file));
+    };
   }, [key]);
 
   return useMemo(() => {

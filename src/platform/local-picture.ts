@@ -8,11 +8,11 @@ import type { Shape } from './locker-types';
 
 async function withStill<Result>(
   file: PickedFile,
-  use: (uri: string) => Promise<Result>,
+  read: (uri: string) => Promise<Result>,
 ): Promise<Result> {
-  if (file.kind !== 'video') return use(file.uri);
+  if (file.kind !== 'video') return read(file.uri);
   const path = pathOf((await createVideoThumbnail(file.uri)).path);
-  return use(`file://${encodeURI(path)}`).finally(() => BlobUtil.fs.unlink(path));
+  return read(`file://${encodeURI(path)}`).finally(() => BlobUtil.fs.unlink(path));
 }
 
 /** Upright. It rejects where the phone can't read the file. */

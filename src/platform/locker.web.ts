@@ -9,7 +9,7 @@ const opened: Promise<IDBPDatabase> = openDB('palace-locker', 1, {
     db.createObjectStore('files');
   },
   // Another tab may want to open a later version.
-  blocking: () => void opened.then(db => db.close()),
+  blocking: () => opened.then(db => db.close()),
 });
 
 /** Strict, because the user is told that it is safe once this returns. */

@@ -16,7 +16,7 @@ export function sendFile({
 }: StoppableTransfer): Promise<Refusal | null> {
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<Refusal | null>((resolve, reject) => {
-    const stop = (): void => void upload.abort().finally(reject);
+    const stop = (): unknown => upload.abort().finally(reject);
     const upload = new Upload(file.blob as Blob, {
       uploadUrl: url,
       headers,
