@@ -1,3 +1,4 @@
+import type { Addresses } from './infra/addresses';
 import type { BlobStore } from './infra/blob-store';
 import type { Clock } from './infra/clock';
 import type { Config } from './infra/config';
@@ -9,6 +10,7 @@ import type { Terminal } from './infra/terminal';
 
 export interface Services {
   config: Config;
+  addresses: Addresses;
   db: Db;
   keyring: Keyring;
   blobs: BlobStore;

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, test } from 'vitest';
 
-import { Addresses } from '../src/http/addresses';
 import { createApp } from '../src/http/app';
 import { client, must } from './client';
 import { finishConversions, voice } from './recordings';
@@ -17,7 +16,7 @@ const OWN: Record<string, Call> = Object.assign({}, ...ROWS.map(rows => rows.own
 const OWNED: Record<string, Call> = Object.assign({}, ...ROWS.map(rows => rows.owned));
 
 test('every route has a row in these tables', async () => {
-  const app = createApp(server.running.services, new Addresses());
+  const app = createApp(server.running.services);
   const routes: string[] = [];
   app.addHook('onRoute', ({ method, url }) => {
     // Fastify adds a HEAD twin to each GET, with the same hooks and handler.

@@ -67,7 +67,8 @@ export async function startPalaceServer({ env, lanAddresses }: Options = {}) {
     /** Moves the server's clock on, and runs the jobs that fall due. */
     async skipAhead(ms: number) {
       skippedMs += ms;
-      await running.jobs.runDue();
+      await running.jobs.chores.runDue();
+      await running.jobs.mail.runDue();
     },
     /** Comes back at the same address, with the same data. */
     async restart(whileStopped?: () => Promise<unknown>) {

@@ -59,4 +59,6 @@ export async function describeRecording(file: Buffer) {
 }
 
 export const finishConversions = (server: PalaceServer) =>
-  Promise.all(server.running.conversions.map(runner => runner.runDue()));
+  Promise.all(
+    [server.running.jobs.videos, server.running.jobs.voices].map(runner => runner.runDue()),
+  );

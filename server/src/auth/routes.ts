@@ -1,7 +1,6 @@
 import { magicLinkInput, magicLinkSentSchema, sessionSchema, verifyInput } from '@palace/domain';
 import { signInMail } from '@palace/locales/mail';
 
-import type { Addresses } from '../http/addresses';
 import type { Api } from '../http/api';
 import { sessionTokenOf } from '../http/guards';
 import type { Services } from '../services';
@@ -12,7 +11,8 @@ import { offerSignIn, signInByCode, signInByLink, withdrawSignIn } from './sign-
 const COOKIE_LIFE_SECONDS = 400 * 24 * 60 * 60;
 const TRIES_PER_MINUTE = 200;
 
-export function authRoutes(api: Api, services: Services, addresses: Addresses): void {
+export function authRoutes(api: Api, services: Services): void {
+  const { addresses } = services;
   const { cookieName } = services.config;
   const config = { isPublic: true, rateLimit: { max: TRIES_PER_MINUTE } };
 

@@ -20,7 +20,6 @@ import { memoryRoutes } from '../memories/routes';
 import { palaceRoutes } from '../palaces/routes';
 import { peopleRoutes } from '../people/routes';
 import type { Services } from '../services';
-import type { Addresses } from './addresses';
 import type { Api } from './api';
 import { sendFailure } from './errors';
 import { guard, isRead } from './guards';
@@ -47,7 +46,7 @@ const CONTENT_POLICY = {
   workerSrc: ["'self'", 'blob:'],
 };
 
-export function createApp(services: Services, addresses: Addresses): Api {
+export function createApp(services: Services): Api {
   const { config, terminal } = services;
   const app = fastify({
     bodyLimit: BODY_MAX_BYTES,
@@ -81,7 +80,7 @@ export function createApp(services: Services, addresses: Addresses): Api {
     strictTransportSecurity: config.publicUrl ? { includeSubDomains: false } : false,
     referrerPolicy: { policy: 'same-origin' },
   });
-  app.addHook('onRequest', request => guard(request, services, addresses));
+  app.addHook('onRequest', request => guard(request, services));
 
   app.register(async web => webAppRoutes(web, config.webDir));
   app.register(async (api: Api) => {
@@ -110,7 +109,7 @@ export function createApp(services: Services, addresses: Addresses): Api {
       await services.db.selectFrom('secrets').select('id').limit(1).execute();
       return { status: 'ok' };
     });
-    authRoutes(api, services, addresses);
+    authRoutes(api, services);
     accountRoutes(api);
     palaceRoutes(api);
     memoryRoutes(api);

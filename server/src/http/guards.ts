@@ -1,9 +1,9 @@
 import type { FastifyRequest } from 'fastify';
 
 import { userOfSession } from '../auth/sessions';
+import type { Addresses } from '../infra/addresses';
 import { Refusal } from '../infra/refusal';
 import type { Services } from '../services';
-import type { Addresses } from './addresses';
 
 export const isRead = ({ method }: FastifyRequest): boolean =>
   method === 'GET' || method === 'HEAD';
@@ -24,11 +24,8 @@ function isCrossSite({ headers, host }: FastifyRequest, addresses: Addresses): b
 }
 
 /** Runs before every route, and before any body is read. */
-export async function guard(
-  request: FastifyRequest,
-  services: Services,
-  addresses: Addresses,
-): Promise<void> {
+export async function guard(request: FastifyRequest, services: Services): Promise<void> {
+  const { addresses } = services;
   if (!addresses.isOurs(request.hostname)) {
     throw new Refusal(
       'not_allowed',

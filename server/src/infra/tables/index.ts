@@ -4,7 +4,9 @@ import type { JobTables } from './jobs';
 import type { MemoryTables } from './memories';
 import type { PalaceTables } from './palaces';
 import type { PeopleTables } from './people';
+import type { OutboxTables } from './outbox';
 
+export type * from './outbox';
 export type * from './people';
 export type * from './accounts';
 export type * from './files';
@@ -13,7 +15,8 @@ export type * from './memories';
 export type * from './palaces';
 
 /** Times are epoch milliseconds and flags are 0 or 1, which SQLite and PostgreSQL treat alike. */
-export type Tables = PeopleTables &
+export type Tables = OutboxTables &
+  PeopleTables &
   AccountTables &
   FileTables &
   JobTables &

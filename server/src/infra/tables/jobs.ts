@@ -3,6 +3,7 @@ export type JobKind =
   | 'purge-memory'
   | 'convert-video'
   | 'convert-voice'
+  | 'send-mail'
   | 'erase-blob'
   | 'sweep-blobs'
   | 'sweep-sign-ins';

@@ -6,9 +6,10 @@ import { JOBS } from './jobs';
 import { MEMORIES } from './memories';
 import { PALACES } from './palaces';
 import { PEOPLE } from './people';
+import { OUTBOX } from './outbox';
 
 // Only text, integer, bigint and bytea, with quoted names: the same statements run on PostgreSQL.
-const STATEMENTS = [ACCOUNTS, PALACES, FILES, MEMORIES, JOBS, PEOPLE].join('');
+const STATEMENTS = [ACCOUNTS, PALACES, FILES, MEMORIES, JOBS, PEOPLE, OUTBOX].join('');
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   for (const statement of STATEMENTS.split(';')) {

@@ -18,6 +18,11 @@ export class Addresses {
     return LOOPBACK_NAMES.includes(name) || this.origins.some(origin => origin.hostname === name);
   }
 
+  /** Where links in mail to other people lead: as far out as the server can be reached. */
+  get outermost(): string {
+    return this.publicUrl ?? (this.origins[1] ?? this.origins[0]).origin;
+  }
+
   /** Where links for this caller lead: always an origin of ours, never the Host header as it was sent. */
   originFor(host: string): string {
     const known = this.origins.find(origin => origin.host === host.toLowerCase());
