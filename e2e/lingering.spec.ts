@@ -1,5 +1,4 @@
 import { require as load } from 'tsx/cjs/api';
-import { register } from 'tsx/esm/api';
 
 import { expect, test } from './support/fixtures';
 import { findPhoto } from './support/pixels';
@@ -13,11 +12,6 @@ const { finishConversions, H264, video, voice } = load(
 test.use({ viewport: { width: 390, height: 844 } });
 
 const STORY = 'Every August we drove to the sea, with the dog on the parcel shelf. '.repeat(8);
-
-// The server imports its converter only when it needs it, which takes tsx's other loader.
-test.beforeAll(() => {
-  register();
-});
 
 test('a screen plays its video silently, in its place, until one walks on', async ({
   page,

@@ -1,6 +1,5 @@
 import type { Locator } from '@playwright/test';
 import { require as load } from 'tsx/cjs/api';
-import { register } from 'tsx/esm/api';
 
 import { chromiumLaunch } from '../scripts/lib/chromium.mjs';
 import { expect, test } from './support/fixtures';
@@ -14,11 +13,6 @@ const { heicPhoto } = load('../server/test/heic.ts', import.meta.url);
 const launch = chromiumLaunch();
 test.use({
   launchOptions: { ...launch, args: [...launch.args, '--use-fake-device-for-media-stream'] },
-});
-
-// The server imports its converter only when it needs it, which takes tsx's other loader.
-test.beforeAll(() => {
-  register();
 });
 
 // Software WebGL would only slow these down. A blank tab has no storage.

@@ -1,4 +1,5 @@
 import { test as base, expect, type BrowserContext } from '@playwright/test';
+import { register } from 'tsx/esm/api';
 
 import type { PalaceServer } from '../../server/test/palace-server';
 import { startCommand } from './command';
@@ -51,7 +52,17 @@ interface Fixtures {
   walk: Walk;
 }
 
-export const test = strictTest.extend<Fixtures>({
+export const test = strictTest.extend<Fixtures, { lateImports: void }>({
+  // The server imports some parts only when it needs them, which takes tsx's other loader.
+  lateImports: [
+    async ({ browserName: _ }, provide) => {
+      const unregister = register();
+      await provide();
+      await unregister();
+    },
+    { scope: 'worker', auto: true },
+  ],
+
   builtCommand: [false, { option: true }],
 
   async server({ builtCommand }, provide) {

@@ -1,5 +1,6 @@
 import type { SceneEvent, SceneSettings, Space, Stop } from '@palace/scene/protocol';
 import { lazy, type ReactElement, Suspense, useEffect, useRef, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
@@ -122,9 +123,15 @@ export function SceneStage({
         <TourGuide key={starts} ref={guide} director={director} visit={visit} />
       )}
       {studied && studiedMemory && (
-        <Suspense>
-          <StudiedMemory key={studiedMemory.id} memory={studiedMemory} corners={studied.corners} />
-        </Suspense>
+        <ErrorBoundary fallback={null}>
+          <Suspense>
+            <StudiedMemory
+              key={studiedMemory.id}
+              memory={studiedMemory}
+              corners={studied.corners}
+            />
+          </Suspense>
+        </ErrorBoundary>
       )}
     </View>
   );

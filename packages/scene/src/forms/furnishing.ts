@@ -43,7 +43,7 @@ export interface Wash {
   spill?: Vec3;
 }
 
-const NOTICE = { width: 0.64, height: 0.11 };
+const NOTICE = { width: 0.74, height: 0.11 };
 
 /** All that is put into a building and is not baked: exhibits, doors and lettering. */
 export class Furnishing {

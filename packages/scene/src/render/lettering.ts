@@ -11,7 +11,7 @@ const VOICES = {
   caption: { style: '600', largest: 0.6, lines: 2, measure: 1, pixelsPerMetre: 760 },
   sign: { style: '500', largest: 0.7, lines: 2, measure: 1, pixelsPerMetre: 340 },
   prompt: { style: 'italic 500', largest: 0.3, lines: 4, measure: 1, pixelsPerMetre: 520 },
-  notice: { style: '600', largest: 0.56, lines: 1, measure: 0.88, pixelsPerMetre: 760 },
+  notice: { style: '600', largest: 0.56, lines: 2, measure: 0.88, pixelsPerMetre: 760 },
   card: { style: 'italic 500', largest: 0.17, lines: 4, measure: 0.7, pixelsPerMetre: 520 },
 };
 const MAX_WIDTH_PX = 1280;
