@@ -119,6 +119,10 @@ test.each([
   ['AMR', async () => amr],
   ['AMR in a 3GP', () => pass(amr, 'ffmpeg -i {in} -c copy -f 3gp {out}')],
   ['AIFF', () => voice('-f aiff')],
+  [
+    'an MP3 that opens quietly and states no length',
+    () => voice('-af aeval=random(0)*gt(t\\,0.5) -ar 44100 -q:a 0 -write_xing 0 -f mp3'),
+  ],
   ['CAF', () => voice('-f caf')],
   ['a dictaphone’s ADPCM WAV', () => voice('-c:a adpcm_ima_wav -f wav')],
   ['a WAV that states no size', () => pass(amr, 'ffmpeg -i {in} -f wav -')],

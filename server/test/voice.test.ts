@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { DAY_MS } from '../src/infra/clock';
 import { must } from './client';
 import { smallPhoto } from './photos';
 import { describeRecording, finishConversions, H264, video, voice } from './recordings';

@@ -9,6 +9,7 @@ import { isCurrent, pictureOfSize, type Source } from './copies';
 import { FfmpegFailure, hasFfmpeg, runFfmpeg } from './ffmpeg';
 import { findFile, labelOf, openFile, recordCopy } from './files';
 import { playableRecipe } from './recipes';
+import { addIndex } from './remux';
 import { Staging } from './staging';
 
 /** Under the hour after which the sweep would erase the parts made so far. */
@@ -76,8 +77,6 @@ async function makePlayable(
       },
       output => fragmented.write(output),
     );
-    // Loaded only here, since it would slow every start.
-    const { addIndex } = await import('./remux');
     const seconds = await addIndex(fragmented.open(), playable);
     if (!seconds || seconds < recording.seconds * SHORTEST_SHARE - ROUNDING_SECONDS)
       throw new FfmpegFailure('unusable', 'Only a part of the recording could be read');

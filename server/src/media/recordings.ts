@@ -50,6 +50,8 @@ const KINDS = {
 };
 
 const MISSING_SECONDS_ALLOWED = 1;
+/** Without this, an MP3's stated length is only a guess from its first frame. */
+const MP3_LENGTH_MARK = /\0{4}(Xing|Info)\0{3}/;
 const OPENING_BYTES = 512 * 1024;
 /** Enough for a few seconds of a browser's video. */
 const CLOSING_BYTES = 4 * 1024 * 1024;
@@ -92,7 +94,9 @@ export async function inspectRecording(
       );
   if (!probe) throw new Refusal('file_unsupported', unsupported);
   const { demuxer, seconds, contentType, writtenDates } = probe;
-  if (!(seconds > 0) || probe.missingSeconds > MISSING_SECONDS_ALLOWED) throw damaged();
+  const isLengthGuessed = demuxer === 'mp3' && !MP3_LENGTH_MARK.test(opening.toString('latin1'));
+  if (!(seconds > 0) || (!isLengthGuessed && probe.missingSeconds > MISSING_SECONDS_ALLOWED))
+    throw damaged();
   const closing = await file.read({ start: Math.max(0, bytes - CLOSING_BYTES), end: bytes });
   if (isCutShort(demuxer, { opening, closing, bytes })) throw damaged();
   const truer = probe.isShapeInCodec && (await shapeByCodec(ffmpegPath, file, demuxer));

@@ -1,13 +1,4 @@
-import {
-  Conversion,
-  CustomSource,
-  Input,
-  MP4,
-  Mp4OutputFormat,
-  Output,
-  StreamTarget,
-  type StreamTargetChunk,
-} from 'mediabunny';
+import type { StreamTargetChunk } from 'mediabunny';
 
 import type { OpenFile } from './files';
 import type { Staging } from './staging';
@@ -17,6 +8,9 @@ const HEAD_BYTES = 4096;
 
 /** A fragmented MP4 has no index, so a player would fetch it all to seek. This adds one, and gives the length in seconds. */
 export async function addIndex(fragmented: OpenFile, result: Staging): Promise<number> {
+  // Loaded only here, since it would slow every start.
+  const { Conversion, CustomSource, Input, MP4, Mp4OutputFormat, Output, StreamTarget } =
+    await import('mediabunny');
   const head = Buffer.alloc(HEAD_BYTES);
   let length = 0;
   const tail = new TransformStream<StreamTargetChunk, Uint8Array>({
