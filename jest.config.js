@@ -12,7 +12,7 @@ module.exports = {
   moduleNameMapper: { '/dist/scene/page\\.json$': '<rootDir>/__tests__/support/scene-page.json' },
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|nativewind|lucide-react-native|react-error-boundary|p-limit|yocto-queue))',
+    'node_modules/(?!(@?react-native|@react-navigation|nativewind|lucide-react-native|react-error-boundary))',
   ],
   // The first test of a file compiles the screens that it opens.
   testTimeout: 180_000,

@@ -16,20 +16,24 @@ import { keepAppOnDevice, takeWaitingRelease } from './releases';
 // The service worker also answers for the server's bare address.
 if (!location.pathname.startsWith('/app/')) history.replaceState(null, '', '/app/');
 
+void takeWaitingRelease().then(start);
+
 // This entry is small, and asks at once for all that the address will need. Left to the screens,
 // each of these would wait for the one before it. They ask again, and show why if that fails too.
-void takeWaitingRelease().then(() => import('./mount'));
+function start(): void {
+  void import('./mount');
 
-const { locale, prefersList } = usePreferences.getState();
-void loadText(locale);
-void queryClient.prefetchQuery(meQuery);
-void queryClient.prefetchQuery(palacesQuery);
+  const { locale, prefersList } = usePreferences.getState();
+  void loadText(locale);
+  void queryClient.prefetchQuery(meQuery);
+  void queryClient.prefetchQuery(palacesQuery);
 
-const walk = /^\/app\/(?:rooms\/([\w-]+)|palaces\/([\w-]+)\/hall)\/?$/.exec(location.pathname);
-const opensScene = !!walk && !prefersList;
-if (opensScene) void fetchScene(walk[1] ?? walk[2]);
-if (walk?.[1]) void fetchRoom(walk[1]);
-void keepAppOnDevice(opensScene);
+  const walk = /^\/app\/(?:rooms\/([\w-]+)|palaces\/([\w-]+)\/hall)\/?$/.exec(location.pathname);
+  const opensScene = !!walk && !prefersList;
+  if (opensScene) void fetchScene(walk[1] ?? walk[2]);
+  if (walk?.[1]) void fetchRoom(walk[1]);
+  void keepAppOnDevice(opensScene);
+}
 
 async function fetchScene(spaceId: string): Promise<void> {
   const [scene, palaces] = await Promise.all([

@@ -1,4 +1,5 @@
 const TAB_LOCK = 'open-tab';
+const FALL_QUIET_MS = 500;
 const TAKE_OVER_WAIT_MS = 3000;
 /** Surface patterns and reflections follow the first picture of a room. */
 const AFTER_SHOWN_MS = 1000;
@@ -22,6 +23,10 @@ export async function takeWaitingRelease(): Promise<void> {
   const { held = [], pending = [] } = await navigator.locks.query();
   if ([...held, ...pending].filter(({ name }) => name === TAB_LOCK).length > 1) return;
 
+  // Chrome puts off the change while the old worker is still answering requests.
+  if (document.readyState !== 'complete')
+    await new Promise(loaded => addEventListener('load', loaded));
+  await pause(FALL_QUIET_MS);
   const handleTakeOver = (): void => location.reload();
   workers.addEventListener('controllerchange', handleTakeOver);
   waiting.postMessage({ type: 'SKIP_WAITING' });

@@ -1,9 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import pLimit from 'p-limit';
 import BlobUtil from 'react-native-blob-util';
 
 import { urlOfBlob } from './blob-url';
 import type { CacheStore } from './cache-types';
+import { takeTurn } from './tabs';
 
 const { fs } = BlobUtil;
 const OWNER_KEY = 'owner';
@@ -17,7 +17,7 @@ const FOLDER = `${fs.dirs.CacheDir}/pictures`;
 const fileOf = (key: string): string => `${FOLDER}/${encodeURIComponent(key)}`;
 
 /** There are no transactions here, so changes take turns. */
-const inTurn = pLimit(1);
+const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> => takeTurn('cache', work);
 
 async function erase(path: string): Promise<void> {
   if (await fs.exists(path)) await fs.unlink(path);

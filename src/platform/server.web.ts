@@ -1,5 +1,6 @@
 // The session is an HttpOnly cookie of the page's own origin, so there is nothing to keep.
 import { storage } from './storage';
+import { takeTurn } from './tabs';
 
 /** Only the server can take the cookie away. Until it has, the app treats it as gone. */
 const OWED_KEY = 'sign-out-owed';
@@ -30,7 +31,7 @@ export async function abandonSession(): Promise<void> {
 /** Tells the server of a sign-out, if one is owed. Signing in waits for it, or it would end the new session. */
 export async function settleSignOut(): Promise<void> {
   if (!storage.getItem(OWED_KEY)) return;
-  await navigator.locks.request(OWED_KEY, async () => {
+  await takeTurn(OWED_KEY, async () => {
     if (!storage.getItem(OWED_KEY)) return;
     const patience = new AbortController();
     setTimeout(() => patience.abort(), SIGN_OUT_WAIT_MS);

@@ -2,7 +2,7 @@ import type { User } from '@palace/domain';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/query-core';
 
 import { keepToken } from '@/platform/server';
-import { announceUser, watchAnnouncedUser } from '@/platform/user-changes';
+import { joinTabs } from '@/platform/tabs';
 
 import { deviceCache } from '../offline/device-cache';
 import { forgetMissing, forgetRefused } from '../offline/forgetting';
@@ -58,13 +58,20 @@ function showUser(user: User | null): void {
     queryClient.removeQueries({ predicate: query => query.queryKey[0] !== ME_KEY[0] });
 }
 
+/** They share this tab's cookie and cache, so each says when another user has come. */
+const otherTabs = joinTabs<string | null>('user', userId => {
+  if (userId === signedInId()) return;
+  showUser(null);
+  if (userId) void queryClient.refetchQueries({ queryKey: ME_KEY });
+});
+
 /** All that is cached belongs to one user, and goes when another, or nobody, takes their place. */
 export async function adoptUser(user: User | null): Promise<void> {
   const userId = user?.id ?? null;
   if (userId === signedInId()) return showUser(user);
   const handedOver = deviceCache.handTo(userId);
   showUser(user);
-  announceUser(userId);
+  otherTabs.tell(userId);
   await handedOver;
 }
 
@@ -76,9 +83,3 @@ export function updateUser(user: User): void {
 export async function endSession(): Promise<void> {
   await Promise.all([adoptUser(null), keepToken(null)]);
 }
-
-watchAnnouncedUser(userId => {
-  if (userId === signedInId()) return;
-  showUser(null);
-  if (userId) void queryClient.refetchQueries({ queryKey: ME_KEY });
-});

@@ -1,0 +1,24 @@
+import { createHash } from 'node:crypto';
+
+import {
+  palaceSchema,
+  personSchema,
+  relationSchema,
+  searchResultSchema,
+  userSchema,
+} from '@palace/domain';
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+
+import { CACHE_SHAPE } from './shape';
+
+// A search result holds whole memories.
+const KEPT = [userSchema, palaceSchema, searchResultSchema, personSchema, relationSchema];
+
+test('CACHE_SHAPE follows what devices keep: when this fails, give it the expected value', () => {
+  const shapes = JSON.stringify(
+    KEPT.map(schema => z.toJSONSchema(schema)),
+    (key, value) => (key === 'pattern' ? undefined : value),
+  );
+  expect(CACHE_SHAPE).toBe(createHash('sha256').update(shapes).digest('hex').slice(0, 8));
+});
