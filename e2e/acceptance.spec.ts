@@ -29,7 +29,7 @@ for (const [size, device] of PHONE_AND_DESKTOP) {
       await expect(page.getByText('Nothing hangs in this room yet.')).toBeVisible();
     });
 
-    test('check 2, as far as the orb: a photo with a story, shown as an orb, appears as one', async ({
+    test('check 2: a photo with a story, Anna tagged and the form orb appears as an orb, and on Anna’s page', async ({
       page,
       screens,
       walk,
@@ -37,12 +37,22 @@ for (const [size, device] of PHONE_AND_DESKTOP) {
       expect(await findPhoto(page)).toBeUndefined();
       await screens.press('Hang a photo');
       const story = 'Anna learned to swim that summer.';
-      await screens.hang({ photo: await markedPhoto(WIDE), title: 'Anna', story, form: 'Orb' });
+      await screens.hang({
+        photo: await markedPhoto(WIDE),
+        title: 'The lake',
+        story,
+        person: 'Anna',
+        form: 'Orb',
+      });
 
-      await expect(walk.caption).toHaveAccessibleName('Anna, Open');
+      await expect(walk.caption).toHaveAccessibleName('The lake, Open');
       await walk.rest();
       await screens.pressAt(await expectPhoto(page, 'orb'));
       await expect(page.getByText(story)).toBeVisible();
+
+      await screens.press('All memories of Anna');
+      await expect(screens.heading('Anna')).toBeVisible();
+      await expect(screens.button(/^The lake, /)).toBeVisible();
     });
 
     test('check 3: a memory with "hang in the corridor" on shows there as a painting', async ({

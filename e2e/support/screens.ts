@@ -11,6 +11,8 @@ interface Draft {
   title: string;
   story?: string;
   date?: string;
+  /** A name to add on the spot. */
+  person?: string;
   form?: string;
   inCorridor?: boolean;
 }
@@ -95,12 +97,19 @@ export class Screens {
     await expect(this.page.getByText(/waiting to upload|^Uploading: /i)).toHaveCount(0);
   }
 
+  async addName(name: string) {
+    await this.press('Add a person');
+    await this.field('Name').fill(name);
+    await this.press(`Add “${name}”, Someone new`);
+  }
+
   /** Fills in Add Memory, saves it, and waits until it is uploaded. */
-  async hang({ photo, title, story = '', date = '', form, inCorridor }: Draft) {
+  async hang({ photo, title, story = '', date = '', person, form, inCorridor }: Draft) {
     await this.chooseFile(photo);
     await this.field('Title').fill(title);
     await this.field('Story').fill(story);
     await this.field('Date').fill(date);
+    if (person) await this.addName(person);
     if (form) await this.press(this.find('radio', form));
     if (inCorridor) await this.press(this.find('switch', 'Hang in the corridor'));
     await this.press('Save');
