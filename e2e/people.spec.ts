@@ -47,7 +47,7 @@ test('a family is entered, and its tree is dragged, zoomed and opened', async ({
   await page.mouse.move(opening.x + 80, opening.y - 40, { steps: 5 });
   await page.mouse.up();
   await expect.poll(async () => (await anna.boundingBox()).y).toBeLessThan(opening.y - 50);
-  await screens.press('Zoom out');
+  await screens.press('Smaller');
   await expect.poll(async () => (await anna.boundingBox()).width).toBeLessThan(opening.width);
   await screens.press('Els');
   await expect(screens.button('Joost, Parent')).toBeVisible();

@@ -9,13 +9,12 @@ import { View } from 'react-native';
 import { useIsWide } from '@/hooks/use-layout';
 
 import { Button } from '../ui/button';
-import { Choice } from '../ui/choice';
 import { Dialog } from '../ui/dialog';
 import { Row, RowGroup } from '../ui/rows';
-import { Heading, Text } from '../ui/text';
+import { Heading } from '../ui/text';
+import { ViewSwitch } from './ViewSwitch';
 
-const VIEWS = ['asTree', 'asList'] as const;
-export type PeopleView = (typeof VIEWS)[number];
+export type PeopleView = 'tree' | 'list';
 
 interface PalaceProps {
   palaces: Palace[];
@@ -68,37 +67,29 @@ export function PeopleHeader({ view, onView, onAdd, ...choice }: Props): ReactEl
   const { t } = useTranslation();
   const isWide = useIsWide();
   return (
-    <View className="w-full max-w-reading gap-2 self-center px-5 pb-3 pt-4">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+    <View
+      className={clsx(
+        'w-full max-w-reading gap-2 self-center px-5 pb-3 pt-4',
+        isWide && 'flex-row items-center gap-4',
+      )}
+    >
+      <View
+        className={clsx(
+          'flex-row flex-wrap items-center gap-x-3',
+          isWide ? 'flex-1' : 'justify-between',
+        )}
+      >
         <Heading level={1}>{t('tabs.People')}</Heading>
         <PalaceChoice {...choice} />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <View
-          role="radiogroup"
-          aria-label={t('tree.title')}
-          className={clsx('flex-row gap-1', isWide && 'grow')}
-        >
-          {VIEWS.map(each => (
-            <Choice
-              key={each}
-              label={t(`tree.${each}`)}
-              chosen={each === view}
-              onChoose={() => onView(each)}
-              className={clsx('min-h-14 justify-center', isWide ? 'px-6' : 'px-3')}
-            >
-              <Text size="label" bold={each === view}>
-                {t(`tree.${each}`)}
-              </Text>
-            </Choice>
-          ))}
-        </View>
-        <Button
-          icon={UserPlus}
-          label={t('people.add')}
-          onPress={onAdd}
-          className={isWide ? undefined : 'grow'}
+        <ViewSwitch
+          label={t('tree.title')}
+          views={{ tree: t('tree.asTree'), list: t('tree.asList') }}
+          chosen={view}
+          onChoose={onView}
         />
+        <Button icon={UserPlus} label={t('people.add')} onPress={onAdd} className="grow" />
       </View>
     </View>
   );

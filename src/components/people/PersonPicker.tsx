@@ -20,6 +20,7 @@ import { bearsName, findPeople } from '@/lib/people/finding';
 import { Dialog } from '../ui/dialog';
 import { Field } from '../ui/field';
 import { Row } from '../ui/rows';
+import { PersonRow } from './PersonRow';
 
 interface Props {
   title: string;
@@ -75,16 +76,15 @@ export function PersonPicker(props: Props): ReactElement {
         />
         {status}
       </View>
-      <View className="h-96 shrink">
+      <View className="h-[26rem] shrink">
         <FlatList
           data={found}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="px-2 pb-3"
+          contentContainerClassName="px-3 pb-3"
           renderItem={({ item }) => (
-            <Row
-              label={item.name}
-              detail={isChosen(item) ? t('people.alreadyChosen') : yearsOf(item)}
-              current={isChosen(item)}
+            <PersonRow
+              person={item}
+              details={[isChosen(item) ? t('people.alreadyChosen') : yearsOf(item)]}
               onPress={() => handlePick(item)}
             />
           )}

@@ -1,4 +1,4 @@
-import type { Person } from '@palace/domain';
+import type { NamedPerson, Person } from '@palace/domain';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { Portrait } from './Portrait';
 const PORTRAIT_PX = 56;
 
 interface Props {
-  person: Person;
+  person: NamedPerson & Partial<Person>;
   details: string[];
   onPress: () => void;
 }

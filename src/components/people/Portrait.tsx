@@ -9,7 +9,7 @@ import { portraitQuery } from '@/lib/people/portraits';
 import { Icon } from '../ui/icon';
 
 interface Props {
-  person?: Pick<Person, 'id' | 'portraitPath'>;
+  person?: Partial<Person>;
   /** Of a photo that is not saved yet, shown in its place. */
   uri?: string;
   size: number;

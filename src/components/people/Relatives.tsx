@@ -16,7 +16,6 @@ import { Button } from '../ui/button';
 import { Confirm } from '../ui/confirm';
 import { ProblemNotice } from '../ui/notice';
 import { RowGroup } from '../ui/rows';
-import { Heading } from '../ui/text';
 import { PersonRow } from './PersonRow';
 import { RelationDialog } from './RelationDialog';
 
@@ -39,7 +38,6 @@ export function Relatives({ person, people }: { person: Person; people: Person[]
 
   return (
     <View className="gap-3">
-      <Heading level={2}>{t('relation.title')}</Heading>
       {!relations && <ProblemNotice error={error} />}
       {relatives.length > 0 && (
         <RowGroup>

@@ -14,7 +14,7 @@ import { textScale } from '@/platform/device';
 import { wheelAndKeyProps } from '@/platform/zoom-input';
 
 import { Glass, GlassButton } from '../ui/glass';
-import { Heading } from '../ui/text';
+import { Heading, Text } from '../ui/text';
 import { usePalette } from '../ui/tinted';
 import { placed, TreeCardView } from './TreeCardView';
 
@@ -118,6 +118,15 @@ export function TreeCanvas({ people, relations, frame, onOpen }: Props): ReactEl
             ))}
         </View>
       </View>
+      {!chosen && fit < 1 && !button.iconOnly && (
+        <Glass
+          solid
+          pointerEvents="none"
+          className="absolute bottom-2 left-2 max-w-[46%] px-3 py-2"
+        >
+          <Text size="label">{t('tree.dragHint')}</Text>
+        </Glass>
+      )}
       <Glass solid className="absolute bottom-2 right-2 flex-row p-0.5">
         <GlassButton
           {...button}

@@ -8,9 +8,7 @@ import { unreachable } from '../api/problem';
 import { request } from '../api/request';
 
 /** Released like any other picture. */
-export function portraitQuery(
-  person?: Pick<Person, 'id' | 'portraitPath'>,
-): QueryObserverOptions<string> {
+export function portraitQuery(person?: Partial<Person>): QueryObserverOptions<string> {
   const path = person?.portraitPath ?? '';
   const picture = pictureQuery(person?.id ?? '', 'wall');
   return {

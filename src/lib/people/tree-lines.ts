@@ -74,7 +74,9 @@ export function drawLines({ unions, siblings }: Kin, { centres, passes }: Places
     }
     for (const child of children) {
       const stops = [...(passes.get(child) ?? []), centreOf(child)];
-      ends.push(stops[0]);
+      // A card is wide enough to be met off its middle, which spares the line a kink.
+      const isBelow = stops.length === 1 && Math.abs(stops[0].x - ends[0].x) < 2 * BESIDE_PX;
+      ends.push(isBelow ? { ...stops[0], x: ends[0].x } : stops[0]);
       stops
         .slice(1)
         .forEach((stop, index) =>

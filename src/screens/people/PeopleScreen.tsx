@@ -36,7 +36,7 @@ export function PeopleScreen(): ReactElement {
   const [{ data: allPalaces }, { data: everyone }, { data: relations }] = queries;
   const [palaceId, setPalaceId] = useState<string>();
   // Large text on a phone leaves the tree almost no room.
-  const [view, setView] = useState<PeopleView>(useIsCramped() ? 'asList' : 'asTree');
+  const [view, setView] = useState<PeopleView>(useIsCramped() ? 'list' : 'tree');
   const [isAdding, setIsAdding] = useState(false);
   const palaces = allPalaces?.filter(({ ownerId }) => ownerId === user.id) ?? [];
   const palace = palaces.find(({ id }) => id === palaceId) ?? palaces.at(0);
@@ -69,7 +69,7 @@ export function PeopleScreen(): ReactElement {
   const handleAdd = (): void => setIsAdding(true);
   const header = <PeopleHeader {...choice} view={view} onView={setView} onAdd={handleAdd} />;
   const content =
-    view === 'asList' ? (
+    view === 'list' ? (
       <PeopleList key={palace.id} people={people} header={header} onOpen={handleOpen} />
     ) : (
       <>

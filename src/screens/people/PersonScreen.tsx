@@ -1,5 +1,7 @@
+import type { FoundMemory } from '@palace/domain';
 import { StackActions } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +10,7 @@ import { ListPage } from '@/components/arranging/ListPage';
 import { PersonActions } from '@/components/people/PersonActions';
 import { Portrait } from '@/components/people/Portrait';
 import { Relatives } from '@/components/people/Relatives';
+import { ViewSwitch } from '@/components/people/ViewSwitch';
 import { Button } from '@/components/ui/button';
 import { Notice, useProblemText } from '@/components/ui/notice';
 import { Unloaded } from '@/components/ui/states';
@@ -22,12 +25,36 @@ import type { ScreenProps } from '@/navigation/routes';
 const PORTRAIT_PX = 120;
 const GONE = new ApiProblem('not_found');
 
+interface StatusProps {
+  query: UseQueryResult<FoundMemory[]>;
+  name: string;
+}
+
+/** Why no memories are listed. */
+function MemoriesStatus({
+  query: { data, error, refetch },
+  name,
+}: StatusProps): ReactElement | null {
+  const { t } = useTranslation();
+  const describe = useProblemText();
+  if (data?.length) return null;
+  if (data || !error)
+    return (
+      <Text tone="subtle">{data ? t('person.noMemories', { name }) : t('common.loading')}</Text>
+    );
+  return (
+    <Notice alarming text={describe(error)}>
+      <Button kind="soft" label={t('common.retry')} onPress={refetch} />
+    </Notice>
+  );
+}
+
 export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): ReactElement {
   const { t } = useTranslation();
   const { personId } = route.params;
   const user = useUser();
-  const describe = useProblemText();
   const yearsOf = useYearsText();
+  const [chosen, setChosen] = useState<'memories' | 'family'>();
   const everyone = useFreshQuery(peopleQuery);
   const memories = useFreshQuery(personMemoriesQuery(personId));
   const person = everyone.data?.find(({ id }) => id === personId);
@@ -41,11 +68,13 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
   }
   const people = everyone.data.filter(({ palaceId }) => palaceId === person.palaceId);
   const years = yearsOf(person);
+  const view = chosen ?? (isOwner && !person.memoryCount ? 'family' : 'memories');
+  const views = { memories: t('person.memories'), family: t('relation.title') };
   return (
     <ListPage
       title={person.name}
       onBack={navigation.goBack}
-      items={memories.data ?? []}
+      items={(view === 'memories' && memories.data) || []}
       renderItem={memory => (
         <FoundCard
           memory={memory}
@@ -53,7 +82,8 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
         />
       )}
       ending={
-        isOwner && (
+        isOwner &&
+        view === 'memories' && (
           <View className="gap-1">
             <Heading level={2}>{t('person.interviews')}</Heading>
             <Text tone="subtle">{t('person.noInterviews')}</Text>
@@ -77,20 +107,15 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
             </View>
           </View>
           <PersonActions person={person} people={people} onDeleted={navigation.goBack} />
-          <Relatives person={person} people={people} />
+          <View className="border-t border-border pt-4">
+            <ViewSwitch label={person.name} views={views} chosen={view} onChoose={setChosen} />
+          </View>
         </>
       )}
-      <Heading level={2} className="pt-2">
-        {t('person.memories')}
-      </Heading>
-      {memories.isPending && <Text tone="subtle">{t('common.loading')}</Text>}
-      {memories.data?.length === 0 && (
-        <Text tone="subtle">{t('person.noMemories', { name: person.name })}</Text>
-      )}
-      {!memories.data && memories.error && (
-        <Notice alarming text={describe(memories.error)}>
-          <Button kind="soft" label={t('common.retry')} onPress={memories.refetch} />
-        </Notice>
+      {view === 'family' ? (
+        <Relatives person={person} people={people} />
+      ) : (
+        <MemoriesStatus query={memories} name={person.name} />
       )}
     </ListPage>
   );

@@ -28,6 +28,7 @@ export const people: typeof english = {
     title: 'Stammbaum',
     asTree: 'Baum',
     asList: 'Liste',
+    dragHint: 'Ziehen zeigt mehr',
     friends: 'Freunde',
     friendOf: 'Befreundet mit {{names}}',
     unlinked: 'Noch nicht verbunden',

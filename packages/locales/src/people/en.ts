@@ -25,6 +25,7 @@ export const people = {
     title: 'Family tree',
     asTree: 'Tree',
     asList: 'List',
+    dragHint: 'Drag to see more',
     friends: 'Friends',
     friendOf: 'Friend of {{names}}',
     unlinked: 'Not linked yet',

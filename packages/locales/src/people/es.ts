@@ -27,6 +27,7 @@ export const people: typeof english = {
     title: 'Árbol familiar',
     asTree: 'Árbol',
     asList: 'Lista',
+    dragHint: 'Arrastre para ver más',
     friends: 'Amigos',
     friendOf: 'Amistad de {{names}}',
     unlinked: 'Aún sin enlazar',

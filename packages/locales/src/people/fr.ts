@@ -27,6 +27,7 @@ export const people: typeof english = {
     title: 'Arbre généalogique',
     asTree: 'Arbre',
     asList: 'Liste',
+    dragHint: 'Glissez pour voir plus',
     friends: 'Amis',
     friendOf: 'Ami(e) de {{names}}',
     unlinked: 'Pas encore reliés',

@@ -27,6 +27,7 @@ export const people: typeof english = {
     title: 'Stamboom',
     asTree: 'Boom',
     asList: 'Lijst',
+    dragHint: 'Sleep voor meer',
     friends: 'Vrienden',
     friendOf: 'Bevriend met {{names}}',
     unlinked: 'Nog niet verbonden',
