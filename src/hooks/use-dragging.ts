@@ -23,7 +23,9 @@ export function useDragging(onMove: (move: Move) => void): Dragging {
   const handleFingers = (event: GestureResponderEvent): void => {
     fingers.current = fingersOf(event);
   };
-  const handleEnd = (): void => void setTimeout(() => (isDragging.current = false));
+  const handleEnd = (): void => {
+    setTimeout(() => (isDragging.current = false));
+  };
   return {
     isDragging: useCallback(() => isDragging.current, []),
     props: {

@@ -44,6 +44,7 @@ export function PersonPicker(props: Props): ReactElement {
   });
   const typed = useWatch({ control, name: 'name' });
   const isChosen = ({ id }: NamedPerson): boolean => chosenIds.includes(id);
+  const hasOthers = !people.every(isChosen);
   const found = findPeople(people, typed).filter(each => typed.trim() || !isChosen(each));
   const namesakes = found.filter(each => bearsName(each, typed));
   const newName = namesakes.length ? undefined : personNameField.safeParse(typed).data;
@@ -65,9 +66,9 @@ export function PersonPicker(props: Props): ReactElement {
           control={control}
           name="name"
           label={t('people.name')}
-          hint={typed ? undefined : t(found.length ? 'people.pickHint' : 'people.firstHint')}
+          hint={t(hasOthers ? 'people.pickHint' : 'people.firstHint')}
           maxChars={NAME_MAX_CHARS}
-          autoFocus={!found.length}
+          autoFocus={!hasOthers}
           autoCapitalize="words"
           autoCorrect={false}
           autoComplete="off"
