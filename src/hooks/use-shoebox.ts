@@ -1,9 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useReducer } from 'react';
 
-import { type Batch, batchOf } from '@/lib/queue/store';
+import { type Batch, batchOf, queueStore } from '@/lib/queue/store';
 import { settleShoebox, type ShoeboxRecord } from '@/lib/shoebox/records';
 
-import { useQueue } from './use-queue';
+/** The queue changes a dozen times for each file. Drawing each change would slow the hanging. */
+const REDRAW_EVERY_MS = 500;
 
 export interface ShoeboxState extends Batch {
   isHandingOver: boolean;
@@ -14,7 +15,22 @@ export interface ShoeboxState extends Batch {
 }
 
 export function useShoebox({ id, handingOver }: ShoeboxRecord): ShoeboxState {
-  const queue = useQueue(state => state);
+  const [, redraw] = useReducer(draws => draws + 1, 0);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unwatch = queueStore.subscribe(() => {
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        redraw();
+      }, REDRAW_EVERY_MS);
+    });
+    redraw();
+    return () => {
+      unwatch();
+      clearTimeout(timer);
+    };
+  }, []);
+  const queue = queueStore.getState();
   const batch = useMemo(() => batchOf(queue, id), [queue, id]);
   const isHandingOver = handingOver.length > 0;
   useEffect(() => {

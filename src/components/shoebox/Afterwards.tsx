@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { useIsCramped, useIsWide } from '@/hooks/use-layout';
 import type { ShoeboxState } from '@/hooks/use-shoebox';
 import { palacesQuery, roomMemoriesQuery } from '@/lib/api/queries';
-import { findSite } from '@/lib/palace/sites';
+import { roomsOf } from '@/lib/palace/sites';
 import { removeUnusedRooms } from '@/lib/shoebox/hanging';
 import { inLots } from '@/lib/shoebox/lots';
 import type { ShoeboxRecord } from '@/lib/shoebox/records';
@@ -36,9 +36,10 @@ interface Line {
 function useLines(hung: ShoeboxState['hung'], columns: number): { lines: Line[]; error: unknown } {
   const { data: palaces = [] } = useQuery(palacesQuery);
   const ids = new Set(hung.map(({ id }) => id));
-  const rooms = [...new Set(hung.map(({ roomId }) => roomId))].flatMap(
-    roomId => findSite(palaces, roomId)?.room ?? [],
-  );
+  const roomIds = new Set(hung.map(({ roomId }) => roomId));
+  const rooms = palaces
+    .flatMap(({ wings }) => wings.flatMap(roomsOf))
+    .filter(({ id }) => roomIds.has(id));
   const lists = useQueries({ queries: rooms.map(({ id }) => roomMemoriesQuery(id)) });
   const lines = rooms.flatMap((room, index): Line[] => {
     const memories = lists[index].data?.filter(({ id }) => ids.has(id)) ?? [];

@@ -15,6 +15,7 @@ import type { Placing } from './plan';
 import {
   asStopped,
   forgetShoebox,
+  type Handed,
   inTurn,
   keepShoebox,
   keyOf,
@@ -24,6 +25,8 @@ import {
 } from './records';
 import { nameOf, skip, type Skipped, type SkipReason } from './types';
 
+/** Copying must run well ahead of sending, since only what is copied outlasts a closed page. */
+const AT_ONCE = 12;
 const WAIT_FOR_SPACE_MS = 2000;
 
 const batchNow = (id: string): Batch => batchOf(queueStore.getState(), id);
@@ -43,7 +46,7 @@ async function handOver(
   isStopped: () => Promise<boolean>,
 ): Promise<SkipReason | undefined> {
   for (;;) {
-    const ahead = batchNow(id).waiting.length;
+    const hungBefore = batchNow(id).hung.length;
     try {
       await queueMemories([{ ...memory, batchId: id }]);
       return undefined;
@@ -51,10 +54,13 @@ async function handOver(
       if (codeOf(error) !== 'device_full') throw error;
     }
     if (!(await readerOf(memory.file)({ start: 0, end: 1 }).catch(() => null))) return 'unreadable';
-    if (!ahead) return 'device_full';
-    while (batchNow(id).waiting.length >= ahead)
+    for (let isFreed = false; !isFreed; ) {
       await new Promise<void>(resolve => setTimeout(resolve, WAIT_FOR_SPACE_MS));
-    if (await isStopped()) return 'stopped';
+      if (await isStopped()) return 'stopped';
+      const { hung, waiting } = batchNow(id);
+      isFreed = hung.length > hungBefore;
+      if (!isFreed && !waiting.length) return 'device_full';
+    }
   }
 }
 
@@ -68,15 +74,20 @@ async function handAllOver(record: ShoeboxRecord, memories: NewMemory[]): Promis
   ] as const;
   const isStopped = async (): Promise<boolean> => !!(await readRecord(stopKey)) || journal.isClosed;
   const skipped = [...record.skipped];
-  for (const [index, memory] of memories.entries()) {
-    if (await isStopped()) return;
-    const reason = await handOver(id, memory, isStopped);
-    if (reason) {
-      if (journal.isClosed) return;
-      skipped.unshift(skip(memory.file, reason));
-      await keepShoebox({ ...record, skipped });
-    }
-    await writeRecord(countKey, { count: index + 1 });
+  for (let count = 0; count < memories.length && !(await isStopped()); count += AT_ONCE) {
+    const handed: Handed = { count, beyond: [] };
+    await Promise.all(
+      memories.slice(count, count + AT_ONCE).map(async (memory, place) => {
+        const reason = await handOver(id, memory, isStopped);
+        if (journal.isClosed) return;
+        if (reason) {
+          skipped.unshift(skip(memory.file, reason));
+          await keepShoebox({ ...record, skipped });
+        }
+        handed.beyond.push(place);
+        await writeRecord(countKey, handed);
+      }),
+    );
   }
 }
 

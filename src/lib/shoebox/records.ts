@@ -20,6 +20,12 @@ export interface ShoeboxRecord {
   skipped: Skipped[];
 }
 
+/** The queue has been given the first `count` files, and those at these places in the rest. */
+export interface Handed {
+  count: number;
+  beyond: number[];
+}
+
 /** `count` and `stop` are apart from the `record`, which is too long to rewrite for every file. */
 const PARTS = ['record', 'count', 'stop'] as const;
 
@@ -64,8 +70,11 @@ export const asStopped = (names: string[]): Skipped[] =>
 export const settleShoebox = (id: string): Promise<void> =>
   reviseShoebox(id, async ({ handingOver, skipped }) => {
     if (!handingOver.length) return undefined;
-    const { count = 0 } = (await readRecord<{ count: number }>(keyOf('count', id))) ?? {};
-    return { handingOver: [], skipped: [...asStopped(handingOver.slice(count)), ...skipped] };
+    const { count = 0, beyond = [] } = (await readRecord<Handed>(keyOf('count', id))) ?? {};
+    const missed = handingOver
+      .slice(count)
+      .filter((_, place) => !beyond.some(each => each === place));
+    return { handingOver: [], skipped: [...asStopped(missed), ...skipped] };
   });
 
 export async function forgetShoebox(id: string): Promise<void> {
