@@ -30,7 +30,9 @@ export function useSurvey(files: PickedFile[], palaceId: string): Surveying {
   useEffect(() => {
     let isWanted = true;
     let shownAt = 0;
-    const show = (news: Surveying): void => void (isWanted && setState({ ...news, of: files }));
+    function show(news: Surveying): void {
+      if (isWanted) setState({ ...news, of: files });
+    }
     function handleStep(step: SurveyStep): void {
       if (!isWanted) throw new Error('These files are no longer wanted');
       if (Date.now() - shownAt < SHOW_STEP_EVERY_MS) return;

@@ -3,8 +3,7 @@ import { SHOEBOX_MAX_FILES } from '@palace/domain';
 import { pickedFileOf } from './browser-file.web';
 import type { DropWatcher, PickedFile } from './files';
 
-/** Past the limit with room for sidecars, so that a whole disk is refused without being listed. */
-const MOST_ENTRIES = SHOEBOX_MAX_FILES * 4;
+type Ignores = DropWatcher['ignores'];
 
 const holdsFiles = ({ dataTransfer }: DragEvent): boolean =>
   !!dataTransfer?.types.includes('Files');
@@ -25,9 +24,14 @@ async function* entriesIn(folder: FileSystemDirectoryEntry): AsyncGenerator<File
   for (let some = await next(); some.length; some = await next()) yield* some;
 }
 
-async function gather(entry: FileSystemEntry, files: PickedFile[]): Promise<void> {
+async function gather(
+  entry: FileSystemEntry,
+  files: PickedFile[],
+  ignores: Ignores,
+): Promise<void> {
   const { name, fullPath } = entry;
   const path = fullPath.slice(1);
+  if (ignores(path)) return;
   try {
     if (entry.isFile) {
       const blob = await new Promise<File>((entry as FileSystemFileEntry).file.bind(entry));
@@ -35,8 +39,9 @@ async function gather(entry: FileSystemEntry, files: PickedFile[]): Promise<void
       return;
     }
     for await (const inner of entriesIn(entry as FileSystemDirectoryEntry)) {
-      if (files.length > MOST_ENTRIES) return;
-      await gather(inner, files);
+      // One too many is enough to refuse a whole disk, without listing it.
+      if (files.length > SHOEBOX_MAX_FILES) return;
+      await gather(inner, files, ignores);
     }
   } catch {
     // It stays in the list with nothing to read, to be reported by name.
@@ -44,19 +49,19 @@ async function gather(entry: FileSystemEntry, files: PickedFile[]): Promise<void
   }
 }
 
-async function filesIn({ items }: DataTransfer): Promise<PickedFile[]> {
+async function filesIn({ items }: DataTransfer, ignores: Ignores): Promise<PickedFile[]> {
   // The items are gone once the event is over, so all are taken before anything is awaited.
   const given = Array.from(items, item => [item.webkitGetAsEntry(), item.getAsFile()] as const);
   const files: PickedFile[] = [];
   for (const [entry, blob] of given) {
-    if (entry?.isDirectory) await gather(entry, files);
-    else if (blob) files.push(pickedFileOf(blob));
+    if (entry?.isDirectory) await gather(entry, files, ignores);
+    else if (blob && !ignores(blob.name)) files.push(pickedFileOf(blob));
   }
   return files;
 }
 
 /** Reports files and folders that are dragged over the page, dropped or pasted, until the result is called. */
-export function watchDrops({ onHover, onFiles }: DropWatcher): () => void {
+export function watchDrops({ ignores, onHover, onFiles }: DropWatcher): () => void {
   const watching = new AbortController();
   const options = { signal: watching.signal, capture: true };
   let entered: EventTarget | null = null;
@@ -69,7 +74,8 @@ export function watchDrops({ onHover, onFiles }: DropWatcher): () => void {
 
   function handleDrop(event: DragEvent): void {
     onHover(false);
-    if (holdsFiles(event) && !isOwnPicture) void filesIn(event.dataTransfer!).then(onFiles);
+    if (holdsFiles(event) && !isOwnPicture)
+      void filesIn(event.dataTransfer!, ignores).then(onFiles);
     isOwnPicture = false;
   }
 
@@ -78,7 +84,7 @@ export function watchDrops({ onHover, onFiles }: DropWatcher): () => void {
     // A word processor copies a picture of the text along with it.
     if (!pasted?.files.length || (isField(target) && pasted.types.includes('text/plain'))) return;
     event.preventDefault();
-    void filesIn(pasted).then(onFiles);
+    void filesIn(pasted, ignores).then(onFiles);
   }
 
   window.addEventListener('dragstart', () => (isOwnPicture = true), options);

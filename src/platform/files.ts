@@ -25,6 +25,8 @@ export interface PickRequest {
 }
 
 export interface DropWatcher {
+  /** Such a file or folder is passed over, and does not count towards the limit. */
+  ignores: (path: string) => boolean;
   onHover: (isOver: boolean) => void;
   onFiles: (files: PickedFile[]) => void;
 }

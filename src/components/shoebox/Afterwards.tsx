@@ -82,7 +82,9 @@ export function Afterwards({
     },
   });
 
-  useEffect(() => void removeUnusedRooms(record.id), [record.id, held.length]);
+  useEffect(() => {
+    void removeUnusedRooms(record.id);
+  }, [record.id, held.length]);
 
   const areChosen = (memories: Memory[]): boolean => memories.every(({ id }) => chosenIds.has(id));
 

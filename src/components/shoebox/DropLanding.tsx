@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useSite } from '@/hooks/use-site';
 import { palacesQuery } from '@/lib/api/queries';
 import { roomsToHangIn } from '@/lib/palace/sites';
-import { withoutLitter } from '@/lib/shoebox/litter';
 import type { PickedFile } from '@/platform/files';
 import { useArrivals } from '@/stores/shoebox';
 
@@ -17,7 +16,7 @@ import { Row, RowGroup } from '../ui/rows';
 import { Text } from '../ui/text';
 
 interface Props {
-  dropped: PickedFile[];
+  files: PickedFile[];
   state: NavigationState;
   onDone: () => void;
 }
@@ -26,7 +25,7 @@ const hasRoomToHangIn = ({ wings }: Palace): boolean =>
   wings.some(wing => roomsToHangIn(wing).length);
 
 /** Sends dropped files to the room that is on screen, and asks for one where there is none. */
-export function DropLanding({ dropped, state, onDone }: Props): ReactElement | null {
+export function DropLanding({ files, state, onDone }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name: screen, params } = state.routes[state.index];
@@ -34,7 +33,6 @@ export function DropLanding({ dropped, state, onDone }: Props): ReactElement | n
   const { site } = useSite(roomId ?? palaceId);
   const { data: palaces } = useQuery(palacesQuery);
   const [chosenId, setChosenId] = useState(site?.palace.id);
-  const files = withoutLitter(dropped);
 
   function send(toRoomId: string): void {
     const isPlanning = screen === 'Shoebox' && !batchId;
@@ -49,7 +47,9 @@ export function DropLanding({ dropped, state, onDone }: Props): ReactElement | n
   const room = site?.room && mayHang(site.room.role) ? site.room : undefined;
   const isPlain = files.length > 0 && !!room && (!room.isCorridor || screen !== 'Room');
   const sendHere = useEffectEvent(() => isPlain && send(room.id));
-  useEffect(() => void sendHere(), [isPlain, dropped]);
+  useEffect(() => {
+    sendHere();
+  }, [isPlain, files]);
   if (isPlain || !palaces) return null;
 
   const open = palaces.filter(hasRoomToHangIn);

@@ -1,6 +1,7 @@
 import type { NavigationState } from '@react-navigation/native';
 import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
 
+import { isLitter } from '@/lib/shoebox/litter';
 import { watchDrops } from '@/platform/drops';
 import type { PickedFile } from '@/platform/files';
 
@@ -11,11 +12,11 @@ const DropLanding = lazy(async () => ({ default: (await import('./DropLanding'))
 export function DropZone({ state }: { state: NavigationState }): ReactElement {
   const [isOver, setIsOver] = useState(false);
   const [files, setFiles] = useState<PickedFile[]>();
-  useEffect(() => watchDrops({ onHover: setIsOver, onFiles: setFiles }), []);
+  useEffect(() => watchDrops({ ignores: isLitter, onHover: setIsOver, onFiles: setFiles }), []);
   return (
     <Suspense>
       {isOver && <DropVeil />}
-      {files && <DropLanding dropped={files} state={state} onDone={() => setFiles(undefined)} />}
+      {files && <DropLanding files={files} state={state} onDone={() => setFiles(undefined)} />}
     </Suspense>
   );
 }

@@ -4,8 +4,9 @@ const SYSTEM_NAME =
 /** What cameras, editors and exports put beside a photo. */
 const SIDECAR = /\.(xmp|aae|thm|lrv|json|xml|pp3|dop|modd|moff)$/i;
 
-/** Leaves out what nobody meant to bring, and what nobody will miss. */
+/** What nobody meant to bring, and nobody will miss. */
+export const isLitter = (path: string): boolean => SYSTEM_NAME.test(path) || SIDECAR.test(path);
+
 export const withoutLitter = <File extends { name: string; path?: string }>(
   files: File[],
-): File[] =>
-  files.filter(({ name, path = name }) => !SYSTEM_NAME.test(path) && !SIDECAR.test(name));
+): File[] => files.filter(({ name, path = name }) => !isLitter(path));
