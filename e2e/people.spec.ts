@@ -82,3 +82,19 @@ test('with no network, one person is picked and another added, and both are tagg
     { name: 'Zoë', memoryCount: 1 },
   ]);
 });
+
+test('the picker scrolls to the last of many names', async ({ page, owner, screens }) => {
+  const { palace } = await owner.createPalace();
+  const add = async name => must(await owner.post('/people', { palaceId: palace.id, name }));
+  for (let n = 10; n < 50; n++) await add(`Cousin ${n}`);
+  await page.goto(`/app/people/${(await add('Anna')).id}`);
+  await screens.press('Add family or a friend');
+  await screens.press('Friend');
+  await screens.button('Cousin 10').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(screens.button('Cousin 49')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await screens.press('Cousin 49');
+  await expect(screens.button('Cousin 49, Friend')).toBeVisible();
+});

@@ -14,6 +14,7 @@ import { FlatList, View } from 'react-native';
 import uuid from 'react-native-uuid';
 import { z } from 'zod';
 
+import { useIsCramped } from '@/hooks/use-layout';
 import { useYearsText } from '@/hooks/use-people';
 import { bearsName, findPeople } from '@/lib/people/finding';
 
@@ -36,6 +37,7 @@ interface Props {
 export function PersonPicker(props: Props): ReactElement {
   const { title, people, chosenIds, status, onPick, onClose } = props;
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const yearsOf = useYearsText();
   const { control } = useForm({
     resolver: zodResolver(z.object({ name: displayNameField })),
@@ -66,7 +68,7 @@ export function PersonPicker(props: Props): ReactElement {
           control={control}
           name="name"
           label={t('people.name')}
-          hint={t(hasOthers ? 'people.pickHint' : 'people.firstHint')}
+          hint={isCramped ? undefined : t(hasOthers ? 'people.pickHint' : 'people.firstHint')}
           maxChars={NAME_MAX_CHARS}
           autoFocus={!hasOthers}
           autoCapitalize="words"

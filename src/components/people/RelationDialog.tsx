@@ -1,9 +1,10 @@
-import type { NamedPerson, Person, Relation } from '@palace/domain';
-import { useMutation } from '@tanstack/react-query';
+import type { NamedPerson, Person } from '@palace/domain';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addRelation, savePerson } from '@/lib/people/changes';
+import { relationsQuery } from '@/lib/people/queries';
 import { type Kinship, KINSHIPS, relativesOf } from '@/lib/people/relatives';
 
 import { Button } from '../ui/button';
@@ -15,13 +16,13 @@ import { PersonPicker } from './PersonPicker';
 interface Props {
   person: Person;
   people: Person[];
-  relations: Relation[];
   onClose: () => void;
 }
 
 /** Asks what they are, then who. A partner is never taken for a child's other parent unasked. */
-export function RelationDialog({ person, people, relations, onClose }: Props): ReactElement {
+export function RelationDialog({ person, people, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const { data: relations = [] } = useQuery(relationsQuery);
   const [kind, setKind] = useState<Kinship>();
   const [child, setChild] = useState<NamedPerson>();
   const relativesWho = (are: Kinship | undefined, id = person.id): Person[] =>

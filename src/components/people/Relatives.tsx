@@ -17,13 +17,17 @@ import { Confirm } from '../ui/confirm';
 import { ProblemNotice } from '../ui/notice';
 import { RowGroup } from '../ui/rows';
 import { PersonRow } from './PersonRow';
-import { RelationDialog } from './RelationDialog';
 
-export function Relatives({ person, people }: { person: Person; people: Person[] }): ReactElement {
+interface Props {
+  person: Person;
+  people: Person[];
+  onAdd: () => void;
+}
+
+export function Relatives({ person, people, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: relations, error } = useFreshQuery(relationsQuery);
-  const [isAdding, setIsAdding] = useState(false);
   const [doomed, setDoomed] = useState<Relative>();
   const removing = useMutation({
     mutationFn: deleteRelation,
@@ -61,20 +65,7 @@ export function Relatives({ person, people }: { person: Person; people: Person[]
           ))}
         </RowGroup>
       )}
-      <Button
-        kind="soft"
-        icon={UserPlus}
-        label={t('relation.add')}
-        onPress={() => setIsAdding(true)}
-      />
-      {isAdding && (
-        <RelationDialog
-          person={person}
-          people={people}
-          relations={relations ?? []}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
+      <Button kind="soft" icon={UserPlus} label={t('relation.add')} onPress={onAdd} />
       {doomed && (
         <Confirm
           question={t('relation.removeQuestion', { name: doomed.person.name })}

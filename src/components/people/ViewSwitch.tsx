@@ -28,7 +28,7 @@ export function ViewSwitch<Name extends string>({
           onChoose={() => onChoose(name)}
           className="min-h-14 max-w-full grow items-center justify-center px-3"
         >
-          <Text size="label" bold={name === chosen}>
+          <Text size="label" bold={name === chosen} className="text-center">
             {views[name]}
           </Text>
         </Choice>

@@ -9,6 +9,7 @@ import { FoundCard } from '@/components/arranging/FoundCard';
 import { ListPage } from '@/components/arranging/ListPage';
 import { PersonActions } from '@/components/people/PersonActions';
 import { Portrait } from '@/components/people/Portrait';
+import { RelationDialog } from '@/components/people/RelationDialog';
 import { Relatives } from '@/components/people/Relatives';
 import { ViewSwitch } from '@/components/people/ViewSwitch';
 import { Button } from '@/components/ui/button';
@@ -55,6 +56,7 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
   const user = useUser();
   const yearsOf = useYearsText();
   const [chosen, setChosen] = useState<'memories' | 'family'>();
+  const [isRelating, setIsRelating] = useState(false);
   const everyone = useFreshQuery(peopleQuery);
   const memories = useFreshQuery(personMemoriesQuery(personId));
   const person = everyone.data?.find(({ id }) => id === personId);
@@ -71,52 +73,60 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
   const view = chosen ?? (isOwner && !person.memoryCount ? 'family' : 'memories');
   const views = { memories: t('person.memories'), family: t('relation.title') };
   return (
-    <ListPage
-      title={person.name}
-      onBack={navigation.goBack}
-      items={(view === 'memories' && memories.data) || []}
-      renderItem={memory => (
-        <FoundCard
-          memory={memory}
-          onPress={() => navigation.dispatch(StackActions.push('Memory', { memoryId: memory.id }))}
-        />
-      )}
-      ending={
-        isOwner &&
-        view === 'memories' && (
-          <View className="gap-1">
-            <Heading level={2}>{t('person.interviews')}</Heading>
-            <Text tone="subtle">{t('person.noInterviews')}</Text>
-          </View>
-        )
-      }
-    >
-      {isOwner && (
-        <>
-          <View className="flex-row flex-wrap items-center gap-4">
-            <Portrait person={person} size={PORTRAIT_PX} />
-            <View className="min-w-40 flex-1">
-              {!!years && (
-                <Text bold size="lead" tone="primary">
-                  {years}
-                </Text>
-              )}
-              {person.memoryCount > 0 && (
-                <Text tone="subtle">{t('count.memories', { count: person.memoryCount })}</Text>
-              )}
+    <>
+      <ListPage
+        title={person.name}
+        onBack={navigation.goBack}
+        items={(view === 'memories' && memories.data) || []}
+        renderItem={memory => (
+          <FoundCard
+            memory={memory}
+            onPress={() =>
+              navigation.dispatch(StackActions.push('Memory', { memoryId: memory.id }))
+            }
+          />
+        )}
+        ending={
+          isOwner &&
+          view === 'memories' && (
+            <View className="gap-1">
+              <Heading level={2}>{t('person.interviews')}</Heading>
+              <Text tone="subtle">{t('person.noInterviews')}</Text>
             </View>
-          </View>
-          <PersonActions person={person} people={people} onDeleted={navigation.goBack} />
-          <View className="border-t border-border pt-4">
-            <ViewSwitch label={person.name} views={views} chosen={view} onChoose={setChosen} />
-          </View>
-        </>
+          )
+        }
+      >
+        {isOwner && (
+          <>
+            <View className="flex-row flex-wrap items-center gap-4">
+              <Portrait person={person} size={PORTRAIT_PX} />
+              <View className="min-w-40 flex-1">
+                {!!years && (
+                  <Text bold size="lead" tone="primary">
+                    {years}
+                  </Text>
+                )}
+                {person.memoryCount > 0 && (
+                  <Text tone="subtle">{t('count.memories', { count: person.memoryCount })}</Text>
+                )}
+              </View>
+            </View>
+            <PersonActions person={person} people={people} onDeleted={navigation.goBack} />
+            <View className="border-t border-border pt-4">
+              <ViewSwitch label={person.name} views={views} chosen={view} onChoose={setChosen} />
+            </View>
+          </>
+        )}
+        {view === 'family' ? (
+          <Relatives person={person} people={people} onAdd={() => setIsRelating(true)} />
+        ) : (
+          <MemoriesStatus query={memories} name={person.name} />
+        )}
+      </ListPage>
+      {/* Outside the page's list: in a browser, a list within a list does not scroll. */}
+      {isRelating && (
+        <RelationDialog person={person} people={people} onClose={() => setIsRelating(false)} />
       )}
-      {view === 'family' ? (
-        <Relatives person={person} people={people} />
-      ) : (
-        <MemoriesStatus query={memories} name={person.name} />
-      )}
-    </ListPage>
+    </>
   );
 }
