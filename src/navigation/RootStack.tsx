@@ -44,6 +44,15 @@ const WaitingList = lazy(async () => ({
 const Person = lazy(async () => ({
   default: (await import('@/screens/people/PersonScreen')).PersonScreen,
 }));
+const RoomAccess = lazy(async () => ({
+  default: (await import('@/screens/sharing/RoomAccessScreen')).RoomAccessScreen,
+}));
+const Invitation = lazy(async () => ({
+  default: (await import('@/screens/sharing/InvitationScreen')).InvitationScreen,
+}));
+const Interview = lazy(async () => ({
+  default: (await import('@/screens/record/InterviewScreen')).InterviewScreen,
+}));
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -121,6 +130,9 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Shoebox" component={Shoebox} />
         <Stack.Screen name="Waiting" component={WaitingList} />
         <Stack.Screen name="Person" component={Person} />
+        <Stack.Screen name="RoomAccess" component={RoomAccess} />
+        <Stack.Screen name="Invitation" component={Invitation} />
+        <Stack.Screen name="Interview" component={Interview} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -15,6 +15,9 @@ export type StackRoutes = {
   EditMemory: { memoryId: string; nextIds?: string };
   Find: undefined;
   Bin: undefined;
+  Interview: { interviewId: string };
+  Invitation: { inviteId: string };
+  RoomAccess: { roomId: string };
   Person: { personId: string };
   Waiting: undefined;
   /** With `batchId`, it shows how a shoebox that was started is getting on. */

@@ -1,3 +1,4 @@
+export * from './access';
 export * from './account';
 export * from './arranging';
 export * from './arranging-limits';
@@ -8,6 +9,7 @@ export * from './errors';
 export * from './fields';
 export * from './file-dates';
 export * from './file-kinds';
+export * from './interviews';
 export * from './limits';
 export * from './memory';
 export * from './old-formats';

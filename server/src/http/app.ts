@@ -19,6 +19,8 @@ import { mediaRoutes } from '../media/routes';
 import { memoryRoutes } from '../memories/routes';
 import { palaceRoutes } from '../palaces/routes';
 import { peopleRoutes } from '../people/routes';
+import { invitationRoutes } from '../invitations/routes';
+import { interviewRoutes } from '../interviews/routes';
 import type { Services } from '../services';
 import type { Api } from './api';
 import { sendFailure } from './errors';
@@ -116,6 +118,8 @@ export function createApp(services: Services): Api {
     mediaRoutes(api);
     arrangingRoutes(api);
     billingRoutes(api);
+    interviewRoutes(api);
+    invitationRoutes(api);
     peopleRoutes(api);
   });
   return app;

@@ -1,5 +1,7 @@
 import { core } from './core';
 import { media } from './media';
 import { people } from './people';
+import { access } from './access';
+import { interviews } from './interviews';
 
-export const ROWS = [people, core, media];
+export const ROWS = [interviews, access, people, core, media];

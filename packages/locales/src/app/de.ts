@@ -3,6 +3,8 @@ import { people } from '../people/de';
 import { deviceProblems, queue } from '../queue/de';
 import { shoebox } from '../shoebox/de';
 import { offline } from '../offline/de';
+import { sharing } from '../sharing/de';
+import { interviews } from '../interviews/de';
 import { problems } from '../problems/de';
 import type { app as english } from './en';
 import { playing } from './playing/de';
@@ -18,6 +20,8 @@ export const app: typeof english = {
   ...shoebox,
   ...offline,
   problem: { ...problems.problem, ...deviceProblems },
+  ...sharing,
+  ...interviews,
   common: {
     product: 'Family Memory Palace',
     back: 'Zurück',

@@ -3,6 +3,8 @@ import { people } from '../people/en';
 import { deviceProblems, queue } from '../queue/en';
 import { shoebox } from '../shoebox/en';
 import { offline } from '../offline/en';
+import { sharing } from '../sharing/en';
+import { interviews } from '../interviews/en';
 import { problems } from '../problems/en';
 import { playing } from './playing/en';
 
@@ -17,6 +19,8 @@ export const app = {
   ...shoebox,
   ...offline,
   problem: { ...problems.problem, ...deviceProblems },
+  ...sharing,
+  ...interviews,
   common: {
     product: 'Family Memory Palace',
     back: 'Back',

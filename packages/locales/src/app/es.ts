@@ -3,6 +3,8 @@ import { people } from '../people/es';
 import { deviceProblems, queue } from '../queue/es';
 import { shoebox } from '../shoebox/es';
 import { offline } from '../offline/es';
+import { sharing } from '../sharing/es';
+import { interviews } from '../interviews/es';
 import { problems } from '../problems/es';
 import type { app as english } from './en';
 import { playing } from './playing/es';
@@ -18,6 +20,8 @@ export const app: typeof english = {
   ...shoebox,
   ...offline,
   problem: { ...problems.problem, ...deviceProblems },
+  ...sharing,
+  ...interviews,
   common: {
     product: 'Family Memory Palace',
     back: 'Volver',

@@ -3,6 +3,8 @@ import { people } from '../people/fr';
 import { deviceProblems, queue } from '../queue/fr';
 import { shoebox } from '../shoebox/fr';
 import { offline } from '../offline/fr';
+import { sharing } from '../sharing/fr';
+import { interviews } from '../interviews/fr';
 import { problems } from '../problems/fr';
 import type { app as english } from './en';
 import { playing } from './playing/fr';
@@ -18,6 +20,8 @@ export const app: typeof english = {
   ...shoebox,
   ...offline,
   problem: { ...problems.problem, ...deviceProblems },
+  ...sharing,
+  ...interviews,
   common: {
     product: 'Family Memory Palace',
     back: 'Retour',

@@ -3,6 +3,8 @@ import { people } from '../people/nl';
 import { deviceProblems, queue } from '../queue/nl';
 import { shoebox } from '../shoebox/nl';
 import { offline } from '../offline/nl';
+import { sharing } from '../sharing/nl';
+import { interviews } from '../interviews/nl';
 import { problems } from '../problems/nl';
 import type { app as english } from './en';
 import { playing } from './playing/nl';
@@ -18,6 +20,8 @@ export const app: typeof english = {
   ...shoebox,
   ...offline,
   problem: { ...problems.problem, ...deviceProblems },
+  ...sharing,
+  ...interviews,
   common: {
     product: 'Family Memory Palace',
     back: 'Terug',

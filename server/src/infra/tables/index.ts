@@ -5,7 +5,11 @@ import type { MemoryTables } from './memories';
 import type { PalaceTables } from './palaces';
 import type { PeopleTables } from './people';
 import type { OutboxTables } from './outbox';
+import type { AccessTables } from './access';
+import type { InterviewTables } from './interviews';
 
+export type * from './interviews';
+export type * from './access';
 export type * from './outbox';
 export type * from './people';
 export type * from './accounts';
@@ -15,7 +19,9 @@ export type * from './memories';
 export type * from './palaces';
 
 /** Times are epoch milliseconds and flags are 0 or 1, which SQLite and PostgreSQL treat alike. */
-export type Tables = OutboxTables &
+export type Tables = InterviewTables &
+  AccessTables &
+  OutboxTables &
   PeopleTables &
   AccountTables &
   FileTables &

@@ -7,9 +7,21 @@ import { MEMORIES } from './memories';
 import { PALACES } from './palaces';
 import { PEOPLE } from './people';
 import { OUTBOX } from './outbox';
+import { ACCESS } from './access';
+import { INTERVIEWS } from './interviews';
 
 // Only text, integer, bigint and bytea, with quoted names: the same statements run on PostgreSQL.
-const STATEMENTS = [ACCOUNTS, PALACES, FILES, MEMORIES, JOBS, PEOPLE, OUTBOX].join('');
+const STATEMENTS = [
+  ACCOUNTS,
+  PALACES,
+  FILES,
+  MEMORIES,
+  JOBS,
+  PEOPLE,
+  OUTBOX,
+  ACCESS,
+  INTERVIEWS,
+].join('');
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   for (const statement of STATEMENTS.split(';')) {
