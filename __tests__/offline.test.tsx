@@ -1,4 +1,4 @@
-import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/lib/api/query-client';
 import { cacheStore } from '@/platform/cache-store';
@@ -26,7 +26,7 @@ async function visit() {
 }
 
 async function restart(path?) {
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   bridge.commands = [];
   await launch(undefined, path);
