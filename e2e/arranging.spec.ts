@@ -44,6 +44,9 @@ test('a full bin names what it would erase, and asks', async ({ page, server, ow
   await page.goto(`/app/memories/${memory.id}`);
   await screens.press('Delete');
   await screens.press('Delete the memory');
+  await screens.press('1 needs your attention');
+  await expect(page.getByRole('alert')).toContainText('Recently deleted is full');
+  await screens.press('Try again');
   await expect(page.getByText(/erased for good: The long film\./)).toBeVisible();
   expect(await bin()).toMatchObject([{ id: old.id }]);
   await screens.press('Erase 1 for good, and delete');

@@ -58,7 +58,7 @@ function OverviewEntry({
           />
           {palace === palaces[0] && (
             <>
-              <QueueStatus solid className="items-start pt-5" />
+              <QueueStatus solid className="items-start pb-3 pt-5" />
               <View className="max-w-reading">
                 <ShoeboxRows />
               </View>

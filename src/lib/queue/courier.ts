@@ -133,7 +133,9 @@ class Courier {
       if (isForNow(error) || job.kind === 'release') throw error;
       // A refusal of what the user has since replaced or moved is no refusal of the job.
       const isAsSent = (now?: Job): now is Job =>
-        now?.kind === job.kind && now.base.roomId === job.base.roomId;
+        now?.kind === job.kind &&
+        now.base.roomId === job.base.roomId &&
+        uploadsOf(now) === uploadsOf(job);
       await journal.update(id, now => (isAsSent(now) ? { ...now, problem } : now));
     } finally {
       unwatch();

@@ -63,12 +63,12 @@ export class Journal {
       if (this.isClosed) throw new Error('This queue has been stopped');
       const job = change(before);
       if (job !== before) await (job ? writeRecord(key, job) : removeRecord(key));
-      const isNews =
-        outcome || JSON.stringify(job) !== JSON.stringify(queueStore.getState().jobs[id]);
-      if (isNews || job !== before) this.tell({ id, job: job ?? null, outcome });
       const kept = filesOf(job ?? {}).map(file => file.key);
       const loose = filesOf(before ?? {}).filter(file => !kept.includes(file.key));
       await Promise.allSettled(loose.map(removeFile));
+      const isNews =
+        outcome || JSON.stringify(job) !== JSON.stringify(queueStore.getState().jobs[id]);
+      if (isNews || job !== before) this.tell({ id, job: job ?? null, outcome });
       return job;
     });
   }
