@@ -108,7 +108,10 @@ async function openUpright(
     : shrink(original, size);
 }
 
-async function decode(photo: Picture, size: PictureSize): Promise<{ data: Buffer; info: OutputInfo }> {
+async function decode(
+  photo: Picture,
+  size: PictureSize,
+): Promise<{ data: Buffer; info: OutputInfo }> {
   const attempt = async (file: Buffer, failOn: FailOnOptions) =>
     (await openUpright({ ...photo, file }, size, failOn))
       .flatten({ background: 'white' })
