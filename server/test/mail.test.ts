@@ -1,32 +1,8 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-
-import { type ParsedMail, simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { readSignInMail } from './palace-server';
-import { outcome, serverForTest } from './with-server';
-
-async function serverWithSmtp(env = {}) {
-  const inbox: ParsedMail[] = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onRcptTo: ({ address }, _, done) =>
-      done(address.startsWith('gone') ? new Error(`No mailbox ${address}`) : undefined),
-    onData: (stream, _, done) =>
-      simpleParser(stream)
-        .then(mail => inbox.push(mail))
-        .then(() => done(), done),
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise<void>(resolve => smtp.close(resolve)));
-  const { port } = smtp.server.address() as AddressInfo;
-  const server = await serverForTest({ env: { SMTP_URL: `smtp://127.0.0.1:${port}`, ...env } });
-  return { server, inbox, post: server.visitor.post };
-}
+import { serverWithSmtp } from './with-smtp';
+import { outcome } from './with-server';
 
 test('a refused mail is reported, without its address in the log', async () => {
   const { server, post } = await serverWithSmtp();

@@ -14,6 +14,8 @@ export const roomSchema = z.object({
   /** Fixed when the room is made, so that it keeps its colours when rooms are reordered. */
   dressing: z.number(),
   role: z.enum(ROLES),
+  /** For the owner: who has accepted or is invited by e-mail, by name or address. Otherwise empty. */
+  visitors: z.array(z.string()),
   memoryCount: z.number(),
   /** The newest memory. */
   coverMemoryId: idField.nullable(),
@@ -35,6 +37,10 @@ export type Wing = z.infer<typeof wingSchema>;
 export const palaceSchema = z.object({
   id: idField,
   ownerId: idField,
+  /** Their name or, without one, their address. */
+  ownerName: z.string(),
+  /** The caller's strongest role in any of its rooms. */
+  role: z.enum(ROLES),
   name: z.string(),
   status: z.enum(['active', 'in_handover', 'transferred']),
   createdAt: z.iso.datetime(),

@@ -1,4 +1,9 @@
-export const ROLES = ['owner', 'contributor', 'viewer'] as const;
+export const VISITOR_ROLES = ['contributor', 'viewer'] as const;
+export type VisitorRole = (typeof VISITOR_ROLES)[number];
+
+export const INVITE_VALID_DAYS = 30;
+
+export const ROLES = ['owner', ...VISITOR_ROLES] as const;
 export type Role = (typeof ROLES)[number];
 
 export const mayHang = (role: Role): boolean => role !== 'viewer';

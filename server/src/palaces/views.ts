@@ -49,6 +49,7 @@ async function showRooms(
       order: row.position,
       dressing: row.dressing,
       role,
+      visitors: [],
       memoryCount: paintings?.length ?? row.memoryCount ?? 0,
       coverMemoryId: paintings?.[0]?.id ?? row.coverMemoryId,
       coverPictureVersion: paintings?.[0]?.pictureVersion ?? row.coverPictureVersion,
@@ -101,6 +102,8 @@ export async function showPalace({ db, user }: Caller, permit: Permit): Promise<
   return {
     id: palace.id,
     ownerId: palace.ownerId,
+    ownerName: '',
+    role: permit.role,
     ...openRow(key, 'palaces', palace),
     status: palace.status,
     createdAt: isoTime(palace.createdAt),

@@ -54,6 +54,17 @@ export const problems: typeof english = {
     relation_conflict:
       'Sie sind schon auf eine Weise verwandt, die das ausschließt. Entfernen Sie zuerst diese Verbindung.',
     portrait_not_photo: 'Ein Porträt muss ein Foto sein. Wählen Sie eine andere Datei.',
+    invite_self:
+      'Das sind Sie selbst. Der Palast gehört Ihnen, Sie können schon jeden Raum betreten.',
+    invite_corridor:
+      'Ein Flur hat keine eigenen Gäste. Laden Sie in einen Raum ein; der Flur gehört dann dazu.',
+    invite_other_address:
+      'Diese Einladung gilt für eine andere E-Mail-Adresse. Melden Sie sich mit der Adresse an, an die sie ging.',
+    invite_expired: 'Diese Einladung ist abgelaufen. Bitten Sie um eine neue Einladung.',
+    invite_closed:
+      'Diese Einladung wurde schon benutzt oder zurückgezogen. Bitten Sie um eine neue Einladung.',
+    too_many_invites:
+      'Sie haben heute viele Einladungen verschickt. Versuchen Sie es morgen wieder.',
     rate_limited: 'Das waren viele Versuche. Warten Sie ein paar Minuten.',
     internal: 'Bei uns ist etwas schiefgegangen. Bitte versuchen Sie es noch einmal.',
     mail_failed: 'Die E-Mail ließ sich nicht senden. Versuchen Sie es gleich noch einmal.',

@@ -48,6 +48,14 @@ export const problems = {
     relation_conflict:
       'They are already related in a way that rules this out. Remove that link first.',
     portrait_not_photo: 'A portrait has to be a photo. Choose another file.',
+    invite_self: 'That is you. As the owner, you can already enter every room.',
+    invite_corridor:
+      'A corridor has no visitors of its own. Invite them to a room, and they can walk its corridor too.',
+    invite_other_address:
+      'This invitation is for another e-mail address. Sign in with the address that it was sent to.',
+    invite_expired: 'This invitation has expired. Ask for a new invitation.',
+    invite_closed: 'This invitation has been used or withdrawn. Ask for a new invitation.',
+    too_many_invites: 'You have sent many invitations today. Try again tomorrow.',
     rate_limited: 'That was a lot of tries. Wait a few minutes and try again.',
     internal: 'Something went wrong on our side. Please try again.',
     mail_failed: 'The e-mail could not be sent. Try again in a moment.',

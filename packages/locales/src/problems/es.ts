@@ -50,6 +50,14 @@ export const problems: typeof english = {
       'Alguien sería su propio antepasado. Compruebe quién es el progenitor y quién el hijo.',
     relation_conflict: 'Ya tienen un parentesco que lo impide. Quite antes ese vínculo.',
     portrait_not_photo: 'Un retrato tiene que ser una foto. Elija otro archivo.',
+    invite_self: 'Es usted. El palacio es suyo y ya puede entrar en todas las salas.',
+    invite_corridor:
+      'Un pasillo no tiene visitantes propios. Invite a la persona a una sala y podrá recorrer también su pasillo.',
+    invite_other_address:
+      'Esta invitación es para otra dirección de correo. Entre con la dirección a la que se envió.',
+    invite_expired: 'Esta invitación ha caducado. Pida una nueva invitación.',
+    invite_closed: 'Esta invitación ya se ha usado o se ha retirado. Pida una nueva invitación.',
+    too_many_invites: 'Hoy ha enviado muchas invitaciones. Vuelva a intentarlo mañana.',
     rate_limited: 'Han sido muchos intentos. Espere unos minutos y vuelva a probar.',
     internal: 'Algo ha fallado por nuestra parte. Inténtelo de nuevo.',
     mail_failed: 'No se ha podido enviar el correo. Inténtelo dentro de un momento.',

@@ -52,6 +52,15 @@ export const problems: typeof english = {
       'Quelqu’un deviendrait son propre ancêtre. Vérifiez qui est le parent et qui est l’enfant.',
     relation_conflict: 'Un lien de parenté existant l’exclut. Retirez d’abord ce lien.',
     portrait_not_photo: 'Un portrait doit être une photo. Choisissez un autre fichier.',
+    invite_self: 'C’est vous. Le palais est le vôtre, vous pouvez déjà entrer partout.',
+    invite_corridor:
+      'Un couloir n’a pas ses propres visiteurs. Invitez la personne dans une salle, et le couloir lui sera ouvert aussi.',
+    invite_other_address:
+      'Cette invitation est destinée à une autre adresse e-mail. Connectez-vous avec l’adresse qui l’a reçue.',
+    invite_expired: 'Cette invitation a expiré. Demandez une nouvelle invitation.',
+    invite_closed:
+      'Cette invitation a déjà servi ou a été retirée. Demandez une nouvelle invitation.',
+    too_many_invites: 'Vous avez envoyé beaucoup d’invitations aujourd’hui. Réessayez demain.',
     rate_limited: 'Cela fait beaucoup d’essais. Patientez quelques minutes, puis réessayez.',
     internal: 'Un problème est survenu de notre côté. Réessayez.',
     mail_failed: 'L’e-mail n’a pas pu être envoyé. Réessayez dans un instant.',

@@ -51,6 +51,15 @@ export const problems: typeof english = {
     relation_conflict:
       'Ze zijn al familie op een manier die dit uitsluit. Haal die band eerst weg.',
     portrait_not_photo: 'Een portret moet een foto zijn. Kies een ander bestand.',
+    invite_self: 'Dat bent u zelf. Als eigenaar kunt u al in elke kamer komen.',
+    invite_corridor:
+      'Een gang heeft geen eigen bezoekers. Nodig iemand uit voor een kamer; de gang hoort er dan bij.',
+    invite_other_address:
+      'Deze uitnodiging is voor een ander e-mailadres. Log in met het adres waarnaar ze is verstuurd.',
+    invite_expired: 'Deze uitnodiging is verlopen. Vraag om een nieuwe uitnodiging.',
+    invite_closed:
+      'Deze uitnodiging is al gebruikt of ingetrokken. Vraag om een nieuwe uitnodiging.',
+    too_many_invites: 'U hebt vandaag veel uitnodigingen verstuurd. Probeer het morgen opnieuw.',
     rate_limited: 'Dat waren veel pogingen. Wacht een paar minuten en probeer het opnieuw.',
     internal: 'Er ging bij ons iets mis. Probeer het opnieuw.',
     mail_failed: 'De e-mail kon niet worden verstuurd. Probeer het zo opnieuw.',
