@@ -11,7 +11,11 @@ const { red, green, blue } = QUARTERS;
 const BLACK = [0, 0, 0];
 
 const blackCorner = () =>
-  sharp(Buffer.from([0, 255, 255, 255]), { raw: { width: 2, height: 2, channels: 1 } }).resize(120, 80, { kernel: 'nearest', fit: 'fill' });
+  sharp(Buffer.from([0, 255, 255, 255]), { raw: { width: 2, height: 2, channels: 1 } }).resize(
+    120,
+    80,
+    { kernel: 'nearest', fit: 'fill' },
+  );
 const still = (codec: string, format: string, picture = quarters()) =>
   video(`-an -frames:v 1 -c:v ${codec} -pix_fmt ${format} -f image2 -update 1`, 1, picture);
 const withHead = async (...head: string[]) =>
