@@ -6,7 +6,7 @@ import { DISPLAY_FORMS, SLOTS_PER_ROOM } from './limits';
 import { namedPersonSchema, tagsSchema } from './people';
 
 /** Of the copy that plays everywhere. `original_only` lasts until the server has ffmpeg. */
-const mediaStatus = z.enum(['ready', 'preparing', 'original_only', 'failed']);
+export const mediaStatus = z.enum(['ready', 'preparing', 'original_only', 'failed']);
 export type MediaStatus = z.infer<typeof mediaStatus>;
 
 export const memorySchema = z.object({
@@ -30,6 +30,8 @@ export const memorySchema = z.object({
   /** Both null with no voice note. */
   voiceStatus: mediaStatus.nullable(),
   voiceSeconds: z.number().nullable(),
+  /** Only on a memory made from an interview: how many recorded answers it plays. */
+  answerCount: z.number().optional(),
   /** Changes whenever the pictures do, so that it can be put in their addresses. */
   pictureVersion: z.number(),
   /** Of the upright original, after any `rotateBy`. */
