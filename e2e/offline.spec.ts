@@ -126,7 +126,7 @@ test('a new release leaves an open tab alone, and takes over when the only tab s
   await edit('index.html', '<body>', '<body class="new">');
   await edit('worker.js', '"index.html",revision:"', '"index.html",revision:"new');
   await server.restart(async () => (server.config.webDir = release));
-  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await page.evaluate(async () => !!(await (await navigator.serviceWorker.ready).update()));
   await expect
     .poll(() => page.evaluate(async () => !!(await navigator.serviceWorker.ready).waiting))
     .toBe(true);
