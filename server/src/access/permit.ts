@@ -1,4 +1,4 @@
-import { mayChangeMemory, type Role } from '@palace/domain';
+import type { Role } from '@palace/domain';
 import type { SelectQueryBuilder } from 'kysely';
 
 import { type BinEntry, findEntry } from '../arranging/bin-entries';
@@ -15,62 +15,66 @@ import type {
   WingRow,
 } from '../infra/tables';
 import type { Caller } from '../services';
+import { grantsIn, mayEnterWing, roleInPalace, roleInRoom } from './roles';
 import { type Action, demand, may } from './rules';
 
 // Every permission is decided here. A request gets a palace's key from a permit and from nowhere else,
 // so code that skips the check has nothing that it can read.
+//
+// A closed palace, wing or room is refused with `no_access`, on which the app hides it. Anything else
+// that is hidden from a visitor of the palace is answered for like something that does not exist.
 
 export interface Permit {
   palace: PalaceRow;
   key: Buffer;
   /** The caller's strongest role anywhere in the palace. */
   role: Role;
-  /** Null for a room that is closed to the caller, and must be absent from every reply. */
-  roleIn(roomId: string): Role | null;
-  /** The rooms that the caller may enter. */
-  roomIds: 'all' | string[];
+  /** The rooms that the caller may enter. The others must be absent from every reply. */
+  roomIds: 'all' | SelectQueryBuilder<Tables, 'access', { roomId: string }>;
 }
 
 export type LiveMemory = MemoryRow & { roomId: string; slotIndex: number };
 export type Upload = UploadRow & FileRow;
 
-function found<Row>(row: Row | undefined, what: string): Row {
+export function found<Row>(row: Row | null | undefined | false, what: string): Row {
   if (!row) throw new Refusal('not_found', `There is no such ${what}.`);
   return row;
 }
 
-/** The one place that turns a user and a palace into roles. */
-function permitFor({ user, keyring }: Caller, palace: PalaceRow): Permit {
-  const role = palace.ownerId === user.id ? 'owner' : null;
-  demand(role, 'see');
-  return {
-    palace,
-    key: keyring.palaceKey(palace),
-    role: 'owner',
-    roleIn: () => role,
-    roomIds: 'all',
-  };
+function permitFor(caller: Caller, palace: PalaceRow, role: Role): Permit {
+  const roomIds = role === 'owner' ? 'all' : grantsIn(caller, palace.id).select('access.roomId');
+  return { palace, key: caller.keyring.palaceKey(palace), role, roomIds };
 }
 
+/** The caller's own palaces, then those that are shared with them. */
 export async function allPermits(caller: Caller): Promise<Permit[]> {
-  const palaces = await caller.db
+  const { db, user } = caller;
+  const shared = db.selectFrom('access').select('palaceId').where('userId', '=', user.id);
+  const palaces = await db
     .selectFrom('palaces')
     .selectAll()
-    .where('ownerId', '=', caller.user.id)
+    .where(eb => eb('ownerId', '=', user.id).or('id', 'in', shared))
+    .orderBy(eb => eb('ownerId', '!=', user.id))
     .orderBy('createdAt')
     .execute();
-  return palaces.map(palace => permitFor(caller, palace));
+  const permits: Permit[] = [];
+  for (const palace of palaces) {
+    const role = await roleInPalace(caller, palace);
+    if (role) permits.push(permitFor(caller, palace, role));
+  }
+  return permits;
 }
 
 export async function permitPalace(caller: Caller, id: string, action: Action): Promise<Permit> {
-  const palace = await caller.db
+  const row = await caller.db
     .selectFrom('palaces')
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirst();
-  const permit = permitFor(caller, found(palace, 'palace'));
-  demand(permit.role, action);
-  return permit;
+  const palace = found(row, 'palace');
+  const role = await roleInPalace(caller, palace);
+  demand(role, action);
+  return permitFor(caller, palace, role);
 }
 
 /** For one palace or, with none named, for all that the caller may enter. */
@@ -86,7 +90,9 @@ export async function permitWing(
     await caller.db.selectFrom('wings').selectAll().where('id', '=', id).executeTakeFirst(),
     'wing',
   );
-  return { ...(await permitPalace(caller, wing.palaceId, action)), wing };
+  const permit = await permitPalace(caller, wing.palaceId, 'see');
+  demand((await mayEnterWing(caller, permit.palace, id)) ? permit.role : null, action);
+  return { ...permit, wing };
 }
 
 export async function permitRoom(
@@ -99,7 +105,7 @@ export async function permitRoom(
     'room',
   );
   const permit = await permitPalace(caller, room.palaceId, 'see');
-  demand(permit.roleIn(room.id), action);
+  demand(await roleInRoom(caller, permit.palace, room), action);
   return { ...permit, room };
 }
 
@@ -117,20 +123,21 @@ export async function permitMemory(
     .executeTakeFirst();
   const memory = found(row, 'memory');
   const permit = await permitPalace(caller, memory.palaceId, 'see');
-  demand(permit.roleIn(memory.roomId), action, memory.authorId === caller.user.id);
+  const role = await roleInRoom(caller, permit.palace, { id: memory.roomId });
+  demand(found(role, 'memory'), action, memory.authorId === caller.user.id);
   return { ...permit, memory };
 }
 
-/** A memory whose room has gone is left to the owner. */
-function roleOver(permit: Permit, { roomId }: MemoryRow): Role | null {
-  if (roomId) return permit.roleIn(roomId);
-  return permit.role === 'owner' ? 'owner' : null;
-}
-
-/** A deleted memory is shown only to those who may restore it. */
-export function mayRestore({ user }: Caller, permit: Permit, memory: MemoryRow): boolean {
-  const role = roleOver(permit, memory);
-  return !!role && mayChangeMemory(role, memory.authorId === user.id);
+/** A deleted memory is shown only to those who may restore it. One whose room has gone is left to the owner. */
+export async function mayRestore(
+  caller: Caller,
+  { palace, role }: Permit,
+  { roomId, authorId }: MemoryRow,
+): Promise<boolean> {
+  if (role === 'owner') return true;
+  if (!roomId || authorId !== caller.user.id) return false;
+  const roleThere = await roleInRoom(caller, palace, { id: roomId });
+  return !!roleThere && may(roleThere, 'change', true);
 }
 
 export async function permitDeleted(
@@ -140,7 +147,7 @@ export async function permitDeleted(
   const entry = found(await findEntry(caller.db, id), 'deleted memory');
   const { memory } = entry;
   const permit = await permitPalace(caller, memory.palaceId, 'see');
-  demand(roleOver(permit, memory), 'change', memory.authorId === caller.user.id);
+  found(await mayRestore(caller, permit, memory), 'deleted memory');
   return { ...permit, entry };
 }
 
@@ -156,8 +163,9 @@ export async function permitUpload(
     .where('uploads.id', '=', id)
     .executeTakeFirst();
   const upload = found(row, 'upload');
-  const permit = await permitPalace(caller, upload.palaceId, 'hang');
-  demand(upload.userId === caller.user.id ? permit.role : null, 'hang');
+  const permit = await permitPalace(caller, upload.palaceId, 'see');
+  found(upload.userId === caller.user.id, 'upload');
+  demand(permit.role, 'hang');
   return { ...permit, upload };
 }
 
@@ -181,7 +189,6 @@ export function peopleSeenBy(db: Db, permit: Permit): SelectQueryBuilder<Tables,
   return people.where('id', 'in', tagged);
 }
 
-/** Someone who is hidden from a visitor is answered for like someone who does not exist. */
 export async function permitPerson(
   caller: Caller,
   id: string,
@@ -197,11 +204,24 @@ export async function permitPerson(
   return { ...permit, person };
 }
 
-export async function permitRelation(caller: Caller, id: string): Promise<Permit> {
+/** For a row that visitors never see. */
+async function permitOwnersRow(
+  caller: Caller,
+  table: 'relations' | 'access',
+  id: string,
+  what: string,
+): Promise<Permit> {
   const row = await caller.db
-    .selectFrom('relations')
+    .selectFrom(table)
     .select('palaceId')
     .where('id', '=', id)
     .executeTakeFirst();
-  return permitPalace(caller, found(row, 'relation').palaceId, 'keepTree');
+  const permit = await permitPalace(caller, found(row, what).palaceId, 'see');
+  return found(permit.role === 'owner' && permit, what);
 }
+
+export const permitRelation = (caller: Caller, id: string): Promise<Permit> =>
+  permitOwnersRow(caller, 'relations', id, 'relation');
+
+export const permitAccess = (caller: Caller, id: string): Promise<Permit> =>
+  permitOwnersRow(caller, 'access', id, 'visitor');

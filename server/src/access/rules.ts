@@ -7,6 +7,9 @@ const RULES = {
   hang: mayHang,
   /** Add, rename, reorder and delete wings and rooms. */
   build: role => role === 'owner',
+  /** See a room's visitors, invite, change roles and revoke. */
+  invite: role => role === 'owner',
+  leave: role => role !== 'owner',
   change: mayChangeMemory,
   /** Erase deleted memories, whoever hung them, to make room for another. */
   thinBin: role => role === 'owner',
@@ -22,7 +25,7 @@ export const may = (role: Role, action: Action, isAuthor = false): boolean =>
   RULES[action](role, isAuthor);
 
 /** Having no role refuses every action. */
-export function demand(role: Role | null, action: Action, isAuthor = false): void {
+export function demand(role: Role | null, action: Action, isAuthor = false): asserts role is Role {
   if (!role) throw new Refusal('no_access', 'You have no access to this.');
   if (!may(role, action, isAuthor))
     throw new Refusal('not_allowed', 'You may see this, but not do that.');

@@ -18,6 +18,10 @@ export function showUser({ keyring }: Services, user: UserRow): User {
   };
 }
 
+/** What to call someone to those who may know their address. */
+export const knownAs = (who: { displayName: string; email: string | null }): string =>
+  who.displayName || (who.email ?? '');
+
 /** The account with this address, made if there is none. */
 export async function accountFor(
   { db, keyring, now }: Services,

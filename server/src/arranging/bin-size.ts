@@ -1,7 +1,7 @@
 import { type DeletedMemory, QUOTA_BYTES } from '@palace/domain';
 
 import { type Permit, permitDeleted, permitMemory } from '../access/permit';
-import { demand } from '../access/rules';
+import { may } from '../access/rules';
 import type { Db } from '../infra/database';
 import { Refusal } from '../infra/refusal';
 import type { Caller } from '../services';
@@ -32,11 +32,17 @@ async function overflowFor(db: Db, { palace }: Permit, addedBytes: number): Prom
   return overflow;
 }
 
+/** A contributor learns that the bin is full, and nothing of what is in it. */
+function demandThinning({ role }: Permit): void {
+  if (!may(role, 'thinBin'))
+    throw new Refusal('bin_full', 'Recently deleted is full. Only the owner can make room.');
+}
+
 /** What deleting this memory would erase early. */
 export async function showOverflow(caller: Caller, id: string): Promise<DeletedMemory[]> {
   const permit = await permitMemory(caller, id, 'change');
   const overflow = await overflowFor(caller.db, permit, bytesOf(permit.memory));
-  if (overflow.length) demand(permit.role, 'thinBin');
+  if (overflow.length) demandThinning(permit);
   const shown: DeletedMemory[] = [];
   for (const entry of overflow)
     shown.push(showDeleted(caller, await permitDeleted(caller, entry.id), entry));
@@ -52,12 +58,12 @@ export async function makeRoomInBin(
 ): Promise<void> {
   const overflow = await overflowFor(inside.db, permit, bytes);
   if (!overflow.length) return;
+  demandThinning(permit);
   if (overflow.length > drop)
     throw new Refusal(
       'bin_full',
       `Recently deleted is full. Send drop=${overflow.length} to erase that many of its oldest.`,
     );
-  demand(permit.role, 'thinBin');
   for (const entry of overflow) await eraseEntry(inside, entry);
 }
 

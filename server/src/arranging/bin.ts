@@ -17,16 +17,13 @@ import { placement, roomToReceive } from './moving';
 
 /** All that the caller may restore, last deleted first. */
 export async function showBin(caller: Caller): Promise<DeletedMemory[]> {
-  const byPalace: DeletedMemory[][] = [];
+  const shown: DeletedMemory[] = [];
   for (const permit of await allPermits(caller)) {
-    const entries = await entriesIn(caller.db, [permit.palace.id]);
-    byPalace.push(
-      entries
-        .filter(({ memory }) => mayRestore(caller, permit, memory))
-        .map(entry => showDeleted(caller, permit, entry)),
-    );
+    for (const entry of await entriesIn(caller.db, [permit.palace.id]))
+      if (await mayRestore(caller, permit, entry.memory))
+        shown.push(showDeleted(caller, permit, entry));
   }
-  return byPalace.flat().sort((a, b) => b.deletedAt.localeCompare(a.deletedAt));
+  return shown.sort((a, b) => b.deletedAt.localeCompare(a.deletedAt));
 }
 
 /** The entry's memory with, for an earlier photo or video, that in place of its own. */

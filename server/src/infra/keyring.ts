@@ -26,7 +26,10 @@ export class Keyring {
   }
 
   /** Lets a row be found by a value that it must not reveal. */
-  lookupHash(kind: 'email' | 'network' | 'link' | 'code' | 'session', value: string): string {
+  lookupHash(
+    kind: 'email' | 'network' | 'link' | 'code' | 'session' | 'invite',
+    value: string,
+  ): string {
     return createHmac('sha256', this.lookupKey).update(`${kind}:${value}`).digest('base64url');
   }
 }

@@ -1,6 +1,6 @@
 import type { DuplicatesInput, DuplicateVerdict } from '@palace/domain';
 
-import { permitPalace } from '../access/permit';
+import { memoriesSeenBy, permitPalace } from '../access/permit';
 import type { Caller } from '../services';
 import { labelOf } from './files';
 
@@ -9,19 +9,16 @@ export async function judgeDuplicates(
   caller: Caller,
   { palaceId, files }: DuplicatesInput,
 ): Promise<DuplicateVerdict[]> {
-  const { key, roleIn } = await permitPalace(caller, palaceId, 'hang');
+  const permit = await permitPalace(caller, palaceId, 'hang');
   if (!files.length) return [];
-  const rows = await caller.db
-    .selectFrom('files')
-    .innerJoin('memories', 'memories.fileId', 'files.id')
-    .select(['files.id', 'files.sealed', 'bytes', 'roomId', 'memories.id as memoryId'])
+  const seen = await memoriesSeenBy(caller.db, permit)
+    .innerJoin('files', 'files.id', 'fileId')
+    .select(['files.id', 'files.sealed', 'bytes', 'memories.id as memoryId'])
     .where('files.palaceId', '=', palaceId)
     .where('bytes', 'in', [...new Set(files.map(file => file.bytes))])
-    .where('deletedAt', 'is', null)
     .execute();
-  const seen = rows.filter(({ roomId }) => roomId && roleIn(roomId));
   const sizes = new Set(seen.map(row => row.bytes));
-  const memoryIds = new Map(seen.map(row => [labelOf(key, row).sha256, row.memoryId]));
+  const memoryIds = new Map(seen.map(row => [labelOf(permit.key, row).sha256, row.memoryId]));
 
   return files.map(({ bytes, sha256 }) => {
     if (!sha256) return { status: sizes.has(bytes) ? 'same_size' : 'new' };

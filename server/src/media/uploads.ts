@@ -140,7 +140,7 @@ export async function keepUpload(
   await adjustBytes(trx, palaceId, { used: bytes, reserved: -bytes });
 }
 
-async function dropUpload(inside: Services, id: string): Promise<void> {
+export async function dropUpload(inside: Services, id: string): Promise<void> {
   if (!(await closeUpload(inside.db, id))) return;
   const { palaceId, bytes } = await inside.db
     .selectFrom('files')

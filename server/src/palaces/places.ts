@@ -1,7 +1,9 @@
+import { dropLostUploads } from '../access/lost-uploads';
 import type { Permit } from '../access/permit';
 import type { Db } from '../infra/database';
 import { Refusal } from '../infra/refusal';
 import { sealRow } from '../infra/sealed-text';
+import type { Caller } from '../services';
 
 // What wings and rooms have in common: a title, a place among their siblings, and being deleted only when empty.
 
@@ -47,7 +49,14 @@ export async function changePlace(
   }
 }
 
-export async function removePlace(db: Db, { table, rows }: Siblings, id: string): Promise<void> {
+/** Its visitors' access goes with it. */
+export async function removePlace(
+  inside: Caller,
+  { palace }: Permit,
+  { table, rows }: Siblings,
+  id: string,
+): Promise<void> {
+  const { db } = inside;
   const memory = await db
     .selectFrom('memories')
     .select('id')
@@ -58,4 +67,5 @@ export async function removePlace(db: Db, { table, rows }: Siblings, id: string)
   if (memory) throw new Refusal('not_empty', 'Memories still hang here.');
   await db.deleteFrom(table).where('id', '=', id).execute();
   await renumber(db, { table, rows: rows.filter(row => row.id !== id) });
+  await dropLostUploads(inside, palace);
 }

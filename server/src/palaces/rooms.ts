@@ -9,7 +9,7 @@ import { sealRow } from '../infra/sealed-text';
 import type { RoomRow } from '../infra/tables';
 import { type Caller, transact } from '../services';
 import { changePlace, type PlaceChanges, removePlace } from './places';
-import { showRoom } from './views';
+import { showRoom } from './room-views';
 
 /** Sorts before every room. */
 export const CORRIDOR_POSITION = -1;
@@ -65,7 +65,7 @@ export function addRoom(
       position: rows.length,
       dressing,
     });
-    return showRoom(inside.db, permit, id);
+    return showRoom(inside, permit, { id, wingId });
   });
 }
 
@@ -82,7 +82,7 @@ export function changeRoom(caller: Caller, id: string, changes: PlaceChanges): P
       id,
       changes,
     );
-    return showRoom(inside.db, permit, id);
+    return showRoom(inside, permit, permit.room);
   });
 }
 
@@ -91,6 +91,6 @@ export function removeRoom(caller: Caller, id: string): Promise<void> {
     const permit = await permitRoom(inside, id, 'build');
     if (permit.room.isCorridor)
       throw new Refusal('not_allowed', 'A corridor goes only with its wing.');
-    await removePlace(inside.db, await lockRooms(inside.db, permit, permit.room.wingId), id);
+    await removePlace(inside, permit, await lockRooms(inside.db, permit, permit.room.wingId), id);
   });
 }

@@ -12,8 +12,9 @@ import {
 import { allPermits, permitPalace, permitRoom } from '../access/permit';
 import { type Api, params } from '../http/api';
 import { foundPalace, renamePalace } from './palaces';
+import { showRoom } from './room-views';
 import { addRoom, changeRoom, removeRoom } from './rooms';
-import { showPalace, showRoom } from './views';
+import { showPalace } from './views';
 import { addWing, changeWing, removeWing } from './wings';
 
 export function palaceRoutes(api: Api): void {
@@ -59,8 +60,10 @@ export function palaceRoutes(api: Api): void {
   api.get(
     '/rooms/:id',
     { schema: { params, response: { 200: roomSchema } } },
-    async ({ caller, params: { id } }) =>
-      showRoom(caller.db, await permitRoom(caller, id, 'see'), id),
+    async ({ caller, params: { id } }) => {
+      const permit = await permitRoom(caller, id, 'see');
+      return showRoom(caller, permit, permit.room);
+    },
   );
   api.patch(
     '/rooms/:id',

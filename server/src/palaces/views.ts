@@ -1,116 +1,67 @@
 import type { Palace, Room, Wing } from '@palace/domain';
 
-import type { Permit } from '../access/permit';
+import { memoriesSeenBy, type Permit } from '../access/permit';
+import { knownAs } from '../account/users';
 import { isoTime } from '../infra/clock';
-import type { Db } from '../infra/database';
 import { openRow } from '../infra/sealed-text';
-import type { RoomRow, WingRow } from '../infra/tables';
-import { paintingsOf } from '../memories/views';
+import type { WingRow } from '../infra/tables';
 import type { Caller } from '../services';
+import { roomsByWing } from './room-views';
 
-/** The rooms that match and are open to the caller, in order. */
-async function showRooms(
-  db: Db,
-  permit: Permit,
-  match: Partial<Pick<RoomRow, 'id' | 'wingId' | 'palaceId'>>,
-): Promise<Room[]> {
-  const rows = await db
-    .selectFrom('rooms')
-    .selectAll()
-    .select(eb => {
-      const hung = eb
-        .selectFrom('memories')
-        .whereRef('memories.roomId', '=', 'rooms.id')
-        .where('deletedAt', 'is', null);
-      const newest = hung.orderBy('createdAt', 'desc').limit(1);
-      return [
-        hung.select(eb.fn.countAll<number>().as('count')).as('memoryCount'),
-        newest.select('memories.id').as('coverMemoryId'),
-        newest.select('pictureVersion').as('coverPictureVersion'),
-      ];
-    })
-    .where(eb => eb.and(match))
-    .orderBy('position')
-    .execute();
-
-  const rooms: Room[] = [];
-  for (const row of rows) {
-    const role = permit.roleIn(row.id);
-    if (!role) continue;
-    const paintings = row.isCorridor
-      ? await paintingsOf(db, permit, row.wingId).select(['id', 'pictureVersion']).execute()
-      : null;
-    rooms.push({
-      id: row.id,
-      wingId: row.wingId,
-      palaceId: row.palaceId,
-      ...openRow(permit.key, 'rooms', row),
-      isCorridor: Boolean(row.isCorridor),
-      order: row.position,
-      dressing: row.dressing,
-      role,
-      visitors: [],
-      memoryCount: paintings?.length ?? row.memoryCount ?? 0,
-      coverMemoryId: paintings?.[0]?.id ?? row.coverMemoryId,
-      coverPictureVersion: paintings?.[0]?.pictureVersion ?? row.coverPictureVersion,
-    });
-  }
-  return rooms;
-}
-
-const wingOf = ({ key }: Permit, wing: WingRow, rooms: Room[]): Wing => ({
+const wingOf = ({ key }: Permit, wing: WingRow, rooms: Map<string, Room[]>): Wing => ({
   id: wing.id,
   palaceId: wing.palaceId,
   theme: wing.theme,
   ...openRow(key, 'wings', wing),
   order: wing.position,
-  rooms,
+  rooms: rooms.get(wing.id) ?? [],
 });
 
-export async function showRoom(db: Db, permit: Permit, id: string): Promise<Room> {
-  const [room] = await showRooms(db, permit, { id });
-  return room;
-}
-
-export async function showWing(db: Db, permit: Permit, id: string): Promise<Wing> {
-  const wing = await db
+/** For the owner. */
+export async function showWing(caller: Caller, permit: Permit, id: string): Promise<Wing> {
+  const wing = await caller.db
     .selectFrom('wings')
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  return wingOf(permit, wing, await showRooms(db, permit, { wingId: id }));
+  return wingOf(permit, wing, await roomsByWing(caller, permit, { wingId: id }));
 }
 
-export async function showPalace({ db, user }: Caller, permit: Permit): Promise<Palace> {
-  const { palace, key } = permit;
+async function ownerName({ db, keyring, user }: Caller, { palace }: Permit): Promise<string> {
+  const other = db.selectFrom('users').selectAll().where('id', '=', palace.ownerId);
+  const owner = palace.ownerId === user.id ? user : await other.executeTakeFirstOrThrow();
+  return knownAs(openRow(keyring.serverKey, 'users', owner));
+}
+
+export async function showPalace(caller: Caller, permit: Permit): Promise<Palace> {
+  const { db, user } = caller;
+  const { palace, key, role } = permit;
   const wings = await db
     .selectFrom('wings')
     .selectAll()
     .where('palaceId', '=', palace.id)
     .orderBy('position')
     .execute();
-  const roomsByWing = new Map(wings.map(wing => [wing.id, [] as Room[]]));
-  for (const room of await showRooms(db, permit, { palaceId: palace.id }))
-    roomsByWing.get(room.wingId)?.push(room);
-  const lastHung = await db
-    .selectFrom('memories')
+  const rooms = await roomsByWing(caller, permit, { palaceId: palace.id });
+  const lastHung = await memoriesSeenBy(db, permit)
     .select('createdAt')
-    .where(eb => eb.and({ palaceId: palace.id, authorId: user.id, deletedAt: null }))
+    .where('authorId', '=', user.id)
     .orderBy('createdAt', 'desc')
     .limit(1)
     .executeTakeFirst();
   return {
     id: palace.id,
     ownerId: palace.ownerId,
-    ownerName: '',
-    role: permit.role,
+    ownerName: await ownerName(caller, permit),
+    role,
     ...openRow(key, 'palaces', palace),
-    status: palace.status,
+    // A handover is no news for a visitor to come upon.
+    status: role === 'owner' ? palace.status : 'active',
     createdAt: isoTime(palace.createdAt),
     lastHungAt: lastHung ? isoTime(lastHung.createdAt) : null,
-    // A wing with no room for the caller, not even its corridor, is closed to them.
+    // Numbered anew, since a gap would betray a closed wing.
     wings: wings
-      .map(wing => wingOf(permit, wing, roomsByWing.get(wing.id) ?? []))
-      .filter(wing => wing.rooms.length),
+      .filter(wing => rooms.has(wing.id))
+      .map((wing, position) => wingOf(permit, { ...wing, position }, rooms)),
   };
 }

@@ -55,7 +55,7 @@ export async function insertWing(
 export function addWing(caller: Caller, input: NewWing & { palaceId: string }): Promise<Wing> {
   return transact(caller, async inside => {
     const permit = await permitPalace(inside, input.palaceId, 'build');
-    return showWing(inside.db, permit, await insertWing(inside, permit, input));
+    return showWing(inside, permit, await insertWing(inside, permit, input));
   });
 }
 
@@ -63,15 +63,16 @@ export function changeWing(caller: Caller, id: string, changes: PlaceChanges): P
   return transact(caller, async inside => {
     const permit = await permitWing(inside, id, 'build');
     await changePlace(inside.db, permit, await lockWings(inside.db, permit), id, changes);
-    return showWing(inside.db, permit, id);
+    return showWing(inside, permit, id);
   });
 }
 
 export function removeWing(caller: Caller, id: string): Promise<void> {
   return transact(caller, async inside => {
-    const wings = await lockWings(inside.db, await permitWing(inside, id, 'build'));
+    const permit = await permitWing(inside, id, 'build');
+    const wings = await lockWings(inside.db, permit);
     if (wings.rows.length === 1)
       throw new Refusal('last_wing', 'A palace keeps at least one wing.');
-    await removePlace(inside.db, wings, id);
+    await removePlace(inside, permit, wings, id);
   });
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   type Memory,
   nameKey,
@@ -75,11 +77,13 @@ async function settlePeople(
   const seen = await peopleSeenBy(db, permit).select('id').where('id', 'in', named).execute();
   const meant = new Set(seen.map(({ id }) => id));
 
-  const unknown = newPeople.filter(({ id }) => !stored.some(person => person.id === id));
+  const unknown = newPeople.filter(({ id }) => !meant.has(id));
   if (!unknown.length) return [...meant];
   const known = await idsByName(db, permit);
-  for (const { id, name } of unknown) {
-    if (meant.has(id)) continue;
+  for (const { id: wishedId, name } of unknown) {
+    if (meant.has(wishedId)) continue;
+    // The id may be that of someone whom the caller can no longer see.
+    const id = stored.some(person => person.id === wishedId) ? randomUUID() : wishedId;
     const namesake = known.get(nameKey(name));
     meant.add(namesake ?? id);
     if (namesake) continue;

@@ -1,2 +1,3 @@
 export type { Mail } from './compose';
+export * from './invitation-mail';
 export * from './sign-in-mail';

@@ -52,7 +52,7 @@ export const problems: typeof english = {
     portrait_not_photo: 'Un retrato tiene que ser una foto. Elija otro archivo.',
     invite_self: 'Es usted. El palacio es suyo y ya puede entrar en todas las salas.',
     invite_corridor:
-      'Un pasillo no tiene visitantes propios. Invite a la persona a una sala y podrá recorrer también su pasillo.',
+      'Una galería no tiene visitantes propios. Invite a la persona a una sala y podrá recorrer también su galería.',
     invite_other_address:
       'Esta invitación es para otra dirección de correo. Entre con la dirección a la que se envió.',
     invite_expired: 'Esta invitación ha caducado. Pida una nueva invitación.',

@@ -54,7 +54,7 @@ export const problems: typeof english = {
     portrait_not_photo: 'Un portrait doit être une photo. Choisissez un autre fichier.',
     invite_self: 'C’est vous. Le palais est le vôtre, vous pouvez déjà entrer partout.',
     invite_corridor:
-      'Un couloir n’a pas ses propres visiteurs. Invitez la personne dans une salle, et le couloir lui sera ouvert aussi.',
+      'Une galerie n’a pas ses propres visiteurs. Invitez la personne dans une salle, et la galerie lui sera ouverte aussi.',
     invite_other_address:
       'Cette invitation est destinée à une autre adresse e-mail. Connectez-vous avec l’adresse qui l’a reçue.',
     invite_expired: 'Cette invitation a expiré. Demandez une nouvelle invitation.',
