@@ -1,11 +1,11 @@
-import { mayHang, type Palace } from '@palace/domain';
+import type { Palace } from '@palace/domain';
 import type { Stop } from '@palace/scene/protocol';
 import { type NavigationState, StackActions, useNavigation } from '@react-navigation/native';
 
 import { offerMemory } from '@/lib/api/memories';
 import { palacesQuery } from '@/lib/api/queries';
 import { queryClient } from '@/lib/api/query-client';
-import { findSite, idOf, roomsToHangIn, type Site, siteOutside } from '@/lib/palace/sites';
+import { findSite, idOf, mayHangIn, type Site, siteOutside } from '@/lib/palace/sites';
 import { ADD_DOOR_ID } from '@/lib/walk/spaces';
 import { walkTo } from '@/navigation/walk-routes';
 import { stopTour } from '@/stores/walk';
@@ -20,10 +20,6 @@ interface WalkActions {
   choose: (stop: Stop) => void;
   /** None where the visitor may not. With no stop, it takes the first free slot. */
   hang?: (at?: Stop | null) => void;
-}
-
-function mayHangIn({ wing, room }: Site): boolean {
-  return !!room && (mayHang(room.role) || (room.isCorridor && roomsToHangIn(wing).length > 0));
 }
 
 /** What the visitor can do, whether from the scene, its controls or the list. */

@@ -11,6 +11,13 @@ export function signInTokenOf(path: string): string | null {
   return /[?&]token=([\w.~-]+)/.exec(path)?.[1] ?? '';
 }
 
+const INVITATIONS = `${HOME_PATH}invitations/`;
+
+export const invitationPath = (inviteId: string): string =>
+  INVITATIONS + encodeURIComponent(inviteId);
+
+export const isInvitationPath = (path: string): boolean => path.startsWith(INVITATIONS);
+
 /** A server's origin from an address as typed or pasted, or null. With no scheme it is https. */
 export function originOf(typed: string): string | null {
   const parts = /^(?:(https?):\/\/)?((?:[\w.-]+|\[[\da-f:]+\])(?::\d{1,5})?)(?:\/.*)?$/.exec(

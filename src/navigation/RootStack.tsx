@@ -13,6 +13,7 @@ import { DropZone } from '@/components/shoebox/DropZone';
 import { Waiting } from '@/components/ui/states';
 import { usePalette } from '@/components/ui/tinted';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { useWatchingAccess } from '@/hooks/use-watching-access';
 import { MemoryScreen } from '@/screens/memory/MemoryScreen';
 import { WalkScreen } from '@/screens/walk/WalkScreen';
 
@@ -28,6 +29,9 @@ const AddMemory = lazy(async () => ({
 }));
 const EditMemory = lazy(async () => ({
   default: (await import('@/screens/memory/EditMemoryScreen')).EditMemoryScreen,
+}));
+const NewPalace = lazy(async () => ({
+  default: (await import('@/screens/palace/CreatePalaceScreen')).CreatePalaceScreen,
 }));
 const Find = lazy(async () => ({
   default: (await import('@/screens/arranging/FindScreen')).FindScreen,
@@ -105,6 +109,7 @@ export function RootStack(): ReactElement {
   const { t } = useTranslation();
   const { background } = usePalette();
   const animation = useReducedMotion() ? 'none' : 'fade';
+  useWatchingAccess();
   return (
     <NavigationContainer
       linking={linking}
@@ -125,6 +130,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Memory" component={MemoryScreen} />
         <Stack.Screen name="AddMemory" component={AddMemory} />
         <Stack.Screen name="EditMemory" component={EditMemory} />
+        <Stack.Screen name="NewPalace" component={NewPalace} />
         <Stack.Screen name="Find" component={Find} />
         <Stack.Screen name="Bin" component={Bin} />
         <Stack.Screen name="Shoebox" component={Shoebox} />

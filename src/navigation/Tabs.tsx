@@ -14,9 +14,11 @@ import { FloatingBarHeight } from '@/components/ui/clearance';
 import { Glass } from '@/components/ui/glass';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useOpeningInvitations } from '@/hooks/use-invitations';
 import { useIsCramped } from '@/hooks/use-layout';
 import { useReceipts } from '@/hooks/use-receipts';
 import { palacesQuery } from '@/lib/api/queries';
+import { invitationsQuery } from '@/lib/sharing/invitations';
 import { spaceKeyProps } from '@/platform/page';
 import { OverviewScreen } from '@/screens/palace/OverviewScreen';
 import { PeopleScreen } from '@/screens/people/PeopleScreen';
@@ -75,8 +77,10 @@ function TabBar({
   onHeight,
 }: BottomTabBarProps & { onHeight: (height: number) => void }): ReactElement | null {
   const { data: palaces } = useQuery(palacesQuery);
+  const { data: invitations } = useQuery(invitationsQuery);
   // Create Palace has the screen to itself.
-  if (state.routes[state.index].name === 'Palace' && !palaces?.length) return null;
+  if (state.routes[state.index].name === 'Palace' && !palaces?.length && !invitations?.length)
+    return null;
   return (
     <View
       role="navigation"
@@ -110,6 +114,7 @@ const withHiding = ({ children }: { children: ReactNode }): ReactElement => (
 
 export function Tabs(): ReactElement {
   useReceipts();
+  useOpeningInvitations();
   const [barHeight, setBarHeight] = useState(0);
   const renderBar = useCallback(
     (props: BottomTabBarProps) => <TabBar {...props} onHeight={setBarHeight} />,

@@ -31,6 +31,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       AddMemory: { path: 'rooms/:roomId/add', parse: { slot: parseSlot } },
       Memory: 'memories/:memoryId',
       EditMemory: { path: 'memories/:memoryId/edit', stringify: { nextIds: firstIds } },
+      NewPalace: 'new-palace',
       Find: 'find',
       Bin: 'deleted',
       Interview: 'interviews/:interviewId',

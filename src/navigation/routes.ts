@@ -13,6 +13,8 @@ export type StackRoutes = {
   AddMemory: { roomId: string; slot?: number; idea?: string };
   /** With `nextIds`, joined by commas, saving goes on to the first of those. */
   EditMemory: { memoryId: string; nextIds?: string };
+  /** For someone who so far only visits. With no palace at all, the Overview shows it itself. */
+  NewPalace: undefined;
   Find: undefined;
   Bin: undefined;
   Interview: { interviewId: string };

@@ -14,8 +14,7 @@ import { ASKS_FOR_ADDRESS, connection, keepAddress } from '@/platform/server';
 import { Button } from '../ui/button';
 import { Field } from '../ui/field';
 import { ProblemNotice } from '../ui/notice';
-
-const EMAIL_MAX_CHARS = 254;
+import { EmailField } from './EmailField';
 
 const schema = z.object({
   address: ASKS_FOR_ADDRESS
@@ -64,17 +63,12 @@ export function EmailForm({ initialEmail, onSent }: Props): ReactElement {
           autoCorrect={false}
         />
       )}
-      <Field
+      <EmailField
         control={control}
         name="email"
         label={t('welcome.email')}
         hint={t('welcome.emailHint')}
-        maxChars={EMAIL_MAX_CHARS}
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
         onSubmitEditing={() => handleSend()}
       />
       <ProblemNotice error={sending.error} />

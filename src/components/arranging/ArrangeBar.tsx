@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { useWalkLayout } from '@/hooks/use-walk-layout';
 
 import { Photo } from '../memory/Photo';
+import { Audience } from '../sharing/Audience';
 import { Glass, GlassButton } from '../ui/glass';
 import { useProblemText } from '../ui/notice';
 import { Text } from '../ui/text';
@@ -22,6 +23,8 @@ interface Props {
   chosen: Memory[];
   /** In the list it lies over text, and there are no empty places to tap. */
   inList: boolean;
+  /** The rooms that a tap or a swap can now bring a memory into. */
+  targetIds: string[];
   /** What was last done. */
   outcome?: string;
   error: unknown;
@@ -36,6 +39,7 @@ interface Props {
 export function ArrangeBar({
   chosen,
   inList,
+  targetIds,
   outcome,
   error,
   onMove,
@@ -97,6 +101,9 @@ export function ArrangeBar({
           className="px-4"
         />
       </View>
+      {targetIds.map(id => (
+        <Audience key={id} room={{ id }} />
+      ))}
       {!!error && (
         <Text role="alert" size="label" tone="danger" className="px-3 py-1">
           {describe(error)}

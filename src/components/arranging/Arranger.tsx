@@ -108,11 +108,16 @@ export function Arranger({
     site.room && !site.room.isCorridor
       ? site.room
       : chosen[0] && findSite([palace], chosen[0].roomId)?.room;
+  const homeIds = new Set(chosen.map(({ roomId }) => roomId));
+  const targetIds = new Set(chosen.length === 2 && homeIds.size === 2 ? homeIds : []);
+  const here = visit?.space.kind === 'room' && visit.space.canHang && !inList && visit.space.id;
+  if (here && chosen.some(({ roomId }) => roomId !== here)) targetIds.add(here);
   return (
     <>
       <ArrangeBar
         chosen={chosen}
         inList={inList}
+        targetIds={[...targetIds]}
         outcome={change.isSuccess ? change.variables.outcome : undefined}
         error={dialog ? null : change.error}
         onMove={() => show('move')}

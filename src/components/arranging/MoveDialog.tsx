@@ -9,6 +9,7 @@ import { roomMemoriesQuery } from '@/lib/api/queries';
 import { mayArrange } from '@/lib/palace/sites';
 import { isAmong } from '@/stores/arranging';
 
+import { Audience } from '../sharing/Audience';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Notice, ProblemNotice } from '../ui/notice';
@@ -48,6 +49,7 @@ export function MoveDialog({
   const staying = hung?.filter(({ id }) => !isAmong(chosen, id)) ?? [];
   const fits = staying.length + chosen.length <= SLOTS_PER_ROOM;
   const isOne = chosen.length === 1;
+  const isFromElsewhere = chosen.some(({ roomId }) => roomId !== room.id);
 
   function handleRoom(picked: Room): void {
     setRoom(picked);
@@ -89,6 +91,11 @@ export function MoveDialog({
           onPress={() => setIsPicking(true)}
         />
       </RowGroup>
+      {isFromElsewhere && <Audience room={room} />}
+      {/* A swap sends the other memory to where this one hangs. */}
+      {isFromElsewhere && isOne && staying.some(swapWith) && (
+        <Audience room={{ id: chosen[0].roomId }} />
+      )}
       {fits || isOne ? (
         <Text>{t(isOne ? 'arrange.placeOne' : 'arrange.placeMany')}</Text>
       ) : (

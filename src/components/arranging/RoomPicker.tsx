@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { useUser } from '@/hooks/use-user';
-import { roomsToHangIn } from '@/lib/palace/sites';
+import { useAudience } from '@/hooks/use-audience';
+import { isOwn, roomsToHangIn } from '@/lib/palace/sites';
 
 import { AddRoomDialog } from '../palace/AddRoomDialog';
 import { Button } from '../ui/button';
@@ -25,7 +25,8 @@ interface Props {
 /** Any room of the palace in which the user may hang, or a new one. */
 export function RoomPicker({ palace, currentId, reason, onChoose, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const mayBuild = palace.ownerId === useUser().id;
+  const mayBuild = isOwn(palace);
+  const audience = useAudience();
   const [addingTo, setAddingTo] = useState<Wing>();
 
   if (addingTo)
@@ -51,7 +52,12 @@ export function RoomPicker({ palace, currentId, reason, onChoose, onClose }: Pro
                 <Row
                   key={room.id}
                   label={room.title}
-                  detail={t('arrange.free', { count: SLOTS_PER_ROOM - room.memoryCount })}
+                  detail={[
+                    t('arrange.free', { count: SLOTS_PER_ROOM - room.memoryCount }),
+                    audience.short(room),
+                  ]
+                    .filter(Boolean)
+                    .join(' · ')}
                   current={room.id === currentId || undefined}
                   onPress={() => onChoose(room)}
                 />

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { isFull, roomsToHangIn } from '@/lib/palace/sites';
 
 import { AddRoomDialog } from '../palace/AddRoomDialog';
+import { Audience } from '../sharing/Audience';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Notice } from '../ui/notice';
@@ -31,6 +32,7 @@ export function RoomField({ wing, room, mayBuild, onChange }: Props): ReactEleme
     handleClose();
   }
 
+  const whenFull = mayBuild ? 'problem.room_full' : 'visiting.roomFull';
   const addButton = mayBuild && (
     <Button icon={Plus} label={t('build.addRoom')} onPress={() => setDialog('add')} />
   );
@@ -46,8 +48,9 @@ export function RoomField({ wing, room, mayBuild, onChange }: Props): ReactEleme
           />
         </RowGroup>
       )}
+      {room && <Audience room={room} />}
       {(!room || isFull(room)) && (
-        <Notice text={t(room ? 'problem.room_full' : 'form.noRoom', { slots: SLOTS_PER_ROOM })}>
+        <Notice text={t(room ? whenFull : 'form.noRoom', { slots: SLOTS_PER_ROOM })}>
           {addButton}
         </Notice>
       )}

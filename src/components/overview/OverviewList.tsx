@@ -1,4 +1,4 @@
-import type { Palace } from '@palace/domain';
+import type { Invitation, Palace } from '@palace/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +6,13 @@ import { FlatList, View } from 'react-native';
 
 import { useTextWidth } from '@/hooks/use-layout';
 import { useJobs } from '@/hooks/use-queue';
-import { useUser } from '@/hooks/use-user';
 import { type OverviewRow, overviewRows } from '@/lib/palace/overview-rows';
-import { corridorOf } from '@/lib/palace/sites';
+import { corridorOf, isOwn } from '@/lib/palace/sites';
 import { withWaitingCounts } from '@/lib/queue/overlay';
 
 import type { BuildJob } from '../palace/BuildDialog';
 import { QueueStatus } from '../queue/QueueStatus';
+import { InvitationRows } from '../sharing/InvitationRows';
 import { ShoeboxRows } from '../shoebox/ShoeboxRows';
 import { Button } from '../ui/button';
 import { Clearance } from '../ui/clearance';
@@ -24,14 +24,17 @@ import { AddTile, RoomTile } from './RoomTile';
 import { WingBanner } from './WingBanner';
 
 const ROOM_TILE_MIN_PX = 370;
+const COLUMN = 'w-full max-w-page self-center px-5';
 
 interface Props {
   palaces: Palace[];
+  invitations: Invitation[];
   onEnterHall: (palaceId: string) => void;
   onEnterRoom: (roomId: string) => void;
   onHang: (roomId: string, idea: string) => void;
   onBuild: (job: BuildJob) => void;
   onFind: () => void;
+  onCreate: () => void;
 }
 
 function OverviewEntry({
@@ -62,7 +65,7 @@ function OverviewEntry({
               <View className="max-w-reading">
                 <ShoeboxRows />
               </View>
-              <DailyCard palaces={palaces} onHang={onHang} />
+              <DailyCard palaces={palaces.filter(isOwn)} onHang={onHang} />
             </>
           )}
         </View>
@@ -108,29 +111,52 @@ function OverviewEntry({
           icon={Plus}
           label={t('build.addWing')}
           onPress={addingTo(palace.id)}
-          className={columns > 1 ? 'my-8 self-start' : 'my-8'}
+          className={columns > 1 ? 'mt-8 self-start' : 'mt-8'}
         />
       );
   }
 }
 
 export function OverviewList(props: Props): ReactElement {
-  const user = useUser();
+  const { t } = useTranslation();
   const columns = Math.min(3, Math.max(1, Math.floor(useTextWidth() / ROOM_TILE_MIN_PX)));
   const jobs = useJobs();
   const palaces = useMemo(
     () => props.palaces.map(palace => withWaitingCounts(palace, jobs)),
     [props.palaces, jobs],
   );
-  const rows = useMemo(() => overviewRows(palaces, user.id, columns), [palaces, user.id, columns]);
+  const rows = useMemo(() => overviewRows(palaces, columns), [palaces, columns]);
+  const header = props.invitations.length > 0 && (
+    <View className={`${COLUMN} pt-8`}>
+      <View className="max-w-reading">
+        <InvitationRows invitations={props.invitations} />
+        {palaces.length === 0 && <QueueStatus solid className="items-start pt-5" />}
+      </View>
+    </View>
+  );
+  const footer = (
+    <View className={`${COLUMN} pb-8`}>
+      {!palaces.some(isOwn) && (
+        <Button
+          kind="plain"
+          icon={Plus}
+          label={t('visiting.createOwn')}
+          onPress={props.onCreate}
+          className="mt-8 self-center"
+        />
+      )}
+      <Clearance />
+    </View>
+  );
   return (
     <FlatList
       data={rows}
       initialNumToRender={12}
       windowSize={9}
-      ListFooterComponent={Clearance}
+      ListHeaderComponent={header || null}
+      ListFooterComponent={footer}
       renderItem={({ item }) => (
-        <View className="w-full max-w-page self-center px-5">
+        <View className={COLUMN}>
           <OverviewEntry {...props} palaces={palaces} row={item} columns={columns} />
         </View>
       )}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsWide } from '@/hooks/use-layout';
-import { memoryCountOf } from '@/lib/palace/sites';
+import { isOwn, memoryCountOf } from '@/lib/palace/sites';
 
 import { Button } from '../ui/button';
 import { Heading, Text } from '../ui/text';
@@ -40,6 +40,7 @@ export function PalaceHeader({ palace, onEnter, onFind, onRename }: Props): Reac
             />
           )}
         </View>
+        {!isOwn(palace) && <Text>{t('visiting.sharedBy', { name: palace.ownerName })}</Text>}
         <Text tone="subtle">
           {t('count.wings', { count: palace.wings.length })} ·{' '}
           {t('count.memories', { count: memories })}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Photo } from '../memory/Photo';
+import { RoomSharing } from '../sharing/RoomSharing';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -21,42 +22,45 @@ export function RoomTile({ room, onEnter, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const count = t('count.memories', { count: room.memoryCount });
   return (
-    <View className="grow flex-row items-center rounded-card border border-border bg-card">
-      <Pressable
-        role="button"
-        aria-label={`${room.title}, ${count}`}
-        onPress={onEnter}
-        className="flex-1 flex-row items-center gap-3 self-stretch rounded-card p-2 hover:bg-accent active:bg-accent"
-      >
-        <View className="h-20 w-20 items-center justify-center overflow-hidden rounded-button bg-accent">
-          {room.coverMemoryId ? (
-            <Photo
-              memoryId={room.coverMemoryId}
-              version={room.coverPictureVersion ?? undefined}
-              size="wall"
-              className="h-20 w-20"
-            />
-          ) : (
-            <Icon of={DoorOpen} tone="primary" size={32} />
-          )}
-        </View>
-        <View className="flex-1">
-          <Text bold numberOfLines={3}>
-            {room.title}
-          </Text>
-          <Text tone="subtle">{count}</Text>
-        </View>
-      </Pressable>
-      {onEdit && (
-        <Button
-          kind="plain"
-          iconOnly
-          icon={Pencil}
-          label={t('build.editRoom', { title: room.title })}
-          onPress={onEdit}
-          className="mr-1"
-        />
-      )}
+    <View className="grow rounded-card border border-border bg-card">
+      <View className="grow flex-row items-center">
+        <Pressable
+          role="button"
+          aria-label={`${room.title}, ${count}`}
+          onPress={onEnter}
+          className="flex-1 flex-row items-center gap-3 self-stretch rounded-card p-2 hover:bg-accent active:bg-accent"
+        >
+          <View className="h-20 w-20 items-center justify-center overflow-hidden rounded-button bg-accent">
+            {room.coverMemoryId ? (
+              <Photo
+                memoryId={room.coverMemoryId}
+                version={room.coverPictureVersion ?? undefined}
+                size="wall"
+                className="h-20 w-20"
+              />
+            ) : (
+              <Icon of={DoorOpen} tone="primary" size={32} />
+            )}
+          </View>
+          <View className="flex-1">
+            <Text bold numberOfLines={3}>
+              {room.title}
+            </Text>
+            <Text tone="subtle">{count}</Text>
+          </View>
+        </Pressable>
+        {onEdit && (
+          <Button
+            kind="plain"
+            iconOnly
+            icon={Pencil}
+            label={t('build.editRoom', { title: room.title })}
+            onPress={onEdit}
+            className="mr-1"
+          />
+        )}
+      </View>
+      <RoomSharing room={room} />
     </View>
   );
 }

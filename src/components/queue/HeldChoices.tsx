@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useJobs } from '@/hooks/use-queue';
 import { ApiProblem, type ProblemCode } from '@/lib/api/problem';
 import { palacesQuery } from '@/lib/api/queries';
+import { hasRoomToHangIn, isOwn } from '@/lib/palace/sites';
 import { discardJob, moveJob, retryHeld, retryJob, saveCopy } from '@/lib/queue/actions';
 import { shownAs, withWaitingCounts } from '@/lib/queue/overlay';
 import { filesOf } from '@/lib/queue/store';
@@ -38,8 +39,9 @@ export function HeldChoices({ job }: { job: Job }): ReactElement | null {
   const { id, kind, base, problem, theirs } = job;
   if (!problem) return null;
 
-  // Someone who has lost the whole palace can still hang it in their own.
-  const palace = palaces.find(each => each.id === base.palaceId) ?? palaces[0];
+  // Someone who may no longer hang in that palace can still hang it in another.
+  const open = palaces.filter(each => isOwn(each) || hasRoomToHangIn(each));
+  const palace = open.find(each => each.id === base.palaceId) ?? open[0];
   const mayMove = kind === 'hang' && !!palace && OF_THE_ROOM.includes(problem);
   const files = filesOf(job);
   const isBinInTheWay = kind === 'delete' && problem === 'bin_full';

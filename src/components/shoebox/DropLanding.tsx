@@ -1,4 +1,4 @@
-import { mayHang, type Palace } from '@palace/domain';
+import { mayHang } from '@palace/domain';
 import { type NavigationState, StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSite } from '@/hooks/use-site';
 import { palacesQuery } from '@/lib/api/queries';
-import { roomsToHangIn } from '@/lib/palace/sites';
+import { hasRoomToHangIn } from '@/lib/palace/sites';
 import type { PickedFile } from '@/platform/files';
 import { useArrivals } from '@/stores/shoebox';
 
@@ -18,14 +18,12 @@ import { Text } from '../ui/text';
 interface Props {
   files: PickedFile[];
   state: NavigationState;
+  isViewer: boolean;
   onDone: () => void;
 }
 
-const hasRoomToHangIn = ({ wings }: Palace): boolean =>
-  wings.some(wing => roomsToHangIn(wing).length);
-
 /** Sends dropped files to the room that is on screen, and asks for one where there is none. */
-export function DropLanding({ files, state, onDone }: Props): ReactElement | null {
+export function DropLanding({ files, state, isViewer, onDone }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name: screen, params } = state.routes[state.index];
@@ -55,10 +53,11 @@ export function DropLanding({ files, state, onDone }: Props): ReactElement | nul
   const open = palaces.filter(hasRoomToHangIn);
   const palace = open.length === 1 ? open[0] : open.find(({ id }) => id === chosenId);
   const question = t('shoebox.where', { count: files.length });
-  if (!files.length || !open.length)
+  const refusal = files.length ? 'shoebox.nowhere' : 'shoebox.noneFound';
+  if (isViewer || !files.length || !open.length)
     return (
       <Dialog title={t('form.addTitle')} onClose={onDone}>
-        <Text>{t(files.length ? 'shoebox.nowhere' : 'shoebox.noneFound')}</Text>
+        <Text>{t(isViewer ? 'visiting.onlyLooking' : refusal)}</Text>
       </Dialog>
     );
   if (palace)

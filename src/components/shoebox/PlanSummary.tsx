@@ -10,6 +10,7 @@ import { formatBytes } from '@/lib/text/format';
 
 import { RoomPicker } from '../arranging/RoomPicker';
 import { FileThumbnail } from '../memory/FilePreview';
+import { Audience } from '../sharing/Audience';
 import { InfoRow, Row, RowGroup } from '../ui/rows';
 import { PRINTS_IN_FAN } from './PrintFan';
 import { ShoeboxCard } from './ShoeboxCard';
@@ -81,6 +82,7 @@ export function PlanRows({
           detail={undated ? t('shoebox.undated', { count: undated }) : t('shoebox.allDated')}
         />
       </RowGroup>
+      <Audience room={room} />
       {isChoosing && (
         <RoomPicker
           palace={palace}

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { isPassing } from '@/lib/api/problem';
+import { codeOf, isPassing } from '@/lib/api/problem';
 
 import { Button } from './button';
 import { IconDisc } from './icon';
@@ -65,7 +65,7 @@ export function Unloaded({ error, onRetry, onLeave }: UnloadedProps): ReactEleme
     <MessagePage
       icon={mayPass ? CloudOff : DoorClosed}
       title={t(mayPass ? 'common.failed' : 'common.unavailable')}
-      text={mayPass ? describe(error) : t('problem.no_access')}
+      text={mayPass || codeOf(error) === 'not_allowed' ? describe(error) : t('problem.no_access')}
     >
       {mayPass && <Button label={t('common.retry')} onPress={onRetry} />}
       {onLeave && (

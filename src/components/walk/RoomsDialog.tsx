@@ -3,6 +3,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Move from 'lucide-react-native/icons/move';
 import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -18,6 +19,7 @@ interface Props {
   onOverview: () => void;
   onFind: () => void;
   onArrange?: () => void;
+  onVisitors?: () => void;
   onClose: () => void;
 }
 
@@ -28,6 +30,7 @@ export function RoomsDialog({
   onOverview,
   onFind,
   onArrange,
+  onVisitors,
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -65,6 +68,7 @@ export function RoomsDialog({
         ListHeaderComponent={
           <RowGroup>
             {onArrange && <Row icon={Move} label={t('arrange.startHere')} onPress={onArrange} />}
+            {onVisitors && <Row icon={Users} label={t('access.title')} onPress={onVisitors} />}
             <Row icon={Search} label={t('find.title')} onPress={onFind} />
             <Row icon={Landmark} label={t('common.toOverview')} onPress={onOverview} />
             <Row icon={DoorOpen} label={t('walk.entranceHall')} {...jumping(palace.id)} />

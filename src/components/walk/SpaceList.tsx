@@ -3,6 +3,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Move from 'lucide-react-native/icons/move';
 import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -30,6 +31,7 @@ interface Props {
   onChoose: (stop: Stop) => void;
   onHang?: () => void;
   onArrange?: () => void;
+  onVisitors?: () => void;
 }
 
 /** All that the scene offers, as plain buttons. */
@@ -39,6 +41,7 @@ export function SpaceList({
   onChoose,
   onHang,
   onArrange,
+  onVisitors,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -70,6 +73,15 @@ export function SpaceList({
           label={t('arrange.start')}
           name={t('arrange.startHere')}
           onPress={onArrange}
+          className="grow"
+        />
+      )}
+      {onVisitors && (
+        <Button
+          kind="soft"
+          icon={Users}
+          label={t('access.title')}
+          onPress={onVisitors}
           className="grow"
         />
       )}

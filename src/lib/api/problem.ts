@@ -9,6 +9,8 @@ export class ApiProblem extends Error {
   }
 }
 
+export const NOT_ALLOWED = new ApiProblem('not_allowed');
+
 /** For replies without our body: a HEAD's, or a proxy's own page. */
 const CODE_BY_STATUS: Record<number, ProblemCode> = {
   401: 'signed_out',

@@ -15,6 +15,9 @@ export const ME_KEY = ['me'];
 
 function handleError(error: unknown): void {
   if (codeOf(error) === 'signed_out') void endSession();
+  // A room has closed, which the list of palaces does not know yet.
+  if (codeOf(error) === 'no_access')
+    void queryClient.invalidateQueries({ queryKey: ['palaces'] }, { cancelRefetch: false });
 }
 
 export const queryClient = new QueryClient({

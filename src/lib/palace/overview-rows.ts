@@ -1,6 +1,6 @@
 import type { Palace, Room, Wing } from '@palace/domain';
 
-import { roomsOf } from './sites';
+import { isOwn, roomsOf } from './sites';
 
 export type OverviewRow = { key: string; palace: Palace; isOwner: boolean } & (
   | { kind: 'palace' }
@@ -11,14 +11,10 @@ export type OverviewRow = { key: string; palace: Palace; isOwner: boolean } & (
 );
 
 /** The Overview as one flat list, so that only the rows on screen are drawn and fetched. */
-export function overviewRows(
-  palaces: readonly Palace[],
-  userId: string,
-  columns: number,
-): OverviewRow[] {
+export function overviewRows(palaces: readonly Palace[], columns: number): OverviewRow[] {
   const rows: OverviewRow[] = [];
   for (const palace of palaces) {
-    const common = { palace, isOwner: palace.ownerId === userId };
+    const common = { palace, isOwner: isOwn(palace) };
     rows.push({ ...common, kind: 'palace', key: palace.id });
     for (const wing of palace.wings) {
       rows.push({ ...common, kind: 'wing', key: wing.id, wing });

@@ -33,6 +33,8 @@ export function findSite(palaces: readonly Palace[], spaceId: string): Site | un
   return undefined;
 }
 
+export const isOwn = ({ role }: Palace): boolean => role === 'owner';
+
 export function mayArrange(palace: Palace, memory: Hung, userId: string): boolean {
   const role = findSite([palace], memory.roomId)?.room?.role;
   return !memory.waiting && !!role && mayChangeMemory(role, memory.authorId === userId);
@@ -49,6 +51,14 @@ export const isFull = (room: Room): boolean => room.memoryCount >= SLOTS_PER_ROO
 
 export const roomsToHangIn = (wing: Wing): Room[] =>
   roomsOf(wing).filter(room => mayHang(room.role));
+
+export const hasRoomToHangIn = ({ wings }: Palace): boolean =>
+  wings.some(wing => roomsToHangIn(wing).length > 0);
+
+/** From a corridor, a memory goes to a room of its wing. */
+export function mayHangIn({ wing, room }: Site): boolean {
+  return !!room && (mayHang(room.role) || (room.isCorridor && roomsToHangIn(wing).length > 0));
+}
 
 /** The first room with a free slot, or else a full one, for which a new room is then suggested. */
 export function roomToHangIn(wing: Wing): Room | undefined {

@@ -22,9 +22,10 @@ import { useCounted } from '@/hooks/use-queue';
 import { useRecorder } from '@/hooks/use-recorder';
 import { useSite } from '@/hooks/use-site';
 import { useUser } from '@/hooks/use-user';
+import { NOT_ALLOWED } from '@/lib/api/problem';
 import { BLANK_DRAFT, type DraftDetails, draftSchema } from '@/lib/memory/draft';
 import type { KeptDraft } from '@/lib/memory/kept-drafts';
-import { isFull, type RoomSite, roomToHangIn } from '@/lib/palace/sites';
+import { isFull, mayHangIn, type RoomSite, roomToHangIn } from '@/lib/palace/sites';
 import { queueMemories } from '@/lib/queue/actions';
 import { refuseEarly } from '@/lib/queue/refusals';
 import type { NewMemory } from '@/lib/queue/types';
@@ -160,9 +161,15 @@ export function AddMemoryScreen(props: Props): ReactElement {
   const kept = useKeptDraft(props.route.params.roomId);
   // If the room goes while someone is writing, their words stay and they can choose another.
   const [lastSeen, setLastSeen] = useState<RoomSite>();
-  if (site?.room && site !== lastSeen) setLastSeen(site);
+  if (site?.room && mayHangIn(site) && site !== lastSeen) setLastSeen(site);
   if (!lastSeen || kept === undefined)
-    return <Unloaded error={error} onRetry={refetch} onLeave={() => props.navigation.popToTop()} />;
+    return (
+      <Unloaded
+        error={site && !mayHangIn(site) ? NOT_ALLOWED : error}
+        onRetry={refetch}
+        onLeave={() => props.navigation.popToTop()}
+      />
+    );
   return (
     <Tinted theme={lastSeen.wing.theme} className="flex-1">
       <NewMemoryForm {...props} site={lastSeen} kept={kept} />

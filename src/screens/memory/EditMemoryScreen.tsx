@@ -23,7 +23,8 @@ import { useMemory } from '@/hooks/use-memory';
 import { useJob } from '@/hooks/use-queue';
 import { useRecorder } from '@/hooks/use-recorder';
 import { useSite } from '@/hooks/use-site';
-import { isForNow } from '@/lib/api/problem';
+import { useUser } from '@/hooks/use-user';
+import { isForNow, NOT_ALLOWED } from '@/lib/api/problem';
 import { changesSince, type DraftDetails, draftOf, draftSchema } from '@/lib/memory/draft';
 import type { KeptDraft } from '@/lib/memory/kept-drafts';
 import { queueChange } from '@/lib/queue/actions';
@@ -152,6 +153,7 @@ export function EditMemoryScreen({ route, navigation }: ScreenProps<'EditMemory'
   const { memory, error, refetch } = useMemory(memoryId);
   const kept = useKeptDraft(memoryId);
   const { site } = useSite(memory?.roomId);
+  const isAuthor = useUser().id === memory?.authorId;
   const coming = nextIds ? nextIds.split(',') : [];
   const [total] = useState(coming.length + 1);
 
@@ -169,8 +171,16 @@ export function EditMemoryScreen({ route, navigation }: ScreenProps<'EditMemory'
     if (isMissing) handleMissing();
   }, [isMissing, memoryId]);
 
-  if (!memory || kept === undefined)
-    return <Unloaded error={error} onRetry={refetch} onLeave={() => navigation.popToTop()} />;
+  // An author's form stays open whatever becomes of their role, so that their words do.
+  const isRefused = !!site?.room && site.room.role !== 'owner' && !isAuthor;
+  if (!memory || kept === undefined || isRefused)
+    return (
+      <Unloaded
+        error={isRefused ? NOT_ALLOWED : error}
+        onRetry={refetch}
+        onLeave={() => navigation.popToTop()}
+      />
+    );
   return (
     <Tinted theme={site?.wing?.theme} className="flex-1">
       <EditForm

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { NAME_MAX_CHARS, palaceInput, WING_THEMES } from '@palace/domain';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WingPicker } from '@/components/palace/WingPicker';
+import { QueueStatus } from '@/components/queue/QueueStatus';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Grid } from '@/components/ui/grid';
@@ -25,16 +26,21 @@ const WING_CARD_MIN_PX = 240;
 export function CreatePalaceScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const user = useUser();
+  const isFirstScreen = useRoute().name !== 'NewPalace';
   const isWide = useIsWide();
   const textWidth = useTextWidth();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(palaceInput),
-    defaultValues: { name: '', displayName: useUser().displayName, theme: WING_THEMES[0] },
+    defaultValues: { name: '', displayName: user.displayName, theme: WING_THEMES[0] },
   });
   const theme = useController({ control, name: 'theme' }).field;
   const creating = useMutation({
     mutationFn: createPalace,
-    onSuccess: palace => navigation.navigate('Room', { roomId: roomsOf(palace.wings[0])[0].id }),
+    onSuccess(palace) {
+      const go = isFirstScreen ? StackActions.push : StackActions.replace;
+      navigation.dispatch(go('Room', { roomId: roomsOf(palace.wings[0])[0].id }));
+    },
   });
 
   const footer = (
@@ -49,7 +55,18 @@ export function CreatePalaceScreen(): ReactElement {
     </>
   );
   return (
-    <Page wide title={t('create.title')} footer={footer}>
+    <Page
+      wide
+      title={t('create.title')}
+      footer={footer}
+      onBack={isFirstScreen ? undefined : navigation.goBack}
+    >
+      {isFirstScreen && (
+        <>
+          <Text tone="subtle">{t('visiting.noNeed', { email: user.email })}</Text>
+          <QueueStatus solid className="items-start" />
+        </>
+      )}
       <Grid columns={isWide ? 2 : 1}>
         <Field
           control={control}
@@ -79,13 +96,15 @@ export function CreatePalaceScreen(): ReactElement {
           isWide ? Math.min(WING_THEMES.length, Math.floor(textWidth / WING_CARD_MIN_PX)) : 1
         }
       />
-      <Button
-        kind="plain"
-        icon={Settings}
-        label={t('tabs.Settings')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
-        className="self-center"
-      />
+      {isFirstScreen && (
+        <Button
+          kind="plain"
+          icon={Settings}
+          label={t('tabs.Settings')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+          className="self-center"
+        />
+      )}
     </Page>
   );
 }

@@ -5,29 +5,36 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { OverviewList } from '@/components/overview/OverviewList';
 import { BuildDialog, type BuildJob } from '@/components/palace/BuildDialog';
-import { Unloaded } from '@/components/ui/states';
+import { Toasts } from '@/components/sharing/Toasts';
+import { Unloaded, Waiting } from '@/components/ui/states';
 import { palacesQuery } from '@/lib/api/queries';
+import { invitationsQuery } from '@/lib/sharing/invitations';
 
 import { CreatePalaceScreen } from './CreatePalaceScreen';
 
 export function OverviewScreen(): ReactElement {
   const navigation = useNavigation();
   const { data: palaces, error, refetch } = useQuery(palacesQuery);
+  const { data: invitations = [], isFetched } = useQuery(invitationsQuery);
   const [job, setJob] = useState<BuildJob>();
 
   if (!palaces) return <Unloaded error={error} onRetry={refetch} />;
-  if (palaces.length === 0) return <CreatePalaceScreen />;
+  if (palaces.length === 0 && invitations.length === 0)
+    return isFetched ? <CreatePalaceScreen /> : <Waiting />;
   return (
     <SafeAreaView role="main" edges={['top', 'left', 'right']} className="flex-1 bg-background">
       <OverviewList
         palaces={palaces}
+        invitations={invitations}
         onEnterHall={palaceId => navigation.navigate('Hall', { palaceId })}
         onEnterRoom={roomId => navigation.navigate('Room', { roomId })}
         onHang={(roomId, idea) => navigation.navigate('AddMemory', { roomId, idea })}
         onBuild={setJob}
         onFind={() => navigation.navigate('Find')}
+        onCreate={() => navigation.navigate('NewPalace')}
       />
       {job && <BuildDialog job={job} onClose={() => setJob(undefined)} />}
+      <Toasts />
     </SafeAreaView>
   );
 }

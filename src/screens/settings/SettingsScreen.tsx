@@ -1,7 +1,7 @@
 import { KEEP_DELETED_DAYS } from '@palace/domain';
 import { LANGUAGE_NAMES } from '@palace/locales';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
@@ -25,7 +25,9 @@ import { useLocale } from '@/hooks/use-language';
 import { useJobs } from '@/hooks/use-queue';
 import { useUser } from '@/hooks/use-user';
 import { changeAccount, signOut } from '@/lib/api/account';
+import { palacesQuery } from '@/lib/api/queries';
 import { HOME_PATH } from '@/lib/links';
+import { hasRoomToHangIn, isOwn } from '@/lib/palace/sites';
 import { replaceLink } from '@/stores/link';
 import { usePreferences } from '@/stores/preferences';
 
@@ -37,6 +39,9 @@ export function SettingsScreen(): ReactElement {
   const showsDailyCard = usePreferences(preferences => preferences.showsDailyCard);
   const [dialog, setDialog] = useState<'name' | 'language' | 'sign-out'>();
   const hasWaiting = useJobs().length > 0;
+  const { data: palaces = [] } = useQuery(palacesQuery);
+  // Storage, plans and the daily idea are an owner's matters.
+  const isOnlyVisiting = palaces.length > 0 && !palaces.some(isOwn);
   const handleClose = (): void => setDialog(undefined);
   const changing = useMutation({ mutationFn: changeAccount, onSuccess: handleClose });
   const leaving = useMutation({ mutationFn: signOut, onSuccess: () => replaceLink(HOME_PATH) });
@@ -58,22 +63,26 @@ export function SettingsScreen(): ReactElement {
         />
         <InfoRow icon={Mail} label={t('welcome.email')} detail={user.email} />
       </RowGroup>
-      <RowGroup title={t('settings.palace')}>
-        <SwitchRow
-          icon={Sun}
-          label={t('settings.daily')}
-          detail={t('settings.dailyHint')}
-          on={showsDailyCard}
-          onChange={on => usePreferences.setState({ showsDailyCard: on })}
-        />
-        <Row
-          icon={Trash}
-          label={t('bin.title')}
-          detail={t('bin.hint', { days: KEEP_DELETED_DAYS })}
-          onPress={() => navigation.navigate('Bin')}
-        />
-      </RowGroup>
-      <PlanSection />
+      {(!isOnlyVisiting || palaces.some(hasRoomToHangIn)) && (
+        <RowGroup title={isOnlyVisiting ? undefined : t('settings.palace')}>
+          {!isOnlyVisiting && (
+            <SwitchRow
+              icon={Sun}
+              label={t('settings.daily')}
+              detail={t('settings.dailyHint')}
+              on={showsDailyCard}
+              onChange={on => usePreferences.setState({ showsDailyCard: on })}
+            />
+          )}
+          <Row
+            icon={Trash}
+            label={t('bin.title')}
+            detail={t('bin.hint', { days: KEEP_DELETED_DAYS })}
+            onPress={() => navigation.navigate('Bin')}
+          />
+        </RowGroup>
+      )}
+      {!isOnlyVisiting && <PlanSection />}
       <ProblemNotice error={leaving.error} />
       <Button
         kind="soft"

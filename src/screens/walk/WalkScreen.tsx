@@ -110,6 +110,10 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
     visit?.space.kind === 'room' &&
     visit.memories.some(memory => mayArrange(visit.site.palace, memory, user.id));
   const onArrange = canArrange ? handleArrange : undefined;
+  const onVisitors =
+    site?.room?.role === 'owner' && !site.room.isCorridor
+      ? () => navigation.navigate('RoomAccess', { roomId: spaceId })
+      : undefined;
   const arrangeBar = site && chosen && (
     <View pointerEvents="box-none" className={showsList ? 'p-3 pt-2' : 'pt-2'}>
       <Suspense>
@@ -146,6 +150,7 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
           onChoose={handleChooseInList}
           onHang={hang && (() => hang())}
           onArrange={onArrange}
+          onVisitors={onVisitors}
         />
       ) : (
         <Waiting />
@@ -212,6 +217,7 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
               onOverview={leave}
               onFind={handleFind}
               onArrange={onArrange}
+              onVisitors={onVisitors}
               onClose={() => setDialog(undefined)}
             />
           )}

@@ -5,6 +5,7 @@ import { CodeForm } from '@/components/account/CodeForm';
 import { EmailForm, type SentMail } from '@/components/account/EmailForm';
 import { WelcomeFrame } from '@/components/account/WelcomeFrame';
 import { Button } from '@/components/ui/button';
+import { isInvitationPath } from '@/lib/links';
 import { useLink } from '@/stores/link';
 import { usePreferences } from '@/stores/preferences';
 
@@ -12,6 +13,7 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const [email, setEmail] = useState('');
   const [delivery, setDelivery] = useState<SentMail['delivery']>();
+  const isInvited = useLink(({ path }) => isInvitationPath(path ?? ''));
 
   function handleSent(mail: SentMail): void {
     usePreferences.setState({ pathAfterSignIn: useLink.getState().path });
@@ -21,7 +23,10 @@ export function WelcomeScreen(): ReactElement {
 
   if (!delivery) {
     return (
-      <WelcomeFrame title={t('common.product')} text={t('welcome.promise')}>
+      <WelcomeFrame
+        title={t(isInvited ? 'invitation.title' : 'common.product')}
+        text={t(isInvited ? 'invitation.signIn' : 'welcome.promise')}
+      >
         <EmailForm initialEmail={email} onSent={handleSent} />
       </WelcomeFrame>
     );

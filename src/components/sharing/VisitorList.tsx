@@ -1,0 +1,49 @@
+import type { Access } from '@palace/domain';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useVisitorText } from '@/hooks/use-visitor-text';
+
+import { InfoRow, Row, RowGroup } from '../ui/rows';
+import { Heading } from '../ui/text';
+
+interface Props {
+  visitors: Access[];
+  onOpen: (access: Access) => void;
+}
+
+export function VisitorList({ visitors, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const describe = useVisitorText();
+
+  function renderVisitor(access: Access): ReactElement {
+    const { name, state } = describe(access);
+    const invitedBy = access.email ? Mail : QrCode;
+    return (
+      <Row
+        key={access.id}
+        icon={access.status === 'accepted' ? UserRound : invitedBy}
+        label={name}
+        detail={`${t(`role.${access.role}`)} · ${state}`}
+        onPress={() => onOpen(access)}
+      />
+    );
+  }
+
+  return (
+    <View className="gap-4">
+      <Heading level={2}>{t('access.list')}</Heading>
+      <RowGroup>
+        {visitors.length === 0 && (
+          <InfoRow icon={Lock} label={t('access.private')} detail={t('access.nobody')} />
+        )}
+        {visitors.map(renderVisitor)}
+      </RowGroup>
+    </View>
+  );
+}
