@@ -3,6 +3,7 @@ import type { Shape } from './locker-types';
 
 /** A browser may never answer about a video, as in a hidden tab. */
 const VIDEO_PATIENCE_MS = 3000;
+const HEADER_BYTES = 128 * 1024;
 
 type Drawable = Shape & { source: CanvasImageSource };
 
@@ -30,8 +31,14 @@ function load<Result>(file: PickedFile, use: (drawable: Drawable) => Result): Pr
 }
 
 /** Upright. It rejects where the browser can't read the file. */
-export const measure = (file: PickedFile): Promise<Shape> =>
-  load(file, ({ width, height }) => ({ width, height }));
+export function measure(file: PickedFile): Promise<Shape> {
+  const shapeOf = (blob?: Blob): Promise<Shape> =>
+    load({ ...file, blob }, ({ width, height }) => ({ width, height }));
+  // A browser holds on to what it has loaded for a while, which for a shoebox is hundreds of files.
+  return file.kind === 'photo'
+    ? shapeOf(file.blob?.slice(0, HEADER_BYTES)).catch(() => shapeOf(file.blob))
+    : shapeOf(file.blob);
+}
 
 /** An upright copy, or a video's first frame. It rejects where the browser can't read the file. */
 export async function smallCopy(file: PickedFile, sidePx: number): Promise<string> {
