@@ -74,6 +74,8 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
   }, [director, spaceId, isOnTop, showsList]);
 
   function choose(stop: Stop): void {
+    // The arranger may still be on its way.
+    if (chosen && !arranger.current && stop.kind !== 'door') return;
     if (!arranger.current?.take(stop)) actions.choose(stop);
   }
 
