@@ -56,7 +56,9 @@ function onlyReading([, first, , second, year]: string[]): string[] {
 }
 
 const datesInName = (fileName: string): string[] => [
-  ...[...fileName.matchAll(DATE_IN_NAME)].map(([, year, , month, day]) => `${year}-${month}-${day}`),
+  ...[...fileName.matchAll(DATE_IN_NAME)].map(
+    ([, year, , month, day]) => `${year}-${month}-${day}`,
+  ),
   ...[...fileName.matchAll(YEAR_LAST_IN_NAME)].flatMap(onlyReading),
 ];
 
