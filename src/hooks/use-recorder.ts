@@ -1,5 +1,5 @@
 import { VOICE_MAX_SECONDS } from '@palace/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { PickedFile } from '@/platform/files';
@@ -35,7 +35,11 @@ export interface Recorder {
   stop: () => void;
 }
 
-export function useRecorder(onTake: (take: PickedFile) => void): Recorder {
+/** With `onSoFar`, nothing that was said is given up: leaving ends the take as Stop does. */
+export function useRecorder(
+  onTake: (take: PickedFile) => void,
+  onSoFar?: (take: PickedFile) => void,
+): Recorder {
   const [phase, setPhase] = useState<Recorder['phase']>('idle');
   const [note, setNote] = useState<Recorder['note']>();
   const [meter] = useState(() => createStore(() => AT_REST));
@@ -44,13 +48,6 @@ export function useRecorder(onTake: (take: PickedFile) => void): Recorder {
   const { takeTurn } = useTurnToSound();
 
   useEffect(() => watchDenial(isDenied => setNote(isDenied ? 'denied' : undefined)), []);
-  useEffect(() => {
-    isGone.current = false;
-    return () => {
-      isGone.current = true;
-      recording.current?.stop().catch(() => {});
-    };
-  }, []);
 
   async function finish(reason?: Recorder['note']): Promise<void> {
     const running = recording.current;
@@ -63,6 +60,18 @@ export function useRecorder(onTake: (take: PickedFile) => void): Recorder {
     setNote(reason);
     onTake(take);
   }
+
+  const handleGone = useEffectEvent(() => {
+    if (onSoFar) void finish();
+    else recording.current?.stop().catch(() => {});
+  });
+  useEffect(() => {
+    isGone.current = false;
+    return () => {
+      isGone.current = true;
+      handleGone();
+    };
+  }, []);
 
   async function start(): Promise<void> {
     takeTurn();
@@ -78,6 +87,7 @@ export function useRecorder(onTake: (take: PickedFile) => void): Recorder {
         if (seconds >= LAST_SECOND) void finish('atLimit');
       },
       onInterrupted: () => finish('interrupted'),
+      onSoFar,
     });
     if (typeof started === 'string') {
       setNote(started);

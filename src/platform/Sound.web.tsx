@@ -22,7 +22,7 @@ export function Sound({
     // It also rejects when paused at once. A real failure comes as the element's error.
     if (isPlaying) audio.current?.play().catch(() => {});
     else audio.current?.pause();
-  }, [isPlaying]);
+  }, [isPlaying, source.uri]);
   return (
     <audio
       ref={audio}

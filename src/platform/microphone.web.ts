@@ -1,4 +1,7 @@
+import type { PickedFile } from './files';
 import { type RecordingListener, type RecordingStart, SAMPLE_EVERY_MS } from './sound-types';
+
+const SO_FAR_EVERY_MS = 5000;
 
 /** Where the microphone can be allowed. A page has no way to open a browser's settings. */
 export const openSettings: (() => void) | undefined = undefined;
@@ -23,6 +26,13 @@ function decibelsOf(analyser: AnalyserNode): number {
   return 10 * Math.log10(wave.reduce((sum, value) => sum + value ** 2, 0) / wave.length);
 }
 
+/** Without an address, which would hold it in memory. */
+function takeOf(parts: Blob[], seconds: number): PickedFile & { blob: Blob } {
+  const blob = new Blob(parts, { type: parts[0]?.type });
+  const name = blob.type.includes('mp4') ? 'voice.m4a' : 'voice.webm';
+  return { kind: 'voice', name, blob, bytes: blob.size, uri: '', seconds };
+}
+
 function record(
   stream: MediaStream,
   audio: AudioContext,
@@ -32,15 +42,18 @@ function record(
   // Long enough to hear all that was said since the last sample.
   const analyser = new AnalyserNode(audio, { fftSize: 4096 });
   audio.createMediaStreamSource(stream).connect(analyser);
-  const recorded = new Promise<Blob>(resolve => {
-    recorder.ondataavailable = ({ data }) => resolve(data);
-  });
-  // It stops by itself when the microphone is unplugged.
-  recorder.onstop = listener.onInterrupted;
-  recorder.start();
-
   const startedAt = performance.now();
   const elapsed = (): number => (performance.now() - startedAt) / 1000;
+  const parts: Blob[] = [];
+  recorder.ondataavailable = ({ data }) => {
+    parts.push(data);
+    if (recorder.state === 'recording') listener.onSoFar?.(takeOf(parts, elapsed()));
+  };
+  const stopped = new Promise(resolve => recorder.addEventListener('stop', resolve));
+  // It stops by itself when the microphone is unplugged.
+  recorder.onstop = listener.onInterrupted;
+  recorder.start(listener.onSoFar && SO_FAR_EVERY_MS);
+
   const timer = setInterval(
     () => listener.onSample(elapsed(), decibelsOf(analyser)),
     SAMPLE_EVERY_MS,
@@ -51,17 +64,10 @@ function record(
       clearInterval(timer);
       recorder.onstop = null;
       if (recorder.state !== 'inactive') recorder.stop();
-      const blob = await recorded;
+      await stopped;
       release(audio, stream);
-      const name = blob.type.includes('mp4') ? 'voice.m4a' : 'voice.webm';
-      return {
-        kind: 'voice',
-        name,
-        blob,
-        bytes: blob.size,
-        uri: URL.createObjectURL(blob),
-        seconds,
-      };
+      const take = takeOf(parts, seconds);
+      return { ...take, uri: URL.createObjectURL(take.blob) };
     },
   };
 }

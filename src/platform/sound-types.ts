@@ -59,6 +59,8 @@ export interface RecordingListener {
   onSample: (seconds: number, decibels: number) => void;
   /** The microphone was taken away. The recording has to be stopped, and is whole up to here. */
   onInterrupted: () => void;
+  /** Every few seconds in a browser, which may be closed at any time: all that was said until now. */
+  onSoFar?: (take: PickedFile) => void;
 }
 
 export interface Recording {

@@ -18,6 +18,12 @@ import { MemoryPhoto } from './MemoryPhoto';
 const VideoPlayer = lazy(async () => ({ default: (await import('./VideoPlayer')).VideoPlayer }));
 const ZoomView = lazy(async () => ({ default: (await import('./ZoomView')).ZoomView }));
 const SavedVoice = lazy(async () => ({ default: (await import('./SavedVoice')).SavedVoice }));
+const MemoryAnswers = lazy(async () => ({
+  default: (await import('../record/MemoryAnswers')).MemoryAnswers,
+}));
+const MemoryNotes = lazy(async () => ({
+  default: (await import('../record/MemoryAnswers')).MemoryNotes,
+}));
 
 const STORY_COLUMN_PX = 440;
 /** Even a panorama leaves room for the controls that lie over it. */
@@ -94,11 +100,13 @@ export function MemoryView({ memory, place, actions, footer, onBack }: Props): R
       </View>
       <MemoryPeople people={memory.people} isWaiting={'waiting' in memory && !!memory.waiting} />
       <Suspense>{memory.voiceStatus && <SavedVoice memory={memory} />}</Suspense>
+      <Suspense>{!!memory.answerCount && <MemoryAnswers memory={memory} />}</Suspense>
       {!!memory.story && (
         <Text selectable size="lead">
           {memory.story}
         </Text>
       )}
+      <Suspense>{memory.answerCount !== undefined && <MemoryNotes memory={memory} />}</Suspense>
       <View className="border-t border-border pt-4">
         {!!place && <Text tone="subtle">{place}</Text>}
         {!!memory.authorName && (

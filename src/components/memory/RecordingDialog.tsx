@@ -46,8 +46,14 @@ function LevelMeter({ meter }: Pick<Recorder, 'meter'>): ReactElement {
   );
 }
 
+interface Props {
+  recorder: Recorder;
+  /** What is being answered. */
+  question?: string;
+}
+
 /** Every way out of it keeps what was said. */
-export function RecordingDialog({ recorder }: { recorder: Recorder }): ReactElement {
+export function RecordingDialog({ recorder, question }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Dialog
@@ -55,6 +61,11 @@ export function RecordingDialog({ recorder }: { recorder: Recorder }): ReactElem
       onClose={recorder.stop}
       footer={<Button icon={Square} label={t('voice.stop')} onPress={recorder.stop} />}
     >
+      {!!question && (
+        <Text bold size="heading" className="text-center">
+          {question}
+        </Text>
+      )}
       <LevelMeter meter={recorder.meter} />
       <Text tone="subtle" className="text-center">
         {t('voice.takeYourTime', { minutes: VOICE_MAX_SECONDS / 60 })}

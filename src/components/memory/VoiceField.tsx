@@ -7,12 +7,12 @@ import { View } from 'react-native';
 
 import type { Recorder } from '@/hooks/use-recorder';
 import type { PickedFile } from '@/platform/files';
-import { openSettings } from '@/platform/microphone';
 
 import { Button } from '../ui/button';
 import { Confirm } from '../ui/confirm';
 import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
+import { MicrophoneDenied } from './MicrophoneDenied';
 import { RecordingDialog } from './RecordingDialog';
 import { SavedVoice } from './SavedVoice';
 import { VoicePlayer } from './VoicePlayer';
@@ -44,13 +44,7 @@ export function VoiceField({ recorder, take, memory, onRemove }: Props): ReactEl
   }
 
   function withoutVoice(): ReactElement {
-    if (note === 'denied') {
-      return (
-        <Notice text={t(openSettings ? 'voice.deniedOnPhone' : 'voice.deniedInBrowser')}>
-          {openSettings && <Button label={t('form.openSettings')} onPress={openSettings} />}
-        </Notice>
-      );
-    }
+    if (note === 'denied') return <MicrophoneDenied />;
     return (
       <>
         {(note === 'unavailable' || note === 'tooShort') && (

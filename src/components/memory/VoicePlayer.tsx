@@ -1,6 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,14 +16,21 @@ import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
 import { usePalette } from '../ui/tinted';
 
-/** `seconds` is given, because a browser's recording does not state its length. */
-export function VoicePlayer({
-  source,
-  seconds,
-}: {
+export interface PlayerHandle {
+  playFromStart: () => void;
+}
+
+interface Props {
+  ref?: Ref<PlayerHandle>;
   source: MediaSource;
+  /** Given, because a browser's recording does not state its length. */
   seconds: number;
-}): ReactElement {
+  /** Of an interview, so that it is not called a voice note. */
+  isAnswer?: boolean;
+  onEnd?: () => void;
+}
+
+export function VoicePlayer({ ref, source, seconds, isAnswer, onEnd }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const sound = useRef<SoundHandle>(null);
@@ -54,9 +61,18 @@ export function VoicePlayer({
     handleEnd();
   }
 
+  useImperativeHandle(ref, () => ({
+    playFromStart() {
+      handleRetry();
+      takeTurn();
+      setIsPlaying(true);
+    },
+  }));
+
+  const words = isAnswer ? 'answer' : 'voice';
   if (hasFailed) {
     return (
-      <Notice alarming={!isOffline} text={t(isOffline ? 'offline.voice' : 'voice.cannotPlay')}>
+      <Notice alarming={!isOffline} text={t(isOffline ? 'offline.voice' : `${words}.cannotPlay`)}>
         <Button kind="soft" label={t('common.retry')} onPress={handleRetry} />
       </Notice>
     );
@@ -70,14 +86,14 @@ export function VoicePlayer({
           kind="soft"
           icon={isPlaying ? Pause : Play}
           label={t(isPlaying ? 'voice.pauseShort' : 'voice.listen')}
-          name={t(isPlaying ? 'voice.pause' : 'voice.play')}
+          name={t(isPlaying ? `${words}.pause` : `${words}.play`)}
           onPress={handleToggle}
           className="min-w-36"
         />
         <Text tone="subtle">{time}</Text>
       </View>
       <SeekBar
-        label={t('voice.seek')}
+        label={t(`${words}.seek`)}
         valueText={time}
         position={position}
         seconds={length}
@@ -90,7 +106,10 @@ export function VoicePlayer({
         isPlaying={isPlaying}
         onProgress={setPosition}
         onInterrupted={() => setIsPlaying(false)}
-        onEnd={handleEnd}
+        onEnd={() => {
+          handleEnd();
+          onEnd?.();
+        }}
         onFail={() => setHasFailed(true)}
       />
     </View>

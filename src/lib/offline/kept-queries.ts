@@ -9,7 +9,7 @@ import { CACHE_SHAPE } from './shape';
 /** A query's kind is the first part of its key. These hold a memory, or a list of them. */
 export const MEMORY_KINDS = ['room-memories', 'person-memories', 'memory'] as const;
 export const PEOPLE_KINDS = ['people', 'relations'] as const;
-const KEPT_KINDS = ['me', 'palaces', ...MEMORY_KINDS, ...PEOPLE_KINDS];
+const KEPT_KINDS = ['me', 'palaces', 'interviews', 'interview', ...MEMORY_KINDS, ...PEOPLE_KINDS];
 const PREFIX = 'query';
 
 export const isKept = ({ queryKey }: Pick<Query, 'queryKey'>): boolean =>

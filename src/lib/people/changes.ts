@@ -1,13 +1,11 @@
-import type { Person, PersonInput, RelationInput, UploadIntent } from '@palace/domain';
+import type { Person, PersonInput, RelationInput } from '@palace/domain';
 
 import type { PickedFile } from '@/platform/files';
-import { connection } from '@/platform/server';
-import { sendFile } from '@/platform/upload';
 
 import { refreshWalls } from '../api/memories';
-import { problemFromReply, unreachable } from '../api/problem';
 import { queryClient } from '../api/query-client';
 import { request, requestJson, route } from '../api/request';
+import { uploadFile } from '../api/upload-file';
 import { peopleQuery, relationsQuery } from './queries';
 
 /** With the same `requestId`, another try goes on where the last stopped. */
@@ -27,25 +25,6 @@ async function refreshPeople(): Promise<void> {
   );
 }
 
-async function uploadPortrait(palaceId: string, { file, requestId }: NewPortrait): Promise<string> {
-  const intent = { palaceId, requestId, type: 'photo', bytes: file.bytes, fileName: file.name };
-  const { uploadId, uploadUrl } = await requestJson<UploadIntent>(
-    'POST',
-    '/media/upload-intent',
-    intent,
-  );
-  const { address, headers } = await connection();
-  const refusal = await sendFile({
-    file,
-    url: address + uploadUrl,
-    headers: headers ?? {},
-    onProgress: () => undefined,
-    signal: new AbortController().signal,
-  }).catch(unreachable);
-  if (refusal) throw problemFromReply(refusal.status, refusal.body);
-  return uploadId;
-}
-
 /** A `portrait` of null removes the one there is. */
 export async function savePerson(
   { id, palaceId, ...text }: PersonInput & { id: string },
@@ -54,7 +33,7 @@ export async function savePerson(
 ): Promise<Person> {
   const fields = {
     ...text,
-    portraitUploadId: portrait && (await uploadPortrait(palaceId, portrait)),
+    portraitUploadId: portrait && (await uploadFile(palaceId, portrait.file, portrait.requestId)),
   };
   const person = await (isNew
     ? requestJson<Person>('POST', '/people', { id, palaceId, ...fields })

@@ -1,4 +1,5 @@
 import { mayChangeMemory, type Memory } from '@palace/domain';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { lazy, type ReactElement, Suspense, useState } from 'react';
@@ -49,7 +50,9 @@ export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): Reac
   const leave = (facingId: string | null): void => {
     const state = navigation.getState();
     if (!navigation.isFocused()) return;
-    const isFromList = ['Person', 'Find', 'Waiting'].includes(state.routes[state.index - 1]?.name);
+    const below = state.routes[state.index - 1];
+    const from = below && (getFocusedRouteNameFromRoute(below) ?? below.name);
+    const isFromList = ['Person', 'Find', 'Waiting', 'Record'].includes(from);
     if (isFromList || spaceIdBelow(state)) navigation.goBack();
     else navigation.dispatch(showOnWall(facingId, memory.roomId, state));
   };

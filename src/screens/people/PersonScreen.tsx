@@ -12,10 +12,11 @@ import { Portrait } from '@/components/people/Portrait';
 import { RelationDialog } from '@/components/people/RelationDialog';
 import { Relatives } from '@/components/people/Relatives';
 import { ViewSwitch } from '@/components/people/ViewSwitch';
+import { PersonInterviews } from '@/components/record/PersonInterviews';
 import { Button } from '@/components/ui/button';
 import { Notice, useProblemText } from '@/components/ui/notice';
 import { Unloaded } from '@/components/ui/states';
-import { Heading, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
 import { useFreshQuery, useYearsText } from '@/hooks/use-people';
 import { useSite } from '@/hooks/use-site';
 import { useUser } from '@/hooks/use-user';
@@ -86,15 +87,7 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
             }
           />
         )}
-        ending={
-          isOwner &&
-          view === 'memories' && (
-            <View className="gap-1">
-              <Heading level={2}>{t('person.interviews')}</Heading>
-              <Text tone="subtle">{t('person.noInterviews')}</Text>
-            </View>
-          )
-        }
+        ending={isOwner && <PersonInterviews personId={personId} />}
       >
         {isOwner && (
           <>

@@ -54,10 +54,6 @@ export const app: typeof english = {
     Record: 'Erzählen',
     Settings: 'Einstellungen',
   },
-  absent: {
-    record:
-      'Gespräche lassen sich in dieser Version nicht aufnehmen. Zu jedem Foto können Sie die Geschichte aufschreiben.',
-  },
   welcome: {
     promise:
       'Hängen Sie die Fotos und Geschichten Ihrer Familie in Räume, durch die Sie spazieren können. Ganz privat.',

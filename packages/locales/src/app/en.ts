@@ -53,10 +53,6 @@ export const app = {
     Record: 'Record',
     Settings: 'Settings',
   },
-  absent: {
-    record:
-      'Recorded interviews are not in this version. You can write down the story with each photo that you hang.',
-  },
   welcome: {
     promise:
       'Hang your family’s photos and stories in rooms that you can walk through. It is private, and it is yours.',

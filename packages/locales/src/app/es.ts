@@ -54,10 +54,6 @@ export const app: typeof english = {
     Record: 'Grabar',
     Settings: 'Ajustes',
   },
-  absent: {
-    record:
-      'Las entrevistas grabadas no están en esta versión. Puede escribir la historia de cada foto que cuelgue.',
-  },
   welcome: {
     promise:
       'Cuelgue las fotos e historias de su familia en salas por las que puede pasear. Es privado y es suyo.',

@@ -54,10 +54,6 @@ export const app: typeof english = {
     Record: 'Raconter',
     Settings: 'Réglages',
   },
-  absent: {
-    record:
-      'Les entretiens enregistrés ne sont pas dans cette version. Vous pouvez écrire l’histoire de chaque photo que vous accrochez.',
-  },
   welcome: {
     promise:
       'Accrochez les photos et les histoires de votre famille dans des salles où vous promener. C’est privé, et c’est chez vous.',

@@ -54,10 +54,6 @@ export const app: typeof english = {
     Record: 'Opnemen',
     Settings: 'Instellingen',
   },
-  absent: {
-    record:
-      'Gesprekken opnemen kan niet in deze versie. Bij elke foto die u ophangt, kunt u het verhaal opschrijven.',
-  },
   welcome: {
     promise:
       'Hang de foto’s en verhalen van uw familie in kamers waar u doorheen wandelt. Besloten, en helemaal van u.',

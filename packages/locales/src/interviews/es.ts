@@ -1,3 +1,108 @@
 import type { interviews as english } from './en';
 
-export const interviews: typeof english = {};
+export const interviews: typeof english = {
+  topic: {
+    childhood: 'Infancia',
+    work: 'Trabajo',
+    love: 'Amor',
+    advice: 'Consejos',
+  },
+  record: {
+    intro: 'Siéntese con alguien, o a solas. Diez preguntas ayudan a que salgan las historias.',
+    new: 'Una entrevista nueva',
+    who: '¿Quién cuenta?',
+    choosePerson: 'Elegir a una persona',
+    about: 'Tema',
+    begin: 'Empezar la entrevista',
+    goOn: 'Seguir con esta entrevista',
+    resume: 'Continuar',
+    unfinished: 'Entrevistas sin terminar',
+    finished: 'Entrevistas terminadas',
+    answers_zero: 'Aún sin respuestas',
+    answers_one: '{{count}} respuesta',
+    answers_other: '{{count}} respuestas',
+    noPalaceTitle: 'Una entrevista necesita un palacio',
+    noPalaceText:
+      'Cree su propio palacio y podrá grabar entrevistas aquí. Si puede añadir recuerdos en el de otra persona, cada uno puede llevar una nota de voz.',
+  },
+  interview: {
+    place: 'Pregunta {{place}} de {{total}}',
+    followUpPlace: 'Sobre la pregunta {{place}} de {{total}}',
+    previous: 'Anterior',
+    next: 'Siguiente',
+    skip: 'Saltar',
+    stop: 'Seguir luego',
+    finish: 'Terminar',
+    delete: 'Eliminar esta entrevista',
+    deleteQuestion: '¿Eliminar esta entrevista?',
+    deleteConsequence:
+      'Se van con ella todas sus respuestas. Durante {{days}} días puede restaurarla, debajo de sus otras entrevistas.',
+    deleteConfirm: 'Eliminar la entrevista',
+    eraseConsequence: 'Sus grabaciones y notas desaparecerán. No se puede deshacer.',
+  },
+  answer: {
+    record: 'Grabar la respuesta',
+    again: 'Grabar de nuevo',
+    againQuestion: '¿Grabar de nuevo esta respuesta?',
+    againConfirm: 'Sustituir la grabación',
+    remove: 'Quitar',
+    removeQuestion: '¿Quitar esta grabación?',
+    removeConfirm: 'Quitar la grabación',
+    earlierStays:
+      'Mientras no termine la entrevista, puede recuperar la grabación actual durante {{days}} días.',
+    putBack: 'Recuperar la anterior ({{length}})',
+    note: 'Nota',
+    noteHint: 'Escriba la respuesta, o sus nombres y fechas',
+    noHurry: 'Tómese su tiempo. Puede saltar cualquier pregunta.',
+    onDevice: 'Guardada en este dispositivo, pendiente de subir.',
+    saved: 'Esta respuesta está guardada.',
+    play: 'Escuchar la respuesta',
+    pause: 'Pausar la respuesta',
+    seek: 'Punto de la respuesta',
+    preparing: 'Esta respuesta se está preparando.',
+    cannotPlay: 'Esta respuesta no se puede reproducir aquí.',
+  },
+  unsent: {
+    kept_one:
+      '{{count}} respuesta está a salvo en este dispositivo y se subirá sola en cuanto se pueda.',
+    kept_other:
+      '{{count}} respuestas están a salvo en este dispositivo y se subirán solas en cuanto se pueda.',
+    refused: 'No se han podido subir todas las respuestas. Siguen en este dispositivo.',
+    atRisk:
+      'Este dispositivo no ha podido guardar una respuesta, quizá por falta de espacio. Deje la aplicación abierta hasta que se suba.',
+    show: 'Ver lo pendiente',
+    saveCopy: 'Guardar la grabación como archivo',
+    discardQuestion: '¿Descartar esta respuesta?',
+    discardConsequence: 'Lo que aún no ha llegado al palacio se perderá para siempre.',
+  },
+  followUp: {
+    waiting: 'Buscando otra pregunta sobre esto. No hace falta que espere.',
+    model: 'Una pregunta más, escrita por IA',
+    prepared: 'Una pregunta más, preparada de antemano',
+    takeUp: 'Responderla también',
+    another: 'Otra distinta',
+  },
+  draft: {
+    ask: 'Redactar un borrador con las notas',
+    waiting: 'Puede tardar un minuto. Mientras tanto puede seguir.',
+    model:
+      'Una IA ha escrito este borrador con sus notas. Puede equivocarse, así que léalo y corríjalo.',
+    notes: 'Este borrador son sus notas, puestas en orden. Cámbielo a su gusto.',
+    append: 'Añadirlo bajo mi texto',
+    replace: 'Sustituir mi texto',
+    decline: 'Dejar solo mi texto',
+  },
+  finish: {
+    title: 'Terminar la entrevista',
+    intro:
+      'Se convierte en un recuerdo. Quien visite su sala podrá leer la historia y oír las grabaciones.',
+    nothingYet: 'Aún no hay respuestas. Vuelva atrás y grabe o escriba al menos una.',
+    storyHint: '¿Qué debería saber la familia de esta conversación?',
+    notes: 'Sus notas',
+    notesArePrivate: 'Los visitantes no las ven. Solo leen la historia.',
+    save: 'Guardar como recuerdo',
+    doneTitle: 'Esta entrevista está terminada',
+    doneText: 'Se ha guardado como recuerdo.',
+    open: 'Abrir el recuerdo',
+  },
+};

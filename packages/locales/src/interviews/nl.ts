@@ -1,3 +1,108 @@
 import type { interviews as english } from './en';
 
-export const interviews: typeof english = {};
+export const interviews: typeof english = {
+  topic: {
+    childhood: 'Jeugd',
+    work: 'Werk',
+    love: 'Liefde',
+    advice: 'Levenslessen',
+  },
+  record: {
+    intro: 'Ga er met iemand voor zitten, of alleen. Tien vragen brengen de verhalen op gang.',
+    new: 'Een nieuw interview',
+    who: 'Wie vertelt er?',
+    choosePerson: 'Kies een persoon',
+    about: 'Onderwerp',
+    begin: 'Interview beginnen',
+    goOn: 'Verder met dit interview',
+    resume: 'Verdergaan',
+    unfinished: 'Nog niet afgerond',
+    finished: 'Afgeronde interviews',
+    answers_zero: 'Nog geen antwoorden',
+    answers_one: '{{count}} antwoord',
+    answers_other: '{{count}} antwoorden',
+    noPalaceTitle: 'Een interview hoort bij een paleis',
+    noPalaceText:
+      'Maak een eigen paleis, dan kunt u hier interviews opnemen. Mag u bij een ander herinneringen ophangen, dan kunt u daar iets bij inspreken.',
+  },
+  interview: {
+    place: 'Vraag {{place}} van {{total}}',
+    followUpPlace: 'Vervolg op vraag {{place}} van {{total}}',
+    previous: 'Vorige',
+    next: 'Volgende vraag',
+    skip: 'Overslaan',
+    stop: 'Later verder',
+    finish: 'Afronden',
+    delete: 'Dit interview verwijderen',
+    deleteQuestion: 'Dit interview verwijderen?',
+    deleteConsequence:
+      'Alle antwoorden gaan mee. U kunt het nog {{days}} dagen terugzetten, onder uw andere interviews.',
+    deleteConfirm: 'Interview verwijderen',
+    eraseConsequence: 'De opnames en notities zijn dan weg. Dit kunt u niet ongedaan maken.',
+  },
+  answer: {
+    record: 'Antwoord opnemen',
+    again: 'Opnieuw opnemen',
+    againQuestion: 'Dit antwoord opnieuw opnemen?',
+    againConfirm: 'Opname vervangen',
+    remove: 'Weghalen',
+    removeQuestion: 'Deze opname weghalen?',
+    removeConfirm: 'Opname weghalen',
+    earlierStays:
+      'Zolang het interview niet is afgerond, kunt u de huidige opname nog {{days}} dagen terugzetten.',
+    putBack: 'Eerdere opname terugzetten ({{length}})',
+    note: 'Notitie',
+    noteHint: 'Typ het antwoord, of de namen en jaartallen erin',
+    noHurry: 'Neem de tijd. U mag elke vraag overslaan.',
+    onDevice: 'Bewaard op dit apparaat, wacht op uploaden.',
+    saved: 'Dit antwoord is opgeslagen.',
+    play: 'Het antwoord beluisteren',
+    pause: 'Het antwoord pauzeren',
+    seek: 'Plek in het antwoord',
+    preparing: 'Dit antwoord wordt klaargemaakt.',
+    cannotPlay: 'Dit antwoord kan hier niet worden afgespeeld.',
+  },
+  unsent: {
+    kept_one:
+      '{{count}} antwoord staat veilig op dit apparaat en wordt vanzelf verstuurd zodra het kan.',
+    kept_other:
+      '{{count}} antwoorden staan veilig op dit apparaat en worden vanzelf verstuurd zodra het kan.',
+    refused: 'Niet elk antwoord kon worden verstuurd. Ze staan nog op dit apparaat.',
+    atRisk:
+      'Dit apparaat kon een antwoord niet bewaren, waarschijnlijk omdat het vol is. Laat de app open tot het is verstuurd.',
+    show: 'Bekijken wat er wacht',
+    saveCopy: 'Opname opslaan als bestand',
+    discardQuestion: 'Dit antwoord weggooien?',
+    discardConsequence: 'Wat nog niet in het paleis is aangekomen, gaat voorgoed verloren.',
+  },
+  followUp: {
+    waiting: 'Er wordt een vervolgvraag gezocht. U hoeft er niet op te wachten.',
+    model: 'Een vervolgvraag, geschreven door AI',
+    prepared: 'Een voorbereide vervolgvraag',
+    takeUp: 'Ook beantwoorden',
+    another: 'Een andere',
+  },
+  draft: {
+    ask: 'Verhaal opstellen uit de notities',
+    waiting: 'Dit kan een minuut duren. U kunt intussen verder.',
+    model:
+      'AI schreef deze opzet op basis van uw notities. Er kunnen fouten in staan, dus lees en verbeter hem.',
+    notes: 'Deze opzet bestaat uit uw notities, op volgorde gezet. Pas hem gerust aan.',
+    append: 'Onder mijn tekst zetten',
+    replace: 'Mijn tekst vervangen',
+    decline: 'Alleen mijn tekst houden',
+  },
+  finish: {
+    title: 'Interview afronden',
+    intro:
+      'Het wordt een herinnering. Wie de kamer bezoekt, kan het verhaal lezen en de opnames horen.',
+    nothingYet: 'Er zijn nog geen antwoorden. Ga terug en neem er minstens één op, of typ er een.',
+    storyHint: 'Wat moet de familie over dit gesprek weten?',
+    notes: 'Uw notities',
+    notesArePrivate: 'Bezoekers zien deze niet. Zij lezen alleen het verhaal.',
+    save: 'Opslaan als herinnering',
+    doneTitle: 'Dit interview is afgerond',
+    doneText: 'Het is opgeslagen als herinnering.',
+    open: 'Herinnering openen',
+  },
+};
