@@ -6,16 +6,57 @@ import { createApp } from '../src/http/app';
 import { client, must } from './client';
 import { finishConversions, voice } from './recordings';
 import { ROWS } from './route-rows';
-import { type Call, furnished } from './route-rows/home';
-import { newOwner, outcome, serverForFile } from './with-server';
+import { type Call, furnished, type Home, thingsBy } from './route-rows/home';
+import { letIn, type Someone } from './visitors';
+import { outcome, serverForFile } from './with-server';
 
 const server = await serverForFile();
 
-const PUBLIC = ROWS.flatMap(rows => rows.public ?? []);
-const OWN: Record<string, Call> = Object.assign({}, ...ROWS.map(rows => rows.own));
-const OWNED: Record<string, Call> = Object.assign({}, ...ROWS.map(rows => rows.owned));
+const EVERYONE = ['stranger', 'revoked', 'pending', 'viewer', 'contributor', 'owner'] as const;
+type Who = (typeof EVERYONE)[number];
 
-test('every route has a row in these tables', async () => {
+/** Who is served, for each kind of row, when the memories and uploads are the owner's. */
+const SERVED = {
+  own: EVERYONE,
+  owned: ['owner'],
+  seen: ['viewer', 'contributor', 'owner'],
+  adding: ['contributor', 'owner'],
+  hung: ['owner'],
+  visiting: ['viewer', 'contributor'],
+  invited: ['pending'],
+} satisfies Record<string, readonly Who[]>;
+type Kind = keyof typeof SERVED;
+
+const TABLE = (Object.keys(SERVED) as Kind[]).flatMap(kind =>
+  ROWS.flatMap(rows =>
+    Object.entries<Call>(rows[kind] ?? {}).map(([route, call]) => ({ route, kind, call })),
+  ),
+);
+
+function refusalsFor(who: Who, kind: Kind, route: string): string[] {
+  if (kind === 'invited') return [who === 'owner' ? '400 invite_self' : '403 invite_other_address'];
+  const isOutside = ['stranger', 'revoked', 'pending'].includes(who);
+  // On `no_access` the app hides a room, so a visitor gets it only for the closed wing.
+  if (isOutside || route === 'DELETE /wings/:id') return ['403 no_access'];
+  return ['403 not_allowed', '404 not_found'];
+}
+
+/** All that the owner can see of the palace. */
+const stateOf = ({ owner, palace, room, bytes }: Home) =>
+  Promise.all([
+    bytes(),
+    ...[
+      `/palaces/${palace.id}`,
+      `/rooms/${room.id}/memories`,
+      `/rooms/${room.id}/access`,
+      '/deleted-memories',
+      '/people',
+      '/relations',
+      '/me',
+    ].map(async path => must(await owner.get(path))),
+  ]);
+
+test('every route has one row in the table', async () => {
   const app = createApp(server.running.services);
   const routes: string[] = [];
   app.addHook('onRoute', ({ method, url }) => {
@@ -25,72 +66,128 @@ test('every route has a row in these tables', async () => {
   });
   await app.ready();
   await app.close();
-  expect(routes.sort()).toEqual([...PUBLIC, ...Object.keys({ ...OWN, ...OWNED })].sort());
+  const rows = [...ROWS.flatMap(each => each.public ?? []), ...TABLE.map(row => row.route)];
+  expect(routes.sort()).toEqual(rows.sort());
 });
 
-describe.each(Object.entries({ ...OWN, ...OWNED }))('%s', (route, call) => {
+describe.each(TABLE)('$route', ({ route, kind, call }) => {
   const [method] = route.split(' ');
-  const refusal = (status: number, code: string) =>
-    method === 'HEAD' ? `${status}` : `${status} ${code}`;
+  const served: readonly Who[] = SERVED[kind];
+  const told = (refusal: string) => (method === 'HEAD' ? refusal.split(' ')[0] : refusal);
 
-  test('gives nothing to others, and serves the owner', async () => {
+  async function prepare(home: Home) {
+    const request = await call(home);
+    const send = (caller: Pick<Someone, 'send'>) => caller.send(method, ...request);
+    const refuses = async (caller: Pick<Someone, 'send'>, refusals: string[], who: string) =>
+      expect(refusals.map(told), who).toContain(outcome(await send(caller)));
+    return { send, refuses };
+  }
+
+  test(`serves ${served.join(', ')}, and nobody else`, async () => {
     const home = await furnished(server);
-    const { owner, memory, bytes } = home;
-    if (route.endsWith('/voice')) {
+    const { owner, memory } = home;
+    const callers = { ...home.others, owner };
+    if (route === 'GET /memories/:id/voice') {
       const voiceUploadId = await owner.upload(memory.palaceId, await voice());
       must(await owner.patch(`/memories/${memory.id}`, { version: 1, voiceUploadId }));
       await finishConversions(server);
     }
-    const request = await call(home);
-    const state = async () => [
-      must(await owner.get('/palaces')),
-      must(await owner.get('/me')),
-      must(await owner.get(`/memories/${memory.id}`)),
-      await bytes(),
-    ];
-    const before = await state();
+    const { send, refuses } = await prepare(home);
+    const before = await stateOf(home);
 
-    for (const nobody of [server.visitor, client(server.url, 'made-up')]) {
-      expect(outcome(await nobody.send(method, ...request))).toBe(refusal(401, 'signed_out'));
+    for (const nobody of [server.visitor, client(server.url, 'made-up')])
+      await refuses(nobody, ['401 signed_out'], 'signed out');
+    for (const who of EVERYONE.filter(each => !served.includes(each)))
+      await refuses(callers[who], refusalsFor(who, kind, route), who);
+    expect(await stateOf(home)).toEqual(before);
+
+    for (const who of served) {
+      const reply = await send(callers[who]);
+      expect(reply.status, who).toBeLessThan(300);
+      if (who === 'stranger' || who === 'revoked')
+        for (const id of [home.palace.id, owner.user.id])
+          expect(reply.bytes.toString(), who).not.toContain(id);
     }
-    const { owner: stranger } = await newOwner(server);
-    const reply = await stranger.send(method, ...request);
-    if (route in OWNED) expect(outcome(reply)).toBe(refusal(403, 'no_access'));
-    for (const id of [home.palace.id, owner.user.id])
-      expect(reply.bytes.toString()).not.toContain(id);
-    expect(await state()).toEqual(before);
 
-    expect((await owner.send(method, ...request)).status).toBeLessThan(300);
+    if (kind !== 'hung') return;
+    const { contributor } = home.others;
+    const ofTheirs = async () => prepare({ ...home, ...(await thingsBy(contributor, home.room)) });
+    expect((await (await ofTheirs()).send(contributor)).status, 'author').toBeLessThan(300);
+
+    const theirs = await ofTheirs();
+    const records = [];
+    for (const room of [home.room, home.spareRoom])
+      records.push(await letIn(owner, room, contributor, 'viewer'));
+    await theirs.refuses(contributor, refusalsFor('viewer', kind, route), 'author, now a viewer');
+    for (const { id } of records) must(await owner.delete(`/access/${id}`));
+    // Their uploads are gone by now.
+    await theirs.refuses(contributor, ['403 no_access', '404 not_found'], 'author, revoked');
   });
 });
 
-test('ids from another palace are refused wherever they can be sent', async () => {
-  const [ours, theirs] = [await furnished(server), await furnished(server)];
-  const hang = async (fields: object) =>
-    outcome(
-      await ours.owner.post('/memories', {
-        roomId: ours.room.id,
-        uploadId: ours.uploadId,
-        ...fields,
-      }),
+test.each(['owner', 'contributor'] as const)(
+  'ids from another palace are refused wherever they can be sent, for its %s too',
+  async role => {
+    const [ours, theirs] = [await furnished(server), await furnished(server)];
+    const { owner, room, memory, palace } = ours;
+    const person = async (home: Home) =>
+      must(await home.owner.post('/people', { palaceId: home.palace.id, name: 'Anna' })).id;
+    const [ourAnna, theirAnna] = [await person(ours), await person(theirs)];
+    // The second time, the caller may use these ids, only not here.
+    if (role === 'contributor') await letIn(theirs.owner, theirs.room, owner, role);
+    const foreign = role === 'owner' ? theirs : await thingsBy(owner, theirs.room);
+    const { uploadId } = foreign;
+    const roomId = theirs.room.id;
+    const memoryIds = [memory.id, foreign.memory.id];
+    const hang = (fields: object) =>
+      owner.post('/memories', { roomId: room.id, uploadId: ours.uploadId, ...fields });
+    const edit = (fields: object) =>
+      owner.patch(`/memories/${memory.id}`, { version: 1, ...fields });
+    const before = [await stateOf(ours), await stateOf(theirs)];
+
+    const replies = [
+      await hang({ uploadId }),
+      await hang({ voiceUploadId: uploadId }),
+      await hang({ roomId }),
+      await hang({ personIds: [theirAnna] }),
+      await hang({ newPeople: [{ id: theirAnna, name: 'Anna' }] }),
+      await edit({ uploadId }),
+      await edit({ voiceUploadId: uploadId }),
+      await edit({ personIds: [theirAnna] }),
+      await owner.post('/memories/move', { memoryIds: [memory.id], roomId }),
+      await owner.post('/memories/move', { memoryIds, roomId: room.id }),
+      await owner.post('/memories/swap', { memoryIds }),
+      await owner.post('/memories/form', { memoryIds, displayForm: 'orb' }),
+      await owner.post('/memories/date', { memoryIds, dateValue: '1962' }),
+      await owner.post('/memories/tag', { memoryIds, personIds: [ourAnna] }),
+      await owner.post('/memories/tag', { memoryIds: [memory.id], personIds: [theirAnna] }),
+      await owner.post(`/deleted-memories/${ours.deleted.id}/restore`, { roomId }),
+      await owner.post('/people', { palaceId: palace.id, name: 'Anna', id: theirAnna }),
+      await owner.post('/people', { palaceId: palace.id, name: 'Bo', portraitUploadId: uploadId }),
+      await owner.patch(`/people/${ourAnna}`, { portraitUploadId: uploadId }),
+      await owner.post('/access', { roomId, role: 'viewer' }),
+      await owner.post('/rooms', { wingId: theirs.wing.id, title: 'Mine' }),
+    ];
+    expect(replies.map(reply => reply.status)).toEqual(replies.map(() => 403));
+    const link = { fromPersonId: ourAnna, toPersonId: theirAnna, kind: 'friend' };
+    expect(outcome(await owner.post('/relations', link))).toBe(
+      role === 'owner' ? '403 no_access' : '404 not_found',
     );
-  expect(await hang({ uploadId: theirs.uploadId })).toBe('403 no_access');
-  expect(await hang({ roomId: theirs.room.id })).toBe('403 no_access');
-  expect(await hang({ id: theirs.memory.id })).toBe('403 no_access');
-  expect(await hang({ roomId: (await ours.owner.createPalace('Second')).room.id })).toBe(
-    '403 not_allowed',
-  );
-  expect(await hang({ uploadId: randomUUID() })).toBe('404 not_found');
-});
+    expect(outcome(await hang({ id: theirs.deleted.id, uploadId: randomUUID() }))).toBe(
+      '404 not_found',
+    );
+    if (role === 'owner') expect(outcome(await hang({ id: memoryIds[1] }))).toBe('403 no_access');
+    expect([await stateOf(ours), await stateOf(theirs)]).toEqual(before);
+  },
+);
 
 test('a cached picture is checked again, in every size', async () => {
-  const { owner, memory } = await furnished(server);
-  const stranger = await server.signIn();
+  const { owner, memory, others } = await furnished(server);
   for (const size of ['wall', 'near', 'full', 'original']) {
     const path = `/memories/${memory.id}/media?size=${size}`;
     const cached = { 'if-none-match': (await owner.get(path)).headers.get('etag')! };
     expect(outcome(await owner.get(path, cached))).toBe('304');
-    expect(outcome(await stranger.get(path, cached))).toBe('403 no_access');
+    expect(outcome(await others.revoked.get(path, cached))).toBe('403 no_access');
     expect(outcome(await server.visitor.get(path, cached))).toBe('401 signed_out');
   }
 });

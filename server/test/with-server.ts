@@ -18,15 +18,17 @@ export async function serverForFile(
 /** `403 no_access` for a refusal, and the bare status otherwise. */
 export const outcome = ({ status, body }: Reply) => [status, body?.code].join(' ').trim();
 
+export const bytesOf = (server: PalaceServer, userId: string) =>
+  server.running.services.db
+    .selectFrom('users')
+    .select(['usedBytes as used', 'reservedBytes as reserved'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+
 /** A new user with a palace of their own. */
 export async function newOwner(server: PalaceServer) {
   const owner = await server.signIn();
-  const bytes = () =>
-    server.running.services.db
-      .selectFrom('users')
-      .select(['usedBytes as used', 'reservedBytes as reserved'])
-      .where('id', '=', owner.user.id)
-      .executeTakeFirstOrThrow();
+  const bytes = () => bytesOf(server, owner.user.id);
   return { owner, bytes, ...(await owner.createPalace()) };
 }
 

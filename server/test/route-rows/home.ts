@@ -1,23 +1,54 @@
 import { must } from '../client';
+import type { PalaceServer } from '../palace-server';
 import { smallPhoto } from '../photos';
-import { newOwner } from '../with-server';
+import { addRoom, invite, letIn, newUser, type Someone } from '../visitors';
+import { bytesOf } from '../with-server';
 
 export const photo = await smallPhoto();
 
-export async function furnished(server: Parameters<typeof newOwner>[0]) {
-  const home = await newOwner(server);
-  const { owner, palace, room } = home;
-  const deleted = await owner.hang(room);
-  must(await owner.delete(`/memories/${deleted.id}`));
+export async function thingsBy(author: Someone, room: { id: string; palaceId: string }) {
+  const deleted = await author.hang(room);
+  must(await author.delete(`/memories/${deleted.id}`));
   return {
-    ...home,
     deleted,
-    neighbour: await owner.hang(room, { title: 'Oma' }),
-    memory: await owner.hang(room, { inCorridor: true }),
+    neighbour: await author.hang(room, { title: 'Oma' }),
+    memory: await author.hang(room, { inCorridor: true }),
+    uploadId: await author.upload(room.palaceId, photo),
+    openUrl: must(await author.intend(room.palaceId, photo.length)).uploadUrl,
+  };
+}
+
+/** `room` and `spareRoom` have one visitor of each kind. `spareWing` is closed. */
+export async function furnished(server: PalaceServer) {
+  const owner = await newUser(server);
+  const built = await owner.createPalace();
+  const { palace, wing, room } = built;
+  const spareRoom = await addRoom(owner, wing);
+  const [contributor, viewer, pending, revoked, stranger] = await Promise.all(
+    Array.from({ length: 5 }, () => newUser(server)),
+  );
+  const others = { contributor, viewer, pending, revoked, stranger };
+  const share = async (shared: { id: string }) => {
+    await letIn(owner, shared, contributor, 'contributor');
+    await letIn(owner, shared, viewer);
+    const { id } = await letIn(owner, shared, revoked, 'contributor');
+    must(await owner.delete(`/access/${id}`));
+    return invite(owner, shared, pending.user.email, 'contributor');
+  };
+  const [invitation, , things] = await Promise.all([
+    share(room),
+    share(spareRoom),
+    thingsBy(owner, room),
+  ]);
+  return {
+    ...built,
+    ...things,
+    owner,
+    others,
+    invitation,
+    spareRoom,
     spareWing: must(await owner.post('/wings', { palaceId: palace.id, theme: 'home' })),
-    spareRoom: must(await owner.post('/rooms', { wingId: room.wingId, title: 'Spare' })),
-    uploadId: await owner.upload(palace.id, photo),
-    openUrl: must(await owner.intend(palace.id, photo.length)).uploadUrl,
+    bytes: () => bytesOf(server, owner.user.id),
   };
 }
 
@@ -25,10 +56,22 @@ export type Home = Awaited<ReturnType<typeof furnished>>;
 type Request = [path: string, body?: object, headers?: Record<string, string>];
 /** It may first make, as the owner, whatever else the request needs. */
 export type Call = (home: Home) => Request | Promise<Request>;
+type Calls = Record<string, Call>;
 
 export interface Rows {
   public?: string[];
   /** These name nothing of anyone else's, so all who are signed in may call them. */
-  own?: Record<string, Call>;
-  owned?: Record<string, Call>;
+  own?: Calls;
+  /** For the owner alone. */
+  owned?: Calls;
+  /** For the owner and every visitor of the room. */
+  seen?: Calls;
+  /** For the owner and contributors. */
+  adding?: Calls;
+  /** For the owner, and for a contributor when the memories and uploads are theirs. */
+  hung?: Calls;
+  /** For visitors, and not the owner. */
+  visiting?: Calls;
+  /** For the address that `invitation` was sent to. */
+  invited?: Calls;
 }
