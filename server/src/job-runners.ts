@@ -2,6 +2,8 @@ import { purgeEntry } from './arranging/bin-entries';
 import { sweepSignIns } from './auth/sign-in';
 import { MINUTE_MS } from './infra/clock';
 import { type JobHandler, JobRunner, queueJob } from './infra/jobs';
+import { purgeTake } from './interviews/answering';
+import { purgeInterview } from './interviews/interviews';
 import { sendQueuedMail } from './mail/outbox';
 import { convertRecording } from './media/converting';
 import { sweepBlobs } from './media/files';
@@ -20,6 +22,8 @@ export async function startJobRunners(services: Services): Promise<JobRunners> {
     chores: new JobRunner(services, {
       'expire-upload': id => expireUpload(services, id),
       'purge-memory': id => purgeEntry(services, id),
+      'purge-interview': id => purgeInterview(services, id),
+      'purge-take': id => purgeTake(services, id),
       'erase-blob': name => services.blobs.remove(name),
       'sweep-blobs': () => sweepBlobs(services),
       'sweep-sign-ins': () => sweepSignIns(services),

@@ -4,10 +4,15 @@ import { DAY_MS } from '../infra/clock';
 import type { Db } from '../infra/database';
 import { cancelJob } from '../infra/jobs';
 import type { MemoryRow, ReplacedFileRow } from '../infra/tables';
+import { eraseInterview, interviewOfMemory } from '../interviews/takes';
 import { dropFile } from '../media/files';
 import { type Services, transact } from '../services';
 
 export const KEEP_DELETED_MS = KEEP_DELETED_DAYS * DAY_MS;
+
+/** Counting today, so the last day is 1. */
+export const daysLeftAfter = (deletedAt: number, now: number): number =>
+  Math.max(1, KEEP_DELETED_DAYS - Math.floor((now - deletedAt) / DAY_MS));
 
 /** A deleted memory or, with `file`, an original that was taken out of a memory. */
 export interface BinEntry {
@@ -19,8 +24,8 @@ export interface BinEntry {
 }
 
 /** What a memory counts against the quota. */
-export const bytesOf = (memory: Pick<MemoryRow, 'mediaBytes' | 'voiceBytes'>): number =>
-  memory.mediaBytes + memory.voiceBytes;
+export const bytesOf = (memory: MemoryRow): number =>
+  memory.mediaBytes + memory.voiceBytes + memory.answerBytes;
 
 function entryOf(memory: MemoryRow, file?: ReplacedFileRow): BinEntry | undefined {
   const { id, deletedAt } = file ?? memory;
@@ -62,7 +67,7 @@ export async function entriesIn(db: Db, palaceIds: string[]): Promise<BinEntry[]
     .sort((a, b) => a.deletedAt - b.deletedAt);
 }
 
-/** For good. A memory takes its earlier files with it. Call it in a transaction. */
+/** For good. A memory takes its earlier files and its interview with it. Call it in a transaction. */
 export async function eraseEntry(inside: Services, { id, memory, file }: BinEntry): Promise<void> {
   const { db } = inside;
   const earlier = await db
@@ -72,6 +77,8 @@ export async function eraseEntry(inside: Services, { id, memory, file }: BinEntr
     .execute();
   const fileIds = earlier.map(each => each.id);
   if (!file) {
+    const interview = await interviewOfMemory(db, id);
+    if (interview) await eraseInterview(inside, interview);
     await db.deleteFrom('memories').where('id', '=', id).execute();
     fileIds.push(memory.fileId, ...(memory.voiceFileId ? [memory.voiceFileId] : []));
   }

@@ -1,10 +1,10 @@
-import { type DeletedMemory, KEEP_DELETED_DAYS } from '@palace/domain';
+import type { DeletedMemory } from '@palace/domain';
 
 import type { Permit } from '../access/permit';
-import { DAY_MS, isoTime } from '../infra/clock';
+import { isoTime } from '../infra/clock';
 import { openRow } from '../infra/sealed-text';
 import type { Caller } from '../services';
-import type { BinEntry } from './bin-entries';
+import { type BinEntry, daysLeftAfter } from './bin-entries';
 
 export function showDeleted({ now }: Caller, { key }: Permit, entry: BinEntry): DeletedMemory {
   const { id, deletedAt, memory, file } = entry;
@@ -17,6 +17,6 @@ export function showDeleted({ now }: Caller, { key }: Permit, entry: BinEntry): 
     title,
     dateValue,
     deletedAt: isoTime(deletedAt),
-    daysLeft: Math.max(1, KEEP_DELETED_DAYS - Math.floor((now() - deletedAt) / DAY_MS)),
+    daysLeft: daysLeftAfter(deletedAt, now()),
   };
 }

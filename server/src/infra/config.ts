@@ -5,6 +5,14 @@ import { z } from 'zod';
 
 import { SetupError } from './refusal';
 
+export interface ModelConfig {
+  /** Of chat completions. */
+  endpoint: string;
+  name?: string;
+  key?: string;
+  timeLimitMs: number;
+}
+
 export interface Config {
   port: number;
   listenHost: string;
@@ -16,6 +24,18 @@ export interface Config {
   smtpUrl?: string;
   mailFrom: string;
   ffmpegPath: string;
+  model?: ModelConfig;
+}
+
+/** Under the minute after which proxies give up on a reply. */
+const MODEL_TIME_LIMIT_MS = 55_000;
+
+/** People give the server's address, its base address with `/v1`, or the whole path. */
+function chatEndpoint(address: string): string {
+  const url = new URL(address);
+  const base = url.pathname.replace(/\/+$/, '').replace(/\/chat\/completions$/, '');
+  url.pathname = `${base}${/\/v\d+$/.test(base) ? '' : '/v1'}/chat/completions`;
+  return url.href;
 }
 
 const notSupported = z
@@ -39,6 +59,20 @@ const settingsSchema = z
       .optional(),
     MAIL_FROM: z.email('must be an e-mail address').optional(),
     FFMPEG_PATH: z.string().default('ffmpeg'),
+    AI_URL: z
+      .url({ protocol: /^https?$/, error: 'must start with http:// or https://', abort: true })
+      .refine(
+        url => !new URL(url).username && !new URL(url).password,
+        'must hold no password: use AI_KEY',
+      )
+      .transform(chatEndpoint)
+      .optional(),
+    AI_MODEL: z.string().trim().optional(),
+    AI_KEY: z
+      .string()
+      .trim()
+      .regex(/^[ -~]*$/, 'must be one line of ASCII')
+      .optional(),
     DATABASE_URL: notSupported,
     S3_URL: notSupported,
   })
@@ -78,6 +112,14 @@ export function readConfig(env: NodeJS.ProcessEnv, builtWebDir: string): Config 
     cookieName: 'palace_session',
     publicUrl: settings.PUBLIC_URL,
     ffmpegPath: settings.FFMPEG_PATH,
+    model: settings.AI_URL
+      ? {
+          endpoint: settings.AI_URL,
+          name: settings.AI_MODEL,
+          key: settings.AI_KEY,
+          timeLimitMs: MODEL_TIME_LIMIT_MS,
+        }
+      : undefined,
     smtpUrl: settings.SMTP_URL,
     mailFrom:
       settings.MAIL_FROM ?? `palace@${new URL(settings.PUBLIC_URL ?? 'http://localhost').hostname}`,

@@ -3,7 +3,7 @@ import type { MediaStatus } from '@palace/domain';
 import { HOUR_MS, MINUTE_MS } from '../infra/clock';
 import type { Db } from '../infra/database';
 import { cancelJob, queueJob } from '../infra/jobs';
-import type { FileRow } from '../infra/tables';
+import type { FileRow, PalaceRow } from '../infra/tables';
 import { type Services, transact } from '../services';
 import { isCurrent, pictureOfSize, type Source } from './copies';
 import { FfmpegFailure, hasFfmpeg, runFfmpeg } from './ffmpeg';
@@ -51,6 +51,35 @@ async function setStatus(db: Db, { fileId, rotation }: Source, status: MediaStat
     .where('voiceFileId', '=', fileId)
     .where('voiceStatus', '!=', status)
     .execute();
+  await db
+    .updateTable('takes')
+    .set({ status })
+    .where('id', '=', fileId)
+    .where('status', '!=', status)
+    .execute();
+}
+
+/** The palace of the memory or interview that has this recording, if any still does. */
+async function holderOf(
+  db: Db,
+  fileId: string,
+): Promise<(PalaceRow & Pick<Source, 'rotation'>) | undefined> {
+  const memory = await db
+    .selectFrom('memories')
+    .innerJoin('palaces', 'palaces.id', 'palaceId')
+    .selectAll('palaces')
+    .select('rotation')
+    .where(eb => eb.or({ fileId, voiceFileId: fileId }))
+    .executeTakeFirst();
+  if (memory) return memory;
+  const palace = await db
+    .selectFrom('takes')
+    .innerJoin('interviews', 'interviews.id', 'interviewId')
+    .innerJoin('palaces', 'palaces.id', 'palaceId')
+    .selectAll('palaces')
+    .where('takes.id', '=', fileId)
+    .executeTakeFirst();
+  return palace && { ...palace, rotation: 0 };
 }
 
 async function makePlayable(
@@ -93,29 +122,23 @@ async function makePlayable(
   }
 }
 
-/** The job that makes the copy of a video or a voice note that plays everywhere. */
+/** The job that makes the copy of a video, a voice note or an answer that plays everywhere. */
 export async function convertRecording(
   services: Services,
   fileId: string,
   stopping: AbortSignal,
 ): Promise<number | void> {
   const { db, config, keyring, now, terminal } = services;
-  const memory = await db
-    .selectFrom('memories')
-    .innerJoin('palaces', 'palaces.id', 'palaceId')
-    .selectAll('palaces')
-    .select('rotation')
-    .where(eb => eb.or({ fileId, voiceFileId: fileId }))
-    .executeTakeFirst();
+  const holder = await holderOf(db, fileId);
   const original = await findFile(db, fileId, 'original');
-  if (!memory || !original || (await findFile(db, fileId, 'full'))) return undefined;
+  if (!holder || !original || (await findFile(db, fileId, 'full'))) return undefined;
 
-  const source = { fileId, rotation: memory.rotation };
+  const source = { fileId, rotation: holder.rotation };
   const isEquipped = await hasFfmpeg(config.ffmpegPath);
   await setStatus(db, source, isEquipped ? 'preparing' : 'original_only');
   if (!isEquipped) return now() + LOOK_FOR_FFMPEG_MS;
   try {
-    return await makePlayable(services, keyring.palaceKey(memory), original, source, stopping);
+    return await makePlayable(services, keyring.palaceKey(holder), original, source, stopping);
   } catch (error) {
     if (!(await isCurrent(db, source))) return undefined;
     if (!(error instanceof FfmpegFailure)) throw error;

@@ -35,7 +35,10 @@ export async function isCurrent(db: Db, { fileId, rotation }: Source): Promise<b
     .select('id')
     .where(eb => eb.or([eb.and({ fileId, rotation }), eb('voiceFileId', '=', fileId)]))
     .executeTakeFirst();
-  return !!memory;
+  return !!(
+    memory ??
+    (await db.selectFrom('takes').select('id').where('id', '=', fileId).executeTakeFirst())
+  );
 }
 
 /** A photo itself, or a frame of a video. */

@@ -10,11 +10,9 @@ import {
 import { permitMemory } from '../access/permit';
 import { type Api, params } from '../http/api';
 import { judgeDuplicates } from './duplicates';
-import { sendMedia, sendVoice } from './send-media';
+import { actionForSize, sendMedia, sendVoice } from './send-media';
 import { handleTus } from './tus';
 import { beginUpload, UPLOADS_PATH } from './uploads';
-
-const actionFor = (size: string) => (size === 'original' ? 'takeOriginal' : 'see');
 
 export function mediaRoutes(api: Api): void {
   api.post(
@@ -50,7 +48,7 @@ export function mediaRoutes(api: Api): void {
     { compress: false, schema: { params, querystring: mediaQuery } },
     async (request, reply) => {
       const { size } = request.query;
-      const permit = await permitMemory(request.caller, request.params.id, actionFor(size));
+      const permit = await permitMemory(request.caller, request.params.id, actionForSize(size));
       return sendMedia(request, reply, permit, size);
     },
   );
@@ -60,7 +58,7 @@ export function mediaRoutes(api: Api): void {
     { compress: false, schema: { params, querystring: voiceQuery } },
     async (request, reply) => {
       const { size } = request.query;
-      const permit = await permitMemory(request.caller, request.params.id, actionFor(size));
+      const permit = await permitMemory(request.caller, request.params.id, actionForSize(size));
       return sendVoice(request, reply, permit, size);
     },
   );

@@ -1,6 +1,7 @@
 import type { MediaStatus } from '@palace/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
+import type { Action } from '../access/rules';
 import { Refusal } from '../infra/refusal';
 import type { FileRow, MemoryRow } from '../infra/tables';
 import type { Caller } from '../services';
@@ -15,6 +16,9 @@ interface Permitted {
 }
 
 const ASK_AGAIN_SECONDS = 2;
+
+export const actionForSize = (size: FileRow['size']): Action =>
+  size === 'original' ? 'takeOriginal' : 'see';
 
 /** A poster does not wait for its video's turn to be converted. */
 async function mediaOfSize(
@@ -52,15 +56,24 @@ export async function sendMedia(
     : explainAbsence(reply, permit.memory.mediaStatus);
 }
 
-export async function sendVoice(
+/** A voice note or an interview's answer. */
+export async function sendSound(
   request: FastifyRequest,
   reply: FastifyReply,
-  { memory, key }: Permitted,
+  key: Buffer,
+  { id, status }: { id: string; status: MediaStatus | null },
   size: 'full' | 'original',
 ): Promise<FastifyReply> {
-  if (!memory.voiceFileId) throw new Refusal('not_found', 'This memory has no voice note.');
-  const file = await findFile(request.caller.db, memory.voiceFileId, size);
-  return file
-    ? sendSealedFile(request, reply, key, file)
-    : explainAbsence(reply, memory.voiceStatus);
+  const file = await findFile(request.caller.db, id, size);
+  return file ? sendSealedFile(request, reply, key, file) : explainAbsence(reply, status);
+}
+
+export function sendVoice(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  { memory: { voiceFileId, voiceStatus }, key }: Permitted,
+  size: 'full' | 'original',
+): Promise<FastifyReply> {
+  if (!voiceFileId) throw new Refusal('not_found', 'This memory has no voice note.');
+  return sendSound(request, reply, key, { id: voiceFileId, status: voiceStatus }, size);
 }

@@ -21,7 +21,10 @@ import {
 import { findSlot } from './slots';
 import { showMemory } from './views';
 
-async function permitHanging(caller: Caller, roomId: string): Promise<Permit & { room: RoomRow }> {
+export async function permitHanging(
+  caller: Caller,
+  roomId: string,
+): Promise<Permit & { room: RoomRow }> {
   const permit = await permitRoom(caller, roomId, 'hang');
   if (permit.room.isCorridor)
     throw new Refusal('not_allowed', 'Hang it in a room, with inCorridor to show it here too.');
@@ -51,45 +54,55 @@ async function earlierResult(
   return memory;
 }
 
-/** Makes the memory and counts its bytes in one transaction. */
-export function hangAttachments(
+/** Makes the memory, counts its bytes and gives its id. Call it in a transaction. */
+export async function insertMemory(
+  inside: Caller,
+  input: MemoryInput,
+  media: Attachment,
+  voice?: Attachment,
+): Promise<string> {
+  const { db, user, now } = inside;
+  const permit = await permitHanging(inside, input.roomId);
+  const { palace, room, key } = permit;
+  await lockPalace(db, palace.id);
+  await keepAttachment(inside, media);
+  if (voice) await keepAttachment(inside, voice);
+  const { id = randomUUID(), title = '', story = '', dateValue = media.dateValue } = input;
+  await db
+    .insertInto('memories')
+    .values({
+      id,
+      palaceId: palace.id,
+      wingId: room.wingId,
+      roomId: room.id,
+      slotIndex: await findSlot(db, room.id, input.slotIndex),
+      authorId: user.id,
+      ...mediaColumns(media),
+      ...voiceColumns(voice),
+      answerCount: null,
+      answerBytes: 0,
+      pictureVersion: 1,
+      displayForm: input.displayForm ?? (media.recording ? 'screen' : 'frame'),
+      sealed: sealRow(key, 'memories', id, { title, story, dateValue }),
+      corridorAt: input.inCorridor ? now() : null,
+      version: 1,
+      createdAt: now(),
+      deletedAt: null,
+    })
+    .execute();
+  await setTags(inside, permit, id, input);
+  return id;
+}
+
+export const hangAttachments = (
   caller: Caller,
   input: MemoryInput,
   media: Attachment,
   voice?: Attachment,
-): Promise<Memory> {
-  return transact(caller, async inside => {
-    const { db, user, now } = inside;
-    const permit = await permitHanging(inside, input.roomId);
-    const { palace, room, key } = permit;
-    await lockPalace(db, palace.id);
-    await keepAttachment(inside, media);
-    if (voice) await keepAttachment(inside, voice);
-    const { id = randomUUID(), title = '', story = '', dateValue = media.dateValue } = input;
-    await db
-      .insertInto('memories')
-      .values({
-        id,
-        palaceId: palace.id,
-        wingId: room.wingId,
-        roomId: room.id,
-        slotIndex: await findSlot(db, room.id, input.slotIndex),
-        authorId: user.id,
-        ...mediaColumns(media),
-        ...voiceColumns(voice),
-        pictureVersion: 1,
-        displayForm: input.displayForm ?? (media.recording ? 'screen' : 'frame'),
-        sealed: sealRow(key, 'memories', id, { title, story, dateValue }),
-        corridorAt: input.inCorridor ? now() : null,
-        version: 1,
-        createdAt: now(),
-        deletedAt: null,
-      })
-      .execute();
-    await setTags(inside, permit, id, input);
-    return showMemory(inside, id);
-  });
-}
+): Promise<Memory> =>
+  transact(caller, async inside =>
+    showMemory(inside, await insertMemory(inside, input, media, voice)),
+  );
 
 /** Repeatable: the same `id`, or without one the same upload, gives the same memory. */
 export async function hangMemory(caller: Caller, input: MemoryInput): Promise<Memory> {

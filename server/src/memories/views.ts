@@ -95,6 +95,7 @@ export async function showMemories(
       mediaSeconds: secondsOf(row.mediaMs),
       voiceStatus: row.voiceStatus,
       voiceSeconds: secondsOf(row.voiceMs),
+      answerCount: row.answerCount ?? undefined,
       pictureVersion: row.pictureVersion,
       width: row.width,
       height: row.height,

@@ -46,6 +46,8 @@ export const problems: typeof english = {
     file_too_long: 'Das ist zu lang. Ein Video darf 5 Minuten dauern, eine Sprachnotiz 10.',
     too_many_pixels: 'Dieses Foto hat zu viele Bildpunkte. Wählen Sie eine kleinere Kopie.',
     years_reversed: 'Das Sterbejahr liegt vor dem Geburtsjahr.',
+    keeper_only: 'Das gehört zum Keeper-Tarif.',
+    too_many_interviews: 'In diesen Palast passen keine weiteren Interviews.',
     too_many_people:
       'Das sind zu viele Personen. Eine Erinnerung kann 100 nennen, ein Palast 2000.',
     relation_self: 'Niemand kann mit sich selbst verwandt oder befreundet sein.',

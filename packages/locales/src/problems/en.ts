@@ -41,6 +41,8 @@ export const problems = {
     file_too_long: 'This is too long. A video may last 5 minutes, and a voice note 10.',
     too_many_pixels: 'This photo has too many pixels. Choose a smaller copy.',
     years_reversed: 'The year of death is before the year of birth.',
+    keeper_only: 'This is part of the Keeper plan.',
+    too_many_interviews: 'This palace holds as many interviews as it can.',
     too_many_people: 'That is too many people. A memory can name 100, and a palace can hold 2,000.',
     relation_self: 'Nobody can be their own relative or friend.',
     relation_cycle:

@@ -43,6 +43,8 @@ export const problems: typeof english = {
     file_too_long: 'Es demasiado largo. Un vídeo puede durar 5 minutos, y una nota de voz 10.',
     too_many_pixels: 'Esta foto tiene demasiados píxeles. Elija una copia más pequeña.',
     years_reversed: 'El año de fallecimiento es anterior al de nacimiento.',
+    keeper_only: 'Esto forma parte del plan Keeper.',
+    too_many_interviews: 'En este palacio no caben más entrevistas.',
     too_many_people:
       'Son demasiadas personas. Un recuerdo puede nombrar a 100, y un palacio a 2000.',
     relation_self: 'Nadie puede ser pariente ni amigo de sí mismo.',

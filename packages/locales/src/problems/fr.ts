@@ -45,6 +45,8 @@ export const problems: typeof english = {
     file_too_long: 'C’est trop long. Une vidéo peut durer 5 minutes, et une note vocale 10.',
     too_many_pixels: 'Cette photo a trop de pixels. Choisissez une copie plus petite.',
     years_reversed: 'L’année de décès précède l’année de naissance.',
+    keeper_only: 'Cela fait partie de la formule Keeper.',
+    too_many_interviews: 'Ce palais ne peut pas contenir plus d’entretiens.',
     too_many_people:
       'Cela fait trop de personnes. Un souvenir peut en nommer 100, et un palais 2 000.',
     relation_self: 'Personne ne peut être son propre parent ou ami.',

@@ -43,6 +43,8 @@ export const problems: typeof english = {
     file_too_long: 'Dit duurt te lang. Een video mag 5 minuten duren, een spraakbericht 10.',
     too_many_pixels: 'Deze foto heeft te veel pixels. Kies een kleinere kopie.',
     years_reversed: 'Het jaar van overlijden ligt vóór het geboortejaar.',
+    keeper_only: 'Dit hoort bij het Keeper-abonnement.',
+    too_many_interviews: 'In dit paleis passen niet meer interviews.',
     too_many_people:
       'Dat zijn te veel personen. Een herinnering kan er 100 noemen en een paleis 2000.',
     relation_self: 'Niemand kan familie of vriend van zichzelf zijn.',

@@ -1,6 +1,8 @@
 export type JobKind =
   | 'expire-upload'
   | 'purge-memory'
+  | 'purge-interview'
+  | 'purge-take'
   | 'convert-video'
   | 'convert-voice'
   | 'send-mail'

@@ -15,7 +15,7 @@ export interface MemoryRow {
   authorId: string;
   fileId: string;
   mediaType: 'photo' | 'video';
-  /** The quota counts `mediaBytes + voiceBytes`. */
+  /** The quota counts `mediaBytes + voiceBytes + answerBytes`. */
   mediaBytes: number;
   mediaStatus: MediaStatus;
   mediaMs: number | null;
@@ -26,6 +26,9 @@ export interface MemoryRow {
   voiceBytes: number;
   voiceStatus: MediaStatus | null;
   voiceMs: number | null;
+  /** The recorded answers that it plays. Null unless it was made from an interview. */
+  answerCount: number | null;
+  answerBytes: number;
   width: number;
   height: number;
   displayForm: DisplayForm;

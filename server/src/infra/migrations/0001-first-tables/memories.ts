@@ -18,6 +18,8 @@ create table "memories" (
   "voiceBytes" bigint not null,
   "voiceStatus" text,
   "voiceMs" integer,
+  "answerCount" integer,
+  "answerBytes" bigint not null default 0,
   "width" integer not null,
   "height" integer not null,
   "displayForm" text not null,
