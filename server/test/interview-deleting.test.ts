@@ -2,9 +2,11 @@ import { expect, test } from 'vitest';
 
 import { DAY_MS } from '../src/infra/clock';
 import { must } from './client';
-import { interviewIn, sound } from './interviewing';
+import { answerSound, interviewIn } from './interviewing';
 import { finishConversions } from './recordings';
 import { blobNames, newOwner, outcome, serverForTest } from './with-server';
+
+const sound = await answerSound;
 
 /** One answer, recorded twice, on a server of its own. */
 async function recordedTwice() {

@@ -7,7 +7,7 @@ interface Household {
   room: { id: string };
 }
 
-export const sound = await voice();
+export const answerSound = voice();
 
 /** A new person's interview about childhood, and its owner's ways to go on with it. */
 export async function interviewIn({ owner, palace, room }: Household, fields = {}) {
@@ -22,8 +22,8 @@ export async function interviewIn({ owner, palace, room }: Household, fields = {
     path,
     answer,
     /** Gives the recording's id. */
-    async record(position: number, file = sound, given = {}) {
-      const voiceUploadId = await owner.upload(palace.id, file, 'answer', 'voice');
+    async record(position: number, given = {}) {
+      const voiceUploadId = await owner.upload(palace.id, await answerSound, 'answer', 'voice');
       must(await answer(position, { voiceUploadId, ...given }));
       return voiceUploadId;
     },

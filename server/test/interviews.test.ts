@@ -6,13 +6,14 @@ import { INTERVIEW_MAX_ANSWERS, NOTE_MAX_CHARS, SLOTS_PER_ROOM } from '@palace/d
 import { expect, test } from 'vitest';
 
 import { must } from './client';
-import { interviewIn, sound } from './interviewing';
+import { answerSound, interviewIn } from './interviewing';
 import { smallPhoto } from './photos';
 import { describeRecording, finishConversions, voice } from './recordings';
+import { letIn, newUser } from './visitors';
 import { newOwner, outcome, serverForFile } from './with-server';
 
 const server = await serverForFile();
-const photo = await smallPhoto();
+const [photo, sound] = [await smallPhoto(), await answerSound];
 
 test('beginning is repeatable, and interviews are listed by person', async () => {
   const home = await newOwner(server);
@@ -76,7 +77,7 @@ test('bad input is refused, and the answer stays as it was', async () => {
   const { answer, record, path, finish } = await interviewIn(home);
   must(await answer(0));
   expect(outcome(await finish())).toBe('400 invalid_input');
-  const id = await record(0, sound, { note: 'Kept' });
+  const id = await record(0, { note: 'Kept' });
   await finishConversions(server);
   const before = must(await owner.get(path));
 
@@ -140,6 +141,29 @@ test('finishing hangs one memory, however often it is asked', async () => {
 
   await record(2);
   expect(must(await owner.get(`/memories/${memory.id}`)).answerCount).toBe(3);
+});
+
+test('a visitor hears the answers, and gets no note, earlier recording or original', async () => {
+  const home = await newOwner(server);
+  const { owner, room } = home;
+  const { answer, record, finish, path } = await interviewIn(home);
+  const [earlier, played] = [await record(0), await record(0, { note: 'A secret' })];
+  must(await answer(1, { question: 'What about that secret?', note: 'Another secret' }));
+  const memory = `/memories/${must(await finish()).id}`;
+  await finishConversions(server);
+  const visitor = await newUser(server);
+  const access = await letIn(owner, room, visitor, 'contributor');
+
+  for (const address of [memory, `${memory}/answers`, '/interviews'])
+    expect(JSON.stringify(must(await visitor.get(address)))).not.toMatch(/secret/);
+  const addresses = [played, `${played}?size=original`, earlier].map(
+    id => `${memory}/answers/${id}`,
+  );
+  const outcomes = () =>
+    Promise.all([...addresses, path].map(async address => outcome(await visitor.get(address))));
+  expect(await outcomes()).toEqual(['200', '403 not_allowed', '404 not_found', '404 not_found']);
+  must(await owner.delete(`/access/${access.id}`));
+  expect(await outcomes()).toEqual(Array(4).fill('403 no_access'));
 });
 
 test('a corridor or a full room refuses it, and nothing is used up', async () => {

@@ -54,6 +54,8 @@ export const interviews: Rows = {
     'POST /interviews/:id/erase': onDeleted('erase'),
     'POST /interviews/:id/follow-up': asKeeper('follow-up'),
     'POST /interviews/:id/draft': asKeeper('draft'),
+  },
+  seen: {
     'GET /memories/:id/answers': async h => [(await finished(h)).answers],
     'GET /memories/:id/answers/:recordingId': async h => {
       const { answers, recordingId } = await finished(h);
