@@ -17,7 +17,7 @@ function palaceWith(memoryCounts, lastHungAt = null) {
     theme: 'home',
     rooms: [{ id: 'corridor', isCorridor: true }, ...rooms],
   };
-  return { id: 'palace', ownerId: 'anna', lastHungAt, wings: [wing] };
+  return { id: 'palace', lastHungAt, wings: [wing] };
 }
 
 describe('the daily prompt', () => {
@@ -39,10 +39,10 @@ describe('the daily prompt', () => {
 });
 
 test('the Overview holds each of 150 rooms once, and only its owner may add to it', () => {
-  const palaces = [palaceWith(Array(150).fill(0))];
-  const cellsFor = userId => overviewRows(palaces, userId, 3).flatMap(row => row.cells ?? []);
-  expect(cellsFor('ben')).toEqual(palaces[0].wings[0].rooms.slice(1));
-  expect(cellsFor('anna')).toEqual([...cellsFor('ben'), null]);
+  const palace = palaceWith(Array(150).fill(0));
+  const cellsFor = role => overviewRows([{ ...palace, role }], 3).flatMap(row => row.cells ?? []);
+  expect(cellsFor('contributor')).toEqual(palace.wings[0].rooms.slice(1));
+  expect(cellsFor('owner')).toEqual([...cellsFor('contributor'), null]);
 });
 
 test('a tour lingers at each memory, goes round once, and can be stopped', () => {

@@ -102,13 +102,18 @@ async function call(token, method, path, body) {
   return text && JSON.parse(text);
 }
 
-/** Someone with a palace, who can also act on it from another device. */
-export async function newOwner() {
+/** Someone with an account and nothing else. */
+export async function newPerson() {
   people += 1;
   const email = `person${people}@example.com`;
   const mail = await server.mailAfter(() => call(null, 'POST', '/auth/magic-link', { email }));
   const { token } = await call(null, 'POST', '/auth/magic-link/verify', { token: mail.token });
-  const api = (...request) => call(token, ...request);
+  return { email, token, api: (...request) => call(token, ...request) };
+}
+
+/** Someone with a palace, who can also act on it from another device. */
+export async function newOwner() {
+  const { email, token, api } = await newPerson();
   const palace = await api('POST', '/palaces', { name: 'Our Family', theme: 'roots' });
   const [corridor, room] = palace.wings[0].rooms;
 

@@ -19,23 +19,29 @@ export async function keepSignedIn(context: BrowserContext, url: string, cookie:
   await context.addCookies([{ name, value, url }]);
 }
 
+/** The list fills as errors happen. */
+export async function watchErrors(context: BrowserContext, expectedError?: RegExp) {
+  const errors: string[] = [];
+  context.on('weberror', event => errors.push(String(event.error().stack)));
+  context.on('console', message => {
+    const text = message.text();
+    if (message.type() === 'error' && !REFUSED_REQUEST.test(text) && !expectedError?.test(text))
+      errors.push(text);
+  });
+  await context.addInitScript(() =>
+    addEventListener('securitypolicyviolation', event =>
+      console.error(`${event.violatedDirective} refused ${event.blockedURI}`),
+    ),
+  );
+  return errors;
+}
+
 /** Fails on any uncaught error, logged error or content-policy violation. */
 export const strictTest = base.extend<{ expectedError: RegExp | undefined }>({
   expectedError: [undefined, { option: true }],
 
   async context({ context, expectedError }, provide) {
-    const errors: string[] = [];
-    context.on('weberror', event => errors.push(String(event.error().stack)));
-    context.on('console', message => {
-      const text = message.text();
-      if (message.type() === 'error' && !REFUSED_REQUEST.test(text) && !expectedError?.test(text))
-        errors.push(text);
-    });
-    await context.addInitScript(() =>
-      addEventListener('securitypolicyviolation', event =>
-        console.error(`${event.violatedDirective} refused ${event.blockedURI}`),
-      ),
-    );
+    const errors = await watchErrors(context, expectedError);
     await provide(context);
     expect(errors, 'errors in the page').toEqual([]);
   },

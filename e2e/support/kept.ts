@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-/** Every key and text in the app's cache, as one string. */
-export function keptOnDevice(page: Page) {
-  return page.evaluate(async () => {
+/** Every key and text in one of the app's databases, as one string. */
+export function keptOnDevice(page: Page, databaseName = 'cache') {
+  return page.evaluate(async opened => {
     const answer = request =>
       new Promise<any>(done => (request.onsuccess = () => done(request.result)));
-    const database = await answer(indexedDB.open('cache'));
+    const database = await answer(indexedDB.open(opened));
     const found = [];
     for (const name of database.objectStoreNames) {
       const table = database.transaction(name).objectStore(name);
@@ -14,9 +14,9 @@ export function keptOnDevice(page: Page) {
     database.close();
     return found
       .flat(2)
-      .filter(each => typeof each === 'string')
+      .map(each => (typeof each === 'string' ? each : JSON.stringify(each)))
       .join();
-  });
+  }, databaseName);
 }
 
 /** The paths of all that the service worker holds. */

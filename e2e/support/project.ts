@@ -8,7 +8,9 @@ export const {
   readSignInMail,
   startPalaceServer,
 }: typeof import('../../server/test/palace-server') = fromRoot('server/test/palace-server');
-export const { must }: typeof import('../../server/test/client') = fromRoot('server/test/client');
+export const { startSmtp }: typeof import('../../server/test/smtp') = fromRoot('server/test/smtp');
+export const { must, signIn }: typeof import('../../server/test/client') =
+  fromRoot('server/test/client');
 export const {
   colourDistance,
   QUARTERS,

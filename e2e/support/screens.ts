@@ -67,15 +67,15 @@ export class Screens {
   }
 
   /** From Welcome. Gives the mail's link and code. */
-  async askForMail() {
-    await this.field('E-mail address').fill(EMAIL);
+  async askForMail(email = EMAIL) {
+    await this.field('E-mail address').fill(email);
     await this.press('Send me a sign-in link');
-    await expect(this.heading('Look in the terminal')).toBeVisible();
-    return this.lastMailTo(EMAIL);
+    await expect(this.heading(/^(Look in the terminal|Check your e-mail)$/)).toBeVisible();
+    return this.lastMailTo(email);
   }
 
-  async signInByCode() {
-    const { code } = await this.askForMail();
+  async signInByCode(email?: string) {
+    const { code } = await this.askForMail(email);
     await this.field('Six-digit code').fill(code);
     await this.press('Sign in');
   }

@@ -12,6 +12,9 @@ import {
   writeKept,
 } from './kept-queries';
 
+/** These name memories too, but are never on the device. */
+const UNKEPT_MEMORY_KINDS = ['search', 'bin'];
+
 type Held = Memory | Memory[];
 
 /** What the user may no longer see. */
@@ -101,6 +104,7 @@ async function forget(client: QueryClient, loss: Loss): Promise<void> {
 }
 
 async function forgetRooms(client: QueryClient, isRoomGone: Loss['isRoomGone']): Promise<void> {
+  for (const kind of UNKEPT_MEMORY_KINDS) void client.resetQueries({ queryKey: [kind] });
   // Who can be seen depends on the rooms.
   await Promise.all([forget(client, { isRoomGone }), removeKept(PEOPLE_KINDS.map(kind => [kind]))]);
   for (const kind of PEOPLE_KINDS)
