@@ -23,14 +23,14 @@ test.each(['viewer', 'contributor'])(
     await letIn(owner, room, guest, role);
     const [anna, hidden] = [newPerson('Anna'), newPerson('Anna Secret')];
     const memory = await owner.hang(room, { title: 'Summer', inCorridor: true, newPeople: [anna] });
-    const [liveId, deletedId] = [randomUUID(), randomUUID()];
+    const [liveId, deletedId, talkId] = [randomUUID(), randomUUID(), randomUUID()];
     const sha256 = createHash('sha256').update(secretPhoto).digest('hex');
     const files = [{ bytes: secretPhoto.length }, { bytes: secretPhoto.length, sha256 }];
 
     async function replies() {
       const paths = [
         ...['/me', '/billing', '/palaces', '/people', '/relations', '/deleted-memories'],
-        '/invites/pending',
+        ...['/invites/pending', '/interviews', `/interviews/${talkId}`],
         `/palaces/${palace.id}`,
         ...[room, corridor, first].flatMap(({ id }) =>
           ['', '/memories', '/storage-left', '/access'].map(end => `/rooms/${id}${end}`),
@@ -84,6 +84,7 @@ test.each(['viewer', 'contributor'])(
         kind: 'parent',
       }),
     );
+    must(await owner.post('/interviews', { id: talkId, personId: anna.id, topic: 'work' }));
     const other = await newUser(server);
     for (const shared of [room, closed]) await letIn(owner, shared, other, 'contributor');
 

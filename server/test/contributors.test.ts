@@ -32,6 +32,14 @@ test('what they add counts against the owner’s quota, and bears their name', a
   );
 });
 
+test('an original that the owner put in their memory is not theirs to take', async () => {
+  const { owner, palace, room, guest } = await start();
+  const { id } = await guest.hang(room);
+  const uploadId = await owner.upload(palace.id, photo);
+  must(await owner.patch(`/memories/${id}`, { version: 1, uploadId }));
+  expect(outcome(await guest.get(`/memories/${id}/media?size=original`))).toBe('403 not_allowed');
+});
+
 test('a role holds for its room alone', async () => {
   const { owner, palace, wing, corridor, room, guest } = await start();
   const [viewed, closed] = [await addRoom(owner, wing), await addRoom(owner, wing)];

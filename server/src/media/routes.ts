@@ -7,10 +7,10 @@ import {
   voiceQuery,
 } from '@palace/domain';
 
-import { permitMemory } from '../access/permit';
+import { permitMemoryFile } from '../access/originals';
 import { type Api, params } from '../http/api';
 import { judgeDuplicates } from './duplicates';
-import { actionForSize, sendMedia, sendVoice } from './send-media';
+import { sendMedia, sendVoice } from './send-media';
 import { handleTus } from './tus';
 import { beginUpload, UPLOADS_PATH } from './uploads';
 
@@ -48,7 +48,7 @@ export function mediaRoutes(api: Api): void {
     { compress: false, schema: { params, querystring: mediaQuery } },
     async (request, reply) => {
       const { size } = request.query;
-      const permit = await permitMemory(request.caller, request.params.id, actionForSize(size));
+      const permit = await permitMemoryFile(request.caller, request.params.id, 'fileId', size);
       return sendMedia(request, reply, permit, size);
     },
   );
@@ -58,7 +58,7 @@ export function mediaRoutes(api: Api): void {
     { compress: false, schema: { params, querystring: voiceQuery } },
     async (request, reply) => {
       const { size } = request.query;
-      const permit = await permitMemory(request.caller, request.params.id, actionForSize(size));
+      const permit = await permitMemoryFile(request.caller, request.params.id, 'voiceFileId', size);
       return sendVoice(request, reply, permit, size);
     },
   );

@@ -75,7 +75,7 @@ export function beginUpload(
         size: 'original',
         contentType: 'application/octet-stream',
         bytes,
-        sealed: sealRow(key, 'files', id, { fileName }),
+        sealed: sealRow(key, 'files', id, { fileName, senderId: user.id }),
       })
       .execute();
     await db

@@ -53,6 +53,23 @@ export async function furnished(server: PalaceServer) {
 }
 
 export type Home = Awaited<ReturnType<typeof furnished>>;
+
+/** All that the owner can see of the palace. */
+export const stateOf = ({ owner, palace, room, bytes }: Home) =>
+  Promise.all([
+    bytes(),
+    ...[
+      `/palaces/${palace.id}`,
+      `/rooms/${room.id}/memories`,
+      `/rooms/${room.id}/access`,
+      '/deleted-memories',
+      '/people',
+      '/relations',
+      '/interviews',
+      '/me',
+    ].map(async path => must(await owner.get(path))),
+  ]);
+
 type Request = [path: string, body?: object, headers?: Record<string, string>];
 /** It may first make, as the owner, whatever else the request needs. */
 export type Call = (home: Home) => Request | Promise<Request>;

@@ -13,6 +13,8 @@ export interface Recording {
 
 export interface FileLabel {
   fileName: string;
+  /** The user who uploaded it. */
+  senderId?: string;
   /** In hexadecimal, once the file has been checked. Sealed, since it would tell who holds a known file. */
   sha256?: string;
   recording?: Recording;
