@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Share from 'react-native-share';
 
 import { queryClient } from '@/lib/api/query-client';
@@ -44,7 +44,8 @@ test('the owner invites, shares the link, changes the role, and withdraws after 
 
   await press('Close');
   await press(/^ben@example.org, Viewer · Invited, until /);
-  await press(/^Contributor/, 'radio');
+  const [, inDialog] = screen.getAllByRole('radio', { name: /^Contributor/ });
+  await act(async () => fireEvent.press(inDialog));
   await waitFor(async () => expect(await list()).toMatchObject([{ role: 'contributor' }]));
   await press('Withdraw the invitation');
   await screen.findByText('Its link stops working at once.');
@@ -69,7 +70,7 @@ test('invitations open one after another, before Create Palace, and a palace’s
   await press('Decline');
   await screen.findByText('You are also invited to: Boats.');
   await type('Your name (optional)', 'Ben');
-  await press('Accept all 2 rooms');
+  await press('Accept all these rooms');
   await sceneIsTold({ type: 'show', space: { id: letters.id, canHang: false } });
   expect(await roomTitlesOf(visitor)).toEqual(['Letters', 'Boats']);
   expect(await visitor.api('GET', '/me')).toMatchObject({ displayName: 'Ben' });

@@ -1,4 +1,9 @@
+import { fileURLToPath } from 'node:url';
+
+import { QUOTA_BYTES } from '@palace/domain';
+
 import { PHONE } from './support/devices';
+import { drop } from './support/dropping';
 import { GUEST, test } from './support/family';
 import { expect } from './support/fixtures';
 import { keptOnDevice } from './support/kept';
@@ -47,6 +52,9 @@ test('check 5: an invited viewer signs in, the invitation opens by itself, and t
 
   await test.step('nor is there anywhere else a way to change the palace', async () => {
     const changes = guest.button(/^(Hang|Add|Arrange|Edit|Delete|Rename|Visitors|Upgrade)/);
+    await drop(guest.page, [fileURLToPath(import.meta.url)]);
+    await expect(guest.page.getByText(/you can look but not hang/)).toBeVisible();
+    await guest.press('Close');
     await guest.press('List view');
     await guest.press(/^Oma/);
     await expect(guest.heading('Oma')).toBeVisible();
@@ -105,6 +113,21 @@ test('check 6: the owner sees what a contributor adds, who cannot delete the own
   await screens.press(/^The pier/);
   await expect(page.getByText(MARKUP)).toBeVisible();
   await expect(screens.button('Delete')).toBeVisible();
+
+  await test.step('in a full palace the contributor is told so, and not asked to upgrade', async () => {
+    const { storageUsedBytes } = must(await owner.get('/me'));
+    const half = Math.floor((QUOTA_BYTES.free - storageUsedBytes) / 2);
+    for (const name of ['a.mp4', 'b.mp4'])
+      must(await owner.intend(room.palaceId, half, name, 'video'));
+    await guest.page.goto(`/app/rooms/${room.id}/add`);
+    await guest.chooseFile(await markedPhoto(TALL));
+    await guest.press('Save');
+    await guest.press('1 needs your attention');
+    await expect(
+      guest.page.getByText(/too little storage left.* Let its owner know/),
+    ).toBeVisible();
+    await expect(guest.button(/upgrade/i)).toHaveCount(0);
+  });
 });
 
 test('check 7: a revoked room is gone from the visitor’s list, their screen and their device', async ({

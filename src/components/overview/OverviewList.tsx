@@ -142,7 +142,7 @@ export function OverviewList(props: Props): ReactElement {
           icon={Plus}
           label={t('visiting.createOwn')}
           onPress={props.onCreate}
-          className="mt-8 self-center"
+          className={columns > 1 ? '-ml-3 mt-8 self-start' : 'mt-8'}
         />
       )}
       <Clearance />

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { displayNameField, type Invitation, NAME_MAX_CHARS } from '@palace/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Eye from 'lucide-react-native/icons/eye';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
@@ -104,7 +105,9 @@ export function InvitationForm({ invitation, onAccepted, onClose }: Props): Reac
       {others.length > 0 && (
         <Notice text={t('invitation.others', { rooms: few(others.map(each => each.roomTitle)) })}>
           <Button
-            label={t('invitation.acceptAll', { number: others.length + 1 })}
+            kind="plain"
+            icon={CheckCheck}
+            label={t('invitation.acceptAll')}
             onPress={accept(others)}
           />
         </Notice>

@@ -14,7 +14,7 @@ import { invite } from '@/lib/sharing/visitors';
 import { EmailField } from '../account/EmailField';
 import { Button } from '../ui/button';
 import { ProblemNotice } from '../ui/notice';
-import { Heading, Text } from '../ui/text';
+import { Heading } from '../ui/text';
 import { RolePicker } from './RolePicker';
 
 const schema = z.object({ email: emailField });
@@ -36,7 +36,15 @@ export function InviteForm({ roomId, onInvited }: Props): ReactElement {
     },
   });
   const coding = useMutation({ mutationFn: () => invite({ roomId, role }), onSuccess: onInvited });
-  const handleSend = form.handleSubmit(({ email }) => mailing.isPending || mailing.mutate(email));
+  const handleSend = form.handleSubmit(({ email }) => {
+    if (coding.isError) coding.reset();
+    if (!mailing.isPending) mailing.mutate(email);
+  });
+
+  function handleCode(): void {
+    if (mailing.isError) mailing.reset();
+    coding.mutate();
+  }
 
   return (
     <View className="gap-4">
@@ -49,19 +57,24 @@ export function InviteForm({ roomId, onInvited }: Props): ReactElement {
         autoComplete="off"
         onSubmitEditing={() => handleSend()}
       />
-      <ProblemNotice error={mailing.error} />
-      <Button icon={Send} label={t('access.send')} busy={mailing.isPending} onPress={handleSend} />
-      <Text tone="subtle" className="pt-2">
-        {t('access.orQr')}
-      </Text>
-      <ProblemNotice error={coding.error} />
-      <Button
-        kind="soft"
-        icon={QrCode}
-        label={t('access.showQr')}
-        busy={coding.isPending}
-        onPress={coding.mutate}
-      />
+      <ProblemNotice error={mailing.error ?? coding.error} />
+      <View className="flex-row flex-wrap gap-3">
+        <Button
+          icon={Send}
+          label={t('access.send')}
+          busy={mailing.isPending}
+          onPress={handleSend}
+          className="grow"
+        />
+        <Button
+          kind="soft"
+          icon={QrCode}
+          label={t('access.showQr')}
+          busy={coding.isPending}
+          onPress={handleCode}
+          className="grow"
+        />
+      </View>
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
+import { FloatingBarHeight } from '../ui/clearance';
 import { Glass } from '../ui/glass';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -33,12 +34,13 @@ export const toast = (text: string): void => Toast.show({ text1: text });
 
 /** Ends a screen that shows toasts. */
 export function Toasts(): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const clearance = Math.max(useSafeAreaInsets().bottom, use(FloatingBarHeight));
   const duration = useReducedMotion() ? 0 : 200;
   return (
     <Toast
       config={LOOKS}
-      topOffset={top + 12}
+      position="bottom"
+      bottomOffset={clearance + 16}
       visibilityTime={SHOWN_FOR_MS}
       animationConfig={{ type: 'timing', duration }}
     />

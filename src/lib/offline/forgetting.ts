@@ -13,7 +13,7 @@ import {
 } from './kept-queries';
 
 /** These name memories too, but are never on the device. */
-const UNKEPT_MEMORY_KINDS = ['search', 'bin'];
+const UNKEPT_MEMORY_KINDS = ['search', 'bin', 'answers'];
 
 type Held = Memory | Memory[];
 

@@ -27,7 +27,6 @@ export const sharing: typeof english = {
     email: 'E-Mail-Adresse des Gastes',
     send: 'Einladung senden',
     showQr: 'QR-Code zeigen',
-    orQr: 'Ist die Person bei Ihnen, oder kennen Sie die Adresse nicht?',
     qr: 'QR-Code',
     state: {
       accepted: 'Hat angenommen',
@@ -78,7 +77,7 @@ export const sharing: typeof english = {
     nameHint: 'Damit {{name}} weiß, wer Sie sind.',
     accept: 'Annehmen',
     decline: 'Ablehnen',
-    acceptAll: 'Alle {{number}} Räume annehmen',
+    acceptAll: 'Alle diese Räume annehmen',
     others: 'Sie sind auch eingeladen in: {{rooms}}.',
     askAgain: 'Bitten Sie um eine neue Einladung',
     expired:

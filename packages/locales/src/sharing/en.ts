@@ -24,7 +24,6 @@ export const sharing = {
     email: 'Their e-mail address',
     send: 'Send the invitation',
     showQr: 'Show a QR code',
-    orQr: 'Are they with you, or don’t you know their address?',
     qr: 'QR code',
     state: {
       accepted: 'Has accepted',
@@ -74,7 +73,7 @@ export const sharing = {
     nameHint: 'So that {{name}} knows who you are.',
     accept: 'Accept',
     decline: 'Decline',
-    acceptAll: 'Accept all {{number}} rooms',
+    acceptAll: 'Accept all these rooms',
     others: 'You are also invited to: {{rooms}}.',
     askAgain: 'Ask for a new invitation',
     expired: '{{name}} invited you to “{{room}}” in {{palace}}, but more than {{days}} days ago.',

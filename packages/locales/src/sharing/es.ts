@@ -27,7 +27,6 @@ export const sharing: typeof english = {
     email: 'Correo electrónico del visitante',
     send: 'Enviar la invitación',
     showQr: 'Mostrar un código QR',
-    orQr: '¿Está con usted, o no sabe su dirección?',
     qr: 'Código QR',
     state: {
       accepted: 'Ha aceptado',
@@ -79,7 +78,7 @@ export const sharing: typeof english = {
     nameHint: 'Para que {{name}} sepa quién es usted.',
     accept: 'Aceptar',
     decline: 'Rechazar',
-    acceptAll: 'Aceptar las {{number}} salas',
+    acceptAll: 'Aceptar todas estas salas',
     others: 'También tiene invitación para: {{rooms}}.',
     askAgain: 'Pida una nueva invitación',
     expired: '{{name}} le invitó a «{{room}}», en {{palace}}, pero hace más de {{days}} días.',

@@ -27,7 +27,6 @@ export const sharing: typeof english = {
     email: 'Son adresse e-mail',
     send: 'Envoyer l’invitation',
     showQr: 'Afficher un code QR',
-    orQr: 'Cette personne est avec vous, ou vous ignorez son adresse ?',
     qr: 'Code QR',
     state: {
       accepted: 'A accepté',
@@ -79,7 +78,7 @@ export const sharing: typeof english = {
     nameHint: 'Pour que {{name}} sache qui vous êtes.',
     accept: 'Accepter',
     decline: 'Refuser',
-    acceptAll: 'Accepter les {{number}} salles',
+    acceptAll: 'Accepter toutes ces salles',
     others: 'On vous invite aussi dans : {{rooms}}.',
     askAgain: 'Demandez une nouvelle invitation',
     expired:

@@ -26,7 +26,6 @@ export const sharing: typeof english = {
     email: 'E-mailadres van de bezoeker',
     send: 'Uitnodiging versturen',
     showQr: 'QR-code tonen',
-    orQr: 'Is de bezoeker bij u, of weet u het adres niet?',
     qr: 'QR-code',
     state: {
       accepted: 'Heeft aangenomen',
@@ -78,7 +77,7 @@ export const sharing: typeof english = {
     nameHint: 'Zodat {{name}} weet wie u bent.',
     accept: 'Aannemen',
     decline: 'Afslaan',
-    acceptAll: 'Alle {{number}} kamers aannemen',
+    acceptAll: 'Al deze kamers aannemen',
     others: 'U bent ook uitgenodigd voor: {{rooms}}.',
     askAgain: 'Vraag om een nieuwe uitnodiging',
     expired:
