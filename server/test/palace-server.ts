@@ -68,7 +68,7 @@ export async function startPalaceServer({ env, lanAddresses }: Options = {}) {
     async skipAhead(ms: number) {
       skippedMs += ms;
       await running.jobs.chores.runDue();
-      await running.jobs.mail.runDue();
+      for (const lane of ['legacy', 'exports', 'mail'] as const) await running.jobs[lane].runDue();
     },
     /** Comes back at the same address, with the same data. */
     async restart(whileStopped?: () => Promise<unknown>) {

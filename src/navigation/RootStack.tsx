@@ -57,6 +57,21 @@ const Invitation = lazy(async () => ({
 const Interview = lazy(async () => ({
   default: (await import('@/screens/record/InterviewScreen')).InterviewScreen,
 }));
+const Legacy = lazy(async () => ({
+  default: (await import('@/screens/legacy/LegacyScreen')).LegacyScreen,
+}));
+const Verifier = lazy(async () => ({
+  default: (await import('@/screens/legacy/VerifierScreen')).VerifierScreen,
+}));
+const Export = lazy(async () => ({
+  default: (await import('@/screens/export/ExportScreen')).ExportScreen,
+}));
+const DeleteAccount = lazy(async () => ({
+  default: (await import('@/screens/deletion/DeleteAccountScreen')).DeleteAccountScreen,
+}));
+const Passkeys = lazy(async () => ({
+  default: (await import('@/screens/passkeys/PasskeysScreen')).PasskeysScreen,
+}));
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -139,6 +154,11 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="RoomAccess" component={RoomAccess} />
         <Stack.Screen name="Invitation" component={Invitation} />
         <Stack.Screen name="Interview" component={Interview} />
+        <Stack.Screen name="Legacy" component={Legacy} />
+        <Stack.Screen name="Verifier" component={Verifier} />
+        <Stack.Screen name="Export" component={Export} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
+        <Stack.Screen name="Passkeys" component={Passkeys} />
       </Stack.Navigator>
     </NavigationContainer>
   );

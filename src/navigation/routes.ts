@@ -17,6 +17,11 @@ export type StackRoutes = {
   NewPalace: undefined;
   Find: undefined;
   Bin: undefined;
+  Passkeys: undefined;
+  DeleteAccount: undefined;
+  Export: undefined;
+  Verifier: { planId: string };
+  Legacy: { palaceId?: string } | undefined;
   Interview: { interviewId: string };
   Invitation: { inviteId: string };
   RoomAccess: { roomId: string };

@@ -7,6 +7,7 @@ import type { JobKind, JobRow } from './tables';
 
 /** May run more than once. Returning a time runs it again then. */
 export type JobHandler = (subject: string, stopping: AbortSignal) => Promise<number | void>;
+export type JobHandlers = Partial<Record<JobKind, JobHandler>>;
 
 const POLL_MS = 1000;
 const LEASE_MS = 30_000;
@@ -41,7 +42,7 @@ export class JobRunner {
 
   constructor(
     private readonly services: { db: Db; now: Clock; terminal: Terminal },
-    private readonly handlers: Partial<Record<JobKind, JobHandler>>,
+    private readonly handlers: JobHandlers,
   ) {}
 
   start(): void {

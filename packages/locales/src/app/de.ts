@@ -5,6 +5,10 @@ import { shoebox } from '../shoebox/de';
 import { offline } from '../offline/de';
 import { sharing } from '../sharing/de';
 import { interviews } from '../interviews/de';
+import { legacy } from '../legacy/de';
+import { exporting } from '../export/de';
+import { deletion } from '../deletion/de';
+import { passkeys } from '../passkeys/de';
 import { problems } from '../problems/de';
 import type { app as english } from './en';
 import { playing } from './playing/de';
@@ -22,6 +26,10 @@ export const app: typeof english = {
   problem: { ...problems.problem, ...deviceProblems },
   ...sharing,
   ...interviews,
+  ...legacy,
+  ...exporting,
+  ...deletion,
+  ...passkeys,
   common: {
     product: 'Family Memory Palace',
     back: 'Zurück',

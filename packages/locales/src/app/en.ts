@@ -5,6 +5,10 @@ import { shoebox } from '../shoebox/en';
 import { offline } from '../offline/en';
 import { sharing } from '../sharing/en';
 import { interviews } from '../interviews/en';
+import { legacy } from '../legacy/en';
+import { exporting } from '../export/en';
+import { deletion } from '../deletion/en';
+import { passkeys } from '../passkeys/en';
 import { problems } from '../problems/en';
 import { playing } from './playing/en';
 
@@ -21,6 +25,10 @@ export const app = {
   problem: { ...problems.problem, ...deviceProblems },
   ...sharing,
   ...interviews,
+  ...legacy,
+  ...exporting,
+  ...deletion,
+  ...passkeys,
   common: {
     product: 'Family Memory Palace',
     back: 'Back',

@@ -5,6 +5,10 @@ import { shoebox } from '../shoebox/es';
 import { offline } from '../offline/es';
 import { sharing } from '../sharing/es';
 import { interviews } from '../interviews/es';
+import { legacy } from '../legacy/es';
+import { exporting } from '../export/es';
+import { deletion } from '../deletion/es';
+import { passkeys } from '../passkeys/es';
 import { problems } from '../problems/es';
 import type { app as english } from './en';
 import { playing } from './playing/es';
@@ -22,6 +26,10 @@ export const app: typeof english = {
   problem: { ...problems.problem, ...deviceProblems },
   ...sharing,
   ...interviews,
+  ...legacy,
+  ...exporting,
+  ...deletion,
+  ...passkeys,
   common: {
     product: 'Family Memory Palace',
     back: 'Volver',

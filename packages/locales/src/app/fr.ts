@@ -5,6 +5,10 @@ import { shoebox } from '../shoebox/fr';
 import { offline } from '../offline/fr';
 import { sharing } from '../sharing/fr';
 import { interviews } from '../interviews/fr';
+import { legacy } from '../legacy/fr';
+import { exporting } from '../export/fr';
+import { deletion } from '../deletion/fr';
+import { passkeys } from '../passkeys/fr';
 import { problems } from '../problems/fr';
 import type { app as english } from './en';
 import { playing } from './playing/fr';
@@ -22,6 +26,10 @@ export const app: typeof english = {
   problem: { ...problems.problem, ...deviceProblems },
   ...sharing,
   ...interviews,
+  ...legacy,
+  ...exporting,
+  ...deletion,
+  ...passkeys,
   common: {
     product: 'Family Memory Palace',
     back: 'Retour',

@@ -5,6 +5,10 @@ import { shoebox } from '../shoebox/nl';
 import { offline } from '../offline/nl';
 import { sharing } from '../sharing/nl';
 import { interviews } from '../interviews/nl';
+import { legacy } from '../legacy/nl';
+import { exporting } from '../export/nl';
+import { deletion } from '../deletion/nl';
+import { passkeys } from '../passkeys/nl';
 import { problems } from '../problems/nl';
 import type { app as english } from './en';
 import { playing } from './playing/nl';
@@ -22,6 +26,10 @@ export const app: typeof english = {
   problem: { ...problems.problem, ...deviceProblems },
   ...sharing,
   ...interviews,
+  ...legacy,
+  ...exporting,
+  ...deletion,
+  ...passkeys,
   common: {
     product: 'Family Memory Palace',
     back: 'Terug',

@@ -1,3 +1,6 @@
 export type { Mail } from './compose';
 export * from './invitation-mail';
 export * from './sign-in-mail';
+export * from './legacy-mail';
+export * from './export-mail';
+export * from './deletion-mail';

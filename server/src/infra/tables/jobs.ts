@@ -6,6 +6,11 @@ export type JobKind =
   | 'convert-video'
   | 'convert-voice'
   | 'send-mail'
+  | 'hand-over'
+  | 'warn-owner'
+  | 'make-export'
+  | 'expire-export'
+  | 'erase-account'
   | 'erase-blob'
   | 'sweep-blobs'
   | 'sweep-sign-ins';

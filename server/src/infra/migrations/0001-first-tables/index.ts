@@ -9,6 +9,10 @@ import { PEOPLE } from './people';
 import { OUTBOX } from './outbox';
 import { ACCESS } from './access';
 import { INTERVIEWS } from './interviews';
+import { LEGACY } from './legacy';
+import { EXPORT } from './export';
+import { DELETION } from './deletion';
+import { PASSKEYS } from './passkeys';
 
 // Only text, integer, bigint and bytea, with quoted names: the same statements run on PostgreSQL.
 const STATEMENTS = [
@@ -21,6 +25,11 @@ const STATEMENTS = [
   OUTBOX,
   ACCESS,
   INTERVIEWS,
+  ,
+  LEGACY,
+  EXPORT,
+  DELETION,
+  PASSKEYS,
 ].join('');
 
 export async function up(db: Kysely<unknown>): Promise<void> {

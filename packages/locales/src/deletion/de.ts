@@ -1,0 +1,3 @@
+import type { deletion as english } from './en';
+
+export const deletion: typeof english = {};

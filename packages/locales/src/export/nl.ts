@@ -1,0 +1,3 @@
+import type { exporting as english } from './en';
+
+export const exporting: typeof english = {};

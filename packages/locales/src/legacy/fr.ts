@@ -1,0 +1,3 @@
+import type { legacy as english } from './en';
+
+export const legacy: typeof english = {};

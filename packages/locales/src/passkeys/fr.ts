@@ -1,0 +1,3 @@
+import type { passkeys as english } from './en';
+
+export const passkeys: typeof english = {};

@@ -1,0 +1,3 @@
+import type { Rows } from './home';
+
+export const exporting: Rows = {};

@@ -1,0 +1,3 @@
+import type { Rows } from './home';
+
+export const passkeys: Rows = {};

@@ -1,0 +1,1 @@
+export const ExportScreen = (): null => null;
