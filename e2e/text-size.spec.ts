@@ -66,8 +66,8 @@ for (const [size, device] of PHONE_AND_DESKTOP) {
       await checkBehind('Add a room to Roots', 'Room name', 'Close');
       await checkBehind('Add a wing', 'Add this wing', 'Close');
       for (const [tab, words] of Object.entries({
-        People: 'family tree',
-        Record: 'interviews',
+        People: 'Who belongs in your story?',
+        Record: 'A new interview',
         Settings: 'Storage',
       })) {
         await screens.press(screens.find('tab', tab));

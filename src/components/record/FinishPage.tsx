@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  type FinishInput,
   finishInput,
   type Interview,
   type Memory,
@@ -76,7 +77,7 @@ export function FinishPage({
   );
 
   const saving = useMutation({
-    mutationFn: (input: Parameters<typeof finishInterview>[1]) => finishInterview(id, input),
+    mutationFn: (input: FinishInput) => finishInterview(id, input),
     onSuccess: () => forgetDraft(userId, id),
   });
   const handleSave = handleSubmit(words =>
@@ -97,10 +98,11 @@ export function FinishPage({
   const isToldAlready = codeOf(saving.error) === 'quota_exceeded' && steps.some(step => step.take);
   const footer = (
     <>
-      {!isToldAlready && (
+      {isToldAlready ? (
+        <Notice alarming text={t('plan.tooLittle')} />
+      ) : (
         <SaveProblem error={saving.error} palaceId={palace.id} onRetry={handleSave} />
       )}
-      {isToldAlready && <Notice alarming text={t('plan.tooLittle')} />}
       <Button label={t('finish.save')} busy={saving.isPending} onPress={handleSave} />
     </>
   );
@@ -135,7 +137,7 @@ export function FinishPage({
           <StoryDrafter
             interviewId={id}
             readStory={() => getValues('story') ?? ''}
-            onStory={story => setValue('story', story)}
+            onStory={story => setValue('story', story, { shouldValidate: true })}
           />
         )}
       </View>

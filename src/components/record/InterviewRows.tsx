@@ -21,7 +21,7 @@ export const TOPIC_ICONS: Record<InterviewTopic, LucideIcon> = {
 
 export function useInterviewTitle(): (interview: InterviewSummary) => string {
   const { t } = useTranslation();
-  return ({ personName, topic }) => `${personName} · ${t(`topic.${topic}`)}`;
+  return ({ personName, topic }) => t(`topicTitle.${topic}`, { name: personName });
 }
 
 interface Props {

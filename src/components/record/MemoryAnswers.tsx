@@ -35,7 +35,7 @@ function Playlist({
   const { t } = useTranslation();
   const player = useRef<PlayerHandle>(null);
   const [current, setCurrent] = useState(0);
-  const { id, status, seconds } = answers[current].recording;
+  const { id, status, seconds } = (answers[current] ?? answers[0]).recording;
   const source = useMediaSource(
     route`/memories/${memoryId}/answers/${id}?size=${playableSize(status)}`,
   );

@@ -9,6 +9,7 @@ import { useUser } from '@/hooks/use-user';
 import { markAsked } from '@/lib/record/answering';
 import { isAnswered, isFollowUp, type Step } from '@/lib/record/steps';
 import { type Asked, holdsAnswer } from '@/lib/record/unsent';
+import { readOutFirst } from '@/platform/reading-focus';
 
 import { Button } from '../ui/button';
 import { Meter } from '../ui/meter';
@@ -79,6 +80,14 @@ export function QuestionPage({
     onMove(position);
   }
 
+  // What matters after a recording goes above the note, where a phone shows it without scrolling.
+  const hasVoice = !!(step.take ?? step.recording);
+  const isAtRisk = steps.some(each => each.unsent?.isUnkept && holdsAnswer(each.unsent));
+  const followUp = offersFollowUp && (
+    <FollowUpOffer interviewId={interview.id} step={step} onTakeUp={handleTakeUp} />
+  );
+  const unsent = <UnsentAnswers interviewId={interview.id} />;
+
   const onward = isAnswered(step) ? 'interview.next' : 'interview.skip';
   const footer = (
     <View className="flex-row flex-wrap gap-3">
@@ -116,10 +125,12 @@ export function QuestionPage({
         </View>
         <Meter label={progress} share={place / total} />
       </View>
-      <Heading level={1} aria-live="polite">
-        {step.question}
-      </Heading>
+      <View ref={readOutFirst} accessible tabIndex={-1} className="web:outline-none">
+        <Heading level={1}>{step.question}</Heading>
+      </View>
       <AnswerVoice asked={askedOf(step)} step={step} />
+      {isAtRisk && unsent}
+      {hasVoice && followUp}
       <View className="gap-2">
         <AnswerNote asked={askedOf(step)} note={step.note} />
         <Text tone="subtle">
@@ -128,10 +139,8 @@ export function QuestionPage({
             : t('answer.noHurry')}
         </Text>
       </View>
-      {offersFollowUp && (
-        <FollowUpOffer interviewId={interview.id} step={step} onTakeUp={handleTakeUp} />
-      )}
-      <UnsentAnswers interviewId={interview.id} />
+      {!hasVoice && followUp}
+      {!isAtRisk && unsent}
       <DeleteInterview interviewId={interview.id} onDeleted={onLeave} />
     </Page>
   );

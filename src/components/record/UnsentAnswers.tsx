@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useUnsent } from '@/hooks/use-unsent';
-import { ApiProblem, type ProblemCode } from '@/lib/api/problem';
+import { ApiProblem, isForNow, type ProblemCode } from '@/lib/api/problem';
 import { discardUnsent } from '@/lib/record/answering';
 import { needsUser, sendUnsent, withFileOf } from '@/lib/record/sending';
 import { holdsAnswer, keyOfAnswer, type Unsent, unsentStore } from '@/lib/record/unsent';
@@ -30,11 +30,12 @@ function StuckAnswer({ answer, problem }: { answer: Unsent; problem?: ProblemCod
   const { t } = useTranslation();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const saving = useMutation({ mutationFn: () => saveTakes(answer) });
+  const error = problem && new ApiProblem(problem);
   return (
     <View className="gap-3 rounded-card border border-border bg-card p-4">
       <Text bold>{answer.question}</Text>
       {!!answer.note && <Text selectable>{answer.note}</Text>}
-      {problem !== 'quota_exceeded' && <ProblemNotice error={problem && new ApiProblem(problem)} />}
+      {problem !== 'quota_exceeded' && <ProblemNotice error={error} />}
       {answer.voices.some(({ take }) => take) && (
         <Button
           kind="soft"
@@ -44,7 +45,9 @@ function StuckAnswer({ answer, problem }: { answer: Unsent; problem?: ProblemCod
         />
       )}
       <ProblemNotice error={saving.error} />
-      <Button kind="caution" label={t('queue.discard')} onPress={() => setIsDiscarding(true)} />
+      {error && !isForNow(error) && (
+        <Button kind="caution" label={t('queue.discard')} onPress={() => setIsDiscarding(true)} />
+      )}
       {isDiscarding && (
         <Confirm
           question={t('unsent.discardQuestion')}

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import {
+  interviewSchema,
   palaceSchema,
   personSchema,
   relationSchema,
@@ -13,7 +14,14 @@ import { z } from 'zod';
 import { CACHE_SHAPE } from './shape';
 
 // A search result holds whole memories.
-const KEPT = [userSchema, palaceSchema, searchResultSchema, personSchema, relationSchema];
+const KEPT = [
+  userSchema,
+  palaceSchema,
+  searchResultSchema,
+  personSchema,
+  relationSchema,
+  interviewSchema,
+];
 
 test('CACHE_SHAPE follows what devices keep: when this fails, give it the expected value', () => {
   const shapes = JSON.stringify(

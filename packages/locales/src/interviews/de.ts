@@ -109,4 +109,10 @@ export const interviews: typeof english = {
     doneText: 'Es wurde als Erinnerung gespeichert.',
     open: 'Erinnerung öffnen',
   },
+  topicTitle: {
+    childhood: '{{name}} über die Kindheit',
+    work: '{{name}} über die Arbeit',
+    love: '{{name}} über die Liebe',
+    advice: 'Lebensrat von {{name}}',
+  },
 };

@@ -8,7 +8,7 @@ export const interviews = {
   record: {
     intro: 'Sit down with someone, or by yourself. Ten questions help the stories come.',
     new: 'A new interview',
-    who: 'Who is telling?',
+    who: 'Whose story is it?',
     choosePerson: 'Choose a person',
     about: 'Topic',
     begin: 'Begin the interview',
@@ -21,7 +21,7 @@ export const interviews = {
     answers_other: '{{count}} answers',
     noPalaceTitle: 'An interview needs a palace',
     noPalaceText:
-      'Create a palace of your own, and you can record interviews here. Where you may add memories to someone else’s, each can have a voice note.',
+      'Create a palace of your own to record interviews. In someone else’s, a memory that you hang can have a voice note.',
   },
   interview: {
     place: 'Question {{place}} of {{total}}',
@@ -100,5 +100,11 @@ export const interviews = {
     doneTitle: 'This interview is finished',
     doneText: 'It has been saved as a memory.',
     open: 'Open the memory',
+  },
+  topicTitle: {
+    childhood: '{{name}} on childhood',
+    work: '{{name}} on work',
+    love: '{{name}} on love',
+    advice: 'Advice from {{name}}',
   },
 };

@@ -105,4 +105,10 @@ export const interviews: typeof english = {
     doneText: 'Se ha guardado como recuerdo.',
     open: 'Abrir el recuerdo',
   },
+  topicTitle: {
+    childhood: '{{name}} habla de su infancia',
+    work: '{{name}} habla de su trabajo',
+    love: '{{name}} habla del amor',
+    advice: 'Consejos de {{name}}',
+  },
 };

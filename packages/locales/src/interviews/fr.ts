@@ -106,4 +106,10 @@ export const interviews: typeof english = {
     doneText: 'Il est devenu un souvenir.',
     open: 'Ouvrir le souvenir',
   },
+  topicTitle: {
+    childhood: '{{name}} raconte son enfance',
+    work: '{{name}} raconte son travail',
+    love: '{{name}} parle d’amour',
+    advice: '{{name}} donne ses conseils',
+  },
 };

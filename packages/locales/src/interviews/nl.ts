@@ -105,4 +105,10 @@ export const interviews: typeof english = {
     doneText: 'Het is opgeslagen als herinnering.',
     open: 'Herinnering openen',
   },
+  topicTitle: {
+    childhood: '{{name}} over de jeugdjaren',
+    work: '{{name}} over werk',
+    love: '{{name}} over de liefde',
+    advice: 'Levenslessen van {{name}}',
+  },
 };
