@@ -15,7 +15,9 @@ const model = await startModelStandIn();
 afterAll(model.close);
 const env = { AI_URL: model.url, AI_MODEL: 'small', AI_KEY: 'sesame' };
 const server = await serverForFile({ env });
-beforeEach(() => void model.requests.splice(0));
+beforeEach(() => {
+  model.requests = [];
+});
 
 const [{ id: questionId, followUp }] = (await loadQuestions('nl')).childhood;
 const note = 'We skated to Giethoorn.';
