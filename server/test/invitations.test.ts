@@ -36,7 +36,8 @@ describe('by e-mail', () => {
     ]);
     expect(must(await anna.get('/palaces'))).toEqual([]);
     must(await anna.patch('/me', { displayName: 'Anna' }));
-    for (const _ of [1, 2]) expect(must(await accept(anna, access.token)).status).toBe('accepted');
+    for (let time = 0; time < 2; time++)
+      expect(must(await accept(anna, access.token)).status).toBe('accepted');
 
     expect(await pendingOf(anna)).toEqual([]);
     expect(await listed()).toMatchObject([
@@ -185,7 +186,7 @@ describe('limits', () => {
     const email = newAddress();
     for (let sender = 0; sender < 11; sender++) {
       const { owner, room } = await newOwner(server);
-      for (const _ of [1, 2, 3]) await invite(owner, room, email);
+      for (let time = 0; time < 3; time++) await invite(owner, room, email);
     }
     await server.skipAhead(0);
     expect(mailsTo(email)).toHaveLength(30);

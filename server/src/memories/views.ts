@@ -1,5 +1,5 @@
 import { type Memory, PAINTINGS_PER_CORRIDOR, precisionOf } from '@palace/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { type LiveMemory, type Permit, permitMemory, permitRoom } from '../access/permit';
 import { isoTime } from '../infra/clock';
@@ -21,7 +21,10 @@ export function paintingsOf(
     .where('corridorAt', 'is not', null)
     .orderBy('corridorAt', 'desc')
     .limit(PAINTINGS_PER_CORRIDOR);
-  return roomIds === 'all' ? paintings : paintings.where('roomId', 'in', roomIds);
+  if (roomIds === 'all') return paintings;
+  // Asked per painting, since `in` would list all of a visitor's rooms again for each corridor.
+  const grant = roomIds.where('access.roomId', '=', sql.ref<string>('memories.roomId'));
+  return paintings.where(eb => eb.exists(grant));
 }
 
 const secondsOf = (ms: number | null): number | null => (ms === null ? null : ms / 1000);

@@ -29,10 +29,10 @@ export function foundPalace(
       })
       .execute();
     // The field is optional, so leaving it empty keeps a name given earlier.
-    if (displayName) await changeUser(inside, { displayName });
+    const owner = displayName ? await changeUser(inside, { displayName }) : user;
     const permit = await permitPalace(inside, id, 'build');
     await insertWing(inside, permit, { theme });
-    return showPalace(inside, permit);
+    return showPalace({ ...inside, user: owner }, permit);
   });
 }
 
