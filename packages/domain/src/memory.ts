@@ -13,7 +13,8 @@ export const memorySchema = z.object({
   id: idField,
   roomId: idField,
   palaceId: idField,
-  authorId: idField,
+  /** Null once its author has deleted their account and left it to the family. */
+  authorId: idField.nullable(),
   authorName: z.string(),
   title: z.string(),
   story: z.string(),

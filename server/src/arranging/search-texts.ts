@@ -34,6 +34,8 @@ const opened = new LRUCache<string, { stamp: string; texts: SearchText[] }>({
     texts.reduce((sum, { body }) => sum + body.length + CHARS_BESIDE_TEXT, 1),
 });
 
+export const forgetSearchTexts = (): void => opened.clear();
+
 async function openRoom(db: Db, { key }: Permit, roomId: string): Promise<SearchText[]> {
   const rows = await db
     .selectFrom('memories')

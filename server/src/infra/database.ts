@@ -4,6 +4,7 @@ import {
   type DatabaseConnection,
   Kysely,
   Migrator,
+  sql,
   SqliteAdapter,
   SqliteDriver,
   SqliteIntrospector,
@@ -63,6 +64,12 @@ const logs = new WeakMap<Db, LogSync | undefined>();
 /** A read may see a commit a moment before it is on the disk. Await this before acting for good on one. */
 export const untilDurable = async (db: Db): Promise<void> => logs.get(db)?.settled();
 
+/** Deleted rows are overwritten in the database, but their old pages stay in its log until this. False if a reader was in the way. */
+export async function emptyLog(db: Db): Promise<boolean> {
+  const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
+  return !rows[0].busy;
+}
+
 /** Makes a failed migration roll back whole. */
 class AtomicMigrationAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
@@ -74,10 +81,10 @@ class AtomicMigrationAdapter extends SqliteAdapter {
 function reuseStatements(database: Sqlite.Database): void {
   const prepare = database.prepare.bind(database);
   const statements = new Map<string, Sqlite.Statement>();
-  database.prepare = ((sql: string) => {
-    if (sql.length > REUSED_SQL_MAX_CHARS) return prepare(sql);
-    if (!statements.has(sql)) statements.set(sql, prepare(sql));
-    return statements.get(sql);
+  database.prepare = ((text: string) => {
+    if (text.length > REUSED_SQL_MAX_CHARS) return prepare(text);
+    if (!statements.has(text)) statements.set(text, prepare(text));
+    return statements.get(text);
   }) as typeof prepare;
 }
 

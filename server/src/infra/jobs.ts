@@ -31,6 +31,11 @@ export async function cancelJob(db: Db, kind: JobKind, subject: string): Promise
   await db.deleteFrom('jobs').where('kind', '=', kind).where('subject', '=', subject).execute();
 }
 
+/** Of every kind, for rows that are going. */
+export async function cancelJobsAbout(db: Db, subjects: string[]): Promise<void> {
+  await db.deleteFrom('jobs').where('subject', 'in', subjects).execute();
+}
+
 /**
  * Runs the due jobs that it has a handler for, one by one, so slow kinds get a runner of their own.
  * A claim is a lease, so the job of a killed process falls due again.

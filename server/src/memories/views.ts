@@ -39,7 +39,7 @@ async function creditsOf(
 ): Promise<Map<string, Credits>> {
   const rows = await db
     .selectFrom('memories')
-    .innerJoin('users', 'users.id', 'authorId')
+    .leftJoin('users', 'users.id', 'authorId')
     .leftJoin('tags', 'memoryId', 'memories.id')
     .leftJoin('people', 'people.id', 'personId')
     .select(['memories.id', 'authorId', 'personId'])
@@ -54,9 +54,10 @@ async function creditsOf(
   };
   const credits = new Map<string, Credits>();
   for (const { id, authorId, author, personId, person } of rows) {
-    const authorName = nameOf(
-      `users/${authorId}`,
-      () => openRow(keyring.serverKey, 'users', { id: authorId, sealed: author }).displayName,
+    const authorName = nameOf(`users/${authorId}`, () =>
+      authorId && author
+        ? openRow(keyring.serverKey, 'users', { id: authorId, sealed: author }).displayName
+        : '',
     );
     const people = credits.get(id)?.people ?? [];
     credits.set(id, { authorName, people });

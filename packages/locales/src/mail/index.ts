@@ -3,4 +3,3 @@ export * from './invitation-mail';
 export * from './sign-in-mail';
 export * from './legacy-mail';
 export * from './export-mail';
-export * from './deletion-mail';

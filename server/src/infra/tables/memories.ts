@@ -12,7 +12,8 @@ export interface MemoryRow {
   slotIndex: number | null;
   /** Where it hung when it was deleted. */
   formerSlot: number | null;
-  authorId: string;
+  /** Null once its author has deleted their account and left it to the family. */
+  authorId: string | null;
   fileId: string;
   mediaType: 'photo' | 'video';
   /** The quota counts `mediaBytes + voiceBytes + answerBytes`. */

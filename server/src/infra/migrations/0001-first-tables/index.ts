@@ -25,7 +25,6 @@ const STATEMENTS = [
   OUTBOX,
   ACCESS,
   INTERVIEWS,
-  ,
   LEGACY,
   EXPORT,
   DELETION,

@@ -8,4 +8,5 @@ create table "jobs" (
   primary key ("kind", "subject")
 );
 create index "jobsByTime" on "jobs" ("runAt");
+create index "jobsBySubject" on "jobs" ("subject");
 `;

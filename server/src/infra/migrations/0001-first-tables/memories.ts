@@ -6,7 +6,7 @@ create table "memories" (
   "roomId" text references "rooms" on delete set null,
   "slotIndex" integer,
   "formerSlot" integer,
-  "authorId" text not null references "users",
+  "authorId" text references "users",
   "fileId" text not null unique references "files",
   "mediaType" text not null,
   "mediaBytes" bigint not null,
@@ -34,6 +34,7 @@ create table "memories" (
 create index "memoriesByRoom" on "memories" ("roomId", "deletedAt", "createdAt");
 create index "memoriesByCorridor" on "memories" ("wingId", "deletedAt", "corridorAt");
 create index "memoriesByAuthor" on "memories" ("palaceId", "authorId", "deletedAt", "createdAt");
+create index "memoriesByUser" on "memories" ("authorId", "palaceId");
 
 create table "replacedFiles" (
   "id" text primary key not null references "files",
