@@ -109,9 +109,9 @@ test('in a full palace the note goes up, and both takes wait until there is room
 
 test('a session that ends in mid-recording loses nothing, and the next sign-in sends it', async () => {
   const owner = await openInterview();
+  await speak();
   refuse(/\/answers\//, 401, 'signed_out');
   await type('Note', 'A farm by the dyke.');
-  await speak();
   await screen.findByLabelText('E-mail address');
   await waitFor(async () => {
     const [key] = await keptAnswers();

@@ -172,6 +172,9 @@ test('a whole interview outlasts a lost network and reloads, one in mid-recordin
 
   await screens.press('Finish');
   await screens.field('Story').fill('Told at the kitchen table.');
+  await screens.press('Back');
+  await screens.press('Finish');
+  await expect(screens.field('Story')).toHaveValue('Told at the kitchen table.');
   await page.reload();
   await screens.press('Finish');
   await expect(screens.field('Story')).toHaveValue('Told at the kitchen table.');

@@ -2,6 +2,8 @@ import type { PickedFile } from './files';
 import { type RecordingListener, type RecordingStart, SAMPLE_EVERY_MS } from './sound-types';
 
 const SO_FAR_EVERY_MS = 5000;
+/** Any slice makes the recorder write a stream, which is whole wherever it ends. */
+const ENDLESS_SLICE_MS = 3_600_000;
 
 /** Where the microphone can be allowed. A page has no way to open a browser's settings. */
 export const openSettings: (() => void) | undefined = undefined;
@@ -52,7 +54,9 @@ function record(
   const stopped = new Promise(resolve => recorder.addEventListener('stop', resolve));
   // It stops by itself when the microphone is unplugged.
   recorder.onstop = listener.onInterrupted;
-  recorder.start(listener.onSoFar && SO_FAR_EVERY_MS);
+  // Parts are asked for, since Chromium ends a slice of its own inside a block, as if damaged.
+  recorder.start(listener.onSoFar && ENDLESS_SLICE_MS);
+  const keeping = listener.onSoFar && setInterval(() => recorder.requestData(), SO_FAR_EVERY_MS);
 
   const timer = setInterval(
     () => listener.onSample(elapsed(), decibelsOf(analyser)),
@@ -62,6 +66,7 @@ function record(
     async stop() {
       const seconds = elapsed();
       clearInterval(timer);
+      clearInterval(keeping);
       recorder.onstop = null;
       if (recorder.state !== 'inactive') recorder.stop();
       await stopped;

@@ -11,8 +11,14 @@ import { Field } from '../ui/field';
 
 const noteInput = answerInput.pick({ note: true });
 
+interface Props {
+  asked: Asked;
+  note: string;
+  onFocus: () => void;
+}
+
 /** Each keystroke is kept, so there is nothing to save. */
-export function AnswerNote({ asked, note }: { asked: Asked; note: string }): ReactElement {
+export function AnswerNote({ asked, note, onFocus }: Props): ReactElement {
   const { t } = useTranslation();
   const { control, subscribe, setValue } = useForm({
     resolver: zodResolver(noteInput),
@@ -49,6 +55,7 @@ export function AnswerNote({ asked, note }: { asked: Asked; note: string }): Rea
       placeholder={t('answer.noteHint')}
       maxChars={NOTE_MAX_CHARS}
       multiline
+      onFocus={onFocus}
     />
   );
 }

@@ -1,11 +1,14 @@
 import type { Interview } from '@palace/domain';
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLocale } from '@/hooks/use-language';
 import { useUser } from '@/hooks/use-user';
+import { queryClient } from '@/lib/api/query-client';
+import { followUpQuery } from '@/lib/record/actions';
 import { markAsked } from '@/lib/record/answering';
 import { isAnswered, isFollowUp, type Step } from '@/lib/record/steps';
 import { type Asked, holdsAnswer } from '@/lib/record/unsent';
@@ -42,6 +45,8 @@ export function QuestionPage({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
+  const locale = useLocale();
+  const [staysAbove, setStaysAbove] = useState<boolean>();
   const title = useInterviewTitle()(interview);
   const askedOf = ({
     position,
@@ -82,11 +87,18 @@ export function QuestionPage({
 
   // What matters after a recording goes above the note, where a phone shows it without scrolling.
   const hasVoice = !!(step.take ?? step.recording);
+  const isAbove = staysAbove ?? hasVoice;
   const isAtRisk = steps.some(each => each.unsent?.isUnkept && holdsAnswer(each.unsent));
   const followUp = offersFollowUp && (
     <FollowUpOffer interviewId={interview.id} step={step} onTakeUp={handleTakeUp} />
   );
   const unsent = <UnsentAnswers interviewId={interview.id} />;
+
+  /** A follow-up that is yet to come must not push the note away from under the fingers. */
+  function handleNoteFocus(): void {
+    const { queryKey } = followUpQuery(interview.id, step.position, locale);
+    setStaysAbove(isAbove && !!queryClient.getQueryData(queryKey));
+  }
 
   const onward = isAnswered(step) ? 'interview.next' : 'interview.skip';
   const footer = (
@@ -130,16 +142,16 @@ export function QuestionPage({
       </View>
       <AnswerVoice asked={askedOf(step)} step={step} />
       {isAtRisk && unsent}
-      {hasVoice && followUp}
+      {isAbove && followUp}
       <View className="gap-2">
-        <AnswerNote asked={askedOf(step)} note={step.note} />
+        <AnswerNote asked={askedOf(step)} note={step.note} onFocus={handleNoteFocus} />
         <Text tone="subtle">
           {isAnswered(step) && !step.unsent?.isUnkept
             ? t(isWaiting ? 'answer.onDevice' : 'answer.saved')
             : t('answer.noHurry')}
         </Text>
       </View>
-      {!hasVoice && followUp}
+      {!isAbove && followUp}
       {!isAtRisk && unsent}
       <DeleteInterview interviewId={interview.id} onDeleted={onLeave} />
     </Page>
