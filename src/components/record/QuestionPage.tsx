@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLocale } from '@/hooks/use-language';
+import { useIsCramped } from '@/hooks/use-layout';
 import { useUser } from '@/hooks/use-user';
 import { queryClient } from '@/lib/api/query-client';
 import { followUpQuery } from '@/lib/record/actions';
@@ -26,6 +27,8 @@ import { FollowUpOffer } from './FollowUpOffer';
 import { useInterviewTitle } from './InterviewRows';
 import { UnsentAnswers } from './UnsentAnswers';
 
+const NO_FOCUS_RING = { outlineWidth: 0 };
+
 interface Props {
   interview: Interview;
   steps: Step[];
@@ -45,6 +48,7 @@ export function QuestionPage({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
+  const isCramped = useIsCramped();
   const locale = useLocale();
   const [staysAbove, setStaysAbove] = useState<boolean>();
   const title = useInterviewTitle()(interview);
@@ -137,8 +141,10 @@ export function QuestionPage({
         </View>
         <Meter label={progress} share={place / total} />
       </View>
-      <View ref={readOutFirst} accessible tabIndex={-1} className="web:outline-none">
-        <Heading level={1}>{step.question}</Heading>
+      <View ref={readOutFirst} accessible tabIndex={-1} style={NO_FOCUS_RING}>
+        <Heading level={1} size={isCramped ? 'lead' : 'title'}>
+          {step.question}
+        </Heading>
       </View>
       <AnswerVoice asked={askedOf(step)} step={step} />
       {isAtRisk && unsent}
