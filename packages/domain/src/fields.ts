@@ -10,6 +10,8 @@ export const FIELD_PROBLEMS = [
   'bad_email',
   'bad_code',
   'bad_date',
+  'own_address',
+  'named_twice',
 ] as const;
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];
 

@@ -13,6 +13,7 @@ export * from './file-dates';
 export * from './file-kinds';
 export * from './interviews';
 export * from './legacy';
+export * from './legacy-states';
 export * from './limits';
 export * from './memory';
 export * from './old-formats';

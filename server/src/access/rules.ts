@@ -10,6 +10,8 @@ const RULES = {
   /** See a room's visitors, invite, change roles and revoke. */
   invite: role => role === 'owner',
   leave: role => role !== 'owner',
+  /** See, change and cancel the legacy plan. */
+  bequeath: role => role === 'owner',
   change: mayChangeMemory,
   /** Erase deleted memories, whoever hung them, to make room for another. */
   thinBin: role => role === 'owner',

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { DAY_MS } from '../infra/clock';
 import type { UserRow } from '../infra/tables';
+import { stopHandovers } from '../legacy/objecting';
 import type { Services } from '../services';
 
 /** A session ends after this long without use. */
@@ -9,10 +10,10 @@ const SESSION_IDLE_MS = 180 * DAY_MS;
 
 export const randomToken = (): string => randomBytes(32).toString('base64url');
 
-export async function beginSession(
-  { db, keyring, now }: Services,
-  userId: string,
-): Promise<string> {
+/** Every way of signing in ends here, so each stops a handover. Call it in a transaction. */
+export async function beginSession(inside: Services, userId: string): Promise<string> {
+  const { db, keyring, now } = inside;
+  await stopHandovers(inside, userId);
   const token = randomToken();
   await db
     .insertInto('sessions')

@@ -91,4 +91,6 @@ export interface Rows {
   visiting?: Calls;
   /** For the address that `invitation` was sent to. */
   invited?: Calls;
+  /** For the verifier of a legacy plan, which the row makes of the stranger. */
+  verifying?: Calls;
 }

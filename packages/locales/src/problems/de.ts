@@ -5,6 +5,8 @@ export const problems: typeof english = {
     required: 'Bitte füllen Sie das aus.',
     too_long: 'Das ist zu lang. Es ist Platz für {{max}} Zeichen.',
     bad_email: 'Geben Sie eine vollständige E-Mail-Adresse ein, etwa anna@example.com.',
+    own_address: 'Das ist Ihre eigene Adresse. Nennen Sie jemand anderen.',
+    named_twice: 'Diese Adresse steht schon in der Liste.',
     bad_code: 'Der Code hat sechs Ziffern.',
     bad_address: 'Geben Sie die Adresse des Servers ein, etwa palast.example.com.',
     bad_date:
@@ -58,6 +60,10 @@ export const problems: typeof english = {
     portrait_not_photo: 'Ein Porträt muss ein Foto sein. Wählen Sie eine andere Datei.',
     invite_self:
       'Das sind Sie selbst. Der Palast gehört Ihnen, Sie können schon jeden Raum betreten.',
+    legacy_self: 'Das ist Ihre eigene Adresse. Nennen Sie jemand anderen.',
+    legacy_not_active: 'Dieser Nachlassplan ist nicht aktiv, daher gibt es nichts zu bestätigen.',
+    too_many_namings:
+      'Sie haben heute schon viele Personen benannt. Versuchen Sie es morgen wieder.',
     invite_corridor:
       'Ein Flur hat keine eigenen Gäste. Laden Sie in einen Raum ein; der Flur gehört dann dazu.',
     invite_other_address:

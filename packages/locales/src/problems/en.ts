@@ -3,6 +3,8 @@ export const problems = {
     required: 'Please fill this in.',
     too_long: 'This is too long. There is room for {{max}} characters.',
     bad_email: 'Type a whole e-mail address, such as anna@example.com.',
+    own_address: 'That is your own address. Name someone else.',
+    named_twice: 'This address is already in the list.',
     bad_code: 'The code has six digits.',
     bad_address: 'Type the server’s address, such as palace.example.com.',
     bad_date: 'That is not a date we know. Write it like 1962, July 1962 or 14 July 1962.',
@@ -51,6 +53,9 @@ export const problems = {
       'They are already related in a way that rules this out. Remove that link first.',
     portrait_not_photo: 'A portrait has to be a photo. Choose another file.',
     invite_self: 'That is you. As the owner, you can already enter every room.',
+    legacy_self: 'That is your own address. Name someone else.',
+    legacy_not_active: 'This legacy plan is not active, so nothing can be confirmed.',
+    too_many_namings: 'You have named many people today. Try again tomorrow.',
     invite_corridor:
       'A corridor has no visitors of its own. Invite them to a room, and they can walk its corridor too.',
     invite_other_address:

@@ -5,6 +5,8 @@ export const problems: typeof english = {
     required: 'Rellene este campo.',
     too_long: 'Es demasiado largo. Caben {{max}} caracteres.',
     bad_email: 'Escriba una dirección completa, como ana@example.com.',
+    own_address: 'Esa es su propia dirección. Nombre a otra persona.',
+    named_twice: 'Esta dirección ya está en la lista.',
     bad_code: 'El código tiene seis cifras.',
     bad_address: 'Escriba la dirección del servidor, como palacio.example.com.',
     bad_date:
@@ -53,6 +55,9 @@ export const problems: typeof english = {
     relation_conflict: 'Ya tienen un parentesco que lo impide. Quite antes ese vínculo.',
     portrait_not_photo: 'Un retrato tiene que ser una foto. Elija otro archivo.',
     invite_self: 'Es usted. El palacio es suyo y ya puede entrar en todas las salas.',
+    legacy_self: 'Esa es su propia dirección. Nombre a otra persona.',
+    legacy_not_active: 'Este plan de legado no está activo, así que no hay nada que confirmar.',
+    too_many_namings: 'Hoy ya ha nombrado a muchas personas. Inténtelo de nuevo mañana.',
     invite_corridor:
       'Una galería no tiene visitantes propios. Invite a la persona a una sala y podrá recorrer también su galería.',
     invite_other_address:

@@ -5,6 +5,8 @@ export const problems: typeof english = {
     required: 'Merci de remplir ce champ.',
     too_long: 'C’est trop long. Il y a de la place pour {{max}} caractères.',
     bad_email: 'Saisissez une adresse complète, comme anna@example.com.',
+    own_address: 'C’est votre propre adresse. Désignez quelqu’un d’autre.',
+    named_twice: 'Cette adresse figure déjà dans la liste.',
     bad_code: 'Le code comporte six chiffres.',
     bad_address: 'Saisissez l’adresse du serveur, comme palais.example.com.',
     bad_date:
@@ -55,6 +57,9 @@ export const problems: typeof english = {
     relation_conflict: 'Un lien de parenté existant l’exclut. Retirez d’abord ce lien.',
     portrait_not_photo: 'Un portrait doit être une photo. Choisissez un autre fichier.',
     invite_self: 'C’est vous. Le palais est le vôtre, vous pouvez déjà entrer partout.',
+    legacy_self: 'C’est votre propre adresse. Désignez quelqu’un d’autre.',
+    legacy_not_active: 'Ce plan de transmission n’est pas actif, il n’y a donc rien à confirmer.',
+    too_many_namings: 'Vous avez désigné beaucoup de personnes aujourd’hui. Réessayez demain.',
     invite_corridor:
       'Une galerie n’a pas ses propres visiteurs. Invitez la personne dans une salle, et la galerie lui sera ouverte aussi.',
     invite_other_address:

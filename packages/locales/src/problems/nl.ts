@@ -5,6 +5,8 @@ export const problems: typeof english = {
     required: 'Vul dit nog in.',
     too_long: 'Dit is te lang. Er is plaats voor {{max}} tekens.',
     bad_email: 'Typ een volledig e-mailadres, zoals anna@example.com.',
+    own_address: 'Dat is uw eigen adres. Kies iemand anders.',
+    named_twice: 'Dit adres staat al in de lijst.',
     bad_code: 'De code heeft zes cijfers.',
     bad_address: 'Typ het adres van de server, zoals paleis.example.com.',
     bad_date: 'Die datum kennen we niet. Schrijf bijvoorbeeld 1962, juli 1962 of 14 juli 1962.',
@@ -54,6 +56,9 @@ export const problems: typeof english = {
       'Ze zijn al familie op een manier die dit uitsluit. Haal die band eerst weg.',
     portrait_not_photo: 'Een portret moet een foto zijn. Kies een ander bestand.',
     invite_self: 'Dat bent u zelf. Als eigenaar kunt u al in elke kamer komen.',
+    legacy_self: 'Dat is uw eigen adres. Kies iemand anders.',
+    legacy_not_active: 'Dit nalatenschapsplan is niet actief, dus er valt niets te bevestigen.',
+    too_many_namings: 'U hebt vandaag al veel mensen aangewezen. Probeer het morgen opnieuw.',
     invite_corridor:
       'Een gang heeft geen eigen bezoekers. Nodig iemand uit voor een kamer; de gang hoort er dan bij.',
     invite_other_address:

@@ -7,7 +7,6 @@ export type JobKind =
   | 'convert-voice'
   | 'send-mail'
   | 'hand-over'
-  | 'warn-owner'
   | 'make-export'
   | 'expire-export'
   | 'erase-account'
