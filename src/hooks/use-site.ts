@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { ApiProblem } from '@/lib/api/problem';
 import { palacesQuery } from '@/lib/api/queries';
@@ -13,11 +13,15 @@ export function useSite(spaceId: string | undefined): {
   error: Error | null;
   refetch: () => void;
 } {
-  const { data: palaces, error, isFetching, refetch } = useQuery(palacesQuery);
+  const query = useQuery(palacesQuery);
+  const { data: palaces, error, refetch } = query;
   const site = useMemo(
     () => (palaces && spaceId ? findSite(palaces, spaceId) : undefined),
     [palaces, spaceId],
   );
-  const isMissing = spaceId && !site && !isFetching;
+  // A visitor's list is asked for again and again, and a closed door stays closed meanwhile.
+  const [goneId, setGoneId] = useState<string>();
+  const isMissing = spaceId && !site && (spaceId === goneId || !query.isFetching);
+  if (isMissing && !error && spaceId !== goneId) setGoneId(spaceId);
   return { site, error: isMissing ? error ?? GONE : null, refetch };
 }
