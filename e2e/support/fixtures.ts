@@ -58,15 +58,16 @@ interface Fixtures {
   walk: Walk;
 }
 
-export const test = strictTest.extend<Fixtures, { lateImports: void }>({
+export const test = strictTest.extend<Fixtures & { lateImports: void }>({
   // The server imports some parts only when it needs them, which takes tsx's other loader.
+  // It is off between tests: a test file that it loaded would send pages a helper that they lack.
   lateImports: [
     async ({ browserName: _ }, provide) => {
       const unregister = register();
       await provide();
       await unregister();
     },
-    { scope: 'worker', auto: true },
+    { auto: true },
   ],
 
   builtCommand: [false, { option: true }],
