@@ -51,7 +51,8 @@ test('every route has one row in the table', async () => {
   });
   await app.ready();
   await app.close();
-  const rows = [...ROWS.flatMap(each => each.public ?? []), ...TABLE.map(row => row.route)];
+  const untried = ROWS.flatMap(each => [...(each.public ?? []), ...(each.proven ?? [])]);
+  const rows = [...untried, ...TABLE.map(row => row.route)];
   expect(routes.sort()).toEqual(rows.sort());
 });
 

@@ -8,3 +8,5 @@ export function watchLinks(onLink: (url: string | null) => void): () => void {
 }
 
 export function showPath(_path: string): void {}
+
+export const shownUrl = (): string | undefined => undefined;

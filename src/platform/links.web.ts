@@ -8,3 +8,6 @@ export function watchLinks(onLink: (url: string | null) => void): () => void {
 export function showPath(path: string): void {
   history.replaceState(null, '', path);
 }
+
+/** The navigator has kept the address bar up to date since the page was opened. */
+export const shownUrl = (): string | undefined => location.href;

@@ -9,6 +9,8 @@ interface Preferences {
   /** The device's at first, and the account's once someone has signed in. */
   locale: Locale;
   showsDailyCard: boolean;
+  /** The hour of the daily reminder, once someone has asked for one. */
+  reminderHour: number | null;
   prefersList: boolean;
   knowsHowToMove: boolean;
   /** Where someone was heading when they asked for the sign-in mail, whose link opens a new tab. */
@@ -21,6 +23,7 @@ export const usePreferences = create<Preferences>()(
     (): Preferences => ({
       locale: deviceLocale(),
       showsDailyCard: true,
+      reminderHour: null,
       prefersList: false,
       knowsHowToMove: false,
       pathAfterSignIn: null,

@@ -8,6 +8,8 @@ export const ERROR_STATUS = {
   invite_corridor: 400,
   sign_in_invalid: 400,
   sign_in_expired: 400,
+  passkey_unknown: 400,
+  passkey_failed: 400,
   signed_out: 401,
   /** The caller does not have this room or palace (any more): hide it. */
   no_access: 403,
@@ -19,6 +21,8 @@ export const ERROR_STATUS = {
   room_full: 409,
   not_empty: 409,
   bin_full: 409,
+  passkey_exists: 409,
+  too_many_passkeys: 409,
   too_many_people: 409,
   too_many_interviews: 409,
   relation_cycle: 409,

@@ -4,11 +4,10 @@ import { signInMail } from '@palace/locales/mail';
 import type { Api } from '../http/api';
 import { sessionTokenOf } from '../http/guards';
 import type { Services } from '../services';
+import { withCookie } from './cookie';
 import { endSession } from './sessions';
 import { offerSignIn, signInByCode, signInByLink, withdrawSignIn } from './sign-in';
 
-/** The longest that browsers keep a cookie. The server ends the session sooner if it lies unused. */
-const COOKIE_LIFE_SECONDS = 400 * 24 * 60 * 60;
 const TRIES_PER_MINUTE = 200;
 
 export function authRoutes(api: Api, services: Services): void {
@@ -41,19 +40,12 @@ export function authRoutes(api: Api, services: Services): void {
   api.post(
     '/auth/magic-link/verify',
     { config, schema: { body: verifyInput, response: { 200: sessionSchema } } },
-    async ({ body, host }, reply) => {
+    async ({ body }, reply) => {
       const session =
         'token' in body
           ? await signInByLink(services, body.token)
           : await signInByCode(services, body.email, body.code);
-      reply.setCookie(cookieName, session.token, {
-        path: '/',
-        httpOnly: true,
-        sameSite: 'lax',
-        secure: addresses.originFor(host).startsWith('https:'),
-        maxAge: COOKIE_LIFE_SECONDS,
-      });
-      return session;
+      return withCookie(services, reply, session);
     },
   );
 

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '../infra/clock';
 import type { UserRow } from '../infra/tables';
 import { stopHandovers } from '../legacy/objecting';
-import type { Services } from '../services';
+import type { Caller, Services } from '../services';
 
 /** A session ends after this long without use. */
 const SESSION_IDLE_MS = 180 * DAY_MS;
@@ -55,5 +55,16 @@ export async function endSession({ db, keyring }: Services, token: string): Prom
   await db
     .deleteFrom('sessions')
     .where('tokenHash', '=', keyring.lookupHash('session', token))
+    .execute();
+}
+
+export async function endOtherSessions(
+  { db, keyring, user }: Caller,
+  token: string,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', user.id)
+    .where('tokenHash', '!=', keyring.lookupHash('session', token))
     .execute();
 }

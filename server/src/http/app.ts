@@ -122,7 +122,7 @@ export function createApp(services: Services): Api {
     mediaRoutes(api);
     arrangingRoutes(api);
     billingRoutes(api);
-    passkeyRoutes(api);
+    passkeyRoutes(api, services);
     deletionRoutes(api);
     exportRoutes(api);
     legacyRoutes(api);

@@ -25,6 +25,9 @@ export interface Config {
   mailFrom: string;
   ffmpegPath: string;
   model?: ModelConfig;
+  /** The SHA-256 of each certificate that signs the Android app, as `AB:CD:…`. */
+  androidCertificates: string[];
+  appleTeamId?: string;
 }
 
 /** Under the minute after which proxies give up on a reply. */
@@ -73,6 +76,21 @@ const settingsSchema = z
       .trim()
       .regex(/^[ -~]*$/, 'must be one line of ASCII')
       .optional(),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .transform(list => list.toUpperCase().replace(/[\s:]/g, '').split(','))
+      .refine(
+        prints => prints.every(print => /^[\dA-F]{64}$/.test(print)),
+        'must be SHA-256 fingerprints, with commas between them',
+      )
+      .transform(prints => prints.map(print => print.replace(/..\B/g, '$&:')))
+      .default([]),
+    APPLE_TEAM_ID: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(/^[\dA-Z]{10}$/, 'must be ten letters and digits')
+      .optional(),
     DATABASE_URL: notSupported,
     S3_URL: notSupported,
   })
@@ -120,6 +138,8 @@ export function readConfig(env: NodeJS.ProcessEnv, builtWebDir: string): Config 
           timeLimitMs: MODEL_TIME_LIMIT_MS,
         }
       : undefined,
+    androidCertificates: settings.ANDROID_CERT_SHA256,
+    appleTeamId: settings.APPLE_TEAM_ID,
     smtpUrl: settings.SMTP_URL,
     mailFrom:
       settings.MAIL_FROM ?? `palace@${new URL(settings.PUBLIC_URL ?? 'http://localhost').hostname}`,

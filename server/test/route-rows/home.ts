@@ -77,6 +77,8 @@ type Calls = Record<string, Call>;
 
 export interface Rows {
   public?: string[];
+  /** These take a proof that suits one caller alone, so their own tests try the others. */
+  proven?: string[];
   /** These name nothing of anyone else's, so all who are signed in may call them. */
   own?: Calls;
   /** For the owner alone. */

@@ -8,6 +8,8 @@ import { z } from 'zod';
 
 import { useLocale } from '@/hooks/use-language';
 import { requestSignInMail } from '@/lib/api/account';
+import { passkeyOfferQuery } from '@/lib/api/passkeys';
+import { queryClient } from '@/lib/api/query-client';
 import { originOf } from '@/lib/links';
 import { ASKS_FOR_ADDRESS, connection, keepAddress } from '@/platform/server';
 
@@ -33,7 +35,7 @@ interface Props {
 export function EmailForm({ initialEmail, onSent }: Props): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, getValues, setValue } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { address: '', email: initialEmail },
   });
@@ -50,6 +52,14 @@ export function EmailForm({ initialEmail, onSent }: Props): ReactElement {
   });
   const handleSend = handleSubmit(values => sending.isPending || sending.mutate(values));
 
+  /** Whether a passkey is offered depends on the server. */
+  async function handleAddress(): Promise<void> {
+    const address = originOf(getValues('address'));
+    if (!address) return;
+    await keepAddress(address);
+    await queryClient.resetQueries(passkeyOfferQuery);
+  }
+
   return (
     <>
       {ASKS_FOR_ADDRESS && (
@@ -61,6 +71,7 @@ export function EmailForm({ initialEmail, onSent }: Props): ReactElement {
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
+          onEndEditing={handleAddress}
         />
       )}
       <EmailField

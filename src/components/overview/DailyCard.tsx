@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { useWingTexts } from '@/hooks/use-language';
 import { useIsWide } from '@/hooks/use-layout';
+import { useJobs } from '@/hooks/use-queue';
 import { useToday } from '@/hooks/use-today';
 import { dailyPrompt } from '@/lib/palace/daily-prompt';
 import { memoryCountOf } from '@/lib/palace/sites';
@@ -25,7 +26,7 @@ export function DailyCard({ palaces, onHang }: Props): ReactElement | null {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const isWanted = usePreferences(preferences => preferences.showsDailyCard);
-  const today = dailyPrompt(palaces, useWingTexts(), useToday());
+  const today = dailyPrompt(palaces, useWingTexts(), useToday(), useJobs());
   const isEmpty = palaces.every(palace => palace.wings.every(wing => memoryCountOf(wing) === 0));
   if (!today || (!isEmpty && (!isWanted || today.isDone))) return null;
 

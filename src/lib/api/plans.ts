@@ -1,4 +1,4 @@
-import type { BillingTerms, Receipt, User } from '@palace/domain';
+import type { BillingTerms, Plan, Receipt, User } from '@palace/domain';
 
 import { billing } from '../billing/billing';
 import type { Query } from './queries';
@@ -12,6 +12,15 @@ export const billingTermsQuery: Query<BillingTerms> = {
 
 export async function sendReceipt(receipt: Receipt): Promise<void> {
   updateUser(await requestJson<User>('POST', '/billing/receipts', receipt));
+}
+
+/** A store that knows of no purchase takes no plan away, since it may have come from elsewhere. */
+export async function restorePurchase(): Promise<Plan> {
+  const receipt = await billing.restore();
+  if (receipt.plan === 'keeper') await sendReceipt(receipt);
+  const user = await requestJson<User>('GET', '/me');
+  updateUser(user);
+  return user.plan;
 }
 
 /** If an earlier receipt never reached the server, the plan is not bought a second time. */

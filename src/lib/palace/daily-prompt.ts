@@ -3,6 +3,7 @@ import type { WingTexts } from '@palace/locales';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 
+import type { Job } from '../queue/types';
 import { roomToHangIn } from './sites';
 
 export interface DailyPrompt {
@@ -13,11 +14,20 @@ export interface DailyPrompt {
   isDone: boolean;
 }
 
+/** When the user last hung something in each palace, and when they saved what still waits to upload. */
+export function hangingTimes(palaces: readonly Palace[], jobs: readonly Job[]): string[] {
+  return [
+    ...palaces.flatMap(({ lastHungAt }) => lastHungAt ?? []),
+    ...jobs.filter(({ kind }) => kind === 'hang').map(({ base }) => base.createdAt),
+  ];
+}
+
 /** The day's idea, from each wing in turn. */
 export function dailyPrompt(
   palaces: readonly Palace[],
   texts: WingTexts,
   now: Date,
+  jobs: readonly Job[] = [],
 ): DailyPrompt | null {
   const choices = palaces
     .flatMap(palace => palace.wings)
@@ -29,6 +39,6 @@ export function dailyPrompt(
   const day = differenceInCalendarDays(now, 0);
   const choice = choices[day % choices.length];
   const { prompts } = texts[choice.wing.theme];
-  const isDone = palaces.some(({ lastHungAt }) => lastHungAt && isSameDay(lastHungAt, now));
+  const isDone = hangingTimes(palaces, jobs).some(time => isSameDay(time, now));
   return { ...choice, isDone, prompt: prompts[Math.floor(day / choices.length) % prompts.length] };
 }

@@ -29,3 +29,13 @@ export function formatBytes(bytes: number, locale: Locale): string {
   // Rounded up, so that one small photo does not read as nothing.
   return format.format(Math.ceil((bytes * 10) / size) / 10);
 }
+
+export const formatMoment = (isoTime: string, locale: Locale): string =>
+  new Date(isoTime).toLocaleString(withRegion(locale), { dateStyle: 'long', timeStyle: 'short' });
+
+export const formatHour = (hour: number, locale: Locale): string =>
+  intlFormat(
+    Date.UTC(2000, 0, 1, hour),
+    { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' },
+    { locale: withRegion(locale) },
+  );

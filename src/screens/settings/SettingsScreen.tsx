@@ -2,15 +2,19 @@ import { KEEP_DELETED_DAYS } from '@palace/domain';
 import { LANGUAGE_NAMES } from '@palace/locales';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
-import Sun from 'lucide-react-native/icons/sun';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DailySection } from '@/components/account/DailySection';
 import { LanguageDialog } from '@/components/account/LanguageDialog';
 import { PlanSection } from '@/components/billing/PlanSection';
 import { SignOutQuestion } from '@/components/queue/SignOutQuestion';
@@ -19,7 +23,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { NameForm } from '@/components/ui/name-form';
 import { ProblemNotice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
-import { InfoRow, Row, RowGroup, SwitchRow } from '@/components/ui/rows';
+import { InfoRow, Row, RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-language';
 import { useJobs } from '@/hooks/use-queue';
@@ -29,19 +33,18 @@ import { palacesQuery } from '@/lib/api/queries';
 import { HOME_PATH } from '@/lib/links';
 import { hasRoomToHangIn, isOwn } from '@/lib/palace/sites';
 import { replaceLink } from '@/stores/link';
-import { usePreferences } from '@/stores/preferences';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
   const locale = useLocale();
-  const showsDailyCard = usePreferences(preferences => preferences.showsDailyCard);
   const [dialog, setDialog] = useState<'name' | 'language' | 'sign-out'>();
   const hasWaiting = useJobs().length > 0;
   const { data: palaces = [] } = useQuery(palacesQuery);
   // Storage, plans and the daily idea are an owner's matters.
-  const isOnlyVisiting = palaces.length > 0 && !palaces.some(isOwn);
+  const isOwner = palaces.some(isOwn);
+  const isOnlyVisiting = palaces.length > 0 && !isOwner;
   const handleClose = (): void => setDialog(undefined);
   const changing = useMutation({ mutationFn: changeAccount, onSuccess: handleClose });
   const leaving = useMutation({ mutationFn: signOut, onSuccess: () => replaceLink(HOME_PATH) });
@@ -61,17 +64,25 @@ export function SettingsScreen(): ReactElement {
           detail={LANGUAGE_NAMES[locale]}
           onPress={() => setDialog('language')}
         />
-        <InfoRow icon={Mail} label={t('welcome.email')} detail={user.email} />
       </RowGroup>
-      {(!isOnlyVisiting || palaces.some(hasRoomToHangIn)) && (
-        <RowGroup title={isOnlyVisiting ? undefined : t('settings.palace')}>
-          {!isOnlyVisiting && (
-            <SwitchRow
-              icon={Sun}
-              label={t('settings.daily')}
-              detail={t('settings.dailyHint')}
-              on={showsDailyCard}
-              onChange={on => usePreferences.setState({ showsDailyCard: on })}
+      {!isOnlyVisiting && <PlanSection />}
+      {isOwner && <DailySection />}
+      {(isOwner || palaces.some(hasRoomToHangIn)) && (
+        <RowGroup title={isOwner ? t('settings.palace') : undefined}>
+          {isOwner && (
+            <Row
+              icon={HeartHandshake}
+              label={t('settings.legacy')}
+              detail={t('settings.legacyHint')}
+              onPress={() => navigation.navigate('Legacy')}
+            />
+          )}
+          {isOwner && (
+            <Row
+              icon={Download}
+              label={t('settings.exportAll')}
+              detail={t('settings.exportHint')}
+              onPress={() => navigation.navigate('Export')}
             />
           )}
           <Row
@@ -82,7 +93,20 @@ export function SettingsScreen(): ReactElement {
           />
         </RowGroup>
       )}
-      {!isOnlyVisiting && <PlanSection />}
+      <RowGroup title={t('settings.account')}>
+        <InfoRow icon={Mail} label={t('welcome.email')} detail={user.email} />
+        <Row
+          icon={KeyRound}
+          label={t('passkeys.title')}
+          detail={t('passkeys.hint')}
+          onPress={() => navigation.navigate('Passkeys')}
+        />
+        <Row
+          icon={UserRoundX}
+          label={t('settings.deleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
       <ProblemNotice error={leaving.error} />
       <Button
         kind="soft"

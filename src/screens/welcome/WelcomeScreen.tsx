@@ -1,11 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CodeForm } from '@/components/account/CodeForm';
 import { EmailForm, type SentMail } from '@/components/account/EmailForm';
+import { PasskeySignIn } from '@/components/account/PasskeySignIn';
 import { WelcomeFrame } from '@/components/account/WelcomeFrame';
 import { Button } from '@/components/ui/button';
-import { isInvitationPath } from '@/lib/links';
+import { Notice } from '@/components/ui/notice';
+import { didSessionEnd } from '@/lib/api/account';
+import { isInvitationPath, pathOfLink } from '@/lib/links';
+import { shownUrl } from '@/platform/links';
 import { useLink } from '@/stores/link';
 import { usePreferences } from '@/stores/preferences';
 
@@ -14,9 +18,14 @@ export function WelcomeScreen(): ReactElement {
   const [email, setEmail] = useState('');
   const [delivery, setDelivery] = useState<SentMail['delivery']>();
   const isInvited = useLink(({ path }) => isInvitationPath(path ?? ''));
+  const [hasEnded, setHasEnded] = useState(false);
+  useEffect(() => {
+    void didSessionEnd().then(setHasEnded);
+  }, []);
 
   function handleSent(mail: SentMail): void {
-    usePreferences.setState({ pathAfterSignIn: useLink.getState().path });
+    const url = shownUrl();
+    usePreferences.setState({ pathAfterSignIn: url ? pathOfLink(url) : useLink.getState().path });
     setEmail(mail.email);
     setDelivery(mail.delivery);
   }
@@ -27,7 +36,9 @@ export function WelcomeScreen(): ReactElement {
         title={t(isInvited ? 'invitation.title' : 'common.product')}
         text={t(isInvited ? 'invitation.signIn' : 'welcome.promise')}
       >
+        {hasEnded && <Notice text={t('welcome.ended')} />}
         <EmailForm initialEmail={email} onSent={handleSent} />
+        <PasskeySignIn />
       </WelcomeFrame>
     );
   }

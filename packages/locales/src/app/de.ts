@@ -80,6 +80,8 @@ export const app: typeof english = {
     signIn: 'Anmelden',
     again: 'Neuen Code anfordern',
     linkText: 'Willkommen. Nur noch ein Schritt.',
+    ended:
+      'Sie wurden abgemeldet. Bitte melden Sie sich neu an: Ihre Entwürfe und alles, was noch hochgeladen werden soll, sind noch da.',
     startAgain: 'Von vorn beginnen',
   },
   create: {
@@ -221,6 +223,14 @@ export const app: typeof english = {
     zoomIn: 'Größer',
     zoomOut: 'Kleiner',
   },
+  reminder: {
+    title: 'Täglicher Hinweis',
+    hint: 'Nur an Tagen, an denen Sie noch nichts aufgehängt haben.',
+    time: 'Uhrzeit',
+    denied:
+      'Diese App darf keine Mitteilungen senden. Sie können das in den Einstellungen Ihres Geräts erlauben.',
+    body: 'In Ihrem Palast ist ein Platz dafür frei.',
+  },
   settings: {
     you: 'Über Sie',
     palace: 'Ihr Palast',
@@ -233,6 +243,15 @@ export const app: typeof english = {
     dailyHint: 'Jeden Tag eine neue Idee, in der Übersicht.',
     storage: 'Speicherplatz',
     used: '{{used}} von {{total}} belegt',
+    dailyTitle: 'Jeden Tag',
+    account: 'Ihr Konto',
+    legacy: 'Nachlassplan',
+    legacyHint: 'Wer ihn eines Tages weiterführt.',
+    exportAll: 'Alles exportieren',
+    exportHint: 'Eine Kopie von allem, zum Aufbewahren.',
+    restore: 'Kauf wiederherstellen',
+    nothingToRestore: 'Es wurde kein früherer Kauf gefunden. Ihr Tarif bleibt, wie er ist.',
+    deleteAccount: 'Konto löschen',
     signOut: 'Abmelden',
   },
 };

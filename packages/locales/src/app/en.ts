@@ -78,6 +78,8 @@ export const app = {
     signIn: 'Sign in',
     again: 'Ask for a new code',
     linkText: 'Welcome. One more step and you are in.',
+    ended:
+      'You have been signed out. Please sign in again: your drafts and anything waiting to upload are still here.',
     startAgain: 'Start again',
   },
   create: {
@@ -218,6 +220,14 @@ export const app = {
     zoomIn: 'Larger',
     zoomOut: 'Smaller',
   },
+  reminder: {
+    title: 'Daily reminder',
+    hint: 'Only on days when you have hung nothing yet.',
+    time: 'Time of day',
+    denied:
+      'This app may not send notifications, so it cannot remind you. You can allow them in the settings of your device.',
+    body: 'There is a place for it in your palace.',
+  },
   settings: {
     you: 'About you',
     palace: 'Your palace',
@@ -230,6 +240,15 @@ export const app = {
     dailyHint: 'A new idea each day, on the overview.',
     storage: 'Storage',
     used: '{{used}} of {{total}} used',
+    dailyTitle: 'Every day',
+    account: 'Your account',
+    legacy: 'Legacy plan',
+    legacyHint: 'Who will look after it one day.',
+    exportAll: 'Export everything',
+    exportHint: 'A copy of it all, for you to keep.',
+    restore: 'Restore a purchase',
+    nothingToRestore: 'No earlier purchase was found. Your plan stays as it is.',
+    deleteAccount: 'Delete account',
     signOut: 'Sign out',
   },
 };

@@ -79,6 +79,8 @@ export const app: typeof english = {
     signIn: 'Entrar',
     again: 'Pedir un código nuevo',
     linkText: 'Le damos la bienvenida. Solo falta un paso.',
+    ended:
+      'Su sesión ha terminado. Vuelva a entrar: sus borradores y lo que falta por subir siguen aquí.',
     startAgain: 'Empezar de nuevo',
   },
   create: {
@@ -220,6 +222,14 @@ export const app: typeof english = {
     zoomIn: 'Ampliar',
     zoomOut: 'Reducir',
   },
+  reminder: {
+    title: 'Recordatorio diario',
+    hint: 'Solo los días en que aún no ha colgado nada.',
+    time: 'Hora',
+    denied:
+      'Esta aplicación no puede enviar notificaciones. Puede permitirlo en los ajustes de su dispositivo.',
+    body: 'Hay un sitio para ella en su palacio.',
+  },
   settings: {
     you: 'Sobre usted',
     palace: 'Su palacio',
@@ -232,6 +242,15 @@ export const app: typeof english = {
     dailyHint: 'Cada día una idea nueva, en el inicio.',
     storage: 'Almacenamiento',
     used: '{{used}} de {{total}} en uso',
+    dailyTitle: 'Cada día',
+    account: 'Su cuenta',
+    legacy: 'Plan de legado',
+    legacyHint: 'Quién lo cuidará algún día.',
+    exportAll: 'Exportarlo todo',
+    exportHint: 'Una copia de todo, para que la guarde.',
+    restore: 'Restaurar una compra',
+    nothingToRestore: 'No se ha encontrado ninguna compra anterior. Su plan sigue igual.',
+    deleteAccount: 'Eliminar la cuenta',
     signOut: 'Cerrar sesión',
   },
 };

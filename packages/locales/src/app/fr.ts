@@ -79,6 +79,8 @@ export const app: typeof english = {
     signIn: 'Se connecter',
     again: 'Demander un nouveau code',
     linkText: 'Bienvenue. Plus qu’un pas pour entrer.',
+    ended:
+      'Votre session a pris fin. Reconnectez-vous\u00a0: vos brouillons et ce qui reste à envoyer sont toujours là.',
     startAgain: 'Recommencer',
   },
   create: {
@@ -221,6 +223,14 @@ export const app: typeof english = {
     zoomIn: 'Agrandir',
     zoomOut: 'Réduire',
   },
+  reminder: {
+    title: 'Rappel quotidien',
+    hint: 'Seulement les jours où vous n’avez encore rien accroché.',
+    time: 'Heure',
+    denied:
+      'Cette application ne peut pas envoyer de notifications. Vous pouvez l’y autoriser dans les réglages de votre appareil.',
+    body: 'Une place l’attend dans votre palais.',
+  },
   settings: {
     you: 'À propos de vous',
     palace: 'Votre palais',
@@ -233,6 +243,15 @@ export const app: typeof english = {
     dailyHint: 'Chaque jour une idée, dans le sommaire.',
     storage: 'Stockage',
     used: '{{used}} utilisés sur {{total}}',
+    dailyTitle: 'Chaque jour',
+    account: 'Votre compte',
+    legacy: 'Plan de transmission',
+    legacyHint: 'Qui en prendra soin un jour.',
+    exportAll: 'Tout exporter',
+    exportHint: 'Une copie complète, à garder chez vous.',
+    restore: 'Restaurer un achat',
+    nothingToRestore: 'Aucun achat antérieur n’a été trouvé. Votre formule reste la même.',
+    deleteAccount: 'Supprimer le compte',
     signOut: 'Se déconnecter',
   },
 };

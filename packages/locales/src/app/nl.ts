@@ -79,6 +79,8 @@ export const app: typeof english = {
     signIn: 'Inloggen',
     again: 'Nieuwe code aanvragen',
     linkText: 'Welkom. Nog één stap en u bent binnen.',
+    ended:
+      'U bent uitgelogd. Log opnieuw in: uw concepten en alles wat nog moet worden geüpload zijn bewaard.',
     startAgain: 'Opnieuw beginnen',
   },
   create: {
@@ -219,6 +221,14 @@ export const app: typeof english = {
     zoomIn: 'Groter',
     zoomOut: 'Kleiner',
   },
+  reminder: {
+    title: 'Dagelijkse melding',
+    hint: 'Alleen op dagen waarop u nog niets hebt opgehangen.',
+    time: 'Tijdstip',
+    denied:
+      'Deze app mag geen meldingen sturen. U kunt dat toestaan in de instellingen van uw apparaat.',
+    body: 'Er is een plekje voor vrij in uw paleis.',
+  },
   settings: {
     you: 'Over u',
     palace: 'Uw paleis',
@@ -231,6 +241,15 @@ export const app: typeof english = {
     dailyHint: 'Elke dag een nieuw idee, in het overzicht.',
     storage: 'Opslag',
     used: '{{used}} van {{total}} gebruikt',
+    dailyTitle: 'Elke dag',
+    account: 'Uw account',
+    legacy: 'Nalatenschap',
+    legacyHint: 'Wie er later voor zal zorgen.',
+    exportAll: 'Alles exporteren',
+    exportHint: 'Een kopie van alles, om zelf te bewaren.',
+    restore: 'Aankoop herstellen',
+    nothingToRestore: 'Er is geen eerdere aankoop gevonden. Uw abonnement blijft zoals het is.',
+    deleteAccount: 'Account verwijderen',
     signOut: 'Uitloggen',
   },
 };

@@ -24,6 +24,12 @@ export const problems: typeof english = {
     sign_in_invalid:
       'Code oder Link ist falsch oder schon benutzt. Prüfen Sie ihn, oder fordern Sie einen neuen an.',
     sign_in_expired: 'Code oder Link ist abgelaufen. Fordern Sie einen neuen an.',
+    passkey_unknown:
+      'Dieser Passkey öffnet hier kein Konto mehr. Melden Sie sich mit Ihrer E-Mail-Adresse an.',
+    passkey_failed:
+      'Der Passkey hat nicht funktioniert. Versuchen Sie es noch einmal. Per E-Mail können Sie sich immer anmelden.',
+    passkey_exists: 'Dieses Gerät hat schon einen Passkey für Ihr Konto.',
+    too_many_passkeys: 'Ein Konto kann 20 Passkeys haben. Entfernen Sie zuerst einen.',
     signed_out: 'Sie wurden abgemeldet. Bitte melden Sie sich wieder an.',
     no_access: 'Das gibt es nicht mehr, oder es wurde nicht mit Ihnen geteilt.',
     not_allowed: 'Das dürfen Sie hier nicht. Fragen Sie, wem der Palast gehört.',

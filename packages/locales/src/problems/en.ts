@@ -20,6 +20,11 @@ export const problems = {
     sign_in_invalid:
       'This code or link is wrong, or has been used already. Check it, or ask for a new one.',
     sign_in_expired: 'This code or link has expired. Ask for a new one.',
+    passkey_unknown:
+      'This passkey no longer opens an account here. Sign in with your e-mail address.',
+    passkey_failed: 'The passkey did not work. Try again. You can always sign in by e-mail.',
+    passkey_exists: 'This device already has a passkey for your account.',
+    too_many_passkeys: 'An account can have 20 passkeys. Remove one first.',
     signed_out: 'You have been signed out. Please sign in again.',
     no_access: 'This is no longer here, or it has not been shared with you.',
     not_allowed: 'You may not do that here. Ask the palace’s owner.',

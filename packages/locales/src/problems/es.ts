@@ -22,6 +22,12 @@ export const problems: typeof english = {
     invalid_input: 'Algo no se ha podido aceptar. Revise lo que ha escrito.',
     sign_in_invalid: 'Este código o enlace no es correcto o ya se ha usado. Revíselo o pida otro.',
     sign_in_expired: 'Este código o enlace ha caducado. Pida otro.',
+    passkey_unknown:
+      'Esta llave de acceso ya no abre ninguna cuenta aquí. Entre con su correo electrónico.',
+    passkey_failed:
+      'La llave de acceso no ha funcionado. Inténtelo de nuevo. Siempre puede entrar por correo.',
+    passkey_exists: 'Este dispositivo ya tiene una llave de acceso para su cuenta.',
+    too_many_passkeys: 'Una cuenta puede tener 20 llaves de acceso. Quite una primero.',
     signed_out: 'Su sesión ha terminado. Vuelva a entrar.',
     no_access: 'Esto ya no existe o no se ha compartido con usted.',
     not_allowed: 'Aquí no puede hacer eso. Pregunte al propietario del palacio.',

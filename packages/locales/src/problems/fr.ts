@@ -23,6 +23,12 @@ export const problems: typeof english = {
     sign_in_invalid:
       'Ce code ou ce lien est erroné, ou a déjà servi. Vérifiez-le ou demandez-en un nouveau.',
     sign_in_expired: 'Ce code ou ce lien a expiré. Demandez-en un nouveau.',
+    passkey_unknown:
+      'Cette clé d’accès n’ouvre plus de compte ici. Connectez-vous avec votre adresse e-mail.',
+    passkey_failed:
+      'La clé d’accès n’a pas fonctionné. Réessayez. Vous pouvez toujours vous connecter par e-mail.',
+    passkey_exists: 'Cet appareil a déjà une clé d’accès pour votre compte.',
+    too_many_passkeys: 'Un compte peut avoir 20 clés d’accès. Retirez-en d’abord une.',
     signed_out: 'Votre session est terminée. Reconnectez-vous.',
     no_access: 'Cela n’existe plus, ou n’a pas été partagé avec vous.',
     not_allowed: 'Vous ne pouvez pas faire cela ici. Adressez-vous au propriétaire du palais.',

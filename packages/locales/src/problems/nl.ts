@@ -22,6 +22,10 @@ export const problems: typeof english = {
     sign_in_invalid:
       'Deze code of link klopt niet of is al gebruikt. Kijk hem na of vraag een nieuwe aan.',
     sign_in_expired: 'Deze code of link is verlopen. Vraag een nieuwe aan.',
+    passkey_unknown: 'Deze passkey opent hier geen account meer. Log in met uw e-mailadres.',
+    passkey_failed: 'De passkey werkte niet. Probeer het opnieuw. Inloggen per e-mail kan altijd.',
+    passkey_exists: 'Dit apparaat heeft al een passkey voor uw account.',
+    too_many_passkeys: 'Een account kan 20 passkeys hebben. Verwijder er eerst een.',
     signed_out: 'U bent uitgelogd. Log opnieuw in.',
     no_access: 'Dit is er niet meer, of het is niet met u gedeeld.',
     not_allowed: 'Dat mag u hier niet doen. Vraag het de eigenaar van het paleis.',

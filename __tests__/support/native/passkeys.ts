@@ -1,0 +1,3 @@
+jest.mock('react-native-passkey', () => ({
+  Passkey: { isSupported: () => true, create: jest.fn(), get: jest.fn() },
+}));
