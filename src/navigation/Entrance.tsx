@@ -12,6 +12,7 @@ import { meQuery } from '@/lib/api/queries';
 import { signInTokenOf } from '@/lib/links';
 import { reloadPage } from '@/platform/page';
 import { SignInLinkScreen } from '@/screens/welcome/SignInLinkScreen';
+import { useFarewell } from '@/stores/farewell';
 import { useLink } from '@/stores/link';
 import { usePreferences } from '@/stores/preferences';
 
@@ -21,10 +22,15 @@ const Welcome = lazy(async () => ({
   default: (await import('@/screens/welcome/WelcomeScreen')).WelcomeScreen,
 }));
 
+const Farewell = lazy(async () => ({
+  default: (await import('@/screens/deletion/FarewellScreen')).FarewellScreen,
+}));
+
 /** Signing in happens outside the navigator, so the address that was opened is still there after. */
 function Doorway(): ReactElement {
   const { data: user, error, refetch } = useQuery(meQuery);
   const token = useLink(({ path }) => signInTokenOf(path ?? ''));
+  const isParting = useFarewell(({ isShown }) => isShown);
   useSession(user?.id);
   const locale = user?.locale;
   useEffect(() => {
@@ -33,6 +39,7 @@ function Doorway(): ReactElement {
 
   if (token !== null) return <SignInLinkScreen key={token} token={token} />;
   if (user === undefined) return <Unloaded error={error} onRetry={refetch} />;
+  if (user === null && isParting) return <Farewell />;
   if (user === null) return <Welcome />;
   return (
     <UserContext value={user}>

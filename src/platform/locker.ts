@@ -7,8 +7,10 @@ import type { PickedFile } from './files';
 import { bytesAt, pathOf } from './local-files';
 import type { LockedFile } from './locker-types';
 
+const PREFIX = 'waiting-';
+
 /** Never stored, since the folder moves when the app is updated. */
-const placeOf = (key: string): string => `${BlobUtil.fs.dirs.DocumentDir}/waiting-${key}`;
+const placeOf = (key: string): string => `${BlobUtil.fs.dirs.DocumentDir}/${PREFIX}${key}`;
 
 export async function readRecord<Value>(key: string): Promise<Value | undefined> {
   const text = await AsyncStorage.getItem(key);
@@ -25,6 +27,27 @@ export const writeRecord = (key: string, value: object): Promise<void> =>
   AsyncStorage.setItem(key, JSON.stringify(value));
 
 export const removeRecord = (key: string): Promise<void> => AsyncStorage.removeItem(key);
+
+/** Every record as text, by its key. On a phone the app's settings are among them. */
+export async function readAllRecords(): Promise<[key: string, text: string][]> {
+  const texts = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
+  return Object.entries(texts).map(([key, text]) => [key, text ?? '']);
+}
+
+export async function fileKeys(): Promise<string[]> {
+  const names = await BlobUtil.fs.ls(BlobUtil.fs.dirs.DocumentDir);
+  return names.flatMap(name => (name.startsWith(PREFIX) ? name.slice(PREFIX.length) : []));
+}
+
+/** Pickers, the camera, the recorder and downloads leave copies in the folders that the system may empty. */
+export async function emptyScratch(): Promise<void> {
+  const { fs } = BlobUtil;
+  // The second is where iOS keeps an app's temporary files.
+  for (const folder of [fs.dirs.CacheDir, fs.dirs.DocumentDir.replace(/\/Documents$/, '/tmp')]) {
+    if (folder === fs.dirs.DocumentDir) continue;
+    await Promise.allSettled((await fs.ls(folder)).map(name => fs.unlink(`${folder}/${name}`)));
+  }
+}
 
 /** A phone never clears the documents folder. */
 export function askToKeep(): void {}
@@ -44,7 +67,7 @@ export async function openFile({ key, ...file }: LockedFile): Promise<PickedFile
 
 export function closeFile(_file: PickedFile): void {}
 
-export async function removeFile({ key }: LockedFile): Promise<void> {
+export async function removeFile({ key }: Pick<LockedFile, 'key'>): Promise<void> {
   if (await BlobUtil.fs.exists(placeOf(key))) await BlobUtil.fs.unlink(placeOf(key));
 }
 

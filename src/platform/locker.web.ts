@@ -30,6 +30,18 @@ export const writeRecord = (key: string, value: object): Promise<void> =>
 export const removeRecord = async (key: string): Promise<void> =>
   (await opened).delete('records', key);
 
+export async function readAllRecords(): Promise<[key: string, text: string][]> {
+  const { store } = (await opened).transaction('records');
+  const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll()]);
+  return keys.map((key, index) => [String(key), JSON.stringify(values[index])]);
+}
+
+export const fileKeys = async (): Promise<string[]> =>
+  (await (await opened).getAllKeys('files')).map(String);
+
+/** A page leaves no copies of what was picked or recorded. */
+export async function emptyScratch(): Promise<void> {}
+
 /** Asks the browser not to clear this site's data when its disk runs low. */
 export function askToKeep(): void {
   void navigator.storage.persist();
@@ -48,7 +60,7 @@ export function closeFile({ uri }: PickedFile): void {
   URL.revokeObjectURL(uri);
 }
 
-export const removeFile = async ({ key }: LockedFile): Promise<void> =>
+export const removeFile = async ({ key }: Pick<LockedFile, 'key'>): Promise<void> =>
   (await opened).delete('files', key);
 
 export async function saveToDevice({ uri, name }: PickedFile): Promise<void> {

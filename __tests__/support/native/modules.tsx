@@ -56,7 +56,7 @@ jest.mock('react-native-webview', () => ({ WebView: require('../web-view').WebVi
 jest.mock('react-native-blob-util', () => {
   const { createHash } = require('node:crypto');
   const { existsSync, mkdtempSync } = require('node:fs');
-  const { copyFile, mkdir, readFile, rm, stat, writeFile } = require('node:fs/promises');
+  const { copyFile, mkdir, readdir, readFile, rm, stat, writeFile } = require('node:fs/promises');
   const newFolder = () => mkdtempSync(`${require('node:os').tmpdir()}/palace-phone-`);
   async function send(method, url, headers, file) {
     const reply = await fetch(url, { method, headers, body: file && (await readFile(file.path)) });
@@ -80,6 +80,7 @@ jest.mock('react-native-blob-util', () => {
       mkdir,
       readFile,
       writeFile,
+      ls: readdir,
       cp: copyFile,
       exists: async path => existsSync(path),
       unlink: path => rm(path, { recursive: true, force: true }),

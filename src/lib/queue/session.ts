@@ -1,6 +1,7 @@
 import { ApiProblem } from '../api/problem';
 import { Journal } from './journal';
 import { queueStore } from './store';
+import { sweepLocker } from './sweeping';
 
 let journal: Journal | undefined;
 let unwatch: (() => void) | undefined;
@@ -11,6 +12,8 @@ export function startQueue(userId: string): void {
   stopQueue();
   const opened = new Journal(userId);
   journal = opened;
+  // Tidying is never a reason for the queue not to start.
+  sweepLocker().catch(() => undefined);
   // The code that sends is fetched only once there is something to send.
   unwatch = queueStore.subscribe(({ jobs }) => {
     if (Object.keys(jobs).length === 0) return;

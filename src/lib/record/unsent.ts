@@ -59,6 +59,14 @@ export const keyOfAnswer = ({ userId, interviewId, position }: Asked): string =>
 const takesOf = (answer?: Unsent): LockedFile[] =>
   [...(answer?.voices ?? []), answer?.soFar].flatMap(voice => voice?.take ?? []);
 
+export function forgetUnkept(userId: string): void {
+  for (const [key, answer] of unkeptAnswers) {
+    if (answer.userId !== userId) continue;
+    takesOf(answer).forEach(take => unkeptFiles.delete(take.key));
+    unkeptAnswers.delete(key);
+  }
+}
+
 /** Otherwise it only tells how far the interview has come. */
 export const holdsAnswer = ({ note, voices }: Unsent): boolean =>
   note !== undefined || voices.length > 0;

@@ -7,6 +7,7 @@ export const problems: typeof english = {
     bad_email: 'Geben Sie eine vollständige E-Mail-Adresse ein, etwa anna@example.com.',
     own_address: 'Das ist Ihre eigene Adresse. Nennen Sie jemand anderen.',
     named_twice: 'Diese Adresse steht schon in der Liste.',
+    not_the_same: 'Das stimmt nicht ganz überein. Geben Sie es so ein, wie es hier steht.',
     bad_code: 'Der Code hat sechs Ziffern.',
     bad_address: 'Geben Sie die Adresse des Servers ein, etwa palast.example.com.',
     bad_date:

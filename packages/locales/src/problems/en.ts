@@ -5,6 +5,7 @@ export const problems = {
     bad_email: 'Type a whole e-mail address, such as anna@example.com.',
     own_address: 'That is your own address. Name someone else.',
     named_twice: 'This address is already in the list.',
+    not_the_same: 'This is not quite the same. Type it as it is written here.',
     bad_code: 'The code has six digits.',
     bad_address: 'Type the server’s address, such as palace.example.com.',
     bad_date: 'That is not a date we know. Write it like 1962, July 1962 or 14 July 1962.',

@@ -7,6 +7,7 @@ export const problems: typeof english = {
     bad_email: 'Escriba una dirección completa, como ana@example.com.',
     own_address: 'Esa es su propia dirección. Nombre a otra persona.',
     named_twice: 'Esta dirección ya está en la lista.',
+    not_the_same: 'No es exactamente igual. Escríbalo tal como aparece aquí.',
     bad_code: 'El código tiene seis cifras.',
     bad_address: 'Escriba la dirección del servidor, como palacio.example.com.',
     bad_date:

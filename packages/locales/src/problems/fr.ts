@@ -7,6 +7,7 @@ export const problems: typeof english = {
     bad_email: 'Saisissez une adresse complète, comme anna@example.com.',
     own_address: 'C’est votre propre adresse. Désignez quelqu’un d’autre.',
     named_twice: 'Cette adresse figure déjà dans la liste.',
+    not_the_same: 'Ce n’est pas tout à fait pareil. Saisissez-le tel qu’il est écrit ici.',
     bad_code: 'Le code comporte six chiffres.',
     bad_address: 'Saisissez l’adresse du serveur, comme palais.example.com.',
     bad_date:

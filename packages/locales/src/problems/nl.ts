@@ -7,6 +7,7 @@ export const problems: typeof english = {
     bad_email: 'Typ een volledig e-mailadres, zoals anna@example.com.',
     own_address: 'Dat is uw eigen adres. Kies iemand anders.',
     named_twice: 'Dit adres staat al in de lijst.',
+    not_the_same: 'Dit is niet helemaal hetzelfde. Typ het zoals het hier staat.',
     bad_code: 'De code heeft zes cijfers.',
     bad_address: 'Typ het adres van de server, zoals paleis.example.com.',
     bad_date: 'Die datum kennen we niet. Schrijf bijvoorbeeld 1962, juli 1962 of 14 juli 1962.',

@@ -1,0 +1,54 @@
+import type { DeletionOutlook } from '@palace/domain';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Images from 'lucide-react-native/icons/images';
+import Landmark from 'lucide-react-native/icons/landmark';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InfoRow, RowGroup } from '@/components/ui/rows';
+import { useJobs } from '@/hooks/use-queue';
+import { useUnsent } from '@/hooks/use-unsent';
+import { holdsAnswer } from '@/lib/record/unsent';
+
+const COUNTED = ['memories', 'people', 'interviews', 'visitors'] as const;
+
+interface Props {
+  outlook: DeletionOutlook;
+  leavesContributed: boolean;
+}
+
+export function WhatGoes({ outlook, leavesContributed }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { palaces, contributedMemories } = outlook;
+  const jobs = useJobs();
+  const hasWaiting = useUnsent()?.some(holdsAnswer) || jobs.length > 0;
+  return (
+    <RowGroup title={t('deletion.whatGoes')}>
+      {palaces.map(palace => (
+        <InfoRow
+          key={palace.id}
+          icon={Landmark}
+          label={t('deletion.palace', { name: palace.name })}
+          detail={[
+            t('deletion.everyRoom'),
+            ...COUNTED.filter(kind => palace[kind] > 0).map(
+              kind => `• ${t(`deletion.${kind}`, { count: palace[kind] })}`,
+            ),
+          ].join('\n')}
+        />
+      ))}
+      {contributedMemories > 0 && !leavesContributed && (
+        <InfoRow icon={Images} label={t('deletion.contributed', { count: contributedMemories })} />
+      )}
+      {hasWaiting && (
+        <InfoRow
+          icon={CloudUpload}
+          label={t('deletion.waiting')}
+          detail={t('deletion.waitingHint')}
+        />
+      )}
+      <InfoRow icon={UserRound} label={t('deletion.account')} detail={t('deletion.accountHint')} />
+    </RowGroup>
+  );
+}
