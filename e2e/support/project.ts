@@ -25,3 +25,5 @@ export const { DWELL_MS }: typeof import('../../src/lib/walk/tour') = fromRoot('
 export const { startFaultSwitch }: typeof import('../../server/test/fault-switch') = fromRoot(
   'server/test/fault-switch',
 );
+export const { unpack }: typeof import('../../server/test/unpacking') =
+  fromRoot('server/test/unpacking');

@@ -23,6 +23,7 @@ const SERVED = {
   visiting: ['viewer', 'contributor'],
   invited: ['pending'],
   verifying: ['stranger'],
+  personal: ['owner'],
 } satisfies Record<string, readonly Who[]>;
 type Kind = keyof typeof SERVED;
 
@@ -33,7 +34,7 @@ const TABLE = (Object.keys(SERVED) as Kind[]).flatMap(kind =>
 );
 
 function refusalsFor(who: Who, kind: Kind, route: string): string[] {
-  if (kind === 'verifying') return ['404 not_found'];
+  if (kind === 'verifying' || kind === 'personal') return ['404 not_found'];
   if (kind === 'invited') return [who === 'owner' ? '400 invite_self' : '403 invite_other_address'];
   const isOutside = ['stranger', 'revoked', 'pending'].includes(who);
   // On `no_access` the app hides a room, so a visitor gets it only for the closed wing.

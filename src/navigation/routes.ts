@@ -19,7 +19,7 @@ export type StackRoutes = {
   Bin: undefined;
   Passkeys: undefined;
   DeleteAccount: undefined;
-  Export: undefined;
+  Export: { job?: string } | undefined;
   Verifier: { planId: string };
   Legacy: { palaceId?: string } | undefined;
   Interview: { interviewId: string };

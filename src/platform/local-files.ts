@@ -1,5 +1,5 @@
 // For the phone's side of each pair. A browser has no paths.
-import BlobUtil from 'react-native-blob-util';
+import BlobUtil, { type FetchBlobResponse } from 'react-native-blob-util';
 import uuid from 'react-native-uuid';
 
 export const pathOf = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/\//, ''));
@@ -9,3 +9,9 @@ export const bytesAt = async (uri: string): Promise<number> =>
 
 export const scratchPath = (ending: string): string =>
   `${BlobUtil.fs.dirs.CacheDir}/${uuid.v4()}.${ending}`;
+
+/** Each system spells a header's name in its own case. */
+export function numberIn(reply: FetchBlobResponse, header: string): number {
+  const headers: [string, string][] = Object.entries(reply.info().headers);
+  return Number(headers.find(([name]) => name.toLowerCase() === header)?.[1]);
+}

@@ -1,13 +1,10 @@
 import BlobUtil, { type FetchBlobResponse } from 'react-native-blob-util';
 
 import { PART_BYTES, type Refusal } from './files';
-import { pathOf, scratchPath } from './local-files';
+import { numberIn, pathOf, scratchPath } from './local-files';
 import type { StoppableTransfer } from './upload-types';
 
-function offsetOf(reply: FetchBlobResponse): number {
-  const headers: [string, string][] = Object.entries(reply.info().headers);
-  return Number(headers.find(([name]) => name.toLowerCase() === 'upload-offset')?.[1]);
-}
+const offsetOf = (reply: FetchBlobResponse): number => numberIn(reply, 'upload-offset');
 
 /**
  * Sends what the server still lacks, and rejects if the network fails. It goes part by part,

@@ -68,6 +68,7 @@ jest.mock('react-native-blob-util', () => {
   }
   return {
     wrap: path => ({ path }),
+    config: require('../downloading').configureDownload,
     fetch(...request) {
       const reply = send(...request);
       return Object.assign(reply, { uploadProgress: () => reply });
@@ -77,6 +78,7 @@ jest.mock('react-native-blob-util', () => {
       slice: async (from, to, start, end) =>
         writeFile(to, (await readFile(from)).subarray(start, end)),
       stat,
+      df: jest.fn(async () => ({ free: 1e10 })),
       mkdir,
       readFile,
       writeFile,

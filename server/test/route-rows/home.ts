@@ -95,4 +95,6 @@ export interface Rows {
   invited?: Calls;
   /** For the verifier of a legacy plan, which the row makes of the stranger. */
   verifying?: Calls;
+  /** About something of the owner's account, which to all others does not exist. */
+  personal?: Calls;
 }

@@ -1,6 +1,7 @@
 import type { User } from '@palace/domain';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/query-core';
 
+import { forgetDownload } from '@/platform/download';
 import { keepToken } from '@/platform/server';
 import { joinTabs } from '@/platform/tabs';
 
@@ -75,7 +76,7 @@ export async function adoptUser(user: User | null): Promise<void> {
   const handedOver = deviceCache.handTo(userId);
   showUser(user);
   otherTabs.tell(userId);
-  await handedOver;
+  await Promise.all([handedOver, forgetDownload()]);
 }
 
 /** A reply that comes after signing out signs nobody in again. */

@@ -2,7 +2,7 @@ import { connection, COOKIES } from '@/platform/server';
 
 import { problemFromReply, unreachable } from './problem';
 
-type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Method = 'GET' | 'HEAD' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** Builds a path in which an id, which may come from a link, stays one segment. */
 export function route(parts: TemplateStringsArray, ...ids: string[]): string {
