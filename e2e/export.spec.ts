@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { PHONE } from './support/devices';
-import { expect, test } from './support/family';
+import { test } from './support/family';
+import { expect } from './support/fixtures';
 import { must, smallPhoto, unpack } from './support/project';
 
 const WEEK_MS = 7 * 24 * 3_600_000;

@@ -37,6 +37,8 @@ test('everything of a palace comes out, and originals byte for byte under the na
   must(await owner.delete(`/memories/${blurred.id}`));
   const { token } = await invite(owner, room);
   await invite(owner, room, 'ben@example.org');
+  const plan = { verifierEmail: 'vera@example.org', heirEmails: ['hans@example.org'] };
+  must(await owner.send('PUT', `/palaces/${palace.id}/legacy-plan`, plan));
 
   const job = await readyExport(server, owner);
   const { index, files, bytes } = await download(owner, job);
@@ -44,7 +46,7 @@ test('everything of a palace comes out, and originals byte for byte under the na
   expect(job).toMatchObject({ status: 'ready', bytes: bytes.length, memoryCount: 4 });
   expect(index).toMatchObject({
     formatVersion: 1,
-    account: { id: owner.user.id, email: owner.user.email },
+    account: { id: owner.user.id, email: owner.user.email, passkeys: [] },
     palaces: [{ id: palace.id, name: 'Our Family', role: 'owner' }],
     wings: [{ id: wing.id, title: 'Roots', theme: 'roots' }],
     memories: [
@@ -60,6 +62,7 @@ test('everything of a palace comes out, and originals byte for byte under the na
     relations: [relation],
     interviews: [{ memoryId: told.id, answers: [{ question: 'Why 0?', note: 'By the sea' }] }],
     visitors: [{ email: null }, { email: 'ben@example.org', role: 'viewer', status: 'pending' }],
+    legacyPlans: [{ ...plan, status: 'active' }],
     missing: [],
   });
   expect(index.rooms).toHaveLength(2);

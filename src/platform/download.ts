@@ -9,7 +9,7 @@ const folder = (): string => `${BlobUtil.fs.dirs.CacheDir}/export`;
 
 /** Not straight after sharing, since the app that was chosen may still be reading the file. */
 export async function forgetDownload(): Promise<void> {
-  await BlobUtil.fs.unlink(folder());
+  if (await BlobUtil.fs.exists(folder())) await BlobUtil.fs.unlink(folder());
 }
 
 /** iOS and Android name it differently. */

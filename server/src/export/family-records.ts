@@ -1,8 +1,8 @@
-import { isoTime } from '../infra/clock';
+import { isoTime, timeOrNull } from '../infra/clock';
 import type { Db } from '../infra/database';
 import type { InterviewRow } from '../infra/tables';
 import type { Caller } from '../services';
-import { recordsOf, type Section, type Source, timeOrNull } from './sections';
+import { recordsOf, type Section, type Source } from './sections';
 
 const idsIn = (db: Db, table: 'people' | 'interviews', { palace }: Source) =>
   db

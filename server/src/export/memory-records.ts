@@ -1,10 +1,10 @@
 import { mayExportText } from '../access/exporting';
-import { isoTime } from '../infra/clock';
+import { isoTime, timeOrNull } from '../infra/clock';
 import type { MemoryRow } from '../infra/tables';
 import type { Caller } from '../services';
 import { roomFolder } from './palace-records';
 import type { Destination } from './packing';
-import { recordsOf, type Section, type Source, timeOrNull } from './sections';
+import { recordsOf, type Section, type Source } from './sections';
 
 async function folderOf(inside: Caller, source: Source, memory: MemoryRow): Promise<string> {
   const { packing, folder, role } = source;

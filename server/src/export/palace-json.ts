@@ -1,11 +1,12 @@
 import { exportPermits } from '../access/exporting';
 import { showUser } from '../account/users';
 import { isoTime } from '../infra/clock';
+import { listPasskeys } from '../passkeys/keeping';
 import type { Caller } from '../services';
 import { interviews, people, relations } from './family-records';
 import { memories } from './memory-records';
 import type { Packing } from './packing';
-import { palaces, rooms, visitors, wings } from './palace-records';
+import { legacyPlans, palaces, rooms, visitors, wings } from './palace-records';
 import type { Records, Section, Source } from './sections';
 
 /** Raise it, and say so in docs/export.md, when a field goes or changes its meaning. */
@@ -13,7 +14,7 @@ const FORMAT_VERSION = 1;
 
 const OF_EVERY_PALACE = { palaces, memories };
 /** They follow the memories, so that a room or a person added meanwhile is there to be referred to. */
-const OF_OWN_PALACES = { interviews, relations, people, visitors, rooms, wings };
+const OF_OWN_PALACES = { interviews, relations, people, visitors, rooms, wings, legacyPlans };
 
 async function sourcesOf(caller: Caller, packing: Packing): Promise<Source[]> {
   return (await exportPermits(caller)).map(permit => {
@@ -49,7 +50,7 @@ export async function* palaceJson(caller: Caller, packing: Packing): AsyncGenera
     format: 'family-memory-palace',
     formatVersion: FORMAT_VERSION,
     exportedAt: isoTime(caller.now()),
-    account: showUser(caller, caller.user),
+    account: { ...showUser(caller, caller.user), passkeys: await listPasskeys(caller) },
   };
   yield Buffer.from(JSON.stringify(opening).slice(0, -1));
   yield* lists(OF_EVERY_PALACE, sources);

@@ -1,4 +1,4 @@
-import { isoTime } from '../infra/clock';
+import { isoTime, timeOrNull } from '../infra/clock';
 import type { Caller } from '../services';
 import type { Section, Source } from './sections';
 
@@ -56,5 +56,23 @@ export const visitors: Section = async function* ({ db, keyring }, { palace, pac
       userId && user ? packing.open(keyring.serverKey, 'users', { id: userId, sealed: user }) : {};
     const createdAt = isoTime(row.createdAt);
     yield { id, palaceId, roomId, userId, email, displayName, role, status, createdAt };
+  }
+};
+
+/** Not the plans of earlier owners. */
+export const legacyPlans: Section = async function* ({ db, user }, { palace, packing, key }) {
+  const plans = await db
+    .selectFrom('legacyPlans')
+    .selectAll()
+    .where(eb => eb.and({ palaceId: palace.id, ownerId: user.id }))
+    .execute();
+  for (const plan of plans) {
+    const { id, palaceId, status, confirmedAt, disputeEndsAt } = plan;
+    const { verifierEmail, heirEmails } = packing.open(key, 'legacyPlans', plan);
+    const times = {
+      confirmedAt: timeOrNull(confirmedAt),
+      disputeEndsAt: timeOrNull(disputeEndsAt),
+    };
+    yield { id, palaceId, status, verifierEmail, heirEmails, ...times };
   }
 };

@@ -1,7 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { ExportPermit } from '../access/exporting';
-import { isoTime } from '../infra/clock';
 import { type Caller, transact } from '../services';
 import type { Packing } from './packing';
 
@@ -17,8 +16,6 @@ export type Records = AsyncIterable<object> | Iterable<object>;
 export type Section = (caller: Caller, source: Source) => Records;
 
 const RECORDS_PER_TURN = 20;
-
-export const timeOrNull = (ms: number | null): string | null => (ms === null ? null : isoTime(ms));
 
 /**
  * Each record is read together with its files in a transaction, so an edit can't come between them.
