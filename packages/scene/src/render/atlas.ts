@@ -104,7 +104,11 @@ function layFlat(
 }
 
 /** `printed` holds the charts to print, each with whether the sun falls on it. */
-export function layOutAtlas(kit: Kit, printed: Map<Chart, boolean>, lightmap: Size): Atlas {
+export function* layOutAtlas(
+  kit: Kit,
+  printed: Map<Chart, boolean>,
+  lightmap: Size,
+): Generator<void, Atlas> {
   let wanted = 0;
   printed.forEach(
     (sunny, chart) => (wanted += (chart.lengthU * chart.lengthV) / texelOf(chart, sunny) ** 2),
@@ -126,7 +130,8 @@ export function layOutAtlas(kit: Kit, printed: Map<Chart, boolean>, lightmap: Si
     walls: emptyMesh(),
     floor: emptyMesh(),
   };
-  for (const chart of kit.charts) {
+  for (const [index, chart] of kit.charts.entries()) {
+    if (index === kit.charts.length >> 1) yield;
     const cell = cells.get(chart.twin ?? chart);
     if (!cell) continue;
     if (!chart.twin)

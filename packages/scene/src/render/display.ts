@@ -1,4 +1,4 @@
-import type { BufferGeometry, Mesh, Scene, ShaderMaterialParameters } from 'three';
+import type { BufferGeometry, Mesh, Scene, ShaderMaterialParameters, Texture } from 'three';
 
 import type { Furnishing } from '../forms/furnishing';
 import type { Corners } from '../kit/kit';
@@ -60,6 +60,10 @@ export class Display {
 
   get allMeshes(): Mesh[] {
     return Object.values(this.meshes).flat();
+  }
+
+  get textures(): Texture[] {
+    return [...this.sheets.values()].map(({ texture }) => texture);
   }
 
   furnish(furnishing: Furnishing): void {

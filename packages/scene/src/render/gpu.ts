@@ -38,7 +38,7 @@ export const SCREENED = {
 };
 
 export const floats = (values: ArrayLike<number>, size: number): BufferAttribute =>
-  new BufferAttribute(Float32Array.from(values), size);
+  new BufferAttribute(new Float32Array(values), size);
 
 /** Owns GPU resources, so that none outlives its space. */
 export class Belongings {

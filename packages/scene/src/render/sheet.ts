@@ -1,9 +1,9 @@
 import potpack from 'potpack';
-import { CanvasTexture, LinearMipmapNearestFilter, type Texture } from 'three';
+import { LinearMipmapNearestFilter, type Texture } from 'three';
 
 import type { Size } from '../kit/chart';
 import { blankCanvas } from './canvas';
-import { filtered } from './textures';
+import { canvasTexture, filtered } from './textures';
 
 export interface SheetItem extends Size {
   key: string;
@@ -44,7 +44,7 @@ export function paintSheet(items: SheetItem[]): Sheet {
     ]);
   }
   return {
-    texture: filtered(new CanvasTexture(canvas.canvas), true, {
+    texture: filtered(canvasTexture(canvas), true, {
       minFilter: LinearMipmapNearestFilter,
       premultiplyAlpha: true,
     }),
@@ -63,16 +63,14 @@ export function pictureItem(key: string, bitmap: ImageBitmap, side: number): She
     width,
     height,
     draw(canvas) {
-      // A slightly larger copy beneath keeps the neighbours' colours out of its edges.
+      // Its edges, drawn out over the padding, keep the neighbours' colours away.
+      const [pad, wide, high] = [SHEET_PADDING, bitmap.width, bitmap.height];
       canvas.imageSmoothingQuality = 'low';
-      canvas.drawImage(
-        bitmap,
-        -SHEET_PADDING,
-        -SHEET_PADDING,
-        width + 2 * SHEET_PADDING,
-        height + 2 * SHEET_PADDING,
-      );
-      canvas.imageSmoothingQuality = 'high';
+      canvas.drawImage(bitmap, 0, 0, wide, 1, -pad, -pad, width + 2 * pad, pad);
+      canvas.drawImage(bitmap, 0, high - 1, wide, 1, -pad, height, width + 2 * pad, pad);
+      canvas.drawImage(bitmap, 0, 0, 1, high, -pad, 0, pad, height);
+      canvas.drawImage(bitmap, wide - 1, 0, 1, high, width, 0, pad, height);
+      if (scale < 1) canvas.imageSmoothingQuality = 'high';
       canvas.drawImage(bitmap, 0, 0, width, height);
     },
   };

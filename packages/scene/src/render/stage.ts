@@ -17,20 +17,21 @@ import type { Chart } from '../kit/chart';
 import type { FormStyle } from '../kit/design';
 import { mix, ORIGIN, scaled, sub, type Vec3 } from '../kit/maths';
 import { hazeColour, mistQuads, mistReach } from './air';
-import { ATLAS_MIP_LEVELS, layOutAtlas, type PrintMesh } from './atlas';
+import { ATLAS_MIP_LEVELS } from './atlas';
 import { Display } from './display';
 import { addMesh, Belongings, BOTH_SIDES, floats, LAID_OVER, type Uniforms } from './gpu';
 import { KitGeometry } from './kit-geometry';
 import type { Lens } from './lens';
 import { AS_MIRROR, BY_ATLAS } from './pieces';
+import { makePlates, type Plates } from './plates';
 import type { PreparedBuilding } from './prepared';
 import { surfaceShader, type SurfaceKind } from './shaders/surface';
 import { asMirror, byAtlas, byVertex, mist, outdoors } from './shaders/walking';
-import { byteTexture, noiseTexture, sunStencil, viewTexture } from './textures';
+import { byteTexture, viewTexture } from './textures';
 
 const REFLECTION_SIDE = 256;
 const REFLECTION_HEIGHT = 1.8;
-const ATLAS_STRIPS = 8;
+const ATLAS_STRIPS = 16;
 const ENDLESS = 1000;
 
 function initialUniforms(
@@ -84,6 +85,9 @@ export class Stage {
   readonly walking = new Scene();
   readonly resting = new Scene();
   readonly display: Display;
+  /** The part of polishing that needs no GPU. */
+  readonly platemaking = this.makePlates();
+  private plates: Plates | null = null;
   private readonly belongings: Belongings;
   private readonly geometry: KitGeometry;
   private readonly passes: Mesh[];
@@ -168,17 +172,27 @@ export class Stage {
     this.renderer.render(scene, camera);
   }
 
+  /** Compiles while the last stage is alive, so that the shaders they share need not be made again. */
+  *upload(): Generator<void, void> {
+    for (const texture of [
+      this.draft,
+      this.belongings.uniforms.viewMap.value,
+      ...this.display.textures,
+    ]) {
+      this.renderer.initTexture(texture);
+      yield;
+    }
+    for (const scene of [this.walking, this.resting, this.plates?.page ?? []].flat())
+      this.renderer.compile(scene, new Camera());
+    yield;
+  }
+
   /** Takes the space from its draft to its full look in small steps, between which the visitor may walk. */
   *polish(): Generator<void, void> {
     const { belongings, building } = this;
-    const stencil = sunStencil(building);
-    belongings.set({ stencilMap: belongings.own(stencil.texture), stencilBounds: stencil.bounds });
-    yield;
-    belongings.set({
-      noiseMap: belongings.own(noiseTexture()),
-      lightMap: belongings.own(byteTexture(building.lightmap.bytes, building.lightmap)),
-    });
-    yield* this.printAtlas();
+    yield* this.platemaking;
+    if (this.plates) yield* this.printAtlas(this.plates);
+    this.plates = null;
     yield* this.captureReflection();
     this.passes[AS_MIRROR].material = building.setting.polishedFloor
       ? belongings.material(asMirror)
@@ -189,31 +203,12 @@ export class Stage {
     this.belongings.dispose();
   }
 
-  private *printAtlas(): Generator<void, void> {
-    const { renderer, belongings, building } = this;
-    const atlas = layOutAtlas(building.kit, building.printed, building.lightmap);
-    const press = belongings.own(new Belongings(belongings.uniforms));
-    const page = new Scene();
-    const addPlate = ({ index, ...values }: PrintMesh, kind: SurfaceKind) => {
-      const vertices = values.position.length / 3;
-      const attributes = Object.fromEntries(
-        Object.entries(values).map(([name, numbers]) => [
-          name,
-          floats(numbers, numbers.length / vertices),
-        ]),
-      );
-      addMesh(
-        page,
-        press.material(surfaceShader(building.setting, kind, true), {
-          ...BOTH_SIDES,
-          depthTest: false,
-        }),
-        press.geometry(attributes, index),
-      );
-    };
-    addPlate(atlas.walls, 'walls');
-    addPlate(atlas.floor, 'floor');
+  private *makePlates(): Generator<void, void> {
+    this.plates = yield* makePlates(this.building, this.belongings);
+  }
 
+  private *printAtlas({ atlas, page, press }: Plates): Generator<void, void> {
+    const { renderer, belongings } = this;
     const target = belongings.own(
       new WebGLRenderTarget(atlas.width, atlas.height, {
         depthBuffer: false,
@@ -231,10 +226,11 @@ export class Stage {
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MAX_LEVEL, ATLAS_MIP_LEVELS);
     const stripHeight = Math.ceil(atlas.height / ATLAS_STRIPS);
     target.scissorTest = true;
-    for (let strip = 0; strip < ATLAS_STRIPS; strip++) {
+    // One strip more, which is empty, makes the mipmaps.
+    for (let strip = 0; strip <= ATLAS_STRIPS; strip++) {
       yield;
       target.scissor.set(0, strip * stripHeight, atlas.width, stripHeight);
-      target.texture.generateMipmaps = strip === ATLAS_STRIPS - 1;
+      target.texture.generateMipmaps = strip === ATLAS_STRIPS;
       this.renderInto(target, 0, page, new Camera());
     }
     press.dispose();

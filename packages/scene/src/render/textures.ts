@@ -37,10 +37,16 @@ export function filtered<T extends Texture>(
 export const byteTexture = (bytes: Uint8Array, { width, height }: Size): DataTexture =>
   filtered(new DataTexture(bytes, width, height), false);
 
+export function canvasTexture(canvas: CanvasRenderingContext2D): CanvasTexture {
+  // A canvas puts its drawing off until it is read, which would be at the upload.
+  canvas.getImageData(0, 0, 1, 1);
+  return new CanvasTexture(canvas.canvas);
+}
+
 export function viewTexture(view: View): Texture {
   const canvas = blankCanvas(VIEW_SIZE);
   view.paint(canvas);
-  return filtered(new CanvasTexture(canvas.canvas), false, { wrapS: RepeatWrapping });
+  return filtered(canvasTexture(canvas), false, { wrapS: RepeatWrapping });
 }
 
 const NOISE_SIDE = 256;
@@ -138,7 +144,7 @@ export function sunStencil({ kit, setting, bays }: Building): {
     canvas.fill();
   }
   return {
-    texture: filtered(new CanvasTexture(canvas.canvas), false, { format: RedFormat }),
+    texture: filtered(canvasTexture(canvas), false, { format: RedFormat }),
     bounds,
   };
 }

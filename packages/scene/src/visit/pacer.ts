@@ -11,7 +11,7 @@ const PATIENCE_MS = 500;
 /** A stall must not throw a glide forward. */
 const LONGEST_FRAME_MS = 200;
 /** While walking, one frame in this many also polishes. */
-const POLISH_EVERY = 4;
+const POLISH_EVERY = 3;
 
 const isSame = (a: Studied | null, b: Studied | null): boolean =>
   JSON.stringify(a) === JSON.stringify(b);
@@ -20,14 +20,16 @@ export interface PacerHost {
   stay: Stay | null;
   settings: SceneSettings;
   steering(): Steering;
+  /** The next space is on its way in, so this one is not worth a resting frame. */
+  isLeaving(): boolean;
+  /** One step of work that would be felt while walking. False when none is left. */
+  doChore(): boolean;
   emit(event: SceneEvent): void;
   fail(error: unknown): void;
 }
 
 /** Decides when to draw: cheap frames while anything moves, then one full frame, and then nothing. */
 export class Pacer {
-  /** Work that would be felt while walking, done once the picture has settled. */
-  chore: (() => void) | null = null;
   private readonly resolution = new Resolution();
   private frameRequest = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -147,6 +149,7 @@ export class Pacer {
   }
 
   private idle(stay: Stay): void {
+    if (this.host.isLeaving()) return;
     const { pose } = stay.walker;
     const spaceId = stay.plan.space.id;
     const still = performance.now() - this.stoppedAt;
@@ -171,8 +174,10 @@ export class Pacer {
     }
     if (!sharp || this.shownOwed) return;
     this.host.emit({ type: 'settled', spaceId });
-    const { chore } = this;
-    this.chore = null;
-    chore?.();
+    this.doChores();
+  }
+
+  private doChores(): void {
+    if (this.host.doChore()) this.timer = setTimeout(() => this.doChores());
   }
 }

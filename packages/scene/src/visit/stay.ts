@@ -20,6 +20,8 @@ export const picturesOf = (space: Space): string[] =>
   exhibitsOf(space).map(({ picture }) => picture);
 const LEAST_DEPTH = 0.2;
 const isMisty = ({ gallery }: Plan): boolean => (gallery?.bays ?? 0) > MAX_BUILT_BAYS;
+export const haveOneStage = (a: Plan, b: Plan): boolean =>
+  a.buildingKey === b.buildingKey && isMisty(a) === isMisty(b);
 
 /** A stay in one building: the visitor, the stage, and the pictures on its walls. */
 export class Stay {
@@ -28,6 +30,7 @@ export class Stay {
   private polishing: Generator<void, void> | null;
   private furnishing!: Furnishing;
   private furnishedFrom = 0;
+  private furnishedWith = '';
   /** Names what each sheet holds, to tell when it must be painted again. */
   private readonly painted = { wall: '', sharp: '' };
   /** By exhibit. Null stands for its title card. */
@@ -36,7 +39,6 @@ export class Stay {
   constructor(
     public plan: Plan,
     private readonly plot: Plot,
-    arrival: Arrival,
     private readonly screen: Screen,
     private readonly pictures: Pictures,
     host: WalkerHost,
@@ -44,15 +46,25 @@ export class Stay {
     this.stage = new Stage(screen.renderer, plot.building, plan.forms, isMisty(plan));
     this.polishing = this.stage.polish();
     const ground = new Ground(plan, plot.building, plot.floor);
-    this.walker = new Walker(ground, ground.arrive(arrival), host);
-    this.walker.reground(ground, this.walker.pose);
+    this.walker = new Walker(ground, ground.arrive({ at: 'entrance' }), host);
+  }
+
+  /** Does beforehand, on the processor alone, what `update` and polishing would otherwise do. */
+  *ready(): Generator<void, void> {
     this.refurnish();
-    this.hangWallPictures();
+    yield;
+    if (!this.awaitsWallPictures) this.hangWallPictures();
+    yield;
+    yield* this.stage.platemaking;
+  }
+
+  upload(): Generator<void, void> {
+    return this.stage.upload();
   }
 
   /** Whether `update` can show this plan without a new stage. */
   canBecome(plan: Plan): boolean {
-    return plan.buildingKey === this.plan.buildingKey && isMisty(plan) === isMisty(this.plan);
+    return haveOneStage(plan, this.plan);
   }
 
   update(plan: Plan, arrival: Arrival | undefined): void {
@@ -156,7 +168,11 @@ export class Stay {
   }
 
   private refurnish(): void {
-    this.furnishedFrom = this.walker.ground.firstBay;
+    const { firstBay } = this.walker.ground;
+    const contents = JSON.stringify(this.plan.space);
+    if (firstBay === this.furnishedFrom && contents === this.furnishedWith) return;
+    this.furnishedFrom = firstBay;
+    this.furnishedWith = contents;
     this.furnishing = furnish(this.plan, this.plot.building, this.furnishedFrom);
     this.stage.display.furnish(this.furnishing);
   }

@@ -1,17 +1,22 @@
 import type { Arrival, SceneCommand, SceneEvent, SceneSettings, Space } from '../protocol';
 import { Screen } from '../render/screen';
 import { Controls, type Intents } from '../walk/controls';
+import type { Plan } from '../space/plan';
 import type { Station } from '../space/stations';
 import type { Steering, WalkerHost } from '../walk/walker';
+import { Approach } from './approach';
 import { Pacer, type PacerHost } from './pacer';
 import { Pictures } from './pictures';
-import { picturesOf, Stay } from './stay';
-import { Yard } from './yard';
+import { haveOneStage, picturesOf, Stay } from './stay';
+import { type Plot, Yard } from './yard';
 
 const DOOR_FADE_MS = 650;
 const JUMP_FADE_MS = 400;
 /** A drag across an upright phone should turn one well round, though its view is narrow. */
 const LEAST_TURN_A_SCREEN = 1.5;
+
+const afterNextFrame = (): Promise<void> =>
+  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** Takes the host's commands and the visitor's input, and runs each stay. */
 export class Usher implements PacerHost, WalkerHost {
@@ -30,6 +35,7 @@ export class Usher implements PacerHost, WalkerHost {
   private readonly resizing: ResizeObserver;
   /** The last `show`, until it has been carried out. */
   private awaited: { space: Space; arrival?: Arrival } | null = null;
+  private approach: Approach | null = null;
   private over = false;
 
   constructor(container: HTMLElement, private readonly onEvent: (event: SceneEvent) => void) {
@@ -91,6 +97,20 @@ export class Usher implements PacerHost, WalkerHost {
     return this.controls.steering;
   }
 
+  isLeaving(): boolean {
+    return !!this.awaited && this.awaited.space.id === this.approach?.plan.space.id;
+  }
+
+  doChore(): boolean {
+    try {
+      return this.approach?.stepAhead() ?? false;
+    } catch {
+      // Whatever is wrong will be met again by `show`.
+      this.abandonApproach();
+      return false;
+    }
+  }
+
   prefersFades(): boolean {
     return this.settings.reducedMotion;
   }
@@ -111,6 +131,7 @@ export class Usher implements PacerHost, WalkerHost {
     this.pacer.pause();
     this.resizing.disconnect();
     this.controls.dispose();
+    this.abandonApproach();
     this.stay?.dispose();
     this.stay = null;
     this.pictures.dispose();
@@ -130,8 +151,15 @@ export class Usher implements PacerHost, WalkerHost {
     const fetching = this.yard.fetch(space);
     this.pictures.forgetFailures();
     this.pictures.need(picturesOf(space), 'wall');
-    const { plan, assemble } = await fetching;
-    if (this.awaited !== request || this.over) return;
+    const { plan, assembly } = await fetching;
+    const isWanted = () => this.awaited === request && !this.over;
+    if (!isWanted()) return;
+    const approach = this.stay?.canBecome(plan) ? null : this.approachTo(plan, assembly);
+    // The first space has no walk to hold up.
+    while (this.stay && approach?.step()) {
+      await afterNextFrame();
+      if (!isWanted()) return;
+    }
     this.awaited = null;
 
     const { stay: left, pacer } = this;
@@ -142,23 +170,19 @@ export class Usher implements PacerHost, WalkerHost {
       JSON.stringify(left.plan.space) === JSON.stringify(space) &&
       !left.awaitsWallPictures
     )
-      return;
+      return pacer.lookAgain();
     if (left && this.settings.active && (arrival || !sameSpace)) pacer.dissolve(left, DOOR_FADE_MS);
     if (!sameSpace) this.controls.letGo();
     const entry = arrival ?? (sameSpace ? undefined : { at: 'entrance' as const });
-    if (left?.canBecome(plan)) left.update(plan, entry);
-    else {
-      this.stay = new Stay(
-        plan,
-        assemble(),
-        entry ?? (left ? { at: 'pose', pose: left.walker.pose } : { at: 'entrance' }),
-        this.screen,
-        this.pictures,
-        this,
-      );
-      // Drawn before the old stage goes, so that the shaders they share need not be compiled again.
-      if (left) this.stay.drawWalking(1);
+    if (approach) {
+      const stay = (this.stay = approach.finish());
+      this.approach = null;
+      stay.update(plan, entry ?? (left ? { at: 'pose', pose: left.walker.pose } : undefined));
       left?.dispose();
+    } else {
+      // A way that was begun and given up may be half on the GPU.
+      if (this.approach?.isUploading) this.abandonApproach();
+      left?.update(plan, entry);
     }
     pacer.spaceChanged();
   }
@@ -167,8 +191,26 @@ export class Usher implements PacerHost, WalkerHost {
     // Used last, the present space's pictures are the last to be dropped.
     this.pictures.need(picturesOf(space), 'wall');
     if (this.stay) this.pictures.need(picturesOf(this.stay.plan.space), 'wall');
-    this.pacer.chore = (await this.yard.fetch(space)).assemble;
+    const { plan, assembly } = await this.yard.fetch(space);
+    if (this.over || this.awaited || this.stay?.canBecome(plan)) return;
+    this.approachTo(plan, assembly);
     this.pacer.lookAgain();
+  }
+
+  private approachTo(plan: Plan, assembly: Generator<void, Plot>): Approach {
+    const begun = this.approach?.plan;
+    if (begun && !(begun.space.id === plan.space.id && haveOneStage(begun, plan)))
+      this.abandonApproach();
+    return (this.approach ??= new Approach(plan, this.begin(plan, assembly)));
+  }
+
+  private *begin(plan: Plan, assembly: Generator<void, Plot>): Generator<void, Stay> {
+    return new Stay(plan, yield* assembly, this.screen, this.pictures, this);
+  }
+
+  private abandonApproach(): void {
+    this.approach?.abandon();
+    this.approach = null;
   }
 
   private goTo(station: Station | undefined, chooses: boolean): void {

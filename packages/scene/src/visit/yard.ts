@@ -35,24 +35,31 @@ export function preloadSpace(kind: Space['kind'], theme?: string): void {
   Promise.allSettled([bakeOf(bakeName(kind, theme)), theme ? loadWing(theme) : loadHall()]);
 }
 
+function* build(plan: Plan, bake: Bake): Generator<void, Plot> {
+  const building = plan.build();
+  yield;
+  if (layoutHash(building) !== bake.layout)
+    throw new Error(`The light of ${plan.bake} was baked for another building`);
+  const floor = new FloorMap(building);
+  yield;
+  const prepared = prepareBuilding(building, bake.lightmap);
+  yield;
+  return { building: prepared, floor };
+}
+
 /** Where buildings are fetched and put together ahead of need. Nothing here is on the GPU. */
 export class Yard {
   private readonly plots = new Map<string, Plot>();
 
   /** Gives the plan, and the work that is left, which takes long enough to be felt while walking. */
-  async fetch(space: Space): Promise<{ plan: Plan; assemble(): Plot }> {
+  async fetch(space: Space): Promise<{ plan: Plan; assembly: Generator<void, Plot> }> {
     const name = bakeName(space.kind, space.kind === 'hall' ? undefined : space.theme);
     const [plan, bake] = await Promise.all([planSpace(space), bakeOf(name)]);
-    const assemble = () =>
-      remember(this.plots, plan.buildingKey, () => {
-        const building = plan.build();
-        if (layoutHash(building) !== bake.layout)
-          throw new Error(`The light of ${name} was baked for another building`);
-        return {
-          building: prepareBuilding(building, bake.lightmap),
-          floor: new FloorMap(building),
-        };
-      });
-    return { plan, assemble };
+    return { plan, assembly: this.assemble(plan, bake) };
+  }
+
+  private *assemble(plan: Plan, bake: Bake): Generator<void, Plot> {
+    const plot = this.plots.get(plan.buildingKey) ?? (yield* build(plan, bake));
+    return remember(this.plots, plan.buildingKey, () => plot);
   }
 }
