@@ -9,6 +9,7 @@ import { lazy, type ReactElement, type ReactNode, Suspense, useState } from 'rea
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HandoverWatch } from '@/components/legacy/HandoverWatch';
 import { DropZone } from '@/components/shoebox/DropZone';
 import { Waiting } from '@/components/ui/states';
 import { usePalette } from '@/components/ui/tinted';
@@ -160,6 +161,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
         <Stack.Screen name="Passkeys" component={Passkeys} />
       </Stack.Navigator>
+      <HandoverWatch />
     </NavigationContainer>
   );
 }

@@ -1,13 +1,12 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsWide } from '@/hooks/use-layout';
-import { askBeforeUnload } from '@/platform/page';
 
 import { Button } from '../ui/button';
-import { Confirm } from '../ui/confirm';
+import { LeaveQuestion } from '../ui/leave-question';
 import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';
 import { Text } from '../ui/text';
@@ -54,11 +53,6 @@ export function DraftPage({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWide();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  const isAtRisk = isChanged && !isSaved;
-
-  usePreventRemove(isAtRisk, ({ data }) => setLeaving(data.action));
-  useEffect(() => (isAtRisk ? askBeforeUnload() : undefined), [isAtRisk]);
 
   const handleSaved = useEffectEvent(() => {
     onSettled();
@@ -101,19 +95,7 @@ export function DraftPage({
         <View className={isWide ? 'flex-[2] gap-4' : 'gap-4'}>{photo}</View>
         <View className={isWide ? 'flex-[3] gap-6' : 'gap-6'}>{children}</View>
       </View>
-      {leaving && (
-        <Confirm
-          question={t('form.leaveQuestion')}
-          consequence={t('form.leaveConsequence')}
-          confirmLabel={t('form.leave')}
-          keepLabel={t('form.stay')}
-          onConfirm={() => {
-            onSettled();
-            navigation.dispatch(leaving);
-          }}
-          onKeep={() => setLeaving(undefined)}
-        />
-      )}
+      <LeaveQuestion isAtRisk={isChanged && !isSaved} onLeave={onSettled} />
     </Page>
   );
 }

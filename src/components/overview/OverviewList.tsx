@@ -1,4 +1,4 @@
-import type { Invitation, Palace } from '@palace/domain';
+import type { Invitation, Palace, Verification } from '@palace/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { type OverviewRow, overviewRows } from '@/lib/palace/overview-rows';
 import { corridorOf, isOwn } from '@/lib/palace/sites';
 import { withWaitingCounts } from '@/lib/queue/overlay';
 
+import { VerifierRows } from '../legacy/VerifierRows';
 import type { BuildJob } from '../palace/BuildDialog';
 import { QueueStatus } from '../queue/QueueStatus';
 import { InvitationRows } from '../sharing/InvitationRows';
@@ -29,6 +30,7 @@ const COLUMN = 'w-full max-w-page self-center px-5';
 interface Props {
   palaces: Palace[];
   invitations: Invitation[];
+  verifications: Verification[];
   onEnterHall: (palaceId: string) => void;
   onEnterRoom: (roomId: string) => void;
   onHang: (roomId: string, idea: string) => void;
@@ -136,6 +138,11 @@ export function OverviewList(props: Props): ReactElement {
   );
   const footer = (
     <View className={`${COLUMN} pb-8`}>
+      {props.verifications.length > 0 && (
+        <View className="max-w-reading pt-8">
+          <VerifierRows verifications={props.verifications} />
+        </View>
+      )}
       {!palaces.some(isOwn) && (
         <Button
           kind="plain"

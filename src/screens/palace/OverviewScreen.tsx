@@ -8,6 +8,7 @@ import { BuildDialog, type BuildJob } from '@/components/palace/BuildDialog';
 import { Toasts } from '@/components/sharing/Toasts';
 import { Unloaded, Waiting } from '@/components/ui/states';
 import { palacesQuery } from '@/lib/api/queries';
+import { verificationsQuery } from '@/lib/legacy/plans';
 import { invitationsQuery } from '@/lib/sharing/invitations';
 
 import { CreatePalaceScreen } from './CreatePalaceScreen';
@@ -16,16 +17,19 @@ export function OverviewScreen(): ReactElement {
   const navigation = useNavigation();
   const { data: palaces, error, refetch } = useQuery(palacesQuery);
   const { data: invitations = [], isFetched } = useQuery(invitationsQuery);
+  const verifying = useQuery(verificationsQuery);
+  const verifications = verifying.data ?? [];
   const [job, setJob] = useState<BuildJob>();
 
   if (!palaces) return <Unloaded error={error} onRetry={refetch} />;
-  if (palaces.length === 0 && invitations.length === 0)
-    return isFetched ? <CreatePalaceScreen /> : <Waiting />;
+  if (palaces.length + invitations.length + verifications.length === 0)
+    return isFetched && verifying.isFetched ? <CreatePalaceScreen /> : <Waiting />;
   return (
     <SafeAreaView role="main" edges={['top', 'left', 'right']} className="flex-1 bg-background">
       <OverviewList
         palaces={palaces}
         invitations={invitations}
+        verifications={verifications}
         onEnterHall={palaceId => navigation.navigate('Hall', { palaceId })}
         onEnterRoom={roomId => navigation.navigate('Room', { roomId })}
         onHang={(roomId, idea) => navigation.navigate('AddMemory', { roomId, idea })}
