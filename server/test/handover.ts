@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '../src/infra/clock';
 import { must } from './client';
 import type { PalaceServer } from './palace-server';
 import { newUser, type Someone } from './visitors';
+import { serverWithSmtp } from './with-smtp';
 
 /** Short enough not to pass for an outage. */
 const STEP_MS = 2.9 * HOUR_MS;
@@ -42,4 +43,24 @@ export async function handOver(
   must(await confirm(verifier, plan));
   await waitOut(server);
   return { plan, verifier };
+}
+
+/** Rosa's palace with an active plan, on a server of its own that sends real mail. */
+export async function plannedPalace(heirEmails = ['anna@example.org']) {
+  const { server, smtp } = await serverWithSmtp();
+  const owner = await newUser(server, 'rosa@example.org');
+  const verifier = await newUser(server, 'vera@example.org');
+  const built = await owner.createPalace();
+  const plan = must(await savePlan(owner, built.palace.id, verifier.user.email, heirEmails));
+  await server.skipAhead(0);
+  return {
+    ...built,
+    server,
+    smtp,
+    owner,
+    verifier,
+    plan,
+    progress: async () => must(await verifier.get(`/verifications/${plan.id}`)),
+    subjectsTo: (email: string) => smtp.mailsTo(email).map(({ subject }) => subject),
+  };
 }
