@@ -159,3 +159,23 @@ test('the link is mailed, is for its user alone, lasts 7 days and can be renewed
   expect(await own.running.services.db.selectFrom('exportJobs').selectAll().execute()).toEqual([]);
   expect(own.faults).toEqual([]);
 });
+
+test('a palace that has been handed on is in the heir’s export, and no longer in the old link', async () => {
+  const { server: own } = await serverWithSmtp();
+  const [owner, verifier, heir] = await Promise.all([1, 2, 3].map(() => newUser(own)));
+  const { palace, room } = await owner.createPalace();
+  const { id } = await owner.hang(room);
+  const named = { verifierEmail: verifier.user.email, heirEmails: [heir.user.email] };
+  const plan = must(await owner.send('PUT', `/palaces/${palace.id}/legacy-plan`, named));
+  must(await verifier.post(`/verifications/${plan.id}/confirm`, { declaration: true }));
+  for (let day = 0; day < 28; day++) await own.skipAhead(DAY_MS);
+  const job = await readyExport(own, owner);
+  for (let day = 0; day < 5; day++) await own.skipAhead(DAY_MS);
+
+  expect((await download(owner, job)).index).toMatchObject({
+    palaces: [],
+    memories: [],
+    files: [],
+  });
+  expect((await exported(own, heir)).index).toMatchObject({ memories: [{ id }], legacyPlans: [] });
+});

@@ -13,15 +13,17 @@ export interface ExportPermit {
   access: Permit | null;
 }
 
-/** The caller's own palaces, then those that hold a memory of theirs. */
+/** The caller's own palaces, then those that hold a memory of theirs. One that they handed on went whole. */
 export async function exportPermits(caller: Caller): Promise<ExportPermit[]> {
   const { db, keyring, user } = caller;
   const permits = new Map((await allPermits(caller)).map(permit => [permit.palace.id, permit]));
   const authored = db.selectFrom('memories').select('palaceId').where('authorId', '=', user.id);
+  const handedOn = db.selectFrom('formerOwners').select('palaceId').where('userId', '=', user.id);
   const palaces = await db
     .selectFrom('palaces')
     .selectAll()
     .where(eb => eb('ownerId', '=', user.id).or('id', 'in', authored))
+    .where(eb => eb('id', 'not in', handedOn).or('id', 'in', ['', ...permits.keys()]))
     .orderBy(eb => eb('ownerId', '!=', user.id))
     .orderBy('createdAt')
     .execute();

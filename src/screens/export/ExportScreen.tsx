@@ -33,23 +33,22 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
 
   if (job === undefined)
     return <Unloaded error={error} onRetry={refetch} onLeave={navigation.goBack} />;
+  const isQueued = job?.status === 'queued';
   const linkedId = route.params?.job;
   return (
     <Page title={t('export.title')} onBack={navigation.goBack}>
       <Text tone="subtle">{t('export.intro')}</Text>
       {!!linkedId && linkedId !== job?.id && <Notice text={t('export.gone', { email })} />}
-      {job?.status === 'queued' && <Notice text={t('export.queued')} />}
+      {isQueued && <Notice text={t('export.queued')} />}
       {job?.status === 'failed' && <Notice alarming text={t('export.failed')} />}
       {job?.status === 'ready' && <ReadyExport job={job} email={email} />}
-      <ProblemNotice error={job?.status === 'queued' ? error : asking.error} />
-      {job?.status !== 'queued' && (
-        <Button
-          kind={job?.status === 'ready' ? 'plain' : 'main'}
-          label={t(job ? 'export.askAgain' : 'export.ask')}
-          busy={asking.isPending}
-          onPress={asking.mutate}
-        />
-      )}
+      <ProblemNotice error={isQueued ? error : asking.error} />
+      <Button
+        kind={job?.status === 'ready' ? 'plain' : 'main'}
+        label={t(job && !isQueued ? 'export.askAgain' : 'export.ask')}
+        busy={isQueued || asking.isPending}
+        onPress={asking.mutate}
+      />
     </Page>
   );
 }
