@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { adjustBytes } from '../account/quota';
 import { bytesOf, eraseEntry } from '../arranging/bin-entries';
@@ -15,7 +15,7 @@ const ROWS_PER_BATCH = 50;
 /** Removes one batch, in a transaction, and says how many it found. */
 type Step = (inside: Services, erasure: ErasureRow) => Promise<number>;
 
-export async function batchOf(
+async function batchOf(
   rows: SelectQueryBuilder<Tables, never, { id: string }>,
 ): Promise<string[]> {
   return (await rows.limit(ROWS_PER_BATCH).execute()).map(({ id }) => id);
@@ -46,7 +46,7 @@ const uploadsReceived: Step = async (inside, { userId }) => {
   return dropUploads(inside, await batchOf(uploads));
 };
 
-/** Rows of the user's own palaces, with the jobs about them. Their files go last, all together. */
+/** Rows of the user's own palaces, with the jobs about them. Their files go later, all together. */
 function ownRows(
   table: 'interviews' | 'memories' | 'people' | 'rooms' | 'wings',
   dropDependants?: (db: Db, ids: string[]) => Promise<unknown>,
@@ -68,6 +68,7 @@ const memoriesLeftBehind: Step = async ({ db }, { userId, leavesMemories }) => {
   const ids = await batchOf(
     leavesMemories ? authored : authored.where('palaceId', 'in', palacesHandedOnBy(db, userId)),
   );
+  if (!ids.length) return 0;
   await db.updateTable('memories').set({ authorId: null }).where('id', 'in', ids).execute();
   return ids.length;
 };
@@ -88,6 +89,35 @@ const memoriesTakenBack: Step = async (inside, { userId }) => {
   return memories.length;
 };
 
+const ownFiles: Step = async ({ db, now }, { userId }) => {
+  const files = db.selectFrom('files').select('id');
+  const ids = await batchOf(files.where('palaceId', 'in', palacesOwnedBy(db, userId)));
+  if (!ids.length) return 0;
+  const withCopies = files.where(eb => eb('id', 'in', ids).or('originalId', 'in', ids));
+  // In one statement, since a long video has thousands of parts.
+  await db
+    .insertInto('jobs')
+    .columns(['kind', 'subject', 'runAt', 'attempts'])
+    .expression(
+      db
+        .selectFrom('fileParts')
+        .select([sql.lit('erase-blob').as('kind'), 'blobName'])
+        .select(eb => [eb.cast(eb.val(now()), 'bigint').as('runAt'), eb.lit(0).as('attempts')])
+        .where('fileId', 'in', withCopies),
+    )
+    .execute();
+  await cancelJobsAbout(db, ids);
+  await db.deleteFrom('files').where('id', 'in', ids).execute();
+  return ids.length;
+};
+
+/** The palaces take their keys with them. What is small follows by cascade, this erasure too. */
+const account: Step = async ({ db }, { userId }) => {
+  await db.deleteFrom('palaces').where('ownerId', '=', userId).execute();
+  await db.deleteFrom('users').where('id', '=', userId).execute();
+  return 1;
+};
+
 /** Each may run only when those before it find nothing. */
 export const STEPS: Step[] = [
   uploadsSent,
@@ -103,4 +133,6 @@ export const STEPS: Step[] = [
   ownRows('people'),
   ownRows('rooms'),
   ownRows('wings'),
+  ownFiles,
+  account,
 ];

@@ -2,10 +2,10 @@ import { createHash } from 'node:crypto';
 
 import {
   interviewSchema,
+  memorySchema,
   palaceSchema,
   personSchema,
   relationSchema,
-  searchResultSchema,
   userSchema,
 } from '@palace/domain';
 import { expect, test } from 'vitest';
@@ -13,11 +13,10 @@ import { z } from 'zod';
 
 import { CACHE_SHAPE } from './shape';
 
-// A search result holds whole memories.
 const KEPT = [
   userSchema,
   palaceSchema,
-  searchResultSchema,
+  memorySchema,
   personSchema,
   relationSchema,
   interviewSchema,
