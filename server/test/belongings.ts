@@ -1,10 +1,11 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { sql } from 'kysely';
 
 import { must } from './client';
+import { savePlan } from './handover';
 import { interviewIn } from './interviewing';
 import type { PalaceServer } from './palace-server';
 import { finishConversions, video, voice } from './recordings';
@@ -26,6 +27,16 @@ export async function contribute(author: Someone, room: { id: string; palaceId: 
   );
   await author.hang(room, { file: clip, type: 'video' });
   return things;
+}
+
+/** Making a real one takes an authenticator, which the browser tests have. */
+async function keepPasskey(server: PalaceServer, owner: Someone) {
+  must(await owner.post('/passkeys/begin'));
+  const [id, userId] = [randomUUID(), owner.user.id];
+  await server.running.services.db
+    .insertInto('passkeys')
+    .values({ id, userId, credentialId: id, sealed: randomBytes(64), counter: 0, createdAt: 0 })
+    .execute();
 }
 
 /** Gives the owner a row in every table that a user can have one in. Add to it with each new table. */
@@ -50,7 +61,8 @@ export async function furnishFully(server: PalaceServer, owner: Someone, relativ
   const [fromPersonId, toPersonId] = [finished.person.id, dropped.person.id];
   must(await owner.post('/relations', { fromPersonId, toPersonId, kind: 'friend' }));
   must(await owner.post('/memories/tag', { memoryIds: [memory.id], personIds: [toPersonId] }));
-  //LATER
+  must(await savePlan(owner, palace.id, relative.user.email, [`heir-of-${owner.user.email}`]));
+  await keepPasskey(server, owner);
   await finishConversions(server);
   return built;
 }

@@ -3,11 +3,14 @@ import { request } from 'node:http';
 import { expect, test, vi } from 'vitest';
 
 import { eraseAccount } from '../src/deletion/erasing';
+import { convertRecording } from '../src/media/converting';
 import { deleteAccount, everythingIn, furnishFully } from './belongings';
 import { must, tusHeaders } from './client';
-import { finishConversions, video } from './recordings';
-import { newUser } from './visitors';
-import { newOwner, serverForTest } from './with-server';
+import type { PalaceServer } from './palace-server';
+import { smallPhoto } from './photos';
+import { video } from './recordings';
+import { newUser, type Someone } from './visitors';
+import { newOwner, outcome, serverForTest } from './with-server';
 
 const PART_BYTES = 4 * 2 ** 20;
 
@@ -23,7 +26,9 @@ test('stopped after every batch, and once in the middle of one, it still leaves 
   const { services } = server.running;
   const { id } = await services.db.selectFrom('erasures').select('id').executeTakeFirstOrThrow();
   const remove = vi.spyOn(services.blobs, 'remove').mockRejectedValueOnce(new Error('Power cut'));
-  await expect(eraseAccount(services, id, new AbortController().signal)).rejects.toThrow('Power cut');
+  await expect(eraseAccount(services, id, new AbortController().signal)).rejects.toThrow(
+    'Power cut',
+  );
   remove.mockRestore();
   let batches = 0;
   while (await eraseAccount(services, id, AbortSignal.abort())) batches++;
@@ -56,27 +61,36 @@ test('an upload that is still arriving leaves nothing', async () => {
   expect(server.faults).toEqual([]);
 });
 
-test('a conversion that is under way leaves nothing', async () => {
-  const server = await serverForTest();
-  const before = await everythingIn(server);
-  const { owner, palace, room } = await newOwner(server);
+/** Deletes the account at the moment that the next bytes are about to be stored. */
+function deleteAtNextWrite(server: PalaceServer, owner: Someone) {
   const { jobs, services } = server.running;
-  await owner.hang(room, { file: await video(), type: 'video' });
   const { put } = services.blobs;
-  let isDeleted = false;
-  // The account goes at the moment that the first converted bytes are stored.
-  vi.spyOn(services.blobs, 'put').mockImplementation(async (...blob) => {
-    if (!isDeleted) {
-      isDeleted = true;
-      must(await deleteAccount(owner, palace.name));
-      await jobs.chores.runDue();
-    }
+  vi.spyOn(services.blobs, 'put').mockImplementationOnce(async (...blob) => {
+    must(await deleteAccount(owner, 'Our Family'));
+    await jobs.chores.runDue();
     return put(...blob);
   });
+}
 
-  await finishConversions(server);
+test.each(['a poster', 'a conversion', 'a hanging'])('%s under way leaves nothing', async work => {
+  const server = await serverForTest();
+  await server.running.jobs.videos.stop();
+  const before = await everythingIn(server);
+  const { owner, palace, room } = await newOwner(server);
+  const uploadId = await owner.upload(palace.id, await smallPhoto());
+  const clip = await owner.hang(room, { file: await video(), type: 'video' });
+  const { services } = server.running;
+  const { fileId } = await services.db.selectFrom('memories').selectAll().executeTakeFirstOrThrow();
+  if (work === 'a conversion') must(await owner.get(`/memories/${clip.id}/media?size=wall`));
+
+  deleteAtNextWrite(server, owner);
+  if (work === 'a hanging')
+    expect(outcome(await owner.post('/memories', { roomId: room.id, uploadId }))).toBe(
+      '404 not_found',
+    );
+  else await convertRecording(services, fileId, new AbortController().signal);
+
   await server.skipAhead(0);
-  expect(isDeleted).toBe(true);
   expect(await everythingIn(server)).toEqual(before);
   expect(server.faults).toEqual([]);
 });

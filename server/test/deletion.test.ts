@@ -52,7 +52,12 @@ test('no row or file of a deleted user remains, and another family’s are the s
   ]);
   expect(after).toEqual({ ...before, sentInvites: [...before.sentInvites, ...counted].sort() });
 
-  const traces = [user.user.id, palace.id, keyring.lookupHash('email', user.user.email), wrappedKey];
+  const traces = [
+    user.user.id,
+    palace.id,
+    keyring.lookupHash('email', user.user.email),
+    wrappedKey,
+  ];
   for (const name of ['palace.db', 'palace.db-wal']) {
     const bytes = await readFile(join(own.config.dataDir, name));
     expect(
@@ -83,12 +88,15 @@ test('access ends with the request, and the address starts afresh, before the jo
   const reply = await deleteAccount(owner, 'Our Family');
   expect(reply.headers.getSetCookie()[0]).toContain('Expires=Thu, 01 Jan 1970');
 
-  for (const device of [owner, tablet]) expect(outcome(await device.get('/me'))).toBe('401 signed_out');
+  for (const device of [owner, tablet])
+    expect(outcome(await device.get('/me'))).toBe('401 signed_out');
   expect(outcome(await own.visitor.post('/auth/magic-link/verify', { token }))).toBe(
     '400 sign_in_invalid',
   );
   expect(must(await visitor.get('/palaces'))).toEqual([]);
-  expect(outcome(await visitor.get(`/memories/${memory.id}/media?size=wall`))).toBe('403 no_access');
+  expect(outcome(await visitor.get(`/memories/${memory.id}/media?size=wall`))).toBe(
+    '403 no_access',
+  );
   expect(outcome(await visitor.post(`/invites/${code.token}/accept`))).toBe('410 invite_closed');
   expect(must(await elsewhere.owner.get(`/rooms/${elsewhere.room.id}/access`))).toEqual([]);
 
@@ -97,6 +105,7 @@ test('access ends with the request, and the address starts afresh, before the jo
   expect(again.user.id).not.toBe(owner.user.id);
   expect(must(await again.get('/palaces'))).toEqual([]);
   expect(outcome(await again.get(`/palaces/${palace.id}`))).toBe('403 no_access');
+  expect(must(await again.get('/legacy-plans'))).toEqual([]);
   const fresh = await again.createPalace();
 
   await own.restart();

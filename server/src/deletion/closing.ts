@@ -8,12 +8,14 @@ import { queueJob } from '../infra/jobs';
 import { Refusal } from '../infra/refusal';
 import { sealRow } from '../infra/sealed-text';
 import type { UserRow } from '../infra/tables';
+import { dropLegacyPlans } from '../legacy/dropping';
 import { type Caller, transact } from '../services';
 import { namedPalaces, palacesOwnedBy } from './holdings';
 
 /** Every way in: the user's own, and other people's into the user's palaces. */
 async function endAccess(db: Db, { id, emailHash }: UserRow): Promise<void> {
   await db.deleteFrom('sessions').where('userId', '=', id).execute();
+  await db.deleteFrom('passkeys').where('userId', '=', id).execute();
   await db.deleteFrom('signIns').where('emailHash', '=', emailHash).execute();
   await db.deleteFrom('access').where('emailHash', '=', emailHash).execute();
   await db.deleteFrom('access').where('palaceId', 'in', palacesOwnedBy(db, id)).execute();
@@ -64,6 +66,7 @@ export function closeAccount(
 
     await endAccess(db, user);
     await dropMail(db, user);
+    await dropLegacyPlans(inside, user.id);
     const id = randomUUID();
     await db
       .insertInto('erasures')

@@ -15,9 +15,7 @@ const ROWS_PER_BATCH = 50;
 /** Removes one batch, in a transaction, and says how many it found. */
 type Step = (inside: Services, erasure: ErasureRow) => Promise<number>;
 
-async function batchOf(
-  rows: SelectQueryBuilder<Tables, never, { id: string }>,
-): Promise<string[]> {
+async function batchOf(rows: SelectQueryBuilder<Tables, never, { id: string }>): Promise<string[]> {
   return (await rows.limit(ROWS_PER_BATCH).execute()).map(({ id }) => id);
 }
 

@@ -18,7 +18,7 @@ export type Source = Pick<MemoryRow, 'fileId' | 'rotation'>;
 
 const POSTER_TIME_LIMIT_MS = 2 * MINUTE_MS;
 
-export async function stageCopy(
+async function stageCopy(
   { blobs }: Services,
   key: Buffer,
   { bytes, ...copy }: Copy,
@@ -26,6 +26,20 @@ export async function stageCopy(
   const staging = new Staging(blobs, key);
   await staging.write([bytes]);
   return { ...copy, parts: staging.parts };
+}
+
+/** An original may be erased while its copies are being made. Then they go too, without waiting for the sweep. */
+export async function stageCopies(
+  services: Services,
+  key: Buffer,
+  originalId: string,
+  copies: Copy[],
+): Promise<StagedCopy[]> {
+  const staged = await Promise.all(copies.map(copy => stageCopy(services, key, copy)));
+  if (await findFile(services.db, originalId, 'original')) return staged;
+  for (const { blobName } of staged.flatMap(copy => copy.parts))
+    await services.blobs.remove(blobName);
+  return [];
 }
 
 /** False once the file was replaced or rotated, which outdates any copy that is being made. */
@@ -71,7 +85,7 @@ async function addCopies(
   const copies = await inDarkroom(async () =>
     makeCopies(await openPicture(await stillOf(services, key, original)), sizes, source.rotation),
   );
-  const staged = await Promise.all(copies.map(copy => stageCopy(services, key, copy)));
+  const staged = await stageCopies(services, key, original.id, copies);
   await transact(services, async ({ db }) => {
     if (!(await isCurrent(db, source))) return;
     for (const copy of staged) await recordCopy(db, original, copy);

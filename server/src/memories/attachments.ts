@@ -2,7 +2,7 @@ import { permitUpload, type Upload } from '../access/permit';
 import { Refusal } from '../infra/refusal';
 import type { MediaColumns, VoiceColumns } from '../infra/tables';
 import { queueConversion } from '../media/converting';
-import { stageCopy } from '../media/copies';
+import { stageCopies } from '../media/copies';
 import { recordCopy, type StagedCopy } from '../media/files';
 import { type Developed, developUpload } from '../media/intake';
 import { keepUpload } from '../media/uploads';
@@ -31,7 +31,7 @@ export async function prepareAttachment(
   if (upload.receivedBytes < upload.bytes)
     throw new Refusal('upload_incomplete', 'The file has not fully arrived.');
   const facts = developed ?? (await developUpload(caller, key, upload, use));
-  const staged = await Promise.all(facts.copies.map(copy => stageCopy(caller, key, copy)));
+  const staged = await stageCopies(caller, key, upload.id, facts.copies);
   return { ...facts, upload, key, staged };
 }
 

@@ -62,7 +62,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           <Text tone="subtle">{t('deletion.keepCopyHint')}</Text>
           <Button
             icon={Download}
-            label={t('deletion.export')}
+            label={t('settings.exportAll')}
             onPress={() => navigation.navigate('Export')}
           />
         </View>

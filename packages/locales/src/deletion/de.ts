@@ -30,7 +30,6 @@ export const deletion: typeof english = {
     keepCopy: 'Sichern Sie zuerst eine Kopie',
     keepCopyHint:
       'Vielleicht gibt es all das nirgends sonst. Laden Sie Ihren Export herunter, bevor Sie fortfahren, denn auch sein Link wird gelöscht.',
-    export: 'Alles exportieren',
     confirm: 'Sind Sie sicher?',
     typeName: 'Geben Sie den Namen des Palasts ein: {{text}}',
     typeAddress: 'Geben Sie Ihre E-Mail-Adresse ein: {{text}}',

@@ -27,7 +27,6 @@ export const deletion = {
     keepCopy: 'Keep a copy first',
     keepCopyHint:
       'These may be the only copies. Download your export before you go on, since its link is deleted too.',
-    export: 'Export everything',
     confirm: 'Are you sure?',
     typeName: 'Type the palace’s name: {{text}}',
     typeAddress: 'Type your e-mail address: {{text}}',

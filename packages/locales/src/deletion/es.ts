@@ -28,7 +28,6 @@ export const deletion: typeof english = {
     keepCopy: 'Guarde antes una copia',
     keepCopyHint:
       'Puede que sean las únicas copias. Descargue su exportación antes de seguir, porque su enlace también se eliminará.',
-    export: 'Exportar todo',
     confirm: 'Confirme su decisión',
     typeName: 'Escriba el nombre del palacio: {{text}}',
     typeAddress: 'Escriba su dirección de correo: {{text}}',

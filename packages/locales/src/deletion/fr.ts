@@ -30,7 +30,6 @@ export const deletion: typeof english = {
     keepCopy: 'Gardez d’abord une copie',
     keepCopyHint:
       'Ce sont peut-être les seuls exemplaires. Téléchargez votre export avant de continuer, car son lien sera supprimé lui aussi.',
-    export: 'Tout exporter',
     confirm: 'Confirmez votre choix',
     typeName: 'Saisissez le nom du palais\u00a0: {{text}}',
     typeAddress: 'Saisissez votre adresse e-mail\u00a0: {{text}}',

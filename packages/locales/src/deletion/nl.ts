@@ -23,14 +23,13 @@ export const deletion: typeof english = {
     waitingHint: 'Het komt niet in een export en blijft ook niet bij de familie.',
     account: 'Uw account',
     accountHint:
-      'Uw naam, e-mailadres, toegangssleutels, exports en nalatenschapsplan. U wordt op elk apparaat uitgelogd.',
+      'Uw naam, e-mailadres, passkeys, exports en nalatenschapsplan. U wordt op elk apparaat uitgelogd.',
     leave: 'Laat ze aan de familie',
     leaveHint: 'Wat u in paleizen van anderen hebt opgehangen, blijft daar, zonder uw naam.',
     handedOn: 'Een paleis dat u hebt overgedragen, houdt alles wat erin is.',
     keepCopy: 'Bewaar eerst een kopie',
     keepCopyHint:
       'Misschien bestaat dit alles nergens anders. Download uw export voordat u verdergaat, want ook de link wordt verwijderd.',
-    export: 'Alles exporteren',
     confirm: 'Weet u het zeker?',
     typeName: 'Typ de naam van het paleis: {{text}}',
     typeAddress: 'Typ uw e-mailadres: {{text}}',
