@@ -57,6 +57,8 @@ export async function furnishFully(server: PalaceServer, owner: Someone, relativ
   ];
   for (const interview of [finished, finished, dropped]) await interview.record(0);
   must(await finished.finish());
+  const newer = { portraitUploadId: await owner.upload(palace.id, photo) };
+  must(await owner.patch(`/people/${finished.person.id}`, newer));
   must(await owner.delete(dropped.path));
   const [fromPersonId, toPersonId] = [finished.person.id, dropped.person.id];
   must(await owner.post('/relations', { fromPersonId, toPersonId, kind: 'friend' }));

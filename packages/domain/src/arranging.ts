@@ -39,9 +39,9 @@ const memoryCard = z.object({
 });
 
 export const deletedMemorySchema = memoryCard.extend({
-  /** A whole memory, or an earlier file of the memory that has this title and date. */
-  kind: z.enum(['memory', 'photo', 'video', 'voice']),
-  /** Null if its room has been deleted since. */
+  /** A whole memory, an earlier file of the memory that has this title and date, or an earlier portrait of the person so named. */
+  kind: z.enum(['memory', 'photo', 'video', 'voice', 'portrait']),
+  /** Null if its room has been deleted since, and for a portrait. */
   roomId: idField.nullable(),
   deletedAt: z.iso.datetime(),
   /** Counting today, so the last day is 1. */

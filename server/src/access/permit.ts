@@ -128,15 +128,15 @@ export async function permitMemory(
   return { ...permit, memory };
 }
 
-/** A deleted memory is shown only to those who may restore it. One whose room has gone is left to the owner. */
+/** A deleted memory is shown only to those who may restore it. A portrait, or one whose room has gone, is left to the owner. */
 export async function mayRestore(
   caller: Caller,
   { palace, role }: Permit,
-  { roomId, authorId }: MemoryRow,
+  memory: MemoryRow | undefined,
 ): Promise<boolean> {
   if (role === 'owner') return true;
-  if (!roomId || authorId !== caller.user.id) return false;
-  const roleThere = await roleInRoom(caller, palace, { id: roomId });
+  if (!memory?.roomId || memory.authorId !== caller.user.id) return false;
+  const roleThere = await roleInRoom(caller, palace, { id: memory.roomId });
   return !!roleThere && may(roleThere, 'change', true);
 }
 
@@ -145,9 +145,8 @@ export async function permitDeleted(
   id: string,
 ): Promise<Permit & { entry: BinEntry }> {
   const entry = found(await findEntry(caller.db, id), 'deleted memory');
-  const { memory } = entry;
-  const permit = await permitPalace(caller, memory.palaceId, 'see');
-  found(await mayRestore(caller, permit, memory), 'deleted memory');
+  const permit = await permitPalace(caller, (entry.memory ?? entry.person).palaceId, 'see');
+  found(await mayRestore(caller, permit, entry.memory), 'deleted memory');
   return { ...permit, entry };
 }
 

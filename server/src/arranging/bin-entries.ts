@@ -3,7 +3,7 @@ import { KEEP_DELETED_DAYS } from '@palace/domain';
 import { DAY_MS } from '../infra/clock';
 import type { Db } from '../infra/database';
 import { cancelJob } from '../infra/jobs';
-import type { MemoryRow, ReplacedFileRow } from '../infra/tables';
+import type { MemoryRow, PersonRow, ReplacedFileRow } from '../infra/tables';
 import { eraseInterview, interviewOfMemory } from '../interviews/takes';
 import { dropFile } from '../media/files';
 import { type Services, transact } from '../services';
@@ -14,14 +14,11 @@ export const KEEP_DELETED_MS = KEEP_DELETED_DAYS * DAY_MS;
 export const daysLeftAfter = (deletedAt: number, now: number): number =>
   Math.max(1, KEEP_DELETED_DAYS - Math.floor((now - deletedAt) / DAY_MS));
 
-/** A deleted memory or, with `file`, an original that was taken out of a memory. */
-export interface BinEntry {
-  id: string;
-  deletedAt: number;
-  bytes: number;
-  memory: MemoryRow;
-  file?: ReplacedFileRow;
-}
+/** A deleted memory, an original that was taken out of a memory, or a person's earlier portrait. */
+export type BinEntry = { id: string; deletedAt: number; bytes: number } & (
+  | { memory: MemoryRow; file?: ReplacedFileRow; person?: never }
+  | { person: PersonRow; memory?: never; file?: never }
+);
 
 /** What a memory counts against the quota. */
 export const bytesOf = (memory: MemoryRow): number =>
@@ -31,6 +28,26 @@ function entryOf(memory: MemoryRow, file?: ReplacedFileRow): BinEntry | undefine
   const { id, deletedAt } = file ?? memory;
   if (deletedAt === null) return undefined;
   return { id, deletedAt, bytes: file?.bytes ?? bytesOf(memory), memory, file };
+}
+
+async function portraitEntries(
+  db: Db,
+  column: 'replacedPortraits.id' | 'palaceId',
+  values: string[],
+): Promise<BinEntry[]> {
+  const rows = await db
+    .selectFrom('replacedPortraits')
+    .innerJoin('people', 'people.id', 'personId')
+    .selectAll('people')
+    .select(['replacedPortraits.id as fileId', 'bytes', 'deletedAt'])
+    .where(column, 'in', values)
+    .execute();
+  return rows.map(({ fileId, bytes, deletedAt, ...person }) => ({
+    id: fileId,
+    bytes,
+    deletedAt,
+    person,
+  }));
 }
 
 export async function findEntry(db: Db, id: string): Promise<BinEntry | undefined> {
@@ -44,7 +61,9 @@ export async function findEntry(db: Db, id: string): Promise<BinEntry | undefine
     .selectAll()
     .where('id', '=', file?.memoryId ?? id)
     .executeTakeFirst();
-  return memory && entryOf(memory, file);
+  return memory
+    ? entryOf(memory, file)
+    : (await portraitEntries(db, 'replacedPortraits.id', [id]))[0];
 }
 
 /** The longest-deleted first. A memory's earlier files always come before the memory itself. */
@@ -62,7 +81,8 @@ export async function entriesIn(db: Db, palaceIds: string[]): Promise<BinEntry[]
     const memory = byId.get(file.memoryId);
     return memory && entryOf(memory, file);
   });
-  return [...replaced, ...rows.map(row => entryOf(row))]
+  const portraits = await portraitEntries(db, 'palaceId', palaceIds);
+  return [...replaced, ...portraits, ...rows.map(row => entryOf(row))]
     .filter(entry => !!entry)
     .sort((a, b) => a.deletedAt - b.deletedAt);
 }
@@ -71,12 +91,12 @@ export async function entriesIn(db: Db, palaceIds: string[]): Promise<BinEntry[]
 export async function eraseEntry(inside: Services, { id, memory, file }: BinEntry): Promise<void> {
   const { db } = inside;
   const earlier = await db
-    .deleteFrom('replacedFiles')
-    .where(file ? 'id' : 'memoryId', '=', id)
+    .deleteFrom(memory ? 'replacedFiles' : 'replacedPortraits')
+    .where(memory && !file ? 'memoryId' : 'id', '=', id)
     .returning('id')
     .execute();
   const fileIds = earlier.map(each => each.id);
-  if (!file) {
+  if (memory && !file) {
     const interview = await interviewOfMemory(db, id);
     if (interview) await eraseInterview(inside, interview);
     await db.deleteFrom('memories').where('id', '=', id).execute();

@@ -1,14 +1,27 @@
-import type { DeletedMemory, Memory } from '@palace/domain';
+import type { DeletedMemory, Memory, Person } from '@palace/domain';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { allPermits, mayRestore, type Permit, permitDeleted, permitMemory } from '../access/permit';
+import {
+  allPermits,
+  found,
+  mayRestore,
+  type Permit,
+  permitDeleted,
+  permitMemory,
+} from '../access/permit';
 import { adjustBytes, reserveBytes } from '../account/quota';
 import { type Db, lockPalace } from '../infra/database';
 import { cancelJob } from '../infra/jobs';
 import { Refusal } from '../infra/refusal';
-import type { MemoryRow, ReplacedFileRow } from '../infra/tables';
+import type { MemoryRow, PersonRow, ReplacedFileRow } from '../infra/tables';
+import { findFile } from '../media/files';
+import { sendSealedFile } from '../media/send-file';
+import { sendMedia } from '../media/send-media';
 import { columnsOf, resumeConversion, swapFile } from '../memories/replacing';
 import { findSlot } from '../memories/slots';
 import { showMemory } from '../memories/views';
+import { swapPortrait } from '../people/portraits';
+import { showPerson } from '../people/views';
 import { type Caller, transact } from '../services';
 import { type BinEntry, bytesOf, entriesIn, eraseEntry } from './bin-entries';
 import { demandBinFits } from './bin-size';
@@ -26,13 +39,19 @@ export async function showBin(caller: Caller): Promise<DeletedMemory[]> {
   return shown.sort((a, b) => b.deletedAt.localeCompare(a.deletedAt));
 }
 
-/** The entry's memory with, for an earlier photo or video, that in place of its own. */
-export async function permitDeletedPicture(
-  caller: Caller,
+/** For an earlier photo or video, that in place of its memory's own. */
+export async function sendDeletedPicture(
+  request: FastifyRequest,
+  reply: FastifyReply,
   id: string,
-): Promise<Permit & { memory: MemoryRow }> {
-  const { entry, ...permit } = await permitDeleted(caller, id);
-  return { ...permit, memory: { ...entry.memory, ...(entry.file && columnsOf(entry.file)) } };
+): Promise<FastifyReply> {
+  const { entry, key } = await permitDeleted(request.caller, id);
+  if (entry.person) {
+    const copy = found(await findFile(request.caller.db, id, 'wall'), 'portrait');
+    return sendSealedFile(request, reply, key, copy);
+  }
+  const memory = { ...entry.memory, ...(entry.file && columnsOf(entry.file)) };
+  return sendMedia(request, reply, { memory, key }, 'wall');
 }
 
 /** Takes an entry out of the bin. It is read again under the lock, so only one caller gets it. */
@@ -85,9 +104,29 @@ async function putBack(inside: Caller, file: ReplacedFileRow): Promise<void> {
   if (isSwapped) await demandBinFits(db, permit);
 }
 
+async function putPortraitBack(
+  inside: Caller,
+  permit: Permit,
+  person: PersonRow,
+  file: BinEntry,
+): Promise<Person> {
+  const { db } = inside;
+  await db.deleteFrom('replacedPortraits').where('id', '=', file.id).execute();
+  const isSwapped = await swapPortrait(inside, person, file);
+  await countAgain(db, person.palaceId, file.id, file.bytes);
+  if (isSwapped) await demandBinFits(db, permit);
+  return showPerson(inside, person.id);
+}
+
 /** An earlier file of a memory that was deleted since brings that memory back with it. */
-export function restoreMemory(caller: Caller, id: string, roomId?: string): Promise<Memory> {
-  return leaveBin(caller, id, async (inside, permit, { memory, file }) => {
+export function restoreMemory(
+  caller: Caller,
+  id: string,
+  roomId?: string,
+): Promise<Memory | Person> {
+  return leaveBin<Memory | Person>(caller, id, async (inside, permit, entry) => {
+    if (entry.person) return putPortraitBack(inside, permit, entry.person, entry);
+    const { memory, file } = entry;
     if (memory.deletedAt !== null) await hangAgain(inside, permit, memory, roomId);
     if (file) await putBack(inside, file);
     await inside.db

@@ -6,16 +6,24 @@ import { openRow } from '../infra/sealed-text';
 import type { Caller } from '../services';
 import { type BinEntry, daysLeftAfter } from './bin-entries';
 
-export function showDeleted({ now }: Caller, { key }: Permit, entry: BinEntry): DeletedMemory {
-  const { id, deletedAt, memory, file } = entry;
+function describe(
+  key: Buffer,
+  { memory, file, person }: BinEntry,
+): Omit<DeletedMemory, 'id' | 'deletedAt' | 'daysLeft'> {
+  if (person) {
+    const title = openRow(key, 'people', person).name;
+    return { kind: 'portrait', palaceId: person.palaceId, roomId: null, title, dateValue: null };
+  }
   const { title, dateValue } = openRow(key, 'memories', memory);
+  const { palaceId, roomId } = memory;
+  return { kind: file?.kind ?? 'memory', palaceId, roomId, title, dateValue };
+}
+
+export function showDeleted({ now }: Caller, { key }: Permit, entry: BinEntry): DeletedMemory {
+  const { id, deletedAt } = entry;
   return {
     id,
-    kind: file?.kind ?? 'memory',
-    palaceId: memory.palaceId,
-    roomId: memory.roomId,
-    title,
-    dateValue,
+    ...describe(key, entry),
     deletedAt: isoTime(deletedAt),
     daysLeft: daysLeftAfter(deletedAt, now()),
   };

@@ -4,6 +4,7 @@ import {
   formInput,
   memorySchema,
   moveInput,
+  personSchema,
   restoreInput,
   searchInput,
   searchResultSchema,
@@ -12,8 +13,7 @@ import {
 } from '@palace/domain';
 
 import { type Api, params } from '../http/api';
-import { sendMedia } from '../media/send-media';
-import { eraseDeleted, permitDeletedPicture, restoreMemory, showBin } from './bin';
+import { eraseDeleted, restoreMemory, sendDeletedPicture, showBin } from './bin';
 import { showOverflow } from './bin-size';
 import { changeDates, changeForms, moveMemories, swapMemories } from './moving';
 import { searchMemories } from './search';
@@ -31,17 +31,11 @@ function binRoutes(api: Api): void {
   api.get(
     '/deleted-memories/:id/picture',
     { compress: false, schema: { params } },
-    async (request, reply) =>
-      sendMedia(
-        request,
-        reply,
-        await permitDeletedPicture(request.caller, request.params.id),
-        'wall',
-      ),
+    (request, reply) => sendDeletedPicture(request, reply, request.params.id),
   );
   api.post(
     '/deleted-memories/:id/restore',
-    { schema: { params, body: restoreInput, response: { 200: memorySchema } } },
+    { schema: { params, body: restoreInput, response: { 200: memorySchema.or(personSchema) } } },
     ({ caller, params: { id }, body }) => restoreMemory(caller, id, body?.roomId),
   );
   api.delete(

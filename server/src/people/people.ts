@@ -3,15 +3,15 @@ import { randomUUID } from 'node:crypto';
 import type { Person, PersonChanges, PersonInput } from '@palace/domain';
 
 import { permitPalace, permitPerson } from '../access/permit';
-import { adjustBytes } from '../account/quota';
+import { demandBinFits } from '../arranging/bin-size';
 import { lockPalace } from '../infra/database';
 import { Refusal } from '../infra/refusal';
 import { openRow, sealRow } from '../infra/sealed-text';
 import type { PersonRow, PersonText } from '../infra/tables';
-import { dropFile } from '../media/files';
 import { abandonUpload } from '../media/uploads';
 import { type Attachment, keepAttachment, prepareAttachment } from '../memories/attachments';
 import { type Caller, transact } from '../services';
+import { erasePortraits, swapPortrait } from './portraits';
 import { insertPerson } from './tags';
 import { showPerson } from './views';
 
@@ -32,35 +32,25 @@ async function preparePortrait(
   throw new Refusal('portrait_not_photo', 'A portrait is a photo, not a video.');
 }
 
-async function dropPortrait(inside: Caller, person: PersonRow): Promise<void> {
-  if (!person.portraitFileId) return;
-  await adjustBytes(inside.db, person.palaceId, { used: -person.portraitBytes });
-  await dropFile(inside, person.portraitFileId);
-}
-
 async function applyChanges(
   inside: Caller,
   id: string,
   changes: Partial<PersonText>,
   portrait: Portrait,
 ): Promise<Person> {
-  const { person, key } = await permitPerson(inside, id, 'keepTree');
+  const permit = await permitPerson(inside, id, 'keepTree');
+  const { person, key } = permit;
   const text = { ...openRow(key, 'people', person), ...changes };
   if (text.birthYear && text.deathYear && text.deathYear < text.birthYear)
     throw new Refusal('years_reversed', 'The year of death is before the year of birth.');
   if (portrait) await keepAttachment(inside, portrait);
   await inside.db
     .updateTable('people')
-    .set({
-      sealed: sealRow(key, 'people', id, text),
-      ...(portrait !== undefined && {
-        portraitFileId: portrait?.upload.id ?? null,
-        portraitBytes: portrait?.upload.bytes ?? 0,
-      }),
-    })
+    .set({ sealed: sealRow(key, 'people', id, text) })
     .where('id', '=', id)
     .execute();
-  if (portrait !== undefined) await dropPortrait(inside, person);
+  if (portrait !== undefined && (await swapPortrait(inside, person, portrait && portrait.upload)))
+    await demandBinFits(inside.db, permit);
   return showPerson(inside, id);
 }
 
@@ -105,7 +95,7 @@ export function removePerson(caller: Caller, id: string): Promise<void> {
   return transact(caller, async inside => {
     await lockPalace(inside.db, (await permitPerson(inside, id, 'keepTree')).palace.id);
     const { person } = await permitPerson(inside, id, 'keepTree');
+    await erasePortraits(inside, person);
     await inside.db.deleteFrom('people').where('id', '=', id).execute();
-    await dropPortrait(inside, person);
   });
 }

@@ -3,6 +3,7 @@ import type { QueryObserverOptions } from '@tanstack/query-core';
 
 import { urlOfBlob } from '@/platform/blob-url';
 
+import { peopleQuery } from '../people/queries';
 import { showSaved } from './memories';
 import { pictureQuery } from './pictures';
 import { unreachable } from './problem';
@@ -46,6 +47,11 @@ export async function restoreMemory(id: string, roomId: string): Promise<Memory>
   } finally {
     await refreshBin();
   }
+}
+
+export async function restorePortrait(id: string): Promise<void> {
+  await request('POST', route`/deleted-memories/${id}/restore`).finally(refreshBin);
+  await queryClient.invalidateQueries({ queryKey: peopleQuery.queryKey });
 }
 
 export async function eraseDeleted(id: string): Promise<void> {

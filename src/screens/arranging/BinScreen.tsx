@@ -18,7 +18,7 @@ import { Heading, Text } from '@/components/ui/text';
 import { useGoToMemory } from '@/hooks/use-go-to-memory';
 import { useMemoryText } from '@/hooks/use-memory-text';
 import { useSite } from '@/hooks/use-site';
-import { binQuery, eraseDeleted, restoreMemory } from '@/lib/api/bin';
+import { binQuery, eraseDeleted, restoreMemory, restorePortrait } from '@/lib/api/bin';
 import { codeOf } from '@/lib/api/problem';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -48,16 +48,17 @@ export function BinScreen({ navigation }: ScreenProps<'Bin'>): ReactElement {
   const palace = useSite(homeless?.memory.palaceId).site?.palace;
   const erasing = useMutation({ mutationFn: eraseDeleted, onSuccess: () => setDoomed(undefined) });
   const restoring = useMutation({
-    mutationFn: ({ memory, roomId }: { memory: DeletedMemory; roomId: string }) =>
-      restoreMemory(memory.id, roomId),
+    mutationFn: async ({ memory, roomId }: { memory: DeletedMemory; roomId: string | null }) =>
+      roomId ? restoreMemory(memory.id, roomId) : restorePortrait(memory.id),
     onError(problem, { memory }) {
       if (codeOf(problem) === 'room_full') setHomeless({ memory, reason: 'roomFull' });
     },
   });
 
   function handleRestore(memory: DeletedMemory, roomId = memory.roomId): void {
-    setHomeless(roomId ? undefined : { memory, reason: 'roomGone' });
-    if (roomId) restoring.mutate({ memory, roomId });
+    const hasPlace = !!roomId || memory.kind === 'portrait';
+    setHomeless(hasPlace ? undefined : { memory, reason: 'roomGone' });
+    if (hasPlace) restoring.mutate({ memory, roomId });
   }
 
   function handleErase(memory: DeletedMemory): void {
@@ -75,15 +76,21 @@ export function BinScreen({ navigation }: ScreenProps<'Bin'>): ReactElement {
     const name = t(`earlier.${memory.kind}`, { title });
     return {
       question: t('earlier.eraseQuestion'),
-      consequence: t('earlier.eraseConsequence', { name }),
+      consequence: t(
+        memory.kind === 'portrait'
+          ? 'earlier.portraitEraseConsequence'
+          : 'earlier.eraseConsequence',
+        { name },
+      ),
     };
   }
 
   function renderOutcome(): ReactElement | undefined {
-    if (restoring.isSuccess)
-      return (
-        <Restored memory={restoring.data} isWhole={restoring.variables.memory.kind === 'memory'} />
-      );
+    if (restoring.isSuccess) {
+      const { kind, title } = restoring.variables.memory;
+      if (!restoring.data) return <Notice text={t('earlier.portraitRestored', { title })} />;
+      return <Restored memory={restoring.data} isWhole={kind === 'memory'} />;
+    }
     if (!restoring.isError || homeless) return undefined;
     if (codeOf(restoring.error) !== 'quota_exceeded')
       return <ProblemNotice error={restoring.error} />;

@@ -42,7 +42,7 @@ export const people: typeof english = {
     choosePortrait: 'Porträt wählen',
     removePortrait: 'Porträt entfernen',
     portraitGoes:
-      'Beim Speichern wird das bisherige Porträt endgültig gelöscht. Um ein Foto zu behalten, hängen Sie es als Erinnerung auf.',
+      'Beim Speichern kommt das bisherige Porträt nach „Zuletzt gelöscht“ in den Einstellungen. Dort können Sie es 30 Tage lang wiederherstellen.',
     leaveConsequence: 'Ihre Angaben zu dieser Person gehen verloren.',
     deleteQuestion: '{{name}} löschen?',
     deleteConsequence:
@@ -74,6 +74,11 @@ export const people: typeof english = {
     removeConfirm: 'Verbindung entfernen',
   },
   earlier: {
+    portrait: 'Früheres Porträt von {{title}}',
+    portraitRestored:
+      '{{title}} hat wieder dieses Porträt. War ein anderes an seine Stelle getreten, wartet das nun hier.',
+    portraitEraseConsequence:
+      '{{name}} ist dann weg. Die Person selbst bleibt. Das lässt sich nicht rückgängig machen.',
     photo: 'Früheres Foto von „{{title}}“',
     video: 'Früheres Video von „{{title}}“',
     voice: 'Frühere Sprachnotiz von „{{title}}“',

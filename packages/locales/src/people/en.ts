@@ -39,7 +39,7 @@ export const people = {
     choosePortrait: 'Choose a portrait',
     removePortrait: 'Remove the portrait',
     portraitGoes:
-      'Saving erases the earlier portrait for good. To keep a photo, hang it as a memory.',
+      'When you save, the earlier portrait goes to Recently deleted, in Settings. You can restore it there for 30 days.',
     leaveConsequence: 'What you filled in about this person will be lost.',
     deleteQuestion: 'Delete {{name}}?',
     deleteConsequence:
@@ -70,6 +70,10 @@ export const people = {
     removeConfirm: 'Remove the link',
   },
   earlier: {
+    portrait: 'Earlier portrait of {{title}}',
+    portraitRestored:
+      '{{title}} has this portrait again. If another had taken its place, that now waits here.',
+    portraitEraseConsequence: '{{name}} will be gone. The person stays. You cannot undo this.',
     photo: 'Earlier photo of “{{title}}”',
     video: 'Earlier video of “{{title}}”',
     voice: 'Earlier voice note of “{{title}}”',

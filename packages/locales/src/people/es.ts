@@ -41,7 +41,7 @@ export const people: typeof english = {
     choosePortrait: 'Elegir un retrato',
     removePortrait: 'Quitar el retrato',
     portraitGoes:
-      'Al guardar, el retrato anterior se borra para siempre. Para conservar una foto, cuélguela como recuerdo.',
+      'Al guardar, el retrato anterior pasa a «Eliminados hace poco», en Ajustes. Allí podrá restaurarlo durante 30 días.',
     leaveConsequence: 'Se perderá lo que ha escrito sobre esta persona.',
     deleteQuestion: '¿Eliminar a {{name}}?',
     deleteConsequence:
@@ -73,6 +73,10 @@ export const people: typeof english = {
     removeConfirm: 'Quitar el vínculo',
   },
   earlier: {
+    portrait: 'Retrato anterior de {{title}}',
+    portraitRestored:
+      '{{title}} vuelve a tener este retrato. Si otro había ocupado su lugar, ahora espera aquí.',
+    portraitEraseConsequence: '{{name}} desaparecerá. La persona se queda. No se puede deshacer.',
     photo: 'Foto anterior de «{{title}}»',
     video: 'Vídeo anterior de «{{title}}»',
     voice: 'Nota de voz anterior de «{{title}}»',

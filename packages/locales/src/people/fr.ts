@@ -41,7 +41,7 @@ export const people: typeof english = {
     choosePortrait: 'Choisir un portrait',
     removePortrait: 'Retirer le portrait',
     portraitGoes:
-      'Enregistrer efface l’ancien portrait pour de bon. Pour garder une photo, accrochez-la comme souvenir.',
+      'À l’enregistrement, l’ancien portrait ira dans «\u00a0Supprimés récemment\u00a0». Vous pourrez l’y restaurer pendant 30 jours.',
     leaveConsequence: 'Ce que vous avez saisi sur cette personne sera perdu.',
     deleteQuestion: 'Supprimer {{name}} ?',
     deleteConsequence:
@@ -73,6 +73,11 @@ export const people: typeof english = {
     removeConfirm: 'Retirer le lien',
   },
   earlier: {
+    portrait: 'Ancien portrait de {{title}}',
+    portraitRestored:
+      '{{title}} a retrouvé ce portrait. Celui qui l’avait éventuellement remplacé attend maintenant ici.',
+    portraitEraseConsequence:
+      '{{name}} disparaîtra. La personne elle-même reste. C’est irréversible.',
     photo: 'Ancienne photo de « {{title}} »',
     video: 'Ancienne vidéo de « {{title}} »',
     voice: 'Ancienne note vocale de « {{title}} »',

@@ -41,7 +41,7 @@ export const people: typeof english = {
     choosePortrait: 'Portret kiezen',
     removePortrait: 'Portret weghalen',
     portraitGoes:
-      'Bij het opslaan wordt het vorige portret voorgoed gewist. Wilt u een foto bewaren, hang hem dan op als herinnering.',
+      'Bij het opslaan gaat het vorige portret naar Onlangs verwijderd, bij Instellingen. Daar kunt u het 30 dagen lang terugzetten.',
     leaveConsequence: 'Wat u over deze persoon hebt ingevuld, gaat verloren.',
     deleteQuestion: '{{name}} verwijderen?',
     deleteConsequence:
@@ -73,6 +73,11 @@ export const people: typeof english = {
     removeConfirm: 'Band weghalen',
   },
   earlier: {
+    portrait: 'Eerder portret van {{title}}',
+    portraitRestored:
+      '{{title}} heeft dit portret weer. Was er een ander voor in de plaats gekomen, dan staat dat nu hier.',
+    portraitEraseConsequence:
+      '{{name}} verdwijnt. De persoon zelf blijft. U kunt dit niet ongedaan maken.',
     photo: 'Eerdere foto van ‘{{title}}’',
     video: 'Eerdere video van ‘{{title}}’',
     voice: 'Eerder spraakbericht van ‘{{title}}’',

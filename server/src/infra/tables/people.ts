@@ -22,6 +22,8 @@ export type RelationRow = Relation & { createdAt: number };
 
 export interface PeopleTables {
   people: PersonRow;
+  /** In the bin. Each shares its id with the file. */
+  replacedPortraits: { id: string; personId: string; bytes: number; deletedAt: number };
   tags: { memoryId: string; personId: string };
   relations: RelationRow;
 }

@@ -9,6 +9,14 @@ create table "people" (
 );
 create index "peopleByPalace" on "people" ("palaceId");
 
+create table "replacedPortraits" (
+  "id" text primary key not null references "files",
+  "personId" text not null references "people" on delete cascade,
+  "bytes" bigint not null,
+  "deletedAt" bigint not null
+);
+create index "replacedPortraitsByPerson" on "replacedPortraits" ("personId");
+
 create table "tags" (
   "memoryId" text not null references "memories" on delete cascade,
   "personId" text not null references "people" on delete cascade,
