@@ -66,6 +66,8 @@ export async function furnishFully(server: PalaceServer, owner: Someone, relativ
   must(await savePlan(owner, palace.id, relative.user.email, [`heir-of-${owner.user.email}`]));
   await keepPasskey(server, owner);
   await finishConversions(server);
+  must(await owner.post('/export-jobs'));
+  await server.running.jobs.exports.runDue();
   return built;
 }
 

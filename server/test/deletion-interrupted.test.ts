@@ -94,3 +94,25 @@ test.each(['a poster', 'a conversion', 'a hanging'])('%s under way leaves nothin
   expect(await everythingIn(server)).toEqual(before);
   expect(server.faults).toEqual([]);
 });
+
+test('an export that is being made sends no mail, and leaves nothing', async () => {
+  const server = await serverForTest();
+  const before = await everythingIn(server);
+  const { owner, palace, room } = await newOwner(server);
+  await owner.hang(room);
+  const { jobs, services } = server.running;
+  const { get } = services.blobs;
+  vi.spyOn(services.blobs, 'get').mockImplementationOnce(async (...read) => {
+    must(await deleteAccount(owner, palace.name));
+    await jobs.chores.runDue();
+    return get(...read);
+  });
+  const mailsSoFar = server.printed.length;
+
+  must(await owner.post('/export-jobs'));
+  await jobs.exports.runDue();
+  await server.skipAhead(0);
+  expect(await everythingIn(server)).toEqual(before);
+  expect(server.printed).toHaveLength(mailsSoFar);
+  expect(server.faults).toEqual([]);
+});

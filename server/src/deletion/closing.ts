@@ -4,7 +4,7 @@ import { confirmsDeletion, type DeletionInput } from '@palace/domain';
 
 import { showUser } from '../account/users';
 import type { Db } from '../infra/database';
-import { queueJob } from '../infra/jobs';
+import { cancelJobsAbout, queueJob } from '../infra/jobs';
 import { Refusal } from '../infra/refusal';
 import { sealRow } from '../infra/sealed-text';
 import type { UserRow } from '../infra/tables';
@@ -19,6 +19,19 @@ async function endAccess(db: Db, { id, emailHash }: UserRow): Promise<void> {
   await db.deleteFrom('signIns').where('emailHash', '=', emailHash).execute();
   await db.deleteFrom('access').where('emailHash', '=', emailHash).execute();
   await db.deleteFrom('access').where('palaceId', 'in', palacesOwnedBy(db, id)).execute();
+}
+
+/** At once, so that one that is being made sends no mail. */
+async function dropExport(db: Db, userId: string): Promise<void> {
+  const dropped = await db
+    .deleteFrom('exportJobs')
+    .where('userId', '=', userId)
+    .returning('id')
+    .execute();
+  await cancelJobsAbout(
+    db,
+    dropped.map(({ id }) => id),
+  );
 }
 
 async function dropMail(db: Db, { id, emailHash }: UserRow): Promise<void> {
@@ -66,6 +79,7 @@ export function closeAccount(
 
     await endAccess(db, user);
     await dropMail(db, user);
+    await dropExport(db, user.id);
     await dropLegacyPlans(inside, user.id);
     const id = randomUUID();
     await db

@@ -5,8 +5,9 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { InfoRow, RowGroup } from '@/components/ui/rows';
+import { InfoRow, RowGroup, SwitchRow } from '@/components/ui/rows';
 import { useJobs } from '@/hooks/use-queue';
 import { useUnsent } from '@/hooks/use-unsent';
 import { holdsAnswer } from '@/lib/record/unsent';
@@ -15,10 +16,11 @@ const COUNTED = ['memories', 'people', 'interviews', 'visitors'] as const;
 
 interface Props {
   outlook: DeletionOutlook;
-  leavesContributed: boolean;
+  leaveToFamily: boolean;
+  onLeaveToFamily: (leave: boolean) => void;
 }
 
-export function WhatGoes({ outlook, leavesContributed }: Props): ReactElement {
+export function WhatGoes({ outlook, leaveToFamily, onLeaveToFamily }: Props): ReactElement {
   const { t } = useTranslation();
   const { palaces, contributedMemories } = outlook;
   const jobs = useJobs();
@@ -38,9 +40,6 @@ export function WhatGoes({ outlook, leavesContributed }: Props): ReactElement {
           ].join('\n')}
         />
       ))}
-      {contributedMemories > 0 && !leavesContributed && (
-        <InfoRow icon={Images} label={t('deletion.contributed', { count: contributedMemories })} />
-      )}
       {hasWaiting && (
         <InfoRow
           icon={CloudUpload}
@@ -49,6 +48,21 @@ export function WhatGoes({ outlook, leavesContributed }: Props): ReactElement {
         />
       )}
       <InfoRow icon={UserRound} label={t('deletion.account')} detail={t('deletion.accountHint')} />
+      {contributedMemories > 0 && (
+        <View>
+          <InfoRow
+            icon={Images}
+            label={t('deletion.contributed', { count: contributedMemories })}
+            detail={t('deletion.unlessLeft')}
+          />
+          <SwitchRow
+            label={t('deletion.leave')}
+            detail={t('deletion.leaveHint')}
+            on={leaveToFamily}
+            onChange={onLeaveToFamily}
+          />
+        </View>
+      )}
     </RowGroup>
   );
 }

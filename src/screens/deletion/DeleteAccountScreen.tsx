@@ -1,6 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
-import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +9,6 @@ import { WhatGoes } from '@/components/deletion/WhatGoes';
 import { Button } from '@/components/ui/button';
 import { Notice, ProblemNotice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
-import { RowGroup, SwitchRow } from '@/components/ui/rows';
 import { Unloaded } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/text';
 import { useUser } from '@/hooks/use-user';
@@ -39,24 +37,16 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   if (!outlook) return <Unloaded error={error} onRetry={refetch} onLeave={navigation.goBack} />;
 
   const names = outlook.palaces.map(({ name }) => name);
-  const hasContributed = outlook.contributedMemories > 0;
   return (
     <Page title={t('deletion.title')} onBack={navigation.goBack}>
       <Text size="lead">{t('deletion.warning')}</Text>
-      <WhatGoes outlook={outlook} leavesContributed={leaveToFamily} />
-      {hasContributed && (
-        <RowGroup>
-          <SwitchRow
-            icon={HeartHandshake}
-            label={t('deletion.leave')}
-            detail={t('deletion.leaveHint')}
-            on={leaveToFamily}
-            onChange={setLeaveToFamily}
-          />
-        </RowGroup>
-      )}
+      <WhatGoes
+        outlook={outlook}
+        leaveToFamily={leaveToFamily}
+        onLeaveToFamily={setLeaveToFamily}
+      />
       {outlook.handedOnPalaces > 0 && <Notice text={t('deletion.handedOn')} />}
-      {(names.length > 0 || hasContributed) && (
+      {(names.length > 0 || outlook.contributedMemories > 0) && (
         <View className="gap-3">
           <Heading level={2}>{t('deletion.keepCopy')}</Heading>
           <Text tone="subtle">{t('deletion.keepCopyHint')}</Text>

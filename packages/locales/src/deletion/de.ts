@@ -24,6 +24,7 @@ export const deletion: typeof english = {
     account: 'Ihr Konto',
     accountHint:
       'Ihr Name, Ihre Adresse, Passkeys, Exporte und Ihr Nachlassplan. Sie werden auf allen Geräten abgemeldet.',
+    unlessLeft: 'Es sei denn, Sie schalten die Auswahl darunter ein.',
     leave: 'Der Familie überlassen',
     leaveHint: 'Was Sie in Palästen anderer aufgehängt haben, bleibt dort, ohne Ihren Namen.',
     handedOn: 'Ein Palast, den Sie weitergegeben haben, behält alles, was darin ist.',

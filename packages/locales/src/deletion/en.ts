@@ -21,6 +21,7 @@ export const deletion = {
     account: 'Your account',
     accountHint:
       'Your name, address, passkeys, exports and legacy plan. You are signed out on every device.',
+    unlessLeft: 'Unless you switch on the choice below.',
     leave: 'Leave them to the family',
     leaveHint: 'What you added to other people’s palaces stays there, without your name.',
     handedOn: 'A palace that you have handed on keeps all that is in it.',

@@ -22,6 +22,7 @@ export const deletion: typeof english = {
     account: 'Su cuenta',
     accountHint:
       'Su nombre, dirección, llaves de acceso, exportaciones y plan de legado. Se cerrará su sesión en todos los dispositivos.',
+    unlessLeft: 'Salvo que active la opción de abajo.',
     leave: 'Dejarlos a la familia',
     leaveHint: 'Lo que añadió a palacios de otras personas se queda allí, sin su nombre.',
     handedOn: 'Un palacio que usted ha legado conserva todo lo que contiene.',

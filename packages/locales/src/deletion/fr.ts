@@ -24,6 +24,7 @@ export const deletion: typeof english = {
     account: 'Votre compte',
     accountHint:
       'Vos nom, adresse, clés d’accès, exports et plan de transmission. Votre session sera fermée sur tous vos appareils.',
+    unlessLeft: 'Sauf si vous activez le choix ci-dessous.',
     leave: 'Les laisser à la famille',
     leaveHint: 'Ce que vous avez ajouté aux palais de vos proches y reste, sans votre nom.',
     handedOn: 'Un palais que vous avez transmis garde tout ce qu’il contient.',

@@ -24,6 +24,7 @@ export const deletion: typeof english = {
     account: 'Uw account',
     accountHint:
       'Uw naam, e-mailadres, passkeys, exports en nalatenschapsplan. U wordt op elk apparaat uitgelogd.',
+    unlessLeft: 'Tenzij u de keuze hieronder aanzet.',
     leave: 'Laat ze aan de familie',
     leaveHint: 'Wat u in paleizen van anderen hebt opgehangen, blijft daar, zonder uw naam.',
     handedOn: 'Een paleis dat u hebt overgedragen, houdt alles wat erin is.',
