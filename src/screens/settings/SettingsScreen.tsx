@@ -67,32 +67,30 @@ export function SettingsScreen(): ReactElement {
       </RowGroup>
       {!isOnlyVisiting && <PlanSection />}
       {isOwner && <DailySection />}
-      {(isOwner || palaces.some(hasRoomToHangIn)) && (
-        <RowGroup title={isOwner ? t('settings.palace') : undefined}>
-          {isOwner && (
-            <Row
-              icon={HeartHandshake}
-              label={t('settings.legacy')}
-              detail={t('settings.legacyHint')}
-              onPress={() => navigation.navigate('Legacy')}
-            />
-          )}
-          {isOwner && (
-            <Row
-              icon={Download}
-              label={t('settings.exportAll')}
-              detail={t('settings.exportHint')}
-              onPress={() => navigation.navigate('Export')}
-            />
-          )}
+      <RowGroup title={isOwner ? t('settings.palace') : undefined}>
+        {isOwner && (
+          <Row
+            icon={HeartHandshake}
+            label={t('settings.legacy')}
+            detail={t('settings.legacyHint')}
+            onPress={() => navigation.navigate('Legacy')}
+          />
+        )}
+        <Row
+          icon={Download}
+          label={t('settings.exportAll')}
+          detail={t('settings.exportHint')}
+          onPress={() => navigation.navigate('Export')}
+        />
+        {(isOwner || palaces.some(hasRoomToHangIn)) && (
           <Row
             icon={Trash}
             label={t('bin.title')}
             detail={t('bin.hint', { days: KEEP_DELETED_DAYS })}
             onPress={() => navigation.navigate('Bin')}
           />
-        </RowGroup>
-      )}
+        )}
+      </RowGroup>
       <RowGroup title={t('settings.account')}>
         <InfoRow icon={Mail} label={t('welcome.email')} detail={user.email} />
         <Row
