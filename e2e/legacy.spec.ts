@@ -30,10 +30,11 @@ test('check 9: the verifier confirms, the owner is mailed and signs in, and the 
   await guest.signInByCode(GUEST);
   await guest.press(guest.find('checkbox', /^I declare that Rosa has passed away/));
   await guest.press('Confirm passing');
-  await expect(guest.page.getByText(/^The palace passes on /)).toBeVisible();
+  await expect(guest.page.getByText(/^The palace will be handed over on /)).toBeVisible();
   expect(smtp.mailsTo(EMAIL).at(-1).subject).toBe('Are you still there? About “Our Family”');
   await guest.press('Back');
   await expect(guest.button('Rosa, Our Family · A handover has begun')).toBeVisible();
+  await expect(guest.find('tab', 'Settings')).toBeVisible();
 
   await server.skipAhead(20 * DAY_MS);
   await page.goto('/app/legacy');

@@ -128,3 +128,16 @@ test('deleting the former owner’s account removes nothing of the palace', asyn
   expect(outcome(await anna.get(`/memories/${memory.id}/media?size=original`))).toBe('200');
   expect(server.faults).toEqual([]);
 });
+
+test('an owner who deletes their account hands nothing on, however late it is erased', async () => {
+  const { server, owner, verifier, palace, plan, subjectsTo } = await plannedPalace();
+  must(await confirm(verifier, plan));
+  await waitOut(server, HOUR_MS);
+  await server.running.jobs.chores.stop();
+  must(await owner.send('DELETE', '/me', { confirm: palace.name }));
+  await server.skipAhead(2 * HOUR_MS);
+  expect(subjectsTo(ANNA)).toHaveLength(1);
+  expect(must(await verifier.get('/verifications'))).toEqual([]);
+  expect(must(await (await newUser(server, ANNA)).get('/palaces'))).toEqual([]);
+  expect(server.faults).toEqual([]);
+});

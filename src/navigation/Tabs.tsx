@@ -18,6 +18,7 @@ import { useOpeningInvitations } from '@/hooks/use-invitations';
 import { useIsCramped } from '@/hooks/use-layout';
 import { useReceipts } from '@/hooks/use-receipts';
 import { palacesQuery } from '@/lib/api/queries';
+import { verificationsQuery } from '@/lib/legacy/plans';
 import { invitationsQuery } from '@/lib/sharing/invitations';
 import { spaceKeyProps } from '@/platform/page';
 import { OverviewScreen } from '@/screens/palace/OverviewScreen';
@@ -78,9 +79,10 @@ function TabBar({
 }: BottomTabBarProps & { onHeight: (height: number) => void }): ReactElement | null {
   const { data: palaces } = useQuery(palacesQuery);
   const { data: invitations } = useQuery(invitationsQuery);
+  const { data: verifications } = useQuery(verificationsQuery);
+  const isEmpty = !palaces?.length && !invitations?.length && !verifications?.length;
   // Create Palace has the screen to itself.
-  if (state.routes[state.index].name === 'Palace' && !palaces?.length && !invitations?.length)
-    return null;
+  if (state.routes[state.index].name === 'Palace' && isEmpty) return null;
   return (
     <View
       role="navigation"

@@ -2,11 +2,9 @@ import type { LegacyPlan, Verification } from '@palace/domain';
 
 import type { Estate } from '../access/legacy';
 import { knownAs } from '../account/users';
-import { isoTime } from '../infra/clock';
+import { timeOrNull } from '../infra/clock';
 import { openRow } from '../infra/sealed-text';
 import type { Services } from '../services';
-
-const timeOrNull = (at: number | null): string | null => (at === null ? null : isoTime(at));
 
 const progressOf = (
   { mailer }: Services,

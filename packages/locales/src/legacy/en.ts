@@ -25,7 +25,8 @@ export const legacy = {
         'This server only prints its e-mail, so the owner has not been told and the {{days}} days are not running. Ask whoever runs the server to set up e-mail.',
       unsent:
         'The e-mail to the owner has not gone out yet. We keep trying, and the {{days}} days start once it has.',
-      counting: 'The palace passes on {{date}}, unless its owner signs in before then.',
+      counting:
+        'The palace will be handed over on {{date}}, unless its owner signs in before then.',
     },
     noMail:
       'This server only prints its e-mail. Nobody has been told, and the palace can’t pass on until whoever runs the server sets up e-mail.',
