@@ -39,7 +39,7 @@ function zipUp(caller: Caller, packing: Packing, index: Staging): Promise<Archiv
   const zip = new ZipFile();
   const stream = zip.outputStream as Readable;
   const options = { compress: false, mtime: new Date(caller.now()) };
-  const fail = (error: Error): void => void stream.destroy(error);
+  const fail = (error: Error): Readable => stream.destroy(error);
   const add = (path: string, size: number, read: () => Chunks): void =>
     zip.addReadStreamLazy(path, { ...options, size }, give =>
       give(null, Readable.from(paced(read()), { objectMode: false }).on('error', fail)),

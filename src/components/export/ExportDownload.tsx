@@ -23,7 +23,9 @@ export function ExportDownload({ id }: { id: string }): ReactElement {
     },
     onMutate: () => setShare(undefined),
     // It may have expired, or be under a new check.
-    onError: () => void client.invalidateQueries({ queryKey: exportQuery.queryKey }),
+    onError() {
+      void client.invalidateQueries({ queryKey: exportQuery.queryKey });
+    },
   });
   const handleStop = (): void => stopper.current?.abort();
   useEffect(() => handleStop, []);
