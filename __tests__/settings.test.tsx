@@ -1,3 +1,4 @@
+import { loadText } from '@palace/locales';
 import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { system } from 'react-native-notify-kit';
@@ -45,12 +46,13 @@ test('the reminder comes only when asked for, at its hour, in the language, unti
 
   await press('Language, English');
   await press('Nederlands');
+  const { app: dutch } = await loadText('nl');
   await waitFor(() =>
     expect([...system.pending.values()].map(({ body }) => body)).toEqual(
-      Array(DAYS_AHEAD).fill('Er is een plekje voor vrij in uw paleis.'),
+      Array(DAYS_AHEAD).fill(dutch.reminder.body),
     ),
   );
-  await press('Uitloggen');
+  await press(dutch.settings.signOut);
   await waitFor(() => expect(system.pending.size).toBe(0));
   expect(usePreferences.getState().reminderHour).toBeNull();
 });
@@ -121,8 +123,8 @@ test('Welcome offers a passkey once the typed server vouches for the app', async
 test('the phone asks only for its own server’s passkey, and cancelling is no error', async () => {
   await keepAddress('https://palace.example.org:8443');
   Passkey.get.mockRejectedValueOnce({ error: 'UserCancelled' });
-  expect(await authenticator.prove({ challenge: 'abc', rpId: 'other.example' })).toBeNull();
+  expect(await authenticator.prove({ challenge: 'abc', rpId: 'other.example' })).toBe('cancelled');
   expect(Passkey.get).toHaveBeenCalledWith({ challenge: 'abc', rpId: 'palace.example.org' });
   Passkey.create.mockRejectedValueOnce({ error: 'CredentialAlreadyExists' });
-  await expect(authenticator.make({ rp: {} })).rejects.toThrow('passkey_exists');
+  expect(await authenticator.make({ rp: {} })).toBe('passkey_exists');
 });

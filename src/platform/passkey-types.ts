@@ -1,8 +1,10 @@
 import type { NewPasskeyInput, PasskeyProofInput, PasskeyTerms } from '@palace/domain';
 
-/** `options` are the server's. Making and using give null when the user cancels. */
+export type NoPasskey = 'cancelled' | 'passkey_exists' | 'passkey_failed';
+
+/** `options` are the server's. */
 export interface Authenticator {
   worksWith(terms: PasskeyTerms): boolean;
-  make(options: unknown): Promise<NewPasskeyInput['credential'] | null>;
-  prove(options: unknown): Promise<PasskeyProofInput['credential'] | null>;
+  make(options: unknown): Promise<NewPasskeyInput['credential'] | NoPasskey>;
+  prove(options: unknown): Promise<PasskeyProofInput['credential'] | NoPasskey>;
 }

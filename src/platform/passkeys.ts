@@ -6,18 +6,16 @@ import {
   type PasskeyGetRequest,
 } from 'react-native-passkey';
 
-import { ApiProblem } from '@/lib/api/problem';
-
-import type { Authenticator } from './passkey-types';
+import type { Authenticator, NoPasskey } from './passkey-types';
 import { connection } from './server';
 
 /** Taken from the address and not from the reply, or one server could ask for another's passkey. */
 const serverName = async (): Promise<string> =>
   (await connection()).address.replace(/^https?:\/\/|:\d+$/g, '');
 
-function explain({ error }: PasskeyError): null {
-  if (error === 'UserCancelled') return null;
-  throw new ApiProblem(error === 'CredentialAlreadyExists' ? 'passkey_exists' : 'passkey_failed');
+function explain({ error }: PasskeyError): NoPasskey {
+  if (error === 'UserCancelled') return 'cancelled';
+  return error === 'CredentialAlreadyExists' ? 'passkey_exists' : 'passkey_failed';
 }
 
 export const authenticator: Authenticator = {

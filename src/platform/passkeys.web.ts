@@ -3,14 +3,12 @@ import type {
   PublicKeyCredentialRequestOptionsJSON as Proving,
 } from '@simplewebauthn/browser';
 
-import { ApiProblem } from '@/lib/api/problem';
-
-import type { Authenticator } from './passkey-types';
+import type { Authenticator, NoPasskey } from './passkey-types';
 
 /** Browsers do not tell cancelling from having no passkey, or from waiting too long. */
-function explain({ name }: Error): null {
-  if (name === 'NotAllowedError' || name === 'AbortError') return null;
-  throw new ApiProblem(name === 'InvalidStateError' ? 'passkey_exists' : 'passkey_failed');
+function explain({ name }: Error): NoPasskey {
+  if (name === 'NotAllowedError' || name === 'AbortError') return 'cancelled';
+  return name === 'InvalidStateError' ? 'passkey_exists' : 'passkey_failed';
 }
 
 export const authenticator: Authenticator = {

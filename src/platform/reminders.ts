@@ -39,7 +39,7 @@ export const reminders: Reminders | undefined = {
     return isGranted && !(await notifee.isChannelBlocked(CHANNEL_ID));
   },
 
-  openSettings: () => void Linking.openSettings(),
+  openSettings: () => Linking.openSettings(),
 
   async schedule(times, { channel, title, body }) {
     await notifee.cancelAllNotifications();

@@ -5,7 +5,7 @@ import { passkeyAddedMail } from '@palace/locales/mail';
 
 import { knownAs, showUser } from '../account/users';
 import { endOtherSessions } from '../auth/sessions';
-import { isoTime } from '../infra/clock';
+import { isoTime, timeOrNull } from '../infra/clock';
 import { Refusal } from '../infra/refusal';
 import { sealRow } from '../infra/sealed-text';
 import type { PasskeyRow } from '../infra/tables';
@@ -26,7 +26,7 @@ const PASSKEYS_PER_USER = 20;
 const showPasskey = ({ id, createdAt, lastUsedAt }: PasskeyRow): Passkey => ({
   id,
   createdAt: isoTime(createdAt),
-  lastUsedAt: lastUsedAt === null ? null : isoTime(lastUsedAt),
+  lastUsedAt: timeOrNull(lastUsedAt),
 });
 
 const passkeysOf = ({ db, user }: Caller): Promise<PasskeyRow[]> =>

@@ -1,8 +1,10 @@
 import type { Ceremony, Passkey, PasskeyProofInput, PasskeyTerms } from '@palace/domain';
 
+import type { NoPasskey } from '@/platform/passkey-types';
 import { authenticator } from '@/platform/passkeys';
 import { ASKS_FOR_ADDRESS, connection } from '@/platform/server';
 
+import { ApiProblem } from './problem';
 import type { Query } from './queries';
 import { queryClient } from './query-client';
 import { request, requestJson, route } from './request';
@@ -21,10 +23,18 @@ export const passkeysQuery: Query<Passkey[]> = {
   queryFn: () => requestJson('GET', '/passkeys'),
 };
 
+function credentialFrom<Credential extends object>(
+  answer: Credential | NoPasskey,
+): Credential | null {
+  if (answer === 'cancelled') return null;
+  if (typeof answer === 'string') throw new ApiProblem(answer);
+  return answer;
+}
+
 /** False if the user cancelled. */
 export async function addPasskey(): Promise<boolean> {
   const { ceremonyId, options } = await requestJson<Ceremony>('POST', '/passkeys/begin');
-  const credential = await authenticator.make(options);
+  const credential = credentialFrom(await authenticator.make(options));
   if (!credential) return false;
   await request('POST', '/passkeys/finish', { ceremonyId, credential });
   await queryClient.invalidateQueries(passkeysQuery);
@@ -39,6 +49,6 @@ export async function removePasskey(id: string): Promise<void> {
 /** What signs in, or null if the user cancelled. */
 export async function askForPasskey(): Promise<PasskeyProofInput | null> {
   const { ceremonyId, options } = await requestJson<Ceremony>('POST', '/auth/passkey/begin');
-  const credential = await authenticator.prove(options);
+  const credential = credentialFrom(await authenticator.prove(options));
   return credential && { ceremonyId, credential };
 }
