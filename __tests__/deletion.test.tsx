@@ -7,6 +7,7 @@ import { keepDraft } from '@/lib/memory/kept-drafts';
 import { sweepLocker } from '@/lib/queue/sweeping';
 import { cacheStore } from '@/platform/cache-store';
 import { fileKeys, storeFile, writeRecord } from '@/platform/locker';
+import { usePreferences } from '@/stores/preferences';
 
 import { launch, press, type } from './support/phone';
 import { newOwner, newPerson, server } from './support/server';
@@ -36,6 +37,7 @@ test('after deleting, the phone holds nothing of the user, and all of another’
   await storeFile('take', await picked());
   await writeRecord(`queue:${id}:job:1`, { format: 0, file: { key: 'take' } });
   await fs.writeFile(`${fs.dirs.CacheDir}/recorded.m4a`, 'sound');
+  usePreferences.setState({ reminderHour: 9 });
 
   await launch(owner, '/app/delete-account');
   await type('Type the palace’s name: Our Family', 'our family');
@@ -56,6 +58,7 @@ test('after deleting, the phone holds nothing of the user, and all of another’
   expect(kept).toContain('draft:someone-else');
   expect(kept).not.toContain(id);
   expect(await cacheStore.usages()).toEqual([]);
+  expect(usePreferences.getState().reminderHour).toBeNull();
   expect(await Keychain.getGenericPassword()).toBe(false);
   await expect(owner.api('GET', '/me')).rejects.toThrow('signed_out');
   await press('Close');
