@@ -32,7 +32,7 @@ function Arcade(): ReactElement {
 
 interface Props {
   title: string;
-  text: string;
+  text?: string;
   children: ReactNode;
 }
 
@@ -52,9 +52,11 @@ export function WelcomeFrame({ title, text, children }: Props): ReactElement {
             <Heading level={1} size={isWide ? 'display' : 'title'}>
               {title}
             </Heading>
-            <Text size={isWide ? 'lead' : 'body'} tone="subtle">
-              {text}
-            </Text>
+            {!!text && (
+              <Text size={isWide ? 'lead' : 'body'} tone="subtle">
+                {text}
+              </Text>
+            )}
           </View>
           {children}
           <Button

@@ -78,6 +78,7 @@ export function PasskeysScreen({ navigation }: ScreenProps<'Passkeys'>): ReactEl
       {offer.data === false && <Notice text={t('passkeys.notHere')} />}
       {offer.data && (
         <Button
+          kind={passkeys.length > 0 ? 'soft' : 'main'}
           icon={Plus}
           label={t('passkeys.add')}
           busy={adding.isPending}

@@ -34,7 +34,7 @@ export function WelcomeScreen(): ReactElement {
     return (
       <WelcomeFrame
         title={t(isInvited ? 'invitation.title' : 'common.product')}
-        text={t(isInvited ? 'invitation.signIn' : 'welcome.promise')}
+        text={hasEnded ? undefined : t(isInvited ? 'invitation.signIn' : 'welcome.promise')}
       >
         {hasEnded && <Notice text={t('welcome.ended')} />}
         <EmailForm initialEmail={email} onSent={handleSent} />
