@@ -1,17 +1,11 @@
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
-import sharp from 'sharp';
 import type { Plugin } from 'vite';
 import { generateSW } from 'workbox-build';
 
-const ICON = fileURLToPath(new URL('../assets/icon.svg', import.meta.url));
+import { drawIcon, GREEN, PAPER } from './icon';
+
 const ICON_SIDES_PX = [192, 512];
-/** The icon's own ground, and the paper of its doorway. */
-const GREEN = '#2b7452';
-const PAPER = '#fff8f0';
-/** Home screens cut their own shape out of an icon, so it has a margin. */
-const MARGIN_SHARE = 1 / 16;
 
 const iconName = (side: number): string => `icon-${side}.png`;
 
@@ -30,16 +24,6 @@ const MANIFEST = {
     purpose: 'any maskable',
   })),
 };
-
-function drawIcon(side: number): Promise<Buffer> {
-  const margin = side * MARGIN_SHARE;
-  return sharp(ICON)
-    .resize(side - 2 * margin)
-    .flatten({ background: GREEN })
-    .extend({ top: margin, right: margin, bottom: margin, left: margin, background: GREEN })
-    .png()
-    .toBuffer();
-}
 
 /** Adds the manifest, the icons, and a service worker that keeps the build's files and nothing else. */
 export const installable: Plugin = {

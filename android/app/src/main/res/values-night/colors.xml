@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_ground">#121615</color>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_ground">#F9FBFA</color>
+</resources>
