@@ -3,7 +3,13 @@ import { WING_TEXT } from '@palace/locales/wings';
 import { originOf, pathOfLink, signInTokenOf } from '@/lib/links';
 import { dailyPrompt } from '@/lib/palace/daily-prompt';
 import { overviewRows } from '@/lib/palace/overview-rows';
-import { formatBytes, formatCalendarText } from '@/lib/text/format';
+import {
+  formatBytes,
+  formatCalendarText,
+  formatDay,
+  formatList,
+  formatShare,
+} from '@/lib/text/format';
 import { DWELL_MS, Tour } from '@/lib/walk/tour';
 
 function palaceWith(memoryCounts, lastHungAt = null) {
@@ -91,9 +97,15 @@ test.each([
   expect(signInTokenOf(path)).toBe(token);
 });
 
-test('dates and sizes follow the language', () => {
+test('dates, sizes, shares and lists follow the language', () => {
   expect(formatCalendarText('1962-07-14', 'de')).toBe('14. Juli 1962');
   expect(formatCalendarText('1879-01', 'es')).toBe('enero de 1879');
   expect(formatCalendarText('1962', 'fr')).toBe('1962');
+  expect(formatCalendarText('1962-05-01', 'fr')).toBe('1er mai 1962');
+  expect(formatDay(new Date(2030, 4, 1, 23, 30).toISOString(), 'nl')).toBe('1 mei 2030');
   expect(formatBytes(2_450_000, 'nl')).toBe('2,5 MB');
+  expect(formatShare(0.999, 'de')).toBe('99\u00a0%');
+  expect(formatList(['Anna'], 'de')).toBe('Anna');
+  expect(formatList(['Anna', 'Ben', 'Iris'], 'en')).toBe('Anna, Ben and Iris');
+  expect(formatList(['Ana', 'Isabel'], 'es')).toBe('Ana e Isabel');
 });

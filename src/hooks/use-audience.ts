@@ -2,6 +2,9 @@ import type { Room } from '@palace/domain';
 import { useTranslation } from 'react-i18next';
 
 import type { RoomSite } from '@/lib/palace/sites';
+import { formatList } from '@/lib/text/format';
+
+import { useLocale } from './use-language';
 
 const MOST_NAMES = 3;
 
@@ -16,11 +19,12 @@ interface AudienceTexts {
 
 export function useAudience(): AudienceTexts {
   const { t } = useTranslation();
+  const locale = useLocale();
 
   function few(all: string[]): string {
     const names = all.slice(0, MOST_NAMES).join(', ');
     const number = all.length - MOST_NAMES;
-    return number > 0 ? t('audience.more', { names, number }) : names;
+    return number > 0 ? t('audience.more', { names, number }) : formatList(all, locale);
   }
 
   return {

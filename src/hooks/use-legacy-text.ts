@@ -1,8 +1,7 @@
 import { DISPUTE_DAYS, type LegacyPlan, type Verification } from '@palace/domain';
-import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 
-import { formatCalendarText } from '@/lib/text/format';
+import { formatDay } from '@/lib/text/format';
 
 import { useLocale } from './use-language';
 
@@ -14,7 +13,7 @@ export function useHandoverText(): (plan: LegacyPlan | Verification) => string {
     const days = DISPUTE_DAYS;
     if (delivery !== 'mail') return t('legacy.progress.printed', { days });
     if (!disputeEndsAt) return t('legacy.progress.unsent', { days });
-    const date = formatCalendarText(lightFormat(disputeEndsAt, 'yyyy-MM-dd'), locale);
+    const date = formatDay(disputeEndsAt, locale);
     return t('legacy.progress.counting', { date });
   };
 }

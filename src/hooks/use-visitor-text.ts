@@ -1,8 +1,7 @@
 import type { Access } from '@palace/domain';
-import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 
-import { formatCalendarText } from '@/lib/text/format';
+import { formatDay } from '@/lib/text/format';
 
 import { useLocale } from './use-language';
 
@@ -17,7 +16,7 @@ export function useVisitorText(): (access: Access) => VisitorText {
   const { t } = useTranslation();
   const locale = useLocale();
   return ({ displayName, email, status, isExpired, expiresAt }) => {
-    const date = formatCalendarText(lightFormat(expiresAt, 'yyyy-MM-dd'), locale);
+    const date = formatDay(expiresAt, locale);
     const unanswered = isExpired ? t('access.state.expired') : t('access.state.pending', { date });
     return {
       name: displayName || email || t('access.qr'),

@@ -1,8 +1,10 @@
 import type { Locale } from '@palace/domain';
 
 import type { app as english } from './app/en';
+import { withMany } from './many';
 import type { WingTexts } from './wings/wing-text';
 
+export { withOrdinalDay } from './ordinal-day';
 export type { WingText, WingTexts } from './wings/wing-text';
 
 export type AppText = typeof english;
@@ -25,6 +27,7 @@ const LOADERS = {
 };
 
 /** A browser fetches only the language that it shows. */
-export function loadText(locale: Locale): Promise<{ app: AppText; wings: WingTexts }> {
-  return LOADERS[locale]();
+export async function loadText(locale: Locale): Promise<{ app: AppText; wings: WingTexts }> {
+  const { app, wings } = await LOADERS[locale]();
+  return { app: withMany(app), wings };
 }

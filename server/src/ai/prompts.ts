@@ -24,6 +24,7 @@ export const followUpPrompt = (interview: Interview, answer: Answer, locale: Loc
     'You help a family to interview a relative about their life.',
     'You get a question and the notes of its answer.',
     'Ask the relative one short, warm, open question about a detail in those notes.',
+    'Address them in the polite form, if the language has one.',
     `Reply with that question alone, in ${LANGUAGES[locale]}.`,
     ONLY_MATERIAL,
   ].join(' '),

@@ -61,7 +61,7 @@ export function ArrangeBar({
         <GlassButton {...cell} icon={ArrowLeftRight} label={t('arrange.swap')} onPress={onSwap} />
       )}
       <GlassButton {...cell} icon={Shapes} label={t('arrange.form')} onPress={onForm} />
-      <GlassButton {...cell} icon={Calendar} label={t('selection.date')} onPress={onDate} />
+      <GlassButton {...cell} icon={Calendar} label={t('form.date')} onPress={onDate} />
       <GlassButton {...cell} icon={Users} label={t('selection.people')} onPress={onPeople} />
     </View>
   );

@@ -3,10 +3,12 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLocale } from '@/hooks/use-language';
 import { useMemoryText } from '@/hooks/use-memory-text';
 import { useJob } from '@/hooks/use-queue';
 import { binOverflow } from '@/lib/api/bin';
 import { queueDeletion } from '@/lib/queue/actions';
+import { formatList } from '@/lib/text/format';
 
 import { DiscardDialog } from '../queue/DiscardDialog';
 import { Confirm } from '../ui/confirm';
@@ -22,6 +24,7 @@ interface Props {
 /** After a full bin has held the deletion, it also names the older memories that would be erased. */
 export function DeleteMemoryDialog({ memory, onDeleted, onKeep }: Props): ReactElement {
   const { t } = useTranslation();
+  const locale = useLocale();
   const describe = useMemoryText();
   const job = useJob(memory.id);
   const asking = useQuery({
@@ -48,7 +51,7 @@ export function DeleteMemoryDialog({ memory, onDeleted, onKeep }: Props): ReactE
   const words = overflow.length
     ? {
         question: t('bin.fullQuestion'),
-        consequence: t('bin.fullConsequence', { titles: titles.join(', ') }),
+        consequence: t('bin.fullConsequence', { titles: formatList(titles, locale) }),
         confirmLabel: t('bin.fullConfirm', { number: overflow.length }),
       }
     : {

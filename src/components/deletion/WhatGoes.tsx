@@ -47,7 +47,7 @@ export function WhatGoes({ outlook, leaveToFamily, onLeaveToFamily }: Props): Re
           detail={t('deletion.waitingHint')}
         />
       )}
-      <InfoRow icon={UserRound} label={t('deletion.account')} detail={t('deletion.accountHint')} />
+      <InfoRow icon={UserRound} label={t('settings.account')} detail={t('deletion.accountHint')} />
       {contributedMemories > 0 && (
         <View>
           <InfoRow

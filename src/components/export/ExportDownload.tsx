@@ -35,7 +35,7 @@ export function ExportDownload({ id }: { id: string }): ReactElement {
       <View className="gap-3">
         <Text>{t('export.downloading')}</Text>
         <Meter label={t('export.downloading')} share={share} />
-        <Button kind="soft" label={t('export.stop')} onPress={handleStop} />
+        <Button kind="soft" label={t('common.stop')} onPress={handleStop} />
       </View>
     );
   return (

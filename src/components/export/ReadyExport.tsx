@@ -1,12 +1,11 @@
 import type { ExportJob } from '@palace/domain';
-import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLocale } from '@/hooks/use-language';
 import { reachOf } from '@/lib/sharing/link-reach';
-import { formatBytes, formatCalendarText } from '@/lib/text/format';
+import { formatBytes, formatDay } from '@/lib/text/format';
 
 import { ShareLink } from '../sharing/ShareLink';
 import { Notice } from '../ui/notice';
@@ -17,7 +16,7 @@ export function ReadyExport({ job, email }: { job: ExportJob; email: string }): 
   const { t } = useTranslation();
   const locale = useLocale();
   const { id, link, bytes, memoryCount, damagedCount, expiresAt } = job;
-  const date = formatCalendarText(lightFormat(expiresAt, 'yyyy-MM-dd'), locale);
+  const date = formatDay(expiresAt, locale);
   const reach = reachOf(link);
   return (
     <>

@@ -43,16 +43,16 @@ export function HeirFields({ form }: { form: UseFormReturn<LegacyPlanInput> }): 
               <Button
                 kind="plain"
                 icon={ArrowUp}
-                label={t('legacy.moveUp')}
-                name={`${t('legacy.moveUp')}: ${label}`}
+                label={t('build.moveUp')}
+                name={`${t('build.moveUp')}: ${label}`}
                 onPress={() => rearrange(movedUp(index))}
               />
             )}
             <Button
               kind="plain"
               icon={X}
-              label={t('legacy.remove')}
-              name={`${t('legacy.remove')}: ${label}`}
+              label={t('common.remove')}
+              name={`${t('common.remove')}: ${label}`}
               onPress={() => rearrange(without(index))}
             />
           </View>

@@ -69,7 +69,7 @@ export function DraftPage({
       </View>
       <View className="flex-row flex-wrap gap-3">
         {/* What was written stays as a draft. */}
-        {series && <Button kind="soft" label={t('queue.skip')} onPress={onDone} />}
+        {series && <Button kind="soft" label={t('common.skip')} onPress={onDone} />}
         <Button
           label={t(series && series.place < series.total ? 'queue.saveAndNext' : 'common.save')}
           busy={isSaving || isSaved}

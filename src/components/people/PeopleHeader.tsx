@@ -85,7 +85,7 @@ export function PeopleHeader({ view, onView, onAdd, ...choice }: Props): ReactEl
       <View className="flex-row flex-wrap gap-2">
         <ViewSwitch
           label={t('tree.title')}
-          views={{ tree: t('tree.asTree'), list: t('tree.asList') }}
+          views={{ tree: t('tree.asTree'), list: t('walk.list') }}
           chosen={view}
           onChoose={onView}
         />

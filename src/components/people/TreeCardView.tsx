@@ -2,8 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type ViewStyle } from 'react-native';
 
+import { useLocale } from '@/hooks/use-language';
 import { useYearsText } from '@/hooks/use-people';
 import type { Box, TreeCard } from '@/lib/people/tree';
+import { formatList } from '@/lib/text/format';
 
 import { Text } from '../ui/text';
 import { Portrait } from './Portrait';
@@ -27,9 +29,10 @@ interface Props {
 
 export const TreeCardView = memo(function Card({ card, unit, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { person, friendOf } = card;
   const years = useYearsText()(person);
-  const detail = friendOf ? t('tree.friendOf', { names: friendOf.join(', ') }) : years;
+  const detail = friendOf ? t('tree.friendOf', { names: formatList(friendOf, locale) }) : years;
   return (
     <Pressable
       role="button"

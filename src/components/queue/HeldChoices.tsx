@@ -50,7 +50,7 @@ export function HeldChoices({ job }: { job: Job }): ReactElement | null {
   return (
     <View className="gap-3">
       {theirs ? (
-        <Notice alarming text={t('queue.clash')}>
+        <Notice alarming text={t('problem.version_conflict')}>
           <Button label={t('queue.compare')} onPress={() => setDialog('clash')} />
         </Notice>
       ) : (

@@ -85,7 +85,7 @@ export function AnswerVoice({ asked, step }: { asked: Asked; step: Step }): Reac
             <Button
               kind="plain"
               icon={Trash}
-              label={t('answer.remove')}
+              label={t('common.remove')}
               onPress={() => setConfirming('remove')}
             />
           )}

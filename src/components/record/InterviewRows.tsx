@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/hooks/use-language';
+import { formatDay } from '@/lib/text/format';
 
 import { Row, RowGroup } from '../ui/rows';
 
@@ -44,9 +45,7 @@ export function InterviewRows({ title, interviews }: Props): ReactElement | null
 
   const detailOf = ({ status, answeredCount, createdAt }: InterviewSummary): string =>
     [
-      status === 'done'
-        ? new Date(createdAt).toLocaleDateString(locale, { dateStyle: 'long' })
-        : t('record.resume'),
+      status === 'done' ? formatDay(createdAt, locale) : t('record.resume'),
       t('record.answers', { count: answeredCount }),
     ].join(' · ');
 

@@ -104,7 +104,7 @@ export function QuestionPage({
     setStaysAbove(isAbove && !!queryClient.getQueryData(queryKey));
   }
 
-  const onward = isAnswered(step) ? 'interview.next' : 'interview.skip';
+  const onward = isAnswered(step) ? 'interview.next' : 'common.skip';
   const footer = (
     <View className="flex-row flex-wrap gap-3">
       {previous && (
@@ -117,7 +117,7 @@ export function QuestionPage({
       )}
       <Button
         kind={isAnswered(step) || !next ? 'main' : 'soft'}
-        label={t(next ? onward : 'interview.finish')}
+        label={t(next ? onward : 'common.finish')}
         onPress={handleNext}
         className="grow"
       />
@@ -129,7 +129,7 @@ export function QuestionPage({
       <View className="-mx-3 -mb-3 -mt-6 flex-row flex-wrap justify-between">
         <Button kind="plain" icon={Pause} label={t('interview.stop')} onPress={onLeave} />
         {next && steps.some(isAnswered) && (
-          <Button kind="plain" icon={Check} label={t('interview.finish')} onPress={onFinish} />
+          <Button kind="plain" icon={Check} label={t('common.finish')} onPress={onFinish} />
         )}
       </View>
       <View className="gap-2">

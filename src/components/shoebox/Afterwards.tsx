@@ -170,7 +170,7 @@ export function Afterwards({
           <>
             <Button
               icon={Calendar}
-              label={t('selection.date')}
+              label={t('form.date')}
               onPress={() => show('date')}
               className="grow"
             />
@@ -187,7 +187,7 @@ export function Afterwards({
             {all.length > 0 && <Button {...stories} />}
             <Button
               kind="soft"
-              label={t('shoebox.finish')}
+              label={t('common.finish')}
               busy={isFinishing}
               onPress={onFinish}
               className="grow"

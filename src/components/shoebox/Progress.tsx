@@ -11,7 +11,7 @@ import { bytesOf } from '@/lib/queue/store';
 import { stopShoebox } from '@/lib/shoebox/hanging';
 import { minutesLeft, type Reading, withReading } from '@/lib/shoebox/pace';
 import type { ShoeboxRecord } from '@/lib/shoebox/records';
-import { formatBytes } from '@/lib/text/format';
+import { formatBytes, formatShare } from '@/lib/text/format';
 
 import { Photo } from '../memory/Photo';
 import { Button } from '../ui/button';
@@ -77,7 +77,7 @@ export function Progress({ record, shoebox, onBack }: Props): ReactElement {
     <Page
       title={t('shoebox.hanging')}
       onBack={onBack}
-      footer={<Button kind="soft" label={t('shoebox.stop')} onPress={() => setIsAsking(true)} />}
+      footer={<Button kind="soft" label={t('common.stop')} onPress={() => setIsAsking(true)} />}
     >
       <ShoeboxCard
         title={t('shoebox.hungOf', { hung: hung.length, total })}
@@ -100,9 +100,7 @@ export function Progress({ record, shoebox, onBack }: Props): ReactElement {
               total: formatBytes(bytes, locale),
             })}
           </Text>
-          <Text tone="subtle">
-            {(Math.floor(share * 100) / 100).toLocaleString(locale, { style: 'percent' })}
-          </Text>
+          <Text tone="subtle">{formatShare(share, locale)}</Text>
         </View>
       </ShoeboxCard>
       <View className="gap-2">

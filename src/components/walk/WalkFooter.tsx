@@ -78,7 +78,7 @@ export function WalkFooter({ director, visit, onChoose, onHang }: Props): ReactE
             <GlassButton
               {...cell}
               icon={isTouring ? Square : Play}
-              label={t(isTouring ? 'walk.stop' : 'walk.tour')}
+              label={t(isTouring ? 'common.stop' : 'walk.tour')}
               aria-label={t(isTouring ? 'walk.stopTour' : 'walk.startTour')}
               emphasis={isTouring ? 'chosen' : undefined}
               onPress={handleTour}

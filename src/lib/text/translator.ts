@@ -2,6 +2,7 @@ import type { Locale } from '@palace/domain';
 import { type AppText, loadText } from '@palace/locales';
 import { createInstance } from 'i18next';
 
+import '@/platform/intl';
 import { declareLanguage } from '@/platform/language';
 
 declare module 'i18next' {

@@ -52,7 +52,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           <Text tone="subtle">{t('deletion.keepCopyHint')}</Text>
           <Button
             icon={Download}
-            label={t('settings.exportAll')}
+            label={t('export.title')}
             onPress={() => navigation.navigate('Export')}
           />
         </View>

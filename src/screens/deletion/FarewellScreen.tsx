@@ -14,7 +14,7 @@ export function FarewellScreen(): ReactElement {
   useEffect(() => handleClose, []);
   return (
     <MessagePage icon={DoorClosed} title={t('deletion.doneTitle')} text={t('deletion.doneText')}>
-      <Button kind="soft" label={t('deletion.done')} onPress={handleClose} />
+      <Button kind="soft" label={t('common.close')} onPress={handleClose} />
     </MessagePage>
   );
 }

@@ -23,7 +23,7 @@ function RemovalQuestion({ id, onClose }: { id: string; onClose: () => void }): 
     <Confirm
       question={t('passkeys.removeQuestion')}
       consequence={t('passkeys.removeConsequence')}
-      confirmLabel={t('passkeys.remove')}
+      confirmLabel={t('common.remove')}
       keepLabel={t('common.keep')}
       busy={removing.isPending}
       error={removing.error}
@@ -64,8 +64,8 @@ export function PasskeysScreen({ navigation }: ScreenProps<'Passkeys'>): ReactEl
             <InfoRow key={id} icon={KeyRound} label={added} detail={used}>
               <Button
                 kind="caution"
-                label={t('passkeys.remove')}
-                name={`${t('passkeys.remove')}, ${added}`}
+                label={t('common.remove')}
+                name={`${t('common.remove')}, ${added}`}
                 onPress={() => handleRemove(id)}
                 className="self-end"
               />

@@ -71,14 +71,14 @@ export function SettingsScreen(): ReactElement {
         {isOwner && (
           <Row
             icon={HeartHandshake}
-            label={t('settings.legacy')}
+            label={t('legacy.title')}
             detail={t('settings.legacyHint')}
             onPress={() => navigation.navigate('Legacy')}
           />
         )}
         <Row
           icon={Download}
-          label={t('settings.exportAll')}
+          label={t('export.title')}
           detail={t('settings.exportHint')}
           onPress={() => navigation.navigate('Export')}
         />
@@ -101,7 +101,7 @@ export function SettingsScreen(): ReactElement {
         />
         <Row
           icon={UserRoundX}
-          label={t('settings.deleteAccount')}
+          label={t('deletion.title')}
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </RowGroup>

@@ -8,26 +8,26 @@ export const deletion: typeof english = {
     whatGoes: 'Was gelöscht wird',
     palace: 'Ihr Palast „{{name}}“',
     everyRoom: 'Alle Räume und alles, was Sie oder andere dort aufgehängt haben.',
-    memories_one: '{{count}} Erinnerung',
+    memories_one: '{{count, number}} Erinnerung',
     memories_other: '{{count, number}} Erinnerungen',
-    people_one: '{{count}} Person im Stammbaum',
+    people_one: '{{count, number}} Person im Stammbaum',
     people_other: '{{count, number}} Personen im Stammbaum',
-    interviews_one: '{{count}} Interview',
+    interviews_one: '{{count, number}} Interview',
     interviews_other: '{{count, number}} Interviews',
-    visitors_one: '{{count}} Gast verliert den Zugang',
-    visitors_other: '{{count}} Gäste verlieren den Zugang',
-    contributed_one: '{{count}} Erinnerung, die Sie im Palast eines anderen aufgehängt haben',
+    visitors_one: '{{count, number}} Gast verliert den Zugang',
+    visitors_other: '{{count, number}} Gäste verlieren den Zugang',
+    contributed_one:
+      '{{count, number}} Erinnerung, die Sie im Palast eines anderen aufgehängt haben',
     contributed_other:
       '{{count, number}} Erinnerungen, die Sie in Palästen anderer aufgehängt haben',
     waiting: 'Was auf diesem Gerät noch aufs Hochladen wartet',
     waitingHint: 'Es kommt in keinen Export und bleibt auch nicht bei der Familie.',
-    account: 'Ihr Konto',
     accountHint:
-      'Ihr Name, Ihre Adresse, Passkeys, Exporte und Ihr Nachlassplan. Sie werden auf allen Geräten abgemeldet.',
+      'Ihr Name, Ihre E-Mail-Adresse, Passkeys, Exporte und Ihr Nachlassplan. Sie werden auf allen Geräten abgemeldet.',
     unlessLeft: 'Es sei denn, Sie schalten die Auswahl darunter ein.',
     leave: 'Der Familie überlassen',
     leaveHint: 'Was Sie in Palästen anderer aufgehängt haben, bleibt dort, ohne Ihren Namen.',
-    handedOn: 'Ein Palast, den Sie weitergegeben haben, behält alles, was darin ist.',
+    handedOn: 'Ein Palast, den Sie übergeben haben, behält alles, was darin ist.',
     keepCopy: 'Sichern Sie zuerst eine Kopie',
     keepCopyHint:
       'Vielleicht gibt es all das nirgends sonst. Laden Sie Ihren Export herunter, bevor Sie fortfahren, denn auch sein Link wird gelöscht.',
@@ -40,6 +40,5 @@ export const deletion: typeof english = {
     doneTitle: 'Ihr Konto wurde gelöscht',
     doneText:
       'Sie sind überall abgemeldet, und Ihre Dateien werden jetzt gelöscht. Sie können jederzeit gern neu beginnen.',
-    done: 'Schließen',
   },
 };

@@ -4,23 +4,22 @@ export const exporting: typeof english = {
   export: {
     title: 'Alles exportieren',
     intro:
-      'Eine ZIP-Datei mit Ihren Fotos, Videos und Stimmen, so wie Sie sie gesendet haben, und mit allen Geschichten, Personen und Interviews. Sie lässt sich ohne diese App öffnen.',
+      'Eine ZIP-Datei mit Ihren Fotos, Videos und Tonaufnahmen, so wie Sie sie hochgeladen haben, und mit allen Geschichten, Personen und Interviews. Sie lässt sich ohne diese App öffnen.',
     ask: 'Meinen Export vorbereiten',
     askAgain: 'Noch einmal vorbereiten',
     queued:
       'Ihr Export wird vorbereitet und jede Datei geprüft. Sie können diese Seite verlassen: Wir schreiben Ihnen, wenn er fertig ist.',
-    failed: 'Der Export ist nicht gelungen. In Ihrem Palast hat sich nichts geändert.',
+    failed: 'Der Export hat nicht geklappt. In Ihrem Palast hat sich nichts geändert.',
     gone: 'Der geöffnete Link ist abgelaufen oder gehört zu einem anderen Konto. Sie sind als {{email}} angemeldet.',
     ready: 'Ihr Export ist fertig',
-    holds_one: '{{count}} Erinnerung, etwa {{size}}',
-    holds_other: '{{count}} Erinnerungen, etwa {{size}}',
+    holds_one: '{{count, number}} Erinnerung, etwa {{size}}',
+    holds_other: '{{count, number}} Erinnerungen, etwa {{size}}',
     damaged_one:
-      '{{count}} Eintrag ist auf dem Server beschädigt und fehlt. Welcher, steht in MISSING.txt in der ZIP-Datei.',
+      '{{count, number}} Eintrag ist auf dem Server beschädigt und fehlt. Welcher, steht in MISSING.txt in der ZIP-Datei.',
     damaged_other:
-      '{{count}} Einträge sind auf dem Server beschädigt und fehlen. Welche, steht in MISSING.txt in der ZIP-Datei.',
+      '{{count, number}} Einträge sind auf dem Server beschädigt und fehlen. Welche, steht in MISSING.txt in der ZIP-Datei.',
     download: 'ZIP-Datei herunterladen',
     downloading: 'Wird heruntergeladen. Lassen Sie die App geöffnet.',
-    stop: 'Abbrechen',
     started: 'Ihr Browser lädt die Datei herunter. Sie finden sie bei Ihren Downloads.',
     noRoom:
       'Auf diesem Gerät ist zu wenig Platz frei. Öffnen Sie den Link unten an einem Computer.',

@@ -4,7 +4,7 @@ export const exporting: typeof english = {
   export: {
     title: 'Alles exporteren',
     intro:
-      'Eén zipbestand met uw foto’s, video’s en stemmen zoals u ze hebt verstuurd, en alle verhalen, personen en interviews. U kunt het zonder deze app openen.',
+      'Eén zipbestand met uw foto’s, video’s en opnames zoals u ze hebt geüpload, en alle verhalen, personen en interviews. U kunt het zonder deze app openen.',
     ask: 'Mijn export klaarzetten',
     askAgain: 'Opnieuw klaarzetten',
     queued:
@@ -12,15 +12,14 @@ export const exporting: typeof english = {
     failed: 'De export is niet gelukt. In uw paleis is niets veranderd.',
     gone: 'De link die u opende is verlopen, of hoort bij een ander account. U bent ingelogd als {{email}}.',
     ready: 'Uw export staat klaar',
-    holds_one: '{{count}} herinnering, ongeveer {{size}}',
-    holds_other: '{{count}} herinneringen, ongeveer {{size}}',
+    holds_one: '{{count, number}} herinnering, ongeveer {{size}}',
+    holds_other: '{{count, number}} herinneringen, ongeveer {{size}}',
     damaged_one:
-      '{{count}} onderdeel is op de server beschadigd en ontbreekt. In MISSING.txt in het zipbestand staat welk.',
+      '{{count, number}} onderdeel is op de server beschadigd en ontbreekt. In MISSING.txt in het zipbestand staat welk.',
     damaged_other:
-      '{{count}} onderdelen zijn op de server beschadigd en ontbreken. In MISSING.txt in het zipbestand staat welke.',
+      '{{count, number}} onderdelen zijn op de server beschadigd en ontbreken. In MISSING.txt in het zipbestand staat welke.',
     download: 'Zipbestand downloaden',
     downloading: 'Bezig met downloaden. Laat de app open.',
-    stop: 'Stoppen',
     started: 'Uw browser downloadt het bestand. U vindt het bij uw downloads.',
     noRoom: 'Dit apparaat heeft te weinig vrije ruimte. Open de link hieronder op een computer.',
     elsewhere: 'Op een ander apparaat',

@@ -17,8 +17,8 @@ export const interviews = {
     unfinished: 'Unfinished interviews',
     finished: 'Finished interviews',
     answers_zero: 'No answers yet',
-    answers_one: '{{count}} answer',
-    answers_other: '{{count}} answers',
+    answers_one: '{{count, number}} answer',
+    answers_other: '{{count, number}} answers',
     noPalaceTitle: 'An interview needs a palace',
     noPalaceText:
       'Create a palace of your own to record interviews. In someone else’s, a memory that you hang can have a voice note.',
@@ -28,9 +28,7 @@ export const interviews = {
     followUpPlace: 'Follow-up to question {{place}} of {{total}}',
     previous: 'Previous',
     next: 'Next question',
-    skip: 'Skip',
     stop: 'Stop for now',
-    finish: 'Finish',
     delete: 'Delete this interview',
     deleteQuestion: 'Delete this interview?',
     deleteConsequence:
@@ -43,7 +41,6 @@ export const interviews = {
     again: 'Record again',
     againQuestion: 'Record this answer again?',
     againConfirm: 'Replace the recording',
-    remove: 'Remove',
     removeQuestion: 'Remove this recording?',
     removeConfirm: 'Remove the recording',
     earlierStays:
@@ -61,8 +58,9 @@ export const interviews = {
     cannotPlay: 'This answer cannot be played here.',
   },
   unsent: {
-    kept_one: '{{count}} answer is safe on this device, and goes up by itself when it can.',
-    kept_other: '{{count}} answers are safe on this device, and go up by themselves when they can.',
+    kept_one: '{{count, number}} answer is safe on this device, and goes up by itself when it can.',
+    kept_other:
+      '{{count, number}} answers are safe on this device, and go up by themselves when they can.',
     refused: 'Not every answer could be uploaded. They are still on this device.',
     atRisk:
       'This device could not keep an answer, probably because its storage is full. Leave the app open until it has been uploaded.',

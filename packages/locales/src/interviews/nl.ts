@@ -19,20 +19,18 @@ export const interviews: typeof english = {
     unfinished: 'Nog niet afgerond',
     finished: 'Afgeronde interviews',
     answers_zero: 'Nog geen antwoorden',
-    answers_one: '{{count}} antwoord',
-    answers_other: '{{count}} antwoorden',
-    noPalaceTitle: 'Een interview hoort bij een paleis',
+    answers_one: '{{count, number}} antwoord',
+    answers_other: '{{count, number}} antwoorden',
+    noPalaceTitle: 'Voor een interview hebt u een paleis nodig',
     noPalaceText:
-      'Maak een eigen paleis, dan kunt u hier interviews opnemen. Mag u bij een ander herinneringen ophangen, dan kunt u daar iets bij inspreken.',
+      'Maak een eigen paleis, dan kunt u hier interviews opnemen. Hangt u bij een ander een herinnering op, dan kunt u er een spraakbericht bij doen.',
   },
   interview: {
     place: 'Vraag {{place}} van {{total}}',
     followUpPlace: 'Vervolg op vraag {{place}} van {{total}}',
     previous: 'Vorige',
     next: 'Volgende vraag',
-    skip: 'Overslaan',
     stop: 'Later verder',
-    finish: 'Afronden',
     delete: 'Dit interview verwijderen',
     deleteQuestion: 'Dit interview verwijderen?',
     deleteConsequence:
@@ -45,7 +43,6 @@ export const interviews: typeof english = {
     again: 'Opnieuw opnemen',
     againQuestion: 'Dit antwoord opnieuw opnemen?',
     againConfirm: 'Opname vervangen',
-    remove: 'Weghalen',
     removeQuestion: 'Deze opname weghalen?',
     removeConfirm: 'Opname weghalen',
     earlierStays:
@@ -56,7 +53,7 @@ export const interviews: typeof english = {
     noHurry: 'Neem de tijd. U mag elke vraag overslaan.',
     onDevice: 'Bewaard op dit apparaat, wacht op uploaden.',
     saved: 'Dit antwoord is opgeslagen.',
-    play: 'Het antwoord beluisteren',
+    play: 'Luisteren naar het antwoord',
     pause: 'Het antwoord pauzeren',
     seek: 'Plek in het antwoord',
     preparing: 'Dit antwoord wordt klaargemaakt.',
@@ -64,19 +61,19 @@ export const interviews: typeof english = {
   },
   unsent: {
     kept_one:
-      '{{count}} antwoord staat veilig op dit apparaat en wordt vanzelf verstuurd zodra het kan.',
+      '{{count, number}} antwoord staat veilig op dit apparaat en wordt vanzelf geüpload zodra het kan.',
     kept_other:
-      '{{count}} antwoorden staan veilig op dit apparaat en worden vanzelf verstuurd zodra het kan.',
-    refused: 'Niet elk antwoord kon worden verstuurd. Ze staan nog op dit apparaat.',
+      '{{count, number}} antwoorden staan veilig op dit apparaat en worden vanzelf geüpload zodra het kan.',
+    refused: 'Niet alle antwoorden konden worden geüpload. Ze staan nog op dit apparaat.',
     atRisk:
-      'Dit apparaat kon een antwoord niet bewaren, waarschijnlijk omdat het vol is. Laat de app open tot het is verstuurd.',
+      'Dit apparaat kon een antwoord niet bewaren, waarschijnlijk omdat het vol is. Laat de app open tot het antwoord is geüpload.',
     show: 'Bekijken wat er wacht',
     saveCopy: 'Opname opslaan als bestand',
     discardQuestion: 'Dit antwoord weggooien?',
     discardConsequence: 'Wat nog niet in het paleis is aangekomen, gaat voorgoed verloren.',
   },
   followUp: {
-    waiting: 'Er wordt een vervolgvraag gezocht. U hoeft er niet op te wachten.',
+    waiting: 'We zoeken een vervolgvraag. U hoeft er niet op te wachten.',
     model: 'Een vervolgvraag, geschreven door AI',
     prepared: 'Een voorbereide vervolgvraag',
     takeUp: 'Ook beantwoorden',
@@ -86,8 +83,8 @@ export const interviews: typeof english = {
     ask: 'Verhaal opstellen uit de notities',
     waiting: 'Dit kan een minuut duren. U kunt intussen verder.',
     model:
-      'AI schreef deze opzet op basis van uw notities. Er kunnen fouten in staan, dus lees en verbeter hem.',
-    notes: 'Deze opzet bestaat uit uw notities, op volgorde gezet. Pas hem gerust aan.',
+      'AI schreef dit concept op basis van uw notities. Er kunnen fouten in staan, dus lees het na en verbeter het.',
+    notes: 'Dit concept bestaat uit uw notities, op volgorde gezet. Pas het gerust aan.',
     append: 'Onder mijn tekst zetten',
     replace: 'Mijn tekst vervangen',
     decline: 'Alleen mijn tekst houden',

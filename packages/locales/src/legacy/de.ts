@@ -4,7 +4,7 @@ export const legacy: typeof english = {
   legacy: {
     title: 'Nachlassplan',
     intro:
-      'Bestimmen Sie, wer sich nach Ihnen um „{{palace}}“ kümmert. Sie können das jederzeit ändern.',
+      'Bestimmen Sie, wer sich um „{{palace}}“ kümmert, wenn Sie einmal nicht mehr da sind. Sie können das jederzeit ändern.',
     choosePalace: 'Jeder Ihrer Paläste hat einen eigenen Plan.',
     noPalace: 'Sobald Sie einen eigenen Palast haben, bestimmen Sie hier, wer ihn einmal bekommt.',
     status: {
@@ -19,7 +19,7 @@ export const legacy: typeof english = {
       none: 'Nennen Sie eine Vertrauensperson und mindestens einen Erben.',
       draft: 'Er wird aktiv, sobald er eine Vertrauensperson und mindestens einen Erben nennt.',
       active:
-        'Wenn {{verifier}} Ihren Tod bestätigt, schreiben wir Ihnen und warten {{days}} Tage. Melden Sie sich an, ändert sich nichts. Sonst geht der Palast an {{heir}}.',
+        'Wenn {{verifier}} Ihren Tod bestätigt, schreiben wir Ihnen und warten {{days}} Tage. Wenn Sie sich anmelden, ändert sich nichts. Sonst geht der Palast an {{heir}}.',
       cancelled: 'Der Palast geht an niemanden über. Speichern Sie den Plan, damit er wieder gilt.',
     },
     progress: {
@@ -38,13 +38,11 @@ export const legacy: typeof english = {
     verifier: 'E-Mail-Adresse der Vertrauensperson',
     heirsTitle: 'Ihre Erben',
     heirsText:
-      'Dem ersten gehört dann der Palast. Die anderen dürfen alle Räume betreten, auch die privaten, und Erinnerungen hinzufügen.',
+      'Dem ersten gehört dann der Palast. Die anderen dürfen alle Räume betreten, auch die privaten, und Erinnerungen aufhängen.',
     firstHeir: 'E-Mail-Adresse des ersten Erben',
-    heir: 'E-Mail-Adresse von Erbe {{place}}',
+    heir: 'E-Mail-Adresse des {{place}}. Erben',
     addHeir: 'Erben hinzufügen',
     mostHeirs: 'Ein Plan kann {{most}} Erben nennen.',
-    moveUp: 'Nach oben',
-    remove: 'Entfernen',
     told: 'Alle, die Sie nennen, erhalten darüber eine E-Mail. Ein Raum öffnet sich ihnen dadurch noch nicht.',
     save: 'Plan speichern',
     saved: 'Gespeichert. Ihr Plan ist aktiv.',
@@ -59,20 +57,20 @@ export const legacy: typeof english = {
   },
   verifier: {
     listTitle: 'Sie sind Vertrauensperson von',
-    title: 'Man vertraut Ihnen',
+    title: 'Sie sind Vertrauensperson',
     intro:
-      '{{name}} hat Sie gewählt, den Todesfall zu bestätigen, damit „{{palace}}“ an die Erben gehen kann.',
+      '{{name}} bittet Sie, eines Tages den Todesfall zu bestätigen, damit „{{palace}}“ an die Erben gehen kann.',
     meaning: {
       draft: '{{name}} hat noch keinen Erben genannt. Sie müssen nichts tun.',
       active: 'Bis es so weit ist, müssen Sie nichts tun.',
       transferred: 'Danke für Ihre Hilfe. Sie müssen nichts weiter tun.',
-      cancelled: '{{name}} hat ihn aufgehoben. Sie müssen nichts tun.',
+      cancelled: '{{name}} hat den Plan aufgehoben. Sie müssen nichts tun.',
     },
     whenTitle: 'Wenn es so weit ist',
     whenText:
       'Nach Ihrer Bestätigung schreiben wir an {{name}} und warten {{days}} Tage, falls es ein Irrtum ist. Dann wird der Palast übergeben.',
     declaration: 'Ich erkläre, dass {{name}} verstorben ist und dass ich das sicher weiß.',
-    declareFirst: 'Bitte haken Sie zuerst die Erklärung an.',
+    declareFirst: 'Bitte kreuzen Sie zuerst die Erklärung an.',
     confirm: 'Todesfall bestätigen',
     afterwards:
       'Unser herzliches Beileid. Sie müssen nichts weiter tun, wir schreiben Ihnen. Bitten Sie die Familie, sich nicht als {{name}} anzumelden, denn das stoppt die Übergabe.',
@@ -84,7 +82,8 @@ export const legacy: typeof english = {
     title: 'Sind Sie noch da?',
     text: 'Ihre Vertrauensperson hat uns mitgeteilt, dass Sie verstorben sind. Wenn das ein Irrtum ist, sagen Sie es uns, und „{{palace}}“ gehört weiter Ihnen.',
     yes: 'Ich bin noch da',
-    relative: 'Benutzen Sie dieses Gerät als Angehörige? Dann kann die Übergabe weitergehen.',
+    relative:
+      'Gehören Sie zur Familie und benutzen nur dieses Gerät? Dann kann die Übergabe weitergehen.',
     someoneElse: 'Ich bin jemand anderes',
     thanks: 'Schön, dass Sie da sind',
     stopped:

@@ -41,8 +41,6 @@ export const legacy = {
     heir: 'E-mail address of heir {{place}}',
     addHeir: 'Add an heir',
     mostHeirs: 'A plan can name {{most}} heirs.',
-    moveUp: 'Move up',
-    remove: 'Remove',
     told: 'Everyone you name gets one e-mail to say so. Being named opens no room to them.',
     save: 'Save the plan',
     saved: 'Saved. Your plan is active.',

@@ -24,10 +24,11 @@ export const legacy: typeof english = {
     },
     progress: {
       printed:
-        'Este servidor no envía correos, así que no se ha avisado al dueño y los {{days}} días no corren. Pida a quien lleva el servidor que configure el correo.',
+        'Este servidor no envía correos, así que no se ha avisado al propietario y los {{days}} días no han empezado. Pida a quien gestiona el servidor que configure el correo.',
       unsent:
-        'El correo al dueño aún no ha salido. Seguimos intentándolo, y los {{days}} días empezarán entonces.',
-      counting: 'El palacio se traspasará el {{date}}, salvo que su dueño inicie sesión antes.',
+        'El correo al propietario aún no ha salido. Seguimos intentándolo, y los {{days}} días empezarán cuando salga.',
+      counting:
+        'El palacio se traspasará el {{date}}, salvo que su propietario inicie sesión antes.',
     },
     noMail:
       'Este servidor no envía correos. No se ha avisado a nadie, y el palacio no podrá traspasarse hasta que se configure el correo.',
@@ -36,14 +37,12 @@ export const legacy: typeof english = {
     verifier: 'Correo de la persona de confianza',
     heirsTitle: 'Sus herederos',
     heirsText:
-      'El primero será el dueño. Los demás podrán entrar en todas las salas, también las privadas, y añadir recuerdos.',
+      'El primero será el propietario. Los demás podrán entrar en todas las salas, también en las privadas, y colgar recuerdos.',
     firstHeir: 'Correo del primer heredero',
     heir: 'Correo del heredero {{place}}',
     addHeir: 'Añadir un heredero',
     mostHeirs: 'Un plan puede nombrar a {{most}} herederos.',
-    moveUp: 'Subir',
-    remove: 'Quitar',
-    told: 'Cada persona que nombre recibirá un correo para saberlo. Eso no le abre ninguna sala.',
+    told: 'Cada persona que nombre recibirá un correo de aviso. Eso no le abre ninguna sala.',
     save: 'Guardar el plan',
     saved: 'Guardado. Su plan está activo.',
     savedDraft: 'Guardado, pero aún no activo. Necesita una persona de confianza y un heredero.',
@@ -56,14 +55,14 @@ export const legacy: typeof english = {
   },
   verifier: {
     listTitle: 'Usted es la persona de confianza de',
-    title: 'Confían en usted',
+    title: 'Persona de confianza',
     intro:
       '{{name}} le eligió para confirmar su fallecimiento, de modo que «{{palace}}» pase a sus herederos.',
     meaning: {
       draft: '{{name}} aún no ha nombrado heredero. No tiene que hacer nada.',
       active: 'No tiene que hacer nada hasta que llegue el momento.',
       transferred: 'Gracias por su ayuda. No tiene que hacer nada más.',
-      cancelled: '{{name}} lo ha cancelado. No tiene que hacer nada.',
+      cancelled: '{{name}} ha cancelado el plan. No tiene que hacer nada.',
     },
     whenTitle: 'Cuando llegue el momento',
     whenText:

@@ -4,7 +4,7 @@ export const legacy: typeof english = {
   legacy: {
     title: 'Plan de transmission',
     intro:
-      'Choisissez qui prendra soin de « {{palace}} » après vous. Vous pouvez changer d’avis à tout moment.',
+      'Choisissez qui prendra soin de «\u00a0{{palace}}\u00a0» après vous. Vous pouvez changer d’avis à tout moment.',
     choosePalace: 'Chacun de vos palais a son propre plan.',
     noPalace: 'Quand vous aurez votre propre palais, vous pourrez choisir ici qui en prendra soin.',
     status: {
@@ -19,12 +19,12 @@ export const legacy: typeof english = {
       none: 'Désignez une personne de confiance et au moins un héritier.',
       draft: 'Il sera actif dès qu’il aura une personne de confiance et au moins un héritier.',
       active:
-        'Quand {{verifier}} confirmera votre décès, nous vous écrirons et attendrons {{days}} jours. Si vous vous connectez, rien ne change. Sinon, le palais ira à {{heir}}.',
+        'Le jour où {{verifier}} confirmera votre décès, nous vous écrirons et attendrons {{days}} jours. Si vous vous connectez, rien ne changera. Sinon, le palais ira à {{heir}}.',
       cancelled: 'Le palais ne sera transmis à personne. Enregistrez le plan pour le rétablir.',
     },
     progress: {
       printed:
-        'Ce serveur n’envoie pas d’e-mails : le propriétaire n’a pas été prévenu et les {{days}} jours ne courent pas. Demandez à la personne qui gère le serveur de configurer l’envoi.',
+        'Ce serveur n’envoie pas d’e-mails\u00a0: le propriétaire n’a pas été prévenu et les {{days}} jours ne courent pas. Demandez à la personne qui gère le serveur de configurer l’envoi.',
       unsent:
         'L’e-mail au propriétaire n’est pas encore parti. Nous continuons d’essayer, et les {{days}} jours commenceront ensuite.',
       counting:
@@ -37,58 +37,56 @@ export const legacy: typeof english = {
     verifier: 'Adresse e-mail de cette personne',
     heirsTitle: 'Vos héritiers',
     heirsText:
-      'Le premier devient propriétaire. Les autres peuvent entrer dans toutes les salles, même privées, et y ajouter des souvenirs.',
+      'Le premier devient propriétaire. Les autres peuvent entrer dans toutes les salles, même privées, et y accrocher des souvenirs.',
     firstHeir: 'Adresse e-mail du premier héritier',
     heir: 'Adresse e-mail de l’héritier {{place}}',
     addHeir: 'Ajouter un héritier',
     mostHeirs: 'Un plan peut désigner {{most}} héritiers.',
-    moveUp: 'Monter',
-    remove: 'Retirer',
     told: 'Chaque personne désignée reçoit un e-mail pour l’en informer. Cela ne lui ouvre aucune salle.',
     save: 'Enregistrer le plan',
     saved: 'Enregistré. Votre plan est actif.',
     savedDraft:
       'Enregistré, mais pas encore actif. Il faut une personne de confiance et un héritier.',
     cancel: 'Annuler le plan',
-    cancelQuestion: 'Annuler votre plan ?',
+    cancelQuestion: 'Annuler votre plan\u00a0?',
     cancelConsequence:
       'Le palais ne sera alors transmis à personne. Vous pourrez rétablir le plan à tout moment.',
     cancelYes: 'Oui, l’annuler',
     keep: 'Garder le plan',
   },
   verifier: {
-    listTitle: 'Vous êtes la personne de confiance de',
-    title: 'On compte sur vous',
+    listTitle: 'Personne de confiance pour',
+    title: 'Personne de confiance',
     intro:
-      '{{name}} vous a demandé de confirmer son décès, afin que « {{palace}} » puisse aller à ses héritiers.',
+      '{{name}} vous demande de confirmer un jour son décès, afin que «\u00a0{{palace}}\u00a0» puisse aller à ses héritiers.',
     meaning: {
       draft: '{{name}} n’a pas encore désigné d’héritier. Vous n’avez rien à faire.',
-      active: 'Vous n’avez rien à faire d’ici là.',
+      active: 'Vous n’avez rien à faire pour le moment.',
       transferred: 'Merci de votre aide. Vous n’avez plus rien à faire.',
-      cancelled: '{{name}} l’a annulé. Vous n’avez rien à faire.',
+      cancelled: '{{name}} a annulé le plan. Vous n’avez rien à faire.',
     },
     whenTitle: 'Le moment venu',
     whenText:
       'Après votre confirmation, nous écrivons à {{name}} et attendons {{days}} jours, en cas d’erreur. Le palais est ensuite transmis.',
-    declaration: 'Je déclare le décès de {{name}}, et j’en ai la certitude.',
+    declaration: 'Je déclare, en toute certitude, le décès de cette personne\u00a0: {{name}}.',
     declareFirst: 'Cochez d’abord la déclaration.',
     confirm: 'Confirmer le décès',
     afterwards:
-      'Toutes nos condoléances. Vous n’avez plus rien à faire, nous vous écrirons. Demandez à la famille de ne pas se connecter au nom de {{name}}, car cela arrêterait la transmission.',
+      'Toutes nos condoléances. Vous n’avez plus rien à faire, nous vous écrirons. Demandez à la famille de ne pas se connecter à son compte ({{name}}), car cela arrêterait la transmission.',
     notNamedTitle: 'Ce plan ne vous désigne pas',
     notNamed:
-      'Vous utilisez l’adresse {{email}}. Si l’e-mail est arrivé à une autre adresse, déconnectez-vous dans les réglages et rouvrez son lien. Le plan a aussi pu changer.',
+      'Vous utilisez l’adresse {{email}}. Si l’e-mail est arrivé à une autre adresse, déconnectez-vous dans les Réglages et rouvrez son lien. Le plan a aussi pu changer.',
   },
   stillHere: {
-    title: 'Êtes-vous toujours là ?',
-    text: 'Votre personne de confiance nous a annoncé votre décès. Si c’est une erreur, dites-le-nous, et « {{palace}} » restera à vous.',
+    title: 'Êtes-vous toujours là\u00a0?',
+    text: 'Votre personne de confiance nous a annoncé votre décès. Si c’est une erreur, dites-le-nous, et «\u00a0{{palace}}\u00a0» restera à vous.',
     yes: 'Je suis toujours là',
     relative:
-      'Vous êtes un proche et utilisez son appareil ? La transmission peut alors continuer.',
+      'Vous êtes un proche et utilisez son appareil\u00a0? La transmission peut alors continuer.',
     someoneElse: 'Je suis quelqu’un d’autre',
     thanks: 'Quel plaisir de vous savoir là',
     stopped:
-      'La transmission est arrêtée, et « {{palace}} » reste à vous. Nous prévenons votre personne de confiance. Vous pouvez modifier votre plan dans les réglages.',
+      'La transmission est arrêtée, et «\u00a0{{palace}}\u00a0» reste à vous. Nous prévenons votre personne de confiance. Vous pouvez modifier votre plan dans les Réglages.',
     goOn: 'Continuer',
   },
 };

@@ -37,13 +37,11 @@ export const legacy: typeof english = {
     verifier: 'E-mailadres van de vertrouwenspersoon',
     heirsTitle: 'Uw erfgenamen',
     heirsText:
-      'De eerste wordt eigenaar. De anderen mogen in alle kamers komen, ook de besloten, en herinneringen toevoegen.',
+      'De eerste wordt eigenaar. De anderen mogen in alle kamers komen, ook in de privékamers, en herinneringen ophangen.',
     firstHeir: 'E-mailadres van de eerste erfgenaam',
     heir: 'E-mailadres van erfgenaam {{place}}',
     addHeir: 'Erfgenaam toevoegen',
     mostHeirs: 'In een plan passen {{most}} erfgenamen.',
-    moveUp: 'Omhoog',
-    remove: 'Weghalen',
     told: 'Iedereen die u kiest, krijgt daarover één e-mail. Er gaat daardoor nog geen kamer voor hen open.',
     save: 'Plan opslaan',
     saved: 'Opgeslagen. Uw plan is actief.',
@@ -58,14 +56,14 @@ export const legacy: typeof english = {
   },
   verifier: {
     listTitle: 'U bent vertrouwenspersoon van',
-    title: 'Op u wordt vertrouwd',
+    title: 'U bent vertrouwenspersoon',
     intro:
       '{{name}} heeft u gekozen om het overlijden te bevestigen, zodat ‘{{palace}}’ naar de erfgenamen kan gaan.',
     meaning: {
       draft: '{{name}} heeft nog geen erfgenaam gekozen. U hoeft niets te doen.',
       active: 'U hoeft niets te doen tot het zover is.',
       transferred: 'Dank u voor uw hulp. U hoeft verder niets te doen.',
-      cancelled: '{{name}} heeft het ingetrokken. U hoeft niets te doen.',
+      cancelled: '{{name}} heeft het plan ingetrokken. U hoeft niets te doen.',
     },
     whenTitle: 'Als het zover is',
     whenText:
@@ -77,7 +75,7 @@ export const legacy: typeof english = {
       'We leven met u mee. U hoeft verder niets te doen, en u hoort van ons. Vraag de familie om niet in te loggen als {{name}}, want dat stopt de overdracht.',
     notNamedTitle: 'U staat niet in dit plan',
     notNamed:
-      'U bent ingelogd als {{email}}. Kwam de mail op een ander adres? Log dan uit bij Instellingen en open de link opnieuw. Het plan kan ook zijn veranderd.',
+      'U bent ingelogd als {{email}}. Kwam de e-mail op een ander adres? Log dan uit bij Instellingen en open de link opnieuw. Het plan kan ook zijn gewijzigd.',
   },
   stillHere: {
     title: 'Bent u er nog?',

@@ -35,11 +35,11 @@ const ARCHIVE_TEXT: Record<Locale, ArchiveText> = {
     untitled: 'Zonder titel',
     guide: [
       'Dit is een export uit Family Memory Palace. U hebt de app niet nodig om hem te openen.',
-      'In de mappen staan de foto’s, video’s en stemmen precies zoals ze zijn verstuurd, per paleis, vleugel en kamer.',
+      'In de mappen staan de foto’s, video’s en opnames precies zoals ze zijn geüpload, per paleis, vleugel en kamer.',
       'De verhalen, datums, personen en interviews staan in palace.json, dat met elke teksteditor te openen is (JSON, UTF-8). Daarin staat ook de SHA-256-controlesom van elk bestand.',
     ],
     missing:
-      'Deze zijn op de server beschadigd en ontbreken in deze export. De beheerder van de server heeft ze misschien nog in een reservekopie.',
+      'Deze onderdelen zijn op de server beschadigd en ontbreken in deze export. De beheerder van de server heeft ze misschien nog in een reservekopie.',
   },
   de: {
     folders: {
@@ -51,11 +51,11 @@ const ARCHIVE_TEXT: Record<Locale, ArchiveText> = {
     untitled: 'Ohne Titel',
     guide: [
       'Dies ist ein Export aus Family Memory Palace. Zum Öffnen brauchen Sie die App nicht.',
-      'Die Ordner enthalten die Fotos, Videos und Stimmen genau so, wie sie gesendet wurden, nach Palast, Flügel und Raum.',
-      'Die Geschichten, Daten, Personen und Interviews stehen in palace.json, die jeder Texteditor öffnet (JSON, UTF-8). Dort steht auch die SHA-256-Prüfsumme jeder Datei.',
+      'Die Ordner enthalten die Fotos, Videos und Tonaufnahmen genau so, wie sie hochgeladen wurden, nach Palast, Flügel und Raum.',
+      'Die Geschichten, Datumsangaben, Personen und Interviews stehen in der Datei palace.json, die sich mit jedem Texteditor öffnen lässt (JSON, UTF-8). Dort steht auch die SHA-256-Prüfsumme jeder Datei.',
     ],
     missing:
-      'Diese sind auf dem Server beschädigt und fehlen in diesem Export. Wer den Server betreibt, hat sie vielleicht noch in einer Sicherung.',
+      'Diese Einträge sind auf dem Server beschädigt und fehlen in diesem Export. Der Betreiber des Servers hat sie vielleicht noch in einer Sicherung.',
   },
   fr: {
     folders: {
@@ -67,8 +67,8 @@ const ARCHIVE_TEXT: Record<Locale, ArchiveText> = {
     untitled: 'Sans titre',
     guide: [
       'Ceci est un export de Family Memory Palace. L’application n’est pas nécessaire pour l’ouvrir.',
-      'Les dossiers contiennent les photos, les vidéos et les voix telles qu’elles ont été envoyées, par palais, aile et salle.',
-      'Les récits, les dates, les personnes et les entretiens sont dans palace.json, qui s’ouvre avec tout éditeur de texte (JSON, UTF-8). On y trouve aussi la somme de contrôle SHA-256 de chaque fichier.',
+      'Les dossiers contiennent les photos, les vidéos et les enregistrements tels qu’ils ont été envoyés, par palais, aile et salle.',
+      'Les histoires, les dates, les personnes et les entretiens sont dans palace.json, qui s’ouvre avec tout éditeur de texte (JSON, UTF-8). On y trouve aussi la somme de contrôle SHA-256 de chaque fichier.',
     ],
     missing:
       'Ces éléments sont endommagés sur le serveur et manquent à cet export. La personne qui gère le serveur les a peut-être dans une sauvegarde.',
@@ -83,11 +83,11 @@ const ARCHIVE_TEXT: Record<Locale, ArchiveText> = {
     untitled: 'Sin título',
     guide: [
       'Esta es una exportación de Family Memory Palace. No necesita la aplicación para abrirla.',
-      'Las carpetas contienen las fotos, los vídeos y las voces tal como se enviaron, por palacio, ala y sala.',
+      'Las carpetas contienen las fotos, los vídeos y las grabaciones tal como se subieron, por palacio, ala y sala.',
       'Las historias, fechas, personas y entrevistas están en palace.json, que se abre con cualquier editor de texto (JSON, UTF-8). Ahí figura también la suma de comprobación SHA-256 de cada archivo.',
     ],
     missing:
-      'Estos elementos están dañados en el servidor y faltan en esta exportación. Quien administra el servidor quizá los tenga en una copia de seguridad.',
+      'Estos elementos están dañados en el servidor y faltan en esta exportación. Quien gestiona el servidor quizá los tenga en una copia de seguridad.',
   },
 };
 

@@ -27,7 +27,7 @@ export const EXPORT_TEXT: Record<Locale, ExportText> = {
   nl: {
     subject: 'Uw export staat klaar',
     ready:
-      'Uw foto’s, video’s, stemmen en verhalen uit Family Memory Palace staan klaar om te downloaden, in één zipbestand.',
+      'Uw foto’s, video’s, opnames en verhalen uit Family Memory Palace staan klaar om te downloaden, in één zipbestand.',
     damaged:
       'Een deel is op de server beschadigd en ontbreekt daarom. In MISSING.txt in het zipbestand staat wat.',
     button: 'Export openen',
@@ -40,20 +40,20 @@ export const EXPORT_TEXT: Record<Locale, ExportText> = {
   de: {
     subject: 'Ihr Export ist fertig',
     ready:
-      'Ihre Fotos, Videos, Stimmen und Geschichten aus Family Memory Palace stehen in einer ZIP-Datei zum Herunterladen bereit.',
+      'Ihre Fotos, Videos, Tonaufnahmen und Geschichten aus Family Memory Palace stehen in einer ZIP-Datei zum Herunterladen bereit.',
     damaged:
       'Ein Teil ist auf dem Server beschädigt und fehlt deshalb. Was fehlt, steht in MISSING.txt in der ZIP-Datei.',
     button: 'Export öffnen',
     howTo: days =>
       `Der Link gilt ${days} Tage, und nur nach der Anmeldung mit dieser E-Mail-Adresse.`,
-    failedSubject: 'Ihr Export ist nicht gelungen',
+    failedSubject: 'Ihr Export hat nicht geklappt',
     failed:
       'Beim Vorbereiten Ihres Exports ist etwas schiefgegangen. In Ihrem Palast hat sich nichts geändert. Bitte fordern Sie ihn noch einmal an.',
   },
   fr: {
     subject: 'Votre export est prêt',
     ready:
-      'Vos photos, vidéos, voix et récits de Family Memory Palace sont prêts à être téléchargés, dans un seul fichier zip.',
+      'Vos photos, vidéos, enregistrements et histoires de Family Memory Palace sont prêts à être téléchargés, dans un seul fichier zip.',
     damaged:
       'Une partie est endommagée sur le serveur et n’a pas pu être incluse. La liste se trouve dans MISSING.txt, dans le fichier zip.',
     button: 'Ouvrir l’export',
@@ -66,12 +66,12 @@ export const EXPORT_TEXT: Record<Locale, ExportText> = {
   es: {
     subject: 'Su exportación está lista',
     ready:
-      'Sus fotos, vídeos, voces e historias de Family Memory Palace ya se pueden descargar, en un solo archivo zip.',
+      'Sus fotos, vídeos, grabaciones e historias de Family Memory Palace ya se pueden descargar, en un solo archivo zip.',
     damaged:
       'Una parte está dañada en el servidor y no se ha podido incluir. La lista está en MISSING.txt, dentro del archivo zip.',
     button: 'Abrir la exportación',
     howTo: days =>
-      `El enlace vale ${days} días, y solo después de entrar con esta dirección de correo.`,
+      `El enlace vale ${days} días, y solo si inicia sesión con esta dirección de correo.`,
     failedSubject: 'No se ha podido preparar su exportación',
     failed:
       'Algo ha fallado al preparar su exportación. En su palacio no ha cambiado nada. Vuelva a pedirla.',

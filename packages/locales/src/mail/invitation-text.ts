@@ -23,22 +23,23 @@ export const INVITATION_TEXT: Record<Locale, InvitationText> = {
     unknown: 'If you do not know the sender, you can ignore this mail.',
   },
   nl: {
-    subject: (inviter, palace) => `${inviter} nodigt u uit in ‘${palace}’`,
+    subject: (inviter, palace) => `${inviter} nodigt u uit voor ‘${palace}’`,
     invites: (inviter, room, palace) =>
-      `${inviter} nodigt u uit in de kamer ‘${room}’ van ‘${palace}’, een besloten plek voor foto’s en verhalen in Family Memory Palace.`,
+      `${inviter} nodigt u uit voor de kamer ‘${room}’ van ‘${palace}’, een privéplek voor foto’s en verhalen in Family Memory Palace.`,
     viewer: 'U kunt door de kamer lopen en de herinneringen bekijken.',
-    contributor: 'U kunt door de kamer lopen, de herinneringen bekijken en er zelf toevoegen.',
+    contributor:
+      'U kunt door de kamer lopen, de herinneringen bekijken en uw eigen herinneringen ophangen.',
     button: 'Uitnodiging openen',
     howTo: days =>
       `Log binnen ${days} dagen in met dit e-mailadres. Bent u voor meer kamers uitgenodigd, dan ziet u die ook.`,
     unknown: 'Kent u de afzender niet? Dan hoeft u niets te doen.',
   },
   de: {
-    subject: (inviter, palace) => `${inviter} lädt Sie in „${palace}“ ein`,
+    subject: (inviter, palace) => `${inviter} lädt Sie in den Palast „${palace}“ ein`,
     invites: (inviter, room, palace) =>
       `${inviter} lädt Sie in den Raum „${room}“ in „${palace}“ ein, einen privaten Ort für Fotos und Geschichten in Family Memory Palace.`,
     viewer: 'Sie können durch den Raum gehen und die Erinnerungen ansehen.',
-    contributor: 'Sie können durch den Raum gehen, die Erinnerungen ansehen und eigene hinzufügen.',
+    contributor: 'Sie können durch den Raum gehen, die Erinnerungen ansehen und eigene aufhängen.',
     button: 'Einladung öffnen',
     howTo: days =>
       `Melden Sie sich innerhalb von ${days} Tagen mit dieser E-Mail-Adresse an. Sind Sie in weitere Räume eingeladen, sehen Sie auch diese.`,
@@ -47,12 +48,12 @@ export const INVITATION_TEXT: Record<Locale, InvitationText> = {
   fr: {
     subject: (inviter, palace) => `${inviter} vous invite dans «\u00a0${palace}\u00a0»`,
     invites: (inviter, room, palace) =>
-      `${inviter} vous invite dans la salle «\u00a0${room}\u00a0» de «\u00a0${palace}\u00a0», un lieu privé pour les photos et les récits dans Family Memory Palace.`,
+      `${inviter} vous invite dans la salle «\u00a0${room}\u00a0» de «\u00a0${palace}\u00a0», un lieu privé pour les photos et les histoires, sur Family Memory Palace.`,
     viewer: 'Vous pouvez parcourir la salle et regarder ses souvenirs.',
-    contributor: 'Vous pouvez parcourir la salle, regarder ses souvenirs et ajouter les vôtres.',
+    contributor: 'Vous pouvez parcourir la salle, regarder ses souvenirs et accrocher les vôtres.',
     button: 'Ouvrir l’invitation',
     howTo: days =>
-      `Connectez-vous avec cette adresse e-mail dans les ${days} jours. Si d’autres salles vous sont proposées, vous les verrez aussi.`,
+      `Connectez-vous avec cette adresse e-mail dans les ${days} jours. Si vous avez d’autres invitations, vous les verrez aussi.`,
     unknown: 'Si vous ne connaissez pas cette personne, vous pouvez ignorer cet e-mail.',
   },
   es: {
@@ -60,10 +61,10 @@ export const INVITATION_TEXT: Record<Locale, InvitationText> = {
     invites: (inviter, room, palace) =>
       `${inviter} le invita a la sala «${room}» de «${palace}», un lugar privado para fotos e historias en Family Memory Palace.`,
     viewer: 'Puede recorrer la sala y ver sus recuerdos.',
-    contributor: 'Puede recorrer la sala, ver sus recuerdos y añadir los suyos.',
+    contributor: 'Puede recorrer la sala, ver sus recuerdos y colgar los suyos.',
     button: 'Abrir la invitación',
     howTo: days =>
-      `Entre con esta dirección de correo en un plazo de ${days} días. Si tiene invitaciones a más salas, también las verá.`,
+      `Inicie sesión con esta dirección de correo en un plazo de ${days} días. Si tiene invitaciones a más salas, también las verá.`,
     unknown: 'Si no conoce a esta persona, puede ignorar este correo.',
   },
 };

@@ -1,5 +1,6 @@
 import { DISPUTE_DAYS, type Locale } from '@palace/domain';
 
+import { withOrdinalDay } from '../ordinal-day';
 import { composeMail, type Mail } from './compose';
 import { de } from './legacy/de';
 import { en } from './legacy/en';
@@ -38,7 +39,7 @@ export function legacyMail(locale: Locale, letter: LegacyLetter, facts: Facts): 
     ...facts,
     name: owner.displayName || owner.email,
     owner: owner.displayName ? `${owner.displayName} (${owner.email})` : owner.email,
-    date: endsAt === null ? '' : day.format(endsAt),
+    date: endsAt === null ? '' : withOrdinalDay(day.format(endsAt), locale),
     days: DISPUTE_DAYS,
   })[letter];
   const button = BUTTONS[letter];

@@ -15,7 +15,7 @@ const PASSKEY_TEXT: Record<Locale, Record<'subject' | 'added' | 'notYou' | 'butt
     added:
       'Er is een passkey toegevoegd aan uw account bij Family Memory Palace. Daarmee logt u in zonder e-mail. Was u dat zelf? Dan is alles in orde.',
     notYou:
-      'Was u het niet? Verwijder hem dan meteen. Alle andere apparaten worden dan ook uitgelogd.',
+      'Was u het niet? Haal hem dan meteen weg. Alle andere apparaten worden dan ook uitgelogd.',
     button: 'Uw passkeys bekijken',
   },
   de: {
@@ -36,7 +36,7 @@ const PASSKEY_TEXT: Record<Locale, Record<'subject' | 'added' | 'notYou' | 'butt
   es: {
     subject: 'Se ha añadido una llave de acceso a su cuenta',
     added:
-      'Se ha añadido una llave de acceso a su cuenta de Family Memory Palace. Sirve para entrar sin correo. Si ha sido usted, todo está en orden.',
+      'Se ha añadido una llave de acceso a su cuenta de Family Memory Palace. Sirve para iniciar sesión sin correo. Si ha sido usted, todo está en orden.',
     notYou:
       'Si no ha sido usted, quítela ahora. Así también se cierra la sesión en los demás dispositivos.',
     button: 'Ver sus llaves de acceso',

@@ -34,7 +34,7 @@ export const SIGN_IN_TEXT: Record<Locale, SignInText> = {
     button: 'Anmelden',
     orTypeCode: 'Sie nutzen ein anderes Gerät? Geben Sie dort diesen Code ein:',
     validFor: minutes =>
-      `Link und Code gelten je einmal und ${minutes} Minuten lang. Geben Sie sie an niemanden weiter.`,
+      `Link und Code gelten ${minutes} Minuten lang und jeweils nur einmal. Geben Sie sie an niemanden weiter.`,
     notYou: 'Wenn Sie diese E-Mail nicht angefordert haben, müssen Sie nichts tun.',
   },
   fr: {
@@ -47,9 +47,9 @@ export const SIGN_IN_TEXT: Record<Locale, SignInText> = {
     notYou: 'Si vous n’avez pas demandé cet e-mail, vous pouvez l’ignorer.',
   },
   es: {
-    subject: 'Entrar en Family Memory Palace',
-    openLink: 'Le damos la bienvenida. Abra este enlace para entrar:',
-    button: 'Entrar',
+    subject: 'Iniciar sesión en Family Memory Palace',
+    openLink: 'Le damos la bienvenida. Abra este enlace para iniciar sesión:',
+    button: 'Iniciar sesión',
     orTypeCode: '¿Usa otro dispositivo? Escriba allí este código:',
     validFor: minutes =>
       `El enlace y el código sirven una sola vez cada uno, durante ${minutes} minutos. No los comparta con nadie.`,

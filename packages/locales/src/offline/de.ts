@@ -9,7 +9,8 @@ export const offline: typeof english = {
     noPreview:
       'Dieses Gerät kann die Datei nicht anzeigen. Sie erscheint, sobald sie hochgeladen ist.',
     video: 'Keine Verbindung. Das Video lässt sich abspielen, sobald sie wieder da ist.',
-    voice: 'Keine Verbindung. Die Aufnahme lässt sich abspielen, sobald sie wieder da ist.',
-    search: 'Keine Verbindung. Die Suche geht wieder, sobald sie zurück ist.',
+    voice:
+      'Keine Verbindung. Die Sprachnotiz lässt sich abspielen, sobald die Verbindung wieder da ist.',
+    search: 'Keine Verbindung. Sobald sie wieder da ist, können Sie suchen.',
   },
 };

@@ -11,7 +11,6 @@ export const passkeys = {
     added: 'Added {{when}}',
     used: 'Last used {{when}}',
     unused: 'Not used yet',
-    remove: 'Remove',
     removeQuestion: 'Remove this passkey?',
     removeConsequence:
       'It will no longer open your account, and your other devices will be signed out. You can still sign in by e-mail.',

@@ -13,7 +13,6 @@ export const passkeys: typeof english = {
     added: 'Ajoutée le {{when}}',
     used: 'Dernière utilisation le {{when}}',
     unused: 'Pas encore utilisée',
-    remove: 'Retirer',
     removeQuestion: 'Retirer cette clé d’accès\u00a0?',
     removeConsequence:
       'Elle n’ouvrira plus votre compte, et vos autres appareils seront déconnectés. Vous pourrez toujours vous connecter par e-mail.',

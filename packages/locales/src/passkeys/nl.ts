@@ -13,8 +13,7 @@ export const passkeys: typeof english = {
     added: 'Toegevoegd op {{when}}',
     used: 'Laatst gebruikt op {{when}}',
     unused: 'Nog niet gebruikt',
-    remove: 'Verwijderen',
-    removeQuestion: 'Deze passkey verwijderen?',
+    removeQuestion: 'Deze passkey weghalen?',
     removeConsequence:
       'Hij opent uw account dan niet meer, en uw andere apparaten worden uitgelogd. Inloggen per e-mail kan nog steeds.',
     notHere: 'Op dit apparaat of dit adres kunt u geen passkey toevoegen.',

@@ -7,8 +7,8 @@ export const people: typeof english = {
     untag: '{{name}} entfernen',
     open: 'Alle Erinnerungen an {{name}}',
     name: 'Name',
-    pickHint: 'Wählen Sie unten jemanden, oder tippen Sie einen neuen Namen.',
-    firstHint: 'Tippen Sie einen Namen, etwa Anna oder Opa Hans.',
+    pickHint: 'Wählen Sie unten jemanden, oder geben Sie einen neuen Namen ein.',
+    firstHint: 'Geben Sie einen Namen ein, etwa Anna oder Opa Hans.',
     addNamed: '„{{name}}“ hinzufügen',
     isNew: 'Eine neue Person',
     alreadyChosen: 'Schon gewählt',
@@ -17,9 +17,8 @@ export const people: typeof english = {
     emptyTitle: 'Wer gehört zu Ihrer Geschichte?',
     emptyText:
       'Beginnen Sie mit sich selbst, dann mit Familie und Freunden. Wen Sie in einer Erinnerung nennen, erscheint auch hier.',
-    noPalaceTitle: 'Ein Stammbaum braucht einen Palast',
-    noPalaceText:
-      'Legen Sie einen eigenen Palast an, dann können Sie hier Ihren Stammbaum zeichnen.',
+    noPalaceTitle: 'Für einen Stammbaum brauchen Sie einen Palast',
+    noPalaceText: 'Bauen Sie einen eigenen Palast, dann können Sie hier Ihren Stammbaum zeichnen.',
     choosePalace: 'Palast wählen',
     find: 'Namen suchen',
     nobodyFound: 'Niemand heißt so. Versuchen Sie einen Teil des Namens.',
@@ -27,8 +26,7 @@ export const people: typeof english = {
   tree: {
     title: 'Stammbaum',
     asTree: 'Baum',
-    asList: 'Liste',
-    dragHint: 'Ziehen zeigt mehr',
+    dragHint: 'Zum Erkunden ziehen',
     friends: 'Freunde',
     friendOf: 'Befreundet mit {{names}}',
     unlinked: 'Noch nicht verbunden',
@@ -58,11 +56,11 @@ export const people: typeof english = {
   relation: {
     title: 'Familie und Freunde',
     add: 'Familie oder Freunde hinzufügen',
-    question: 'Was ist diese Person für {{name}}?',
+    question: 'Wie steht diese Person zu {{name}}?',
     kind: {
-      parent: 'Elternteil',
+      parent: 'Vater oder Mutter',
       child: 'Kind',
-      partner: 'Partner',
+      partner: 'Partner oder Partnerin',
       sibling: 'Bruder oder Schwester',
       friend: 'Freund oder Freundin',
     },
@@ -83,9 +81,9 @@ export const people: typeof english = {
     video: 'Früheres Video von „{{title}}“',
     voice: 'Frühere Sprachnotiz von „{{title}}“',
     restored:
-      'Es ist wieder in „{{title}}“. War etwas an seine Stelle getreten, wartet das nun hier.',
+      'Die Datei ist wieder in „{{title}}“. Falls eine andere sie ersetzt hatte, liegt diese jetzt hier.',
     eraseQuestion: 'Dies endgültig löschen?',
     eraseConsequence:
-      '{{name}} ist dann weg. Die Erinnerung selbst bleibt. Das lässt sich nicht rückgängig machen.',
+      '{{name}}: Diese Datei ist dann weg. Die Erinnerung selbst bleibt. Das lässt sich nicht rückgängig machen.',
   },
 };

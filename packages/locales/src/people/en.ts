@@ -24,7 +24,6 @@ export const people = {
   tree: {
     title: 'Family tree',
     asTree: 'Tree',
-    asList: 'List',
     dragHint: 'Drag to see more',
     friends: 'Friends',
     friendOf: 'Friend of {{names}}',

@@ -13,24 +13,23 @@ export const people: typeof english = {
     isNew: 'Una persona nueva',
     alreadyChosen: 'Ya está en la lista',
     born: 'Nació en {{year}}',
-    died: 'Murió en {{year}}',
+    died: 'Falleció en {{year}}',
     emptyTitle: '¿Quién forma parte de su historia?',
     emptyText:
-      'Empiece por usted y añada luego a familiares y amigos. Quien nombre en un recuerdo aparecerá también aquí.',
-    noPalaceTitle: 'Un árbol familiar necesita un palacio',
-    noPalaceText: 'Cree su propio palacio y podrá dibujar aquí su árbol familiar.',
+      'Empiece por usted y añada luego a familiares y amigos. Las personas que nombre en un recuerdo aparecerán también aquí.',
+    noPalaceTitle: 'Para un árbol genealógico hace falta un palacio',
+    noPalaceText: 'Cree su propio palacio y podrá dibujar aquí su árbol genealógico.',
     choosePalace: 'Elegir un palacio',
     find: 'Buscar un nombre',
     nobodyFound: 'Nadie se llama así. Pruebe con una parte del nombre.',
   },
   tree: {
-    title: 'Árbol familiar',
+    title: 'Árbol genealógico',
     asTree: 'Árbol',
-    asList: 'Lista',
     dragHint: 'Arrastre para ver más',
     friends: 'Amigos',
-    friendOf: 'Amistad de {{names}}',
-    unlinked: 'Aún sin enlazar',
+    friendOf: 'Amistad con {{names}}',
+    unlinked: 'Aún sin vínculo',
   },
   person: {
     editTitle: 'Editar esta persona',
@@ -46,8 +45,8 @@ export const people: typeof english = {
     deleteQuestion: '¿Eliminar a {{name}}?',
     deleteConsequence:
       'El nombre, el retrato y su lugar en el árbol desaparecerán para siempre. Todos los recuerdos siguen colgados.',
-    deleteConfirm: 'Eliminar esta persona',
-    keep: 'Conservar esta persona',
+    deleteConfirm: 'Eliminar a esta persona',
+    keep: 'Conservar a esta persona',
     memories: 'Recuerdos',
     noMemories:
       'Aún no hay. Al colgar o editar un recuerdo, añada a {{name}} en «¿Quién aparece?».',
@@ -57,7 +56,7 @@ export const people: typeof english = {
   relation: {
     title: 'Familia y amigos',
     add: 'Añadir familiar o amistad',
-    question: '¿Qué es de {{name}}?',
+    question: '¿Qué relación tiene con {{name}}?',
     kind: {
       parent: 'Padre o madre',
       child: 'Hijo o hija',
@@ -82,6 +81,7 @@ export const people: typeof english = {
     voice: 'Nota de voz anterior de «{{title}}»',
     restored: 'Vuelve a estar en «{{title}}». Si algo había ocupado su lugar, ahora espera aquí.',
     eraseQuestion: '¿Borrar esto para siempre?',
-    eraseConsequence: '{{name}} desaparecerá. El recuerdo en sí se queda. No se puede deshacer.',
+    eraseConsequence:
+      '{{name}}: este archivo desaparecerá. El recuerdo se conserva. No se puede deshacer.',
   },
 };

@@ -10,14 +10,14 @@ export const people: typeof english = {
     pickHint: 'Kies hieronder iemand, of typ een nieuwe naam.',
     firstHint: 'Typ een naam, zoals Anna of opa Jan.',
     addNamed: '‘{{name}}’ toevoegen',
-    isNew: 'Iemand die nieuw is',
+    isNew: 'Een nieuwe persoon',
     alreadyChosen: 'Al gekozen',
     born: 'Geboren in {{year}}',
     died: 'Overleden in {{year}}',
     emptyTitle: 'Wie horen er in uw verhaal?',
     emptyText:
       'Begin met uzelf en voeg dan familie en vrienden toe. Wie u in een herinnering noemt, komt hier ook te staan.',
-    noPalaceTitle: 'Een stamboom hoort bij een paleis',
+    noPalaceTitle: 'Voor een stamboom hebt u een paleis nodig',
     noPalaceText: 'Maak een eigen paleis, dan kunt u hier uw stamboom tekenen.',
     choosePalace: 'Kies een paleis',
     find: 'Zoek een naam',
@@ -26,14 +26,13 @@ export const people: typeof english = {
   tree: {
     title: 'Stamboom',
     asTree: 'Boom',
-    asList: 'Lijst',
     dragHint: 'Sleep voor meer',
     friends: 'Vrienden',
     friendOf: 'Bevriend met {{names}}',
     unlinked: 'Nog niet verbonden',
   },
   person: {
-    editTitle: 'Deze persoon bewerken',
+    editTitle: 'Deze persoon wijzigen',
     birthYear: 'Geboortejaar',
     deathYear: 'Jaar van overlijden',
     yearsHint: 'Laat een jaar leeg als het onbekend of niet van toepassing is.',
@@ -50,16 +49,16 @@ export const people: typeof english = {
     keep: 'Deze persoon houden',
     memories: 'Herinneringen',
     noMemories:
-      'Nog geen. Voeg {{name}} toe bij ‘Wie staan erop?’ als u een herinnering ophangt of bewerkt.',
+      'Nog geen. Voeg {{name}} toe bij ‘Wie staan erop?’ als u een herinnering ophangt of wijzigt.',
     interviews: 'Interviews',
-    noInterviews: 'Er is er nog geen opgenomen.',
+    noInterviews: 'Er is nog geen interview opgenomen.',
   },
   relation: {
     title: 'Familie en vrienden',
     add: 'Familie of vriend toevoegen',
-    question: 'Wat is deze persoon van {{name}}?',
+    question: 'Welke band heeft deze persoon met {{name}}?',
     kind: {
-      parent: 'Ouder',
+      parent: 'Vader of moeder',
       child: 'Kind',
       partner: 'Partner',
       sibling: 'Broer of zus',
@@ -85,6 +84,6 @@ export const people: typeof english = {
       'Het zit weer in ‘{{title}}’. Was er iets voor in de plaats gekomen, dan staat dat nu hier.',
     eraseQuestion: 'Dit voorgoed wissen?',
     eraseConsequence:
-      '{{name}} verdwijnt. De herinnering zelf blijft. U kunt dit niet ongedaan maken.',
+      '{{name}}: dit bestand verdwijnt. De herinnering zelf blijft. Dit kunt u niet ongedaan maken.',
   },
 };

@@ -26,7 +26,7 @@ export const questions: typeof english = {
     trouble: ['Erzählen Sie, wie Sie einmal Ärger bekommen haben.', 'Wie ging es danach weiter?'],
     day: [
       'Welchen Tag aus jenen Jahren sehen Sie noch genau vor sich?',
-      'Warum ist Ihnen wohl gerade dieser Tag geblieben?',
+      'Warum ist Ihnen wohl gerade dieser Tag im Gedächtnis geblieben?',
     ],
     hard: ['Was war schwer daran, damals jung zu sein?', 'Was hat Ihnen darüber hinweggeholfen?'],
     grown: [
@@ -99,7 +99,7 @@ export const questions: typeof english = {
     ],
     missing: ['Wer fehlt Ihnen?', 'Was würden Sie diesem Menschen heute gern erzählen?'],
     learned: [
-      'Was wissen Sie heute über die Liebe, das Sie mit zwanzig nicht wussten?',
+      'Was wissen Sie heute über die Liebe, was Sie mit zwanzig nicht wussten?',
       'Wodurch haben Sie das gelernt?',
     ],
   },

@@ -48,7 +48,7 @@ export const questions: typeof english = {
       'Welk verhaal vertelt u graag over diegene?',
     ],
     wrong: ['Vertel eens over een dag waarop alles misging.', 'Hoe is het afgelopen?'],
-    money: ['Hoe redde u zich als er weinig geld was?', 'Wat moest u ervoor laten?'],
+    money: ['Hoe redde u zich als er weinig geld was?', 'Wat moest u zich ontzeggen?'],
     change: [
       'Hoe is uw werk in de loop der jaren veranderd?',
       'Wat mist u van hoe het vroeger ging?',
@@ -91,7 +91,7 @@ export const questions: typeof english = {
       'Wanneer had u die het hardst nodig?',
     ],
     younger: [
-      'Wat zou u tegen uzelf zeggen toen u achttien was?',
+      'Wat zou u willen zeggen tegen uw achttienjarige ik?',
       'Wat speelde er toen in uw leven?',
     ],
     choice: ['Welk besluit heeft uw leven het meest veranderd?', 'Hoe hebt u de knoop doorgehakt?'],
@@ -102,8 +102,8 @@ export const questions: typeof english = {
     ],
     mind: ['Waarover bent u anders gaan denken?', 'Waardoor kwam dat?'],
     joy: ['Wat maakt een gewone dag tot een goede dag?', 'Wanneer had u voor het laatst zo’n dag?'],
-    keep: ['Welke gewoonte of traditie hoopt u dat blijft bestaan?', 'Hoe is die ooit begonnen?'],
-    remember: ['Hoe wilt u graag herinnerd worden?', 'Welk verhaal laat dat het beste zien?'],
+    keep: ['Welke gewoonte of traditie mag van u nooit verdwijnen?', 'Hoe is die ooit begonnen?'],
+    remember: ['Wat hoopt u dat mensen van u onthouden?', 'Welk verhaal laat dat het beste zien?'],
     message: [
       'Wat wilt u zeggen tegen iemand die dit over vijftig jaar hoort?',
       'Is er iets wat ik niet heb gevraagd en wat u nog wilt vertellen?',

@@ -2,8 +2,9 @@ import type * as english from './en';
 
 export const deviceProblems: typeof english.deviceProblems = {
   device_full:
-    'Cet appareil n’a pas pu le garder, sans doute parce que son stockage est plein. Faites de la place et réessayez. Rien n’est perdu.',
-  file_lost: 'Cet appareil n’a plus le fichier. Modifiez le souvenir et choisissez-le de nouveau.',
+    'Cet appareil n’a pas pu le garder, sans doute parce qu’il est plein. Libérez de l’espace et réessayez. Rien n’est perdu.',
+  file_lost:
+    'Cet appareil n’a plus le fichier. Modifiez le souvenir et choisissez de nouveau le fichier.',
 };
 
 export const queue: typeof english.queue = {
@@ -11,13 +12,13 @@ export const queue: typeof english.queue = {
     title: 'En attente d’envoi',
     held: 'Demande votre attention',
     notSent: 'Non envoyé',
-    sending: 'Envoi\u00a0: {{percent}}\u00a0%',
+    sending: 'Envoi\u00a0: {{percent}}',
     change: 'Modifications en attente d’envoi',
     deletion: 'En attente de suppression',
-    count_one: '{{count}} en attente d’envoi',
-    count_other: '{{count}} en attente d’envoi',
-    heldCount_one: '{{count}} demande votre attention',
-    heldCount_other: '{{count}} demandent votre attention',
+    count_one: '{{count, number}} en attente d’envoi',
+    count_other: '{{count, number}} en attente d’envoi',
+    heldCount_one: '{{count, number}} demande votre attention',
+    heldCount_other: '{{count, number}} demandent votre attention',
     safe: 'Tout ceci est gardé sur cet appareil et s’envoie tout seul tant que l’application est ouverte.',
     stalled:
       'Le palais est injoignable pour l’instant. Rien n’est perdu\u00a0: l’envoi reprendra tout seul.',
@@ -31,11 +32,10 @@ export const queue: typeof english.queue = {
     discard: 'Abandonner',
     discardQuestion: 'Abandonner «\u00a0{{title}}\u00a0»\u00a0?',
     discardNew:
-      'Ce souvenir n’est pas encore dans le palais et ne pourra donc pas être restauré. Son histoire et sa note vocale disparaîtront aussi.',
+      'Ce souvenir n’est pas encore dans le palais\u00a0: vous ne pourrez pas le récupérer. Son histoire et sa note vocale disparaîtront aussi.',
     discardChange:
       'Vos modifications seront perdues. Le souvenir reste tel qu’il est dans le palais.',
     discardConfirm: 'Oui, abandonner',
-    clash: 'Ce souvenir a été modifié pendant que vous écriviez. Votre texte est toujours là.',
     compare: 'Comparer et choisir',
     mine: 'Votre version',
     theirs: 'L’autre version',
@@ -44,7 +44,6 @@ export const queue: typeof english.queue = {
       'Ce qui attend peut rester sur cet appareil et sera envoyé à votre prochaine connexion ici. Si vous l’abandonnez, ce sera perdu.',
     signOutKeep: 'Garder et se déconnecter',
     signOutDiscard: 'Abandonner et se déconnecter',
-    saveAndNext: 'Enregistrer et suivant',
-    skip: 'Passer',
+    saveAndNext: 'Enregistrer et continuer',
   },
 };

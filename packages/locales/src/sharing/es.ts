@@ -7,19 +7,19 @@ export const sharing: typeof english = {
     they: {
       viewer: 'Puede mirar y escuchar.',
       contributor:
-        'También puede colgar recuerdos y cambiar los propios. Ocupan el almacenamiento de usted.',
+        'También puede colgar recuerdos y editar los suyos. Ocupan espacio en el palacio de usted.',
     },
     you: {
-      viewer: 'Usted puede mirar y escuchar.',
-      contributor: 'Usted puede mirar, escuchar y colgar sus propios recuerdos.',
+      viewer: 'Puede mirar y escuchar.',
+      contributor: 'Puede mirar, escuchar y colgar sus propios recuerdos.',
     },
   },
   access: {
     title: 'Visitantes',
-    of: 'Visitantes de {{room}}',
+    of: 'Visitantes de la sala {{room}}',
     private: 'Solo usted',
     intro:
-      'Quienes invite a «{{room}}» verán todo lo que cuelga allí, con sus historias y nombres. Las demás salas siguen cerradas para ellos.',
+      'Las personas que invite a «{{room}}» verán todo lo que hay colgado allí, con sus historias y nombres. Las demás salas siguen cerradas para ellas.',
     list: 'Quién puede entrar',
     nobody: 'Aún no ha invitado a nadie.',
     inviteSomeone: 'Invitar a alguien',
@@ -34,9 +34,9 @@ export const sharing: typeof english = {
       expired: 'Invitación caducada',
     },
     delivery: {
-      mail: 'La invitación va de camino a {{email}}.',
+      mail: 'Hemos enviado la invitación a {{email}}.',
       terminal:
-        'Este servidor no envía correo: la invitación solo se ha mostrado en su terminal. Dele usted el enlace a {{email}}.',
+        'Este servidor no envía correos: la invitación solo se ha mostrado en su terminal. Dele usted el enlace a {{email}}.',
       none: 'No se ha enviado otro correo, porque {{email}} acaba de recibir varios. Verá la invitación al iniciar sesión, o puede darle usted el enlace.',
     },
     reach: {
@@ -66,9 +66,8 @@ export const sharing: typeof english = {
   audience: {
     more: '{{names}} y {{number}} más',
     short: 'Compartida con {{names}}',
-    owner: 'Lo que cuelga en «{{room}}» es visible para: {{names}}.',
-    visitor:
-      'Lo que cuelga en «{{room}}» es visible para {{owner}} y para todos los invitados a esa sala.',
+    owner: 'Quién puede ver lo que hay en «{{room}}»: {{names}}.',
+    visitor: 'Lo que hay en «{{room}}» lo pueden ver {{owner}} y todos los invitados a esa sala.',
   },
   invitation: {
     title: 'Tiene una invitación',
@@ -78,10 +77,10 @@ export const sharing: typeof english = {
     nameHint: 'Para que {{name}} sepa quién es usted.',
     accept: 'Aceptar',
     decline: 'Rechazar',
-    acceptAll: 'Aceptar todas estas salas',
+    acceptAll: 'Aceptar todas las invitaciones',
     others: 'También tiene invitación para: {{rooms}}.',
     askAgain: 'Pida una nueva invitación',
-    expired: '{{name}} le invitó a «{{room}}», en {{palace}}, pero hace más de {{days}} días.',
+    expired: '{{name}} le invitó a «{{room}}», en «{{palace}}», pero hace más de {{days}} días.',
     unusable: 'Esta invitación no se puede usar',
     cutShort:
       'Puede que el enlace esté incompleto. Ábralo otra vez desde el mensaje, o pida una nueva invitación.',
@@ -106,6 +105,6 @@ export const sharing: typeof english = {
     noNeed:
       '¿Solo viene de visita? Entonces no necesita un palacio. Las invitaciones para {{email}} aparecen aquí solas.',
     onlyLooking: 'Aquí puede mirar, pero no colgar nada.',
-    roomFull: 'Esta sala está llena. Elija otra, o pida una nueva al dueño del palacio.',
+    roomFull: 'Esta sala está llena. Elija otra, o pida una nueva al propietario del palacio.',
   },
 };

@@ -6,7 +6,8 @@ export const sharing: typeof english = {
     contributor: 'Bijdrager',
     they: {
       viewer: 'Mag kijken en luisteren.',
-      contributor: 'Mag ook herinneringen ophangen, en de eigen wijzigen. Die gebruiken uw opslag.',
+      contributor:
+        'Mag ook herinneringen ophangen en die zelf wijzigen. Ze tellen mee voor uw opslagruimte.',
     },
     you: {
       viewer: 'U mag kijken en luisteren.',
@@ -28,7 +29,7 @@ export const sharing: typeof english = {
     showQr: 'QR-code tonen',
     qr: 'QR-code',
     state: {
-      accepted: 'Heeft aangenomen',
+      accepted: 'Uitnodiging aangenomen',
       pending: 'Uitgenodigd, tot {{date}}',
       expired: 'Uitnodiging verlopen',
     },
@@ -43,7 +44,7 @@ export const sharing: typeof english = {
         'Deze link opent alleen op de computer waarop het paleis draait, dus niemand elders kan hem gebruiken. Vraag wie het heeft ingesteld om het open te stellen voor uw thuisnetwerk of het internet.',
       home: 'Deze link opent alleen op uw thuisnetwerk.',
     },
-    scan: 'Laat dit scannen met de camera van een telefoon. Het werkt één keer, voor wie het eerst aanneemt.',
+    scan: 'Laat de bezoeker deze code scannen met de camera van een telefoon. De code werkt één keer, voor wie de uitnodiging het eerst aanneemt.',
     onlyFor: 'Deze link werkt alleen voor {{email}}.',
     share: 'Link delen',
     copy: 'Link kopiëren',
@@ -51,9 +52,9 @@ export const sharing: typeof english = {
     notShared: 'Dat lukte hier niet. Selecteer de link hierboven en kopieer hem.',
     message: 'Ik nodig je uit voor ‘{{room}}’ in ons herinneringspaleis.',
     renew: 'Uitnodiging vernieuwen',
-    revoke: 'Deze bezoeker verwijderen',
+    revoke: 'Deze bezoeker weghalen',
     withdraw: 'Uitnodiging intrekken',
-    revokeQuestion: '{{name}} verwijderen?',
+    revokeQuestion: '{{name}} weghalen?',
     revokeConsequence:
       'De kamer gaat meteen dicht voor deze bezoeker. Wat al is opgehangen, blijft hangen.',
     withdrawQuestion: 'De uitnodiging intrekken?',
@@ -77,16 +78,17 @@ export const sharing: typeof english = {
     nameHint: 'Zodat {{name}} weet wie u bent.',
     accept: 'Aannemen',
     decline: 'Afslaan',
-    acceptAll: 'Al deze kamers aannemen',
+    acceptAll: 'Alle uitnodigingen aannemen',
     others: 'U bent ook uitgenodigd voor: {{rooms}}.',
     askAgain: 'Vraag om een nieuwe uitnodiging',
     expired:
-      '{{name}} nodigde u uit voor ‘{{room}}’ in {{palace}}, maar dat is meer dan {{days}} dagen geleden.',
+      '{{name}} nodigde u uit voor ‘{{room}}’ in ‘{{palace}}’, maar dat is meer dan {{days}} dagen geleden.',
     unusable: 'Deze uitnodiging is niet te gebruiken',
     cutShort:
-      'Misschien is de link afgebroken. Open hem opnieuw vanuit het bericht, of vraag om een nieuwe uitnodiging.',
+      'Misschien is de link niet compleet. Open hem opnieuw vanuit het bericht, of vraag om een nieuwe uitnodiging.',
     otherAddress: 'Deze uitnodiging is voor een ander adres',
-    signedInAs: 'U bent ingelogd als {{email}}. Log in met het adres waar ze naartoe is gestuurd.',
+    signedInAs:
+      'U bent ingelogd als {{email}}. Log in met het adres waarnaar de uitnodiging is verstuurd.',
     switch: 'Inloggen met een ander adres',
     waiting: 'Uitnodigingen',
     rowFrom: 'Uitnodiging van {{name}}',

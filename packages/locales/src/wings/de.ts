@@ -32,7 +32,7 @@ export const wings: WingTexts = {
   },
   home: {
     name: 'Zuhause',
-    corridor: 'Flur des Zuhauses',
+    corridor: 'Flur von Heim und Herd',
     blurb: 'Der Alltag und alle, die dazugehören',
     roomNames: [
       'Die Küche',
@@ -140,7 +140,7 @@ export const wings: WingTexts = {
       'Ein Buch fürs Leben',
       'Der Stolz Ihrer Sammlung',
       'Sie auf der Bühne',
-      'Ein Preis, den Sie gewannen',
+      'Ein Preis, den Sie gewonnen haben',
       'Ihr liebster Spaziergang',
       'Das schönste Fest von allen',
       'Wobei Sie die Zeit vergessen',

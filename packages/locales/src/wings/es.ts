@@ -13,7 +13,7 @@ export const wings: WingTexts = {
       'El pueblo',
       'Las bodas',
       'Hermanos y hermanas',
-      'Cartas y herencias',
+      'Cartas y objetos de familia',
     ],
     prompts: [
       'Su foto más antigua',

@@ -32,7 +32,7 @@ export const wings: WingTexts = {
   },
   home: {
     name: 'Thuis',
-    corridor: 'Gang van thuis',
+    corridor: 'Gang van huis en haard',
     blurb: 'Het dagelijks leven en wie erbij horen',
     roomNames: [
       'De keuken',
@@ -77,7 +77,7 @@ export const wings: WingTexts = {
       'Uw eerste baan',
       'Iets wat u zelf hebt gemaakt',
       'Wie u het vak leerde',
-      'Uw liefste gereedschap',
+      'Uw favoriete gereedschap',
       'De plek waar u werkte',
       'De mensen met wie u werkte',
       'De dag van uw diploma',

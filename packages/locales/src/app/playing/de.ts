@@ -1,7 +1,7 @@
 export const playing = {
   video: {
-    choose: 'Video auswählen',
-    change: 'Anderes Video auswählen',
+    choose: 'Video wählen',
+    change: 'Anderes Video wählen',
     film: 'Video aufnehmen',
     preview: 'Das gewählte Video',
     tooLong:
@@ -18,9 +18,11 @@ export const playing = {
     takeYourTime: 'Sprechen Sie wie immer. Sie haben {{minutes}} Minuten Zeit.',
     level: 'Lautstärke',
     stop: 'Aufnahme beenden',
-    atLimit: 'Die {{minutes}} Minuten sind um. Alles bis dahin Gesagte ist hier.',
-    interrupted: 'Die Aufnahme wurde unterbrochen. Alles bis dahin Gesagte ist hier.',
-    tooShort: 'Das war zu kurz. Versuchen Sie es erneut.',
+    atLimit:
+      'Die {{minutes}} Minuten sind um. Alles, was Sie bis dahin gesagt haben, ist aufgenommen.',
+    interrupted:
+      'Die Aufnahme wurde unterbrochen. Alles, was Sie bis dahin gesagt haben, ist aufgenommen.',
+    tooShort: 'Das war zu kurz. Versuchen Sie es noch einmal.',
     unavailable:
       'Es konnte nichts aufgenommen werden. Prüfen Sie, ob ein Mikrofon da ist und keine andere App es nutzt.',
     deniedOnPhone:

@@ -11,14 +11,14 @@ export const playing = {
   },
   voice: {
     title: 'Nota de voz',
-    hint: 'Cuéntelo con su propia voz, hasta {{minutes}} minutos.',
+    hint: 'Cuéntelo de viva voz, durante un máximo de {{minutes}} minutos.',
     record: 'Grabar una nota de voz',
     recording: 'Grabando',
     takeYourTime: 'Hable como siempre. Tiene {{minutes}} minutos.',
     level: 'Nivel de sonido',
     stop: 'Detener la grabación',
-    atLimit: 'Han pasado los {{minutes}} minutos. Todo lo que dijo hasta entonces está aquí.',
-    interrupted: 'La grabación se interrumpió. Todo lo que dijo hasta entonces está aquí.',
+    atLimit: 'Han pasado los {{minutes}} minutos. Todo lo que dijo hasta entonces está grabado.',
+    interrupted: 'La grabación se ha interrumpido. Todo lo que dijo hasta entonces está grabado.',
     tooShort: 'Ha sido demasiado breve. Inténtelo de nuevo.',
     unavailable:
       'No se ha podido grabar. Compruebe que hay un micrófono y que ninguna otra aplicación lo usa.',

@@ -2,24 +2,26 @@ export const playing = {
   video: {
     choose: 'Choisir une vidéo',
     change: 'Choisir une autre vidéo',
-    film: 'Filmer une vidéo',
+    film: 'Faire une vidéo',
     preview: 'La vidéo choisie',
     tooLong:
       'Cette vidéo dure plus de {{minutes}} minutes. Raccourcissez-la ou choisissez-en une autre.',
-    play: 'Lire la vidéo',
+    play: 'Regarder la vidéo',
     preparing: 'La vidéo est en préparation.',
     cannotPlay: 'Cette vidéo est bien conservée, mais ne peut pas être lue ici.',
   },
   voice: {
     title: 'Note vocale',
-    hint: 'Racontez de votre propre voix, jusqu’à {{minutes}} minutes.',
+    hint: 'Racontez de vive voix, pendant {{minutes}} minutes au plus.',
     record: 'Enregistrer une note vocale',
     recording: 'Enregistrement en cours',
     takeYourTime: 'Parlez comme d’habitude. Vous avez {{minutes}} minutes.',
     level: 'Niveau sonore',
     stop: 'Arrêter l’enregistrement',
-    atLimit: 'Les {{minutes}} minutes sont écoulées. Tout ce que vous avez dit jusque-là est ici.',
-    interrupted: 'L’enregistrement a été interrompu. Tout ce que vous avez dit jusque-là est ici.',
+    atLimit:
+      'Les {{minutes}} minutes sont écoulées. Tout ce que vous avez dit jusque-là est enregistré.',
+    interrupted:
+      'L’enregistrement a été interrompu. Tout ce que vous avez dit jusque-là est bien là.',
     tooShort: 'C’était trop court. Réessayez.',
     unavailable:
       'Rien n’a pu être enregistré. Vérifiez qu’il y a un micro et qu’aucune autre application ne l’utilise.',
@@ -34,7 +36,7 @@ export const playing = {
     seek: 'Position dans la note vocale',
     time: '{{position}} sur {{length}}',
     preparing: 'La note vocale est en préparation.',
-    cannotPlay: 'Cette note vocale ne peut pas être lue ici.',
+    cannotPlay: 'Cette note vocale ne peut pas être écoutée ici.',
     remove: 'Retirer la note vocale',
     removeQuestion: 'Retirer cette note vocale\u00a0?',
     removeConsequence: 'Cet enregistrement sera perdu. Vous pourrez en faire un autre.',

@@ -6,8 +6,8 @@ export const de: LegacyMailText = {
   object: 'Ich bin noch da',
   letters({ name, owner, palace, verifier, firstHeir, date, days }) {
     const howToStop = [
-      `Wenn Sie dies lesen, drücken Sie bitte auf die Schaltfläche und melden Sie sich vor dem ${date} an. Das stoppt die Übergabe, und der Palast bleibt Ihrer.`,
-      'Wenn Sie dieses Postfach als Angehörige lesen, melden Sie sich bitte nicht mit dieser Adresse an, denn auch das stoppt die Übergabe.',
+      `Wenn Sie dies lesen, drücken Sie bitte auf „Ich bin noch da“, und melden Sie sich vor dem ${date} an. Das stoppt die Übergabe, und der Palast gehört weiter Ihnen.`,
+      'Wenn Sie zur Familie gehören und dieses Postfach lesen, melden Sie sich bitte nicht mit dieser Adresse an, denn auch das stoppt die Übergabe.',
     ];
     return {
       verifier: [
@@ -26,7 +26,7 @@ export const de: LegacyMailText = {
         ...howToStop,
       ],
       reminder: [
-        `Erinnerung: „${palace}“ wird am ${date} übergeben`,
+        `Zweite Nachricht: „${palace}“ wird am ${date} übergeben`,
         `${verifier} hat uns mitgeteilt, dass Sie verstorben sind, und seitdem haben wir nichts von Ihnen gehört. „${palace}“ geht an ${firstHeir}.`,
         ...howToStop,
       ],
@@ -42,7 +42,7 @@ export const de: LegacyMailText = {
       ],
       shared: [
         `Alle Räume von „${palace}“ stehen Ihnen offen`,
-        `Unser herzliches Beileid. ${owner} hat sich gewünscht, dass Sie bei Family Memory Palace durch alle Räume von „${palace}“ gehen und eigene Erinnerungen hinzufügen können. ${firstHeir} kümmert sich jetzt um den Palast.`,
+        `Unser herzliches Beileid. ${owner} hat sich gewünscht, dass Sie bei Family Memory Palace durch alle Räume von „${palace}“ gehen und eigene Erinnerungen aufhängen können. ${firstHeir} kümmert sich jetzt um den Palast.`,
         'Melden Sie sich mit dieser E-Mail-Adresse an, wenn Sie so weit sind.',
       ],
       completed: [
@@ -52,7 +52,7 @@ export const de: LegacyMailText = {
       passed: [
         `„${palace}“ wurde übergeben`,
         `Wie in Ihrem Nachlassplan festgelegt, gehört „${palace}“ jetzt ${firstHeir}. Nichts darin ist verloren gegangen.`,
-        'Falls das ein Irrtum ist, schreiben Sie bitte an diese Adresse. Von dort können Sie in die Räume eingeladen werden und einen Export erhalten.',
+        'Falls das ein Irrtum ist, schreiben Sie bitte dieser Person. Sie kann Sie in die Räume einladen und alles exportieren.',
       ],
     };
   },

@@ -7,7 +7,7 @@ export const es: LegacyMailText = {
   letters({ name, owner, palace, verifier, firstHeir, date, days }) {
     const howToStop = [
       `Si está leyendo esto, pulse el botón e inicie sesión antes del ${date}. Así se detiene el traspaso y el palacio sigue siendo suyo.`,
-      'Si es un familiar quien lee este buzón, no inicie sesión con esta dirección, porque eso también detiene el traspaso.',
+      'Si usted es un familiar y está leyendo este correo, no inicie sesión con esta dirección, porque eso también detiene el traspaso.',
     ];
     return {
       verifier: [
@@ -42,7 +42,7 @@ export const es: LegacyMailText = {
       ],
       shared: [
         `Tiene abiertas todas las salas de «${palace}»`,
-        `Le acompañamos en el sentimiento. ${owner} quería que usted pudiera recorrer todas las salas de «${palace}», en Family Memory Palace, y añadir sus propios recuerdos. Ahora lo cuida ${firstHeir}.`,
+        `Le acompañamos en el sentimiento. ${owner} quería que usted pudiera recorrer todas las salas de «${palace}», en Family Memory Palace, y colgar sus propios recuerdos. Ahora lo cuida ${firstHeir}.`,
         'Inicie sesión con esta dirección cuando quiera.',
       ],
       completed: [

@@ -7,13 +7,13 @@ export const nl: LegacyMailText = {
   letters({ name, owner, palace, verifier, firstHeir, date, days }) {
     const howToStop = [
       `Leest u dit? Druk dan op de knop en log in vóór ${date}. De overdracht stopt dan, en het paleis blijft van u.`,
-      'Bent u een naaste die deze mail leest? Log dan niet in met dit adres, want ook dat stopt de overdracht.',
+      'Bent u een naaste die deze e-mail leest? Log dan niet in met dit adres, want ook dat stopt de overdracht.',
     ];
     return {
       verifier: [
         `${name} heeft u als vertrouwenspersoon gekozen`,
         `${owner} bewaart foto’s en verhalen in ‘${palace}’, in Family Memory Palace, en vraagt u om ons te zijner tijd het overlijden te melden. Het paleis gaat dan naar de gekozen erfgenamen.`,
-        'U hoeft nu niets te doen, en u krijgt hiermee geen toegang tot het paleis. Bewaar deze mail. Als het zover is, logt u in met dit e-mailadres.',
+        'U hoeft nu niets te doen, en u krijgt hiermee geen toegang tot het paleis. Bewaar deze e-mail. Als het zover is, logt u in met dit e-mailadres.',
       ],
       heir: [
         `${name} heeft u als erfgenaam van ‘${palace}’ gekozen`,
@@ -26,7 +26,7 @@ export const nl: LegacyMailText = {
         ...howToStop,
       ],
       reminder: [
-        `Herinnering: ‘${palace}’ wordt op ${date} overgedragen`,
+        `Nogmaals: ‘${palace}’ wordt op ${date} overgedragen`,
         `${verifier} heeft ons gemeld dat u bent overleden, en sindsdien hebben we niets van u gehoord. ‘${palace}’ gaat naar ${firstHeir}.`,
         ...howToStop,
       ],
@@ -37,12 +37,12 @@ export const nl: LegacyMailText = {
       ],
       inherited: [
         `‘${palace}’ is nu van u`,
-        `We leven met u mee. ${owner} wilde dat u voor ‘${palace}’ zorgt, met alle foto’s en verhalen, in Family Memory Palace.`,
+        `We leven met u mee. ${owner} wilde graag dat u voor ‘${palace}’ zou zorgen, met alle foto’s en verhalen, in Family Memory Palace.`,
         'Log in met dit e-mailadres wanneer u eraan toe bent. Er is geen haast: het paleis wacht op u.',
       ],
       shared: [
         `Alle kamers van ‘${palace}’ staan voor u open`,
-        `We leven met u mee. ${owner} wilde dat u door alle kamers van ‘${palace}’ kunt lopen, in Family Memory Palace, en er eigen herinneringen kunt toevoegen. ${firstHeir} zorgt nu voor het paleis.`,
+        `We leven met u mee. ${owner} wilde dat u door alle kamers van ‘${palace}’ kunt lopen, in Family Memory Palace, en er eigen herinneringen kunt ophangen. ${firstHeir} zorgt nu voor het paleis.`,
         'Log in met dit e-mailadres wanneer u eraan toe bent.',
       ],
       completed: [
@@ -52,7 +52,7 @@ export const nl: LegacyMailText = {
       passed: [
         `‘${palace}’ is overgedragen`,
         `Zoals in uw nalatenschapsplan stond, is ‘${palace}’ nu van ${firstHeir}. Er is niets verloren gegaan.`,
-        'Is dit een vergissing? Schrijf dan naar dat adres. De nieuwe eigenaar kan u uitnodigen in de kamers en alles exporteren.',
+        'Is dit een vergissing? Schrijf dan naar de nieuwe eigenaar. Die kan u uitnodigen voor de kamers en alles exporteren.',
       ],
     };
   },
