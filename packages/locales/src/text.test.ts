@@ -110,6 +110,7 @@ const NAMED = [
   ['form.replacing', 'bin.title'],
   ['form.replacing', 'tabs.Settings'],
   ['deletion.warning', 'bin.title'],
+  ['person.portraitGoes', 'bin.title'],
   ['archive.folders.deleted', 'bin.title'],
   ['person.noMemories', 'people.inMemory'],
   ['verifier.notNamed', 'tabs.Settings'],

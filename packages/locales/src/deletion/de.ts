@@ -24,7 +24,7 @@ export const deletion: typeof english = {
     waitingHint: 'Es kommt in keinen Export und bleibt auch nicht bei der Familie.',
     accountHint:
       'Ihr Name, Ihre E-Mail-Adresse, Passkeys, Exporte und Ihr Nachlassplan. Sie werden auf allen Geräten abgemeldet.',
-    unlessLeft: 'Es sei denn, Sie schalten die Auswahl darunter ein.',
+    unlessLeft: 'Es sei denn, Sie schalten unten „Der Familie überlassen“ ein.',
     leave: 'Der Familie überlassen',
     leaveHint: 'Was Sie in Palästen anderer aufgehängt haben, bleibt dort, ohne Ihren Namen.',
     handedOn: 'Ein Palast, den Sie übergeben haben, behält alles, was darin ist.',

@@ -21,7 +21,7 @@ export const deletion: typeof english = {
     waitingHint: 'No estará en ninguna exportación ni quedará para la familia.',
     accountHint:
       'Su nombre, correo, llaves de acceso, exportaciones y plan de legado. Se cerrará su sesión en todos los dispositivos.',
-    unlessLeft: 'Salvo que active la opción de abajo.',
+    unlessLeft: 'Salvo que active «Dejarlos a la familia» más abajo.',
     leave: 'Dejarlos a la familia',
     leaveHint: 'Lo que colgó en palacios de otras personas se queda allí, sin su nombre.',
     handedOn: 'Un palacio que usted ha traspasado conserva todo lo que contiene.',

@@ -22,7 +22,7 @@ export const deletion: typeof english = {
     waitingHint: 'Cela ne figurera dans aucun export et ne sera pas laissé à la famille.',
     accountHint:
       'Votre nom, votre adresse e-mail, vos clés d’accès, vos exports et votre plan de transmission. Tous vos appareils seront déconnectés.',
-    unlessLeft: 'Sauf si vous activez le choix ci-dessous.',
+    unlessLeft: 'Sauf si vous activez «\u00a0Les laisser à la famille\u00a0» ci-dessous.',
     leave: 'Les laisser à la famille',
     leaveHint: 'Ce que vous avez accroché chez vos proches y reste, sans votre nom.',
     handedOn: 'Un palais que vous avez transmis garde tout ce qu’il contient.',

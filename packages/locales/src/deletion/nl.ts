@@ -24,7 +24,7 @@ export const deletion: typeof english = {
     waitingHint: 'Het komt niet in een export en blijft ook niet bij de familie.',
     accountHint:
       'Uw naam, e-mailadres, passkeys, exports en nalatenschapsplan. U wordt op elk apparaat uitgelogd.',
-    unlessLeft: 'Tenzij u de keuze hieronder aanzet.',
+    unlessLeft: 'Tenzij u hieronder ‘Aan de familie laten’ aanzet.',
     leave: 'Aan de familie laten',
     leaveHint: 'Wat u in paleizen van anderen hebt opgehangen, blijft daar, zonder uw naam.',
     handedOn: 'Een paleis dat u hebt overgedragen, houdt alles wat erin is.',

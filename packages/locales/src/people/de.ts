@@ -40,7 +40,7 @@ export const people: typeof english = {
     choosePortrait: 'Porträt wählen',
     removePortrait: 'Porträt entfernen',
     portraitGoes:
-      'Beim Speichern kommt das bisherige Porträt nach „Zuletzt gelöscht“ in den Einstellungen. Dort können Sie es 30 Tage lang wiederherstellen.',
+      'Beim Speichern kommt das bisherige Porträt zu „Zuletzt gelöscht“ in den Einstellungen. Dort können Sie es 30 Tage lang zurückholen.',
     leaveConsequence: 'Ihre Angaben zu dieser Person gehen verloren.',
     deleteQuestion: '{{name}} löschen?',
     deleteConsequence:
@@ -74,9 +74,9 @@ export const people: typeof english = {
   earlier: {
     portrait: 'Früheres Porträt von {{title}}',
     portraitRestored:
-      '{{title}} hat wieder dieses Porträt. War ein anderes an seine Stelle getreten, wartet das nun hier.',
+      '{{title}} hat wieder dieses Porträt. Falls ein anderes es ersetzt hatte, liegt das jetzt hier.',
     portraitEraseConsequence:
-      '{{name}} ist dann weg. Die Person selbst bleibt. Das lässt sich nicht rückgängig machen.',
+      '{{name}}: Dieses Foto ist dann weg. Die Person selbst bleibt. Das lässt sich nicht rückgängig machen.',
     photo: 'Früheres Foto von „{{title}}“',
     video: 'Früheres Video von „{{title}}“',
     voice: 'Frühere Sprachnotiz von „{{title}}“',

@@ -40,7 +40,7 @@ export const people: typeof english = {
     choosePortrait: 'Elegir un retrato',
     removePortrait: 'Quitar el retrato',
     portraitGoes:
-      'Al guardar, el retrato anterior pasa a «Eliminados hace poco», en Ajustes. Allí podrá restaurarlo durante 30 días.',
+      'Al guardar, el retrato anterior pasa a «Eliminados hace poco», en Ajustes. Allí podrá recuperarlo durante 30 días.',
     leaveConsequence: 'Se perderá lo que ha escrito sobre esta persona.',
     deleteQuestion: '¿Eliminar a {{name}}?',
     deleteConsequence:
@@ -75,7 +75,8 @@ export const people: typeof english = {
     portrait: 'Retrato anterior de {{title}}',
     portraitRestored:
       '{{title}} vuelve a tener este retrato. Si otro había ocupado su lugar, ahora espera aquí.',
-    portraitEraseConsequence: '{{name}} desaparecerá. La persona se queda. No se puede deshacer.',
+    portraitEraseConsequence:
+      '{{name}}: esta foto desaparecerá. La persona sigue en el árbol. No se puede deshacer.',
     photo: 'Foto anterior de «{{title}}»',
     video: 'Vídeo anterior de «{{title}}»',
     voice: 'Nota de voz anterior de «{{title}}»',

@@ -40,7 +40,7 @@ export const people: typeof english = {
     choosePortrait: 'Choisir un portrait',
     removePortrait: 'Retirer le portrait',
     portraitGoes:
-      'À l’enregistrement, l’ancien portrait ira dans «\u00a0Supprimés récemment\u00a0». Vous pourrez l’y restaurer pendant 30 jours.',
+      'Quand vous enregistrez, l’ancien portrait va sous «\u00a0Supprimés récemment\u00a0», dans les Réglages. Vous pourrez l’y récupérer pendant 30 jours.',
     leaveConsequence: 'Ce que vous avez saisi sur cette personne sera perdu.',
     deleteQuestion: 'Supprimer {{name}}\u00a0?',
     deleteConsequence:
@@ -74,9 +74,9 @@ export const people: typeof english = {
   earlier: {
     portrait: '{{title}}, ancien portrait',
     portraitRestored:
-      '{{title}} a retrouvé ce portrait. Celui qui l’avait éventuellement remplacé attend maintenant ici.',
+      '{{title}} a retrouvé ce portrait. Si un autre l’avait remplacé, vous le trouverez ici.',
     portraitEraseConsequence:
-      '{{name}} disparaîtra. La personne elle-même reste. C’est irréversible.',
+      '{{name}}\u00a0: cette photo disparaîtra. La personne reste dans l’arbre. C’est définitif.',
     photo: 'Ancienne photo de «\u00a0{{title}}\u00a0»',
     video: 'Ancienne vidéo de «\u00a0{{title}}\u00a0»',
     voice: 'Ancienne note vocale de «\u00a0{{title}}\u00a0»',

@@ -40,7 +40,7 @@ export const people: typeof english = {
     choosePortrait: 'Portret kiezen',
     removePortrait: 'Portret weghalen',
     portraitGoes:
-      'Bij het opslaan gaat het vorige portret naar Onlangs verwijderd, bij Instellingen. Daar kunt u het 30 dagen lang terugzetten.',
+      'Als u opslaat, gaat het vorige portret naar ‘Onlangs verwijderd’, bij Instellingen. Daar kunt u het nog 30 dagen terugzetten.',
     leaveConsequence: 'Wat u over deze persoon hebt ingevuld, gaat verloren.',
     deleteQuestion: '{{name}} verwijderen?',
     deleteConsequence:
@@ -76,7 +76,7 @@ export const people: typeof english = {
     portraitRestored:
       '{{title}} heeft dit portret weer. Was er een ander voor in de plaats gekomen, dan staat dat nu hier.',
     portraitEraseConsequence:
-      '{{name}} verdwijnt. De persoon zelf blijft. U kunt dit niet ongedaan maken.',
+      '{{name}}: deze foto verdwijnt. De persoon zelf blijft. Dit kunt u niet ongedaan maken.',
     photo: 'Eerdere foto van ‘{{title}}’',
     video: 'Eerdere video van ‘{{title}}’',
     voice: 'Eerder spraakbericht van ‘{{title}}’',
