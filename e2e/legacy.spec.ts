@@ -45,8 +45,9 @@ test('check 9: the verifier confirms, the owner is mailed and signs in, and the 
   await screens.press('Sign in');
   await expect(page.getByText('The plan is active')).toBeVisible();
 
-  await server.skipAhead(60 * DAY_MS);
+  await server.skipAhead(0);
   expect(smtp.mailsTo(GUEST).at(-1).subject).toBe('The handover of “Our Family” has stopped');
+  await server.skipAhead(60 * DAY_MS);
   const kept = must(await owner.get(`/palaces/${palace.id}`));
   expect(kept).toMatchObject({ role: 'owner', status: 'active' });
 });
