@@ -22,7 +22,7 @@ test('it is in the reader’s language, or the sender’s for someone new', asyn
   expect(delivery).toBe('mail');
   expect(smtp.mailsTo('karl@example.org')).toMatchObject([
     {
-      subject: 'Oma lädt Sie in „Our Family“ ein',
+      subject: 'Oma lädt Sie in den Palast „Our Family“ ein',
       html: expect.stringContaining(`href="https://palace.example/app/invitations/${id}"`),
     },
   ]);
