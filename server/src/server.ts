@@ -1,17 +1,13 @@
-import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 
 import type { Api } from './http/api';
 import { createApp } from './http/app';
 import { Addresses } from './infra/addresses';
-import { openFolderStore } from './infra/blob-store';
 import type { Clock } from './infra/clock';
 import type { Config } from './infra/config';
-import { openDatabase } from './infra/database';
 import { createMailer } from './infra/mailer';
-import { unlock } from './infra/master-key';
 import { SetupError } from './infra/refusal';
+import { openStores } from './infra/stores';
 import { processTerminal, type Terminal } from './infra/terminal';
 import { type JobRunners, startJobRunners } from './job-runners';
 import type { HomeNetwork } from './lan/home-network';
@@ -45,11 +41,8 @@ export async function startServer(
   };
 
   try {
-    await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-    const db = await openDatabase(join(config.dataDir, 'palace.db'));
+    const { db, blobs, keyring, isFirstStart } = await openStores(config);
     closers.push(() => db.destroy());
-    const blobs = await openFolderStore(join(config.dataDir, 'files'));
-    const { keyring, isFirstStart } = await unlock(db, blobs, config);
     const addresses = new Addresses(config.publicUrl);
     const services = {
       config,
