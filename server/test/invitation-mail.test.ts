@@ -26,7 +26,7 @@ test('it is in the reader’s language, or the sender’s for someone new', asyn
       html: expect.stringContaining(`href="https://palace.example/app/invitations/${id}"`),
     },
   ]);
-  expect(smtp.mailsTo('new@example.org')[0].subject).toBe('Oma nodigt u uit in ‘Our Family’');
+  expect(smtp.mailsTo('new@example.org')[0].subject).toBe('Oma nodigt u uit voor ‘Our Family’');
 });
 
 test('markup and line breaks in names stay text', async () => {
