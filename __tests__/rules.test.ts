@@ -89,7 +89,7 @@ test.each([
 
 test.each([
   ['https://app/app/rooms/1?resolution=fixed#top', '/app/rooms/1?resolution=fixed', null],
-  ['memorypalace://app/sign-in?token=a-B_9', '/app/sign-in?token=a-B_9', 'a-B_9'],
+  ['memorypalace://a.example/app/sign-in?token=a-B_9', '/app/sign-in?token=a-B_9', 'a-B_9'],
   ['https://app.example.com/app/sign-in', '/app/sign-in', ''],
   ['https://example.com/apples', '/app/', null],
 ])('the link %s opens %s', (url, path, token) => {

@@ -51,6 +51,7 @@ test('a newcomer signs in by code, creates a palace and stands in its empty firs
 
 test('a link to a room is opened once its reader has signed in', async () => {
   const { email, room } = await newOwner();
+  await keepAddress(server.address);
   await launch(undefined, `/app/rooms/${room.id}`);
   await type('Six-digit code', (await askForMail(email)).code);
   await press('Sign in');

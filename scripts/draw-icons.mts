@@ -31,8 +31,14 @@ const PICTURES = {
   [`${ANDROID}/drawable-xxxhdpi/launch_mark.png`]: drawMark(MARK_POINTS * DENSITY),
   [`${ANDROID}/drawable-xxxhdpi/ic_reminder.png`]: drawOutline(24 * DENSITY, 0),
   [`${ANDROID}/mipmap-xxxhdpi/ic_launcher.png`]: drawMark(48 * DENSITY),
-  [`${ANDROID}/mipmap-xxxhdpi/ic_launcher_face.png`]: drawIcon(108 * DENSITY, ADAPTIVE_MARGIN_SHARE),
-  [`${ANDROID}/mipmap-xxxhdpi/ic_launcher_outline.png`]: drawOutline(108 * DENSITY, ADAPTIVE_MARGIN_SHARE),
+  [`${ANDROID}/mipmap-xxxhdpi/ic_launcher_face.png`]: drawIcon(
+    108 * DENSITY,
+    ADAPTIVE_MARGIN_SHARE,
+  ),
+  [`${ANDROID}/mipmap-xxxhdpi/ic_launcher_outline.png`]: drawOutline(
+    108 * DENSITY,
+    ADAPTIVE_MARGIN_SHARE,
+  ),
 };
 
 for (const [path, picture] of Object.entries(PICTURES)) {

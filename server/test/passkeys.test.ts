@@ -128,6 +128,7 @@ test('a public server takes its name from its setting, and vouches for the phone
     PUBLIC_URL,
     ANDROID_CERT_SHA256: print.toString('hex'),
     APPLE_TEAM_ID: 'a1b2c3d4e5',
+    PHONE_APP_ID: 'org.example.palace',
   };
   const own = await serverForTest({ env });
   const read = async (path: string) =>
@@ -136,10 +137,13 @@ test('a public server takes its name from its setting, and vouches for the phone
     relyingParty: 'palace.example.org',
     phones: ['android', 'ios'],
   });
+  const apps = ['A1B2C3D4E5.org.example.palace'];
   expect(await read('/.well-known/apple-app-site-association')).toEqual({
-    webcredentials: { apps: ['A1B2C3D4E5.app.memorypalace'] },
+    applinks: { details: [{ appIDs: apps, components: [{ '/': '/app/*' }] }] },
+    webcredentials: { apps },
   });
   const [{ target }] = await read('/.well-known/assetlinks.json');
+  expect(target.package_name).toBe('org.example.palace');
   expect(target.sha256_cert_fingerprints).toEqual([Array(32).fill('FB').join(':')]);
 
   const { signIn } = await withPasskey(own, PUBLIC_URL);

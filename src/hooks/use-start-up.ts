@@ -2,10 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { pathOfLink, HOME_PATH } from '@/lib/links';
 import { speak } from '@/lib/text/translator';
 import { watchLinks } from '@/platform/links';
-import { useLink } from '@/stores/link';
+import { followLink, useLink } from '@/stores/link';
 import { usePreferences } from '@/stores/preferences';
 
 import { useReconnecting } from './use-offline';
@@ -29,10 +28,7 @@ export function useStartUp(): boolean {
     );
   }, [hasPreferences, locale, failures]);
 
-  useEffect(
-    () => watchLinks(url => useLink.setState({ path: url ? pathOfLink(url) : HOME_PATH })),
-    [],
-  );
+  useEffect(() => watchLinks(followLink), []);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state =>

@@ -11,15 +11,22 @@ import { UserContext } from '@/hooks/use-user';
 import { meQuery } from '@/lib/api/queries';
 import { signInTokenOf } from '@/lib/links';
 import { reloadPage } from '@/platform/page';
-import { SignInLinkScreen } from '@/screens/welcome/SignInLinkScreen';
 import { useFarewell } from '@/stores/farewell';
-import { useLink } from '@/stores/link';
+import { useLink, useOtherServer } from '@/stores/link';
 import { usePreferences } from '@/stores/preferences';
 
 import { RootStack } from './RootStack';
 
 const Welcome = lazy(async () => ({
   default: (await import('@/screens/welcome/WelcomeScreen')).WelcomeScreen,
+}));
+
+const SignInLink = lazy(async () => ({
+  default: (await import('@/screens/welcome/SignInLinkScreen')).SignInLinkScreen,
+}));
+
+const OtherServer = lazy(async () => ({
+  default: (await import('@/components/account/OtherServerQuestion')).OtherServerQuestion,
 }));
 
 const Farewell = lazy(async () => ({
@@ -31,21 +38,29 @@ function Doorway(): ReactElement {
   const { data: user, error, refetch } = useQuery(meQuery);
   const token = useLink(({ path }) => signInTokenOf(path ?? ''));
   const isParting = useFarewell(({ isShown }) => isShown);
+  const server = useOtherServer(({ agreed }) => agreed);
   useSession(user?.id);
   const locale = user?.locale;
   useEffect(() => {
     if (locale) usePreferences.setState({ locale });
   }, [locale]);
 
-  if (token !== null) return <SignInLinkScreen key={token} token={token} />;
+  if (token !== null) return <SignInLink key={token} token={token} />;
   if (user === undefined) return <Unloaded error={error} onRetry={refetch} />;
   if (user === null && isParting) return <Farewell />;
-  if (user === null) return <Welcome />;
+  if (user === null) return <Welcome key={server} />;
   return (
     <UserContext value={user}>
       <RootStack key={user.id} />
     </UserContext>
   );
+}
+
+function WaitingLink(): ReactElement | null {
+  const { data: user } = useQuery({ ...meQuery, enabled: false });
+  const link = useOtherServer(({ waiting }) => waiting);
+  if (!link || user === undefined) return null;
+  return <OtherServer link={link} isSignedIn={!!user} />;
 }
 
 function Mishap({ resetErrorBoundary }: FallbackProps): ReactElement {
@@ -62,6 +77,9 @@ export function Entrance(): ReactElement {
     <ErrorBoundary FallbackComponent={Mishap} onReset={reloadPage}>
       <Suspense fallback={<Waiting />}>
         <Doorway />
+      </Suspense>
+      <Suspense>
+        <WaitingLink />
       </Suspense>
     </ErrorBoundary>
   );

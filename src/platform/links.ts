@@ -10,3 +10,8 @@ export function watchLinks(onLink: (url: string | null) => void): () => void {
 export function showPath(_path: string): void {}
 
 export const shownUrl = (): string | undefined => undefined;
+
+/** The phone app that this page could hand a link to. This is that app already. */
+export const phoneAppKind = (): 'android' | 'ios' | null => null;
+
+export function openWithScheme(_scheme: string, _path: string): void {}

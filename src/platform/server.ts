@@ -1,5 +1,6 @@
 import * as Keychain from 'react-native-keychain';
 
+import { server } from '../../app.json';
 import { storage } from './storage';
 
 const ADDRESS_KEY = 'server-address';
@@ -7,6 +8,9 @@ const KEYCHAIN = { service: 'memory-palace.session' };
 
 /** A phone is told where its family's server is. A page was served by it. */
 export const ASKS_FOR_ADDRESS: boolean = true;
+
+/** The origin of `server` in app.json, which may be empty. */
+export const BUILT_IN_ADDRESS: string = /^https:\/\/[^/]+/.exec(server.toLowerCase())?.[0] ?? '';
 
 /** The token lives in the keychain alone, never in the system's cookie jar. */
 export const COOKIES: 'omit' | 'same-origin' = 'omit';
@@ -19,10 +23,15 @@ export interface Connection {
 
 let known: Connection | undefined;
 
+/** The family's own, or else the one built in. Empty with neither. */
+export async function serverAddress(): Promise<string> {
+  return (await storage.getItem(ADDRESS_KEY)) || BUILT_IN_ADDRESS;
+}
+
 /** A locked keychain makes this throw, which is not taken for being signed out. */
 export async function connection(): Promise<Connection> {
   if (!known) {
-    const address = (await storage.getItem(ADDRESS_KEY)) ?? '';
+    const address = await serverAddress();
     const kept = await Keychain.getGenericPassword(KEYCHAIN);
     // A token goes only to the server that gave it.
     const token = kept && kept.username === address ? kept.password : null;

@@ -8,6 +8,8 @@ const SIGN_OUT_WAIT_MS = 10_000;
 
 export const ASKS_FOR_ADDRESS: boolean = false;
 
+export const BUILT_IN_ADDRESS: string = '';
+
 export const COOKIES: 'omit' | 'same-origin' = 'same-origin';
 
 export async function connection(): Promise<{
@@ -16,6 +18,8 @@ export async function connection(): Promise<{
 }> {
   return { address: '', headers: storage.getItem(OWED_KEY) ? null : {} };
 }
+
+export const serverAddress = async (): Promise<string> => '';
 
 export async function keepAddress(_address: string): Promise<void> {}
 

@@ -28,6 +28,8 @@ export interface Config {
   /** The SHA-256 of each certificate that signs the Android app, as `AB:CD:…`. */
   androidCertificates: string[];
   appleTeamId?: string;
+  /** As in android/app/build.gradle and the Xcode project. */
+  phoneAppId: string;
 }
 
 /** Under the minute after which proxies give up on a reply. */
@@ -91,6 +93,11 @@ const settingsSchema = z
       .toUpperCase()
       .regex(/^[\dA-Z]{10}$/, 'must be ten letters and digits')
       .optional(),
+    PHONE_APP_ID: z
+      .string()
+      .trim()
+      .regex(/^[\w-]+(\.[\w-]+)+$/, 'must be like org.example.palace')
+      .default('app.memorypalace'),
     DATABASE_URL: notSupported,
     S3_URL: notSupported,
   })
@@ -140,6 +147,7 @@ export function readConfig(env: NodeJS.ProcessEnv, builtWebDir: string): Config 
       : undefined,
     androidCertificates: settings.ANDROID_CERT_SHA256,
     appleTeamId: settings.APPLE_TEAM_ID,
+    phoneAppId: settings.PHONE_APP_ID,
     smtpUrl: settings.SMTP_URL,
     mailFrom:
       settings.MAIL_FROM ?? `palace@${new URL(settings.PUBLIC_URL ?? 'http://localhost').hostname}`,

@@ -6,9 +6,6 @@ import type { Config } from '../infra/config';
 import { Refusal } from '../infra/refusal';
 import type { Services } from '../services';
 
-/** As in android/app/build.gradle and the Xcode project. */
-const PHONE_APP_ID = 'app.memorypalace';
-
 export interface RelyingParty {
   id: string;
   origins: string[];
@@ -43,7 +40,7 @@ export function relyingPartyAt(services: Services, host: string): RelyingParty {
   return { id, origins };
 }
 
-export function androidAssociation({ androidCertificates }: Config): object[] {
+export function androidAssociation({ androidCertificates, phoneAppId }: Config): object[] {
   return androidCertificates.map(fingerprint => ({
     relation: [
       'delegate_permission/common.handle_all_urls',
@@ -51,12 +48,16 @@ export function androidAssociation({ androidCertificates }: Config): object[] {
     ],
     target: {
       namespace: 'android_app',
-      package_name: PHONE_APP_ID,
+      package_name: phoneAppId,
       sha256_cert_fingerprints: [fingerprint],
     },
   }));
 }
 
-export function appleAssociation({ appleTeamId }: Config): object {
-  return { webcredentials: { apps: appleTeamId ? [`${appleTeamId}.${PHONE_APP_ID}`] : [] } };
+export function appleAssociation({ appleTeamId, phoneAppId }: Config): object {
+  const apps = appleTeamId ? [`${appleTeamId}.${phoneAppId}`] : [];
+  return {
+    applinks: { details: [{ appIDs: apps, components: [{ '/': '/app/*' }] }] },
+    webcredentials: { apps },
+  };
 }

@@ -1,21 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailField, type MagicLinkSent } from '@palace/domain';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useLocale } from '@/hooks/use-language';
 import { requestSignInMail } from '@/lib/api/account';
-import { passkeyOfferQuery } from '@/lib/api/passkeys';
-import { queryClient } from '@/lib/api/query-client';
+import { codeOf } from '@/lib/api/problem';
+import { changeServer } from '@/lib/api/servers';
 import { originOf } from '@/lib/links';
-import { ASKS_FOR_ADDRESS, connection, keepAddress } from '@/platform/server';
+import { ASKS_FOR_ADDRESS, BUILT_IN_ADDRESS, keepAddress, serverAddress } from '@/platform/server';
 
 import { Button } from '../ui/button';
 import { Field } from '../ui/field';
 import { ProblemNotice } from '../ui/notice';
+import { CertificateHelp } from './CertificateHelp';
 import { EmailField } from './EmailField';
 
 const schema = z.object({
@@ -39,8 +40,12 @@ export function EmailForm({ initialEmail, onSent }: Props): ReactElement {
     resolver: zodResolver(schema),
     defaultValues: { address: '', email: initialEmail },
   });
+  const [showsAddress, setShowsAddress] = useState(ASKS_FOR_ADDRESS && !BUILT_IN_ADDRESS);
   useEffect(() => {
-    void connection().then(({ address }) => setValue('address', address));
+    void serverAddress().then(address => {
+      setValue('address', address);
+      if (address !== BUILT_IN_ADDRESS) setShowsAddress(true);
+    });
   }, [setValue]);
 
   const sending = useMutation({
@@ -52,17 +57,14 @@ export function EmailForm({ initialEmail, onSent }: Props): ReactElement {
   });
   const handleSend = handleSubmit(values => sending.isPending || sending.mutate(values));
 
-  /** Whether a passkey is offered depends on the server. */
   async function handleAddress(): Promise<void> {
     const address = originOf(getValues('address'));
-    if (!address) return;
-    await keepAddress(address);
-    await queryClient.resetQueries(passkeyOfferQuery);
+    if (address) await changeServer(address);
   }
 
   return (
     <>
-      {ASKS_FOR_ADDRESS && (
+      {showsAddress && (
         <Field
           control={control}
           name="address"
@@ -83,7 +85,13 @@ export function EmailForm({ initialEmail, onSent }: Props): ReactElement {
         onSubmitEditing={() => handleSend()}
       />
       <ProblemNotice error={sending.error} />
+      {sending.isError && codeOf(sending.error) === 'network' && (
+        <CertificateHelp address={sending.variables.address} />
+      )}
       <Button label={t('welcome.send')} busy={sending.isPending} onPress={handleSend} />
+      {ASKS_FOR_ADDRESS && !showsAddress && (
+        <Button kind="plain" label={t('links.ownServer')} onPress={() => setShowsAddress(true)} />
+      )}
     </>
   );
 }

@@ -101,8 +101,8 @@ export function TreeCanvas({ people, relations, frame, onOpen }: Props): ReactEl
         </Svg>
         <View
           pointerEvents="box-none"
-          className="absolute inset-0 origin-top-left"
-          style={{ transform }}
+          className="absolute inset-0"
+          style={{ transform, transformOrigin: 'top left' }}
         >
           {headings.map(heading => (
             <View key={heading.group} style={placed(heading, unit)}>

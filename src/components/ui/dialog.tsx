@@ -2,12 +2,14 @@ import { clsx } from 'clsx';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardCrowding, useIsKeyboardOpen } from '@/hooks/use-keyboard';
 import { useIsWide } from '@/hooks/use-layout';
 
 import { Button } from './button';
+import { FormScroll } from './form-scroll';
 import { Heading } from './text';
 import { Tinted } from './tinted';
 
@@ -26,6 +28,8 @@ export function Dialog({ title, onClose, footer, holdsList, children }: Props): 
   const { t } = useTranslation();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const isTyping = useIsKeyboardOpen();
+  const isCrowded = useIsKeyboardCrowding();
   return (
     <Modal
       transparent
@@ -34,7 +38,10 @@ export function Dialog({ title, onClose, footer, holdsList, children }: Props): 
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
     >
-      <Tinted className="flex-1" style={{ paddingTop: insets.top }}>
+      <Tinted
+        className="flex-1"
+        style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+      >
         <View
           aria-hidden
           className="absolute inset-0 bg-scrim"
@@ -51,9 +58,14 @@ export function Dialog({ title, onClose, footer, holdsList, children }: Props): 
               'w-full max-w-dialog shrink bg-background',
               isWide ? 'mb-6 rounded-card border border-border' : 'rounded-t-card',
             )}
-            style={{ paddingBottom: insets.bottom }}
+            style={{ paddingBottom: isTyping ? 0 : insets.bottom }}
           >
-            <View className="flex-row items-center gap-2 pb-2 pl-5 pr-3 pt-3">
+            <View
+              className={clsx(
+                'flex-row items-center gap-2 pb-2 pl-5 pr-3 pt-3',
+                isCrowded && 'hidden',
+              )}
+            >
               <Heading level={2} className="flex-1">
                 {title}
               </Heading>
@@ -62,14 +74,11 @@ export function Dialog({ title, onClose, footer, holdsList, children }: Props): 
             {holdsList ? (
               children
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-5 px-5 pb-5 pt-1.5"
-              >
-                {children}
-              </ScrollView>
+              <FormScroll contentContainerClassName="gap-5 px-5 pb-5 pt-1.5">{children}</FormScroll>
             )}
-            {footer && <View className="gap-3 px-5 pb-5 pt-2">{footer}</View>}
+            {footer && (
+              <View className={clsx('gap-3 px-5 pb-5 pt-2', isCrowded && 'hidden')}>{footer}</View>
+            )}
           </View>
         </KeyboardAvoidingView>
       </Tinted>

@@ -2,11 +2,15 @@ import { clsx } from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '@/hooks/use-android-back';
+import { useIsKeyboardCrowding } from '@/hooks/use-keyboard';
 
 import { Button } from './button';
 import { Clearance } from './clearance';
+import { FormScroll } from './form-scroll';
 import { Heading } from './text';
 
 interface Props {
@@ -22,10 +26,12 @@ interface Props {
 export function Page({ title, onBack, footer, wide, centred, children }: Props): ReactElement {
   const { t } = useTranslation();
   const column = clsx('w-full self-center px-5', wide ? 'max-w-page' : 'max-w-reading');
+  const isCrowded = useIsKeyboardCrowding();
+  useAndroidBack(onBack);
   return (
     <SafeAreaView role="main" className="flex-1 bg-background">
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        {onBack && (
+        {onBack && !isCrowded && (
           <View className={clsx(column, 'items-start py-2')}>
             <Button
               kind="plain"
@@ -36,7 +42,7 @@ export function Page({ title, onBack, footer, wide, centred, children }: Props):
             />
           </View>
         )}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+        <FormScroll contentContainerClassName="grow">
           <View
             className={clsx(
               column,
@@ -49,9 +55,9 @@ export function Page({ title, onBack, footer, wide, centred, children }: Props):
             {children}
           </View>
           {!footer && <Clearance />}
-        </ScrollView>
+        </FormScroll>
         {footer && (
-          <View className="border-t border-border bg-card py-3">
+          <View className={clsx('border-t border-border bg-card py-3', isCrowded && 'hidden')}>
             <View className={clsx(column, 'gap-3')}>{footer}</View>
           </View>
         )}

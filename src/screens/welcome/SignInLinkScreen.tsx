@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OpenInApp } from '@/components/account/OpenInApp';
 import { Button } from '@/components/ui/button';
 import { ProblemNotice } from '@/components/ui/notice';
 import { MessagePage } from '@/components/ui/states';
@@ -28,6 +29,7 @@ export function SignInLinkScreen({ token }: { token: string }): ReactElement {
           onPress={() => signingIn.mutate({ token })}
         />
       )}
+      {!error && <OpenInApp />}
       {error && <Button kind="soft" label={t('welcome.startAgain')} onPress={handleLeave} />}
     </MessagePage>
   );

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { CodeForm } from '@/components/account/CodeForm';
 import { EmailForm, type SentMail } from '@/components/account/EmailForm';
+import { OpenInApp } from '@/components/account/OpenInApp';
 import { PasskeySignIn } from '@/components/account/PasskeySignIn';
 import { WelcomeFrame } from '@/components/account/WelcomeFrame';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { didSessionEnd } from '@/lib/api/account';
 import { isInvitationPath, pathOfLink } from '@/lib/links';
 import { shownUrl } from '@/platform/links';
@@ -22,6 +24,9 @@ export function WelcomeScreen(): ReactElement {
   useEffect(() => {
     void didSessionEnd().then(setHasEnded);
   }, []);
+
+  const handleAgain = (): void => setDelivery(undefined);
+  useAndroidBack(delivery && handleAgain);
 
   function handleSent(mail: SentMail): void {
     const url = shownUrl();
@@ -39,6 +44,7 @@ export function WelcomeScreen(): ReactElement {
         {hasEnded && <Notice text={t('welcome.ended')} />}
         <EmailForm initialEmail={email} onSent={handleSent} />
         <PasskeySignIn />
+        <OpenInApp />
       </WelcomeFrame>
     );
   }
@@ -48,7 +54,7 @@ export function WelcomeScreen(): ReactElement {
       text={t(`welcome.${delivery}Text`, { email })}
     >
       <CodeForm email={email} />
-      <Button kind="soft" label={t('welcome.again')} onPress={() => setDelivery(undefined)} />
+      <Button kind="soft" label={t('welcome.again')} onPress={handleAgain} />
     </WelcomeFrame>
   );
 }

@@ -8,6 +8,7 @@ import { interviews } from '../interviews/de';
 import { legacy } from '../legacy/de';
 import { exporting } from '../export/de';
 import { deletion } from '../deletion/de';
+import { links } from '../links/de';
 import { passkeys } from '../passkeys/de';
 import { problems } from '../problems/de';
 import type { app as english } from './en';
@@ -29,6 +30,7 @@ export const app: typeof english = {
   ...legacy,
   ...exporting,
   ...deletion,
+  ...links,
   ...passkeys,
   common: {
     product: 'Family Memory Palace',

@@ -8,6 +8,7 @@ import { interviews } from '../interviews/en';
 import { legacy } from '../legacy/en';
 import { exporting } from '../export/en';
 import { deletion } from '../deletion/en';
+import { links } from '../links/en';
 import { passkeys } from '../passkeys/en';
 import { problems } from '../problems/en';
 import { playing } from './playing/en';
@@ -28,6 +29,7 @@ export const app = {
   ...legacy,
   ...exporting,
   ...deletion,
+  ...links,
   ...passkeys,
   common: {
     product: 'Family Memory Palace',

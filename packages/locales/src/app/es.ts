@@ -8,6 +8,7 @@ import { interviews } from '../interviews/es';
 import { legacy } from '../legacy/es';
 import { exporting } from '../export/es';
 import { deletion } from '../deletion/es';
+import { links } from '../links/es';
 import { passkeys } from '../passkeys/es';
 import { problems } from '../problems/es';
 import type { app as english } from './en';
@@ -29,6 +30,7 @@ export const app: typeof english = {
   ...legacy,
   ...exporting,
   ...deletion,
+  ...links,
   ...passkeys,
   common: {
     product: 'Family Memory Palace',

@@ -8,6 +8,7 @@ import { interviews } from '../interviews/fr';
 import { legacy } from '../legacy/fr';
 import { exporting } from '../export/fr';
 import { deletion } from '../deletion/fr';
+import { links } from '../links/fr';
 import { passkeys } from '../passkeys/fr';
 import { problems } from '../problems/fr';
 import type { app as english } from './en';
@@ -29,6 +30,7 @@ export const app: typeof english = {
   ...legacy,
   ...exporting,
   ...deletion,
+  ...links,
   ...passkeys,
   common: {
     product: 'Family Memory Palace',

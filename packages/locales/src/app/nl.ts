@@ -8,6 +8,7 @@ import { interviews } from '../interviews/nl';
 import { legacy } from '../legacy/nl';
 import { exporting } from '../export/nl';
 import { deletion } from '../deletion/nl';
+import { links } from '../links/nl';
 import { passkeys } from '../passkeys/nl';
 import { problems } from '../problems/nl';
 import type { app as english } from './en';
@@ -29,6 +30,7 @@ export const app: typeof english = {
   ...legacy,
   ...exporting,
   ...deletion,
+  ...links,
   ...passkeys,
   common: {
     product: 'Family Memory Palace',
