@@ -50,7 +50,7 @@ test.each([
   [[], { PORT: 'eighty' }, 1, 'PORT: must be a number'],
   [[], { PUBLIC_URL: 'http://palace.example' }, 1, 'PUBLIC_URL: must start with https://'],
   [[], { PALACE_LISTEN_HOST: '127.0.0.2' }, 1, 'needs PUBLIC_URL'],
-  [[], { DATABASE_URL: 'postgres://localhost/palace' }, 1, 'DATABASE_URL: is not supported'],
+  [[], { DATABASE_URL: 'postgres://localhost/palace' }, 1, 'DATABASE_URL: needs S3_URL'],
   [[], { PALACE_DATA_DIR: tmpdir() }, 1, 'must be outside the data folder'],
 ])('%j with %j ends with %i and says why', async (args, env, code, words) => {
   const result = await run(await newHome(), args, env).ended;

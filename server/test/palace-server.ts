@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { readConfig } from '../src/infra/config';
 import { startServer } from '../src/server';
 import { client, signIn } from './client';
+import { newStorage } from './storage';
 
 interface Options {
   /** Settings, such as SMTP_URL or PALACE_WEB_DIR. */
@@ -21,15 +22,8 @@ export function readSignInMail(text: string) {
 /** The real server in this process, on a free port and a temporary folder. Its mail is read from its terminal. */
 export async function startPalaceServer({ env, lanAddresses }: Options = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'palace-test-'));
-  const config = readConfig(
-    {
-      PORT: '0',
-      PALACE_DATA_DIR: join(folder, 'data'),
-      PALACE_KEY_FILE: join(folder, 'master.key'),
-      ...env,
-    },
-    'dist/web',
-  );
+  const settings = { PORT: '0', ...(await newStorage(folder)), ...env };
+  const config = readConfig(settings, 'dist/web');
   const printed: string[] = [];
   const faults: string[] = [];
   let skippedMs = 0;
@@ -53,6 +47,8 @@ export async function startPalaceServer({ env, lanAddresses }: Options = {}) {
   return {
     url,
     config,
+    /** The environment that gives `config`, for a command or a second process. */
+    settings,
     printed,
     faults,
     lastMailTo,

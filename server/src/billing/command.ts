@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { openFolderStore } from '../infra/blob-store';
 import type { Config } from '../infra/config';
-import { openDatabase } from '../infra/database';
+import { openSqlite } from '../infra/sqlite';
 import { unlock } from '../infra/master-key';
 import { SetupError } from '../infra/refusal';
 import { setPlan } from './plans';
@@ -24,7 +24,7 @@ export async function setPlanByCommand(config: Config, words: string[]): Promise
       `${config.dataDir} holds no palace. Set PALACE_DATA_DIR as the server has it.`,
     );
 
-  const db = await openDatabase(databaseFile);
+  const db = await openSqlite(databaseFile);
   try {
     const blobs = await openFolderStore(join(config.dataDir, 'files'));
     const { keyring } = await unlock(db, blobs, config);

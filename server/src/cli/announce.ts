@@ -1,3 +1,4 @@
+import { placeOfData } from '../infra/config';
 import { renderANSI } from 'uqr';
 
 import type { HomeNetwork } from '../lan/home-network';
@@ -27,7 +28,7 @@ export function startNotice({
     `Family Memory Palace is open at ${
       config.publicUrl ? `${config.publicUrl} (through ${url})` : url
     }`,
-    `  Data: ${config.dataDir}\n  Key:  ${config.keyFile}`,
+    `  Data: ${placeOfData(config)}\n  Key:  ${config.keyFile}`,
     isFirstStart && 'The data can be read only with that key. Back up both, and keep them apart.',
     mailer.delivery === 'terminal' &&
       'No mail server is set (SMTP_URL), so sign-in mails are printed here.',

@@ -7,6 +7,7 @@ import { KEY_BYTES } from '../infra/aes-gcm';
 import { type Chunks, paced } from '../infra/pacing';
 import { openFile } from '../media/files';
 import { Staging } from '../media/staging';
+import { Outage } from '../infra/refusal';
 import type { Caller } from '../services';
 import { OWN_FILES, type PackedFile, Packing } from './packing';
 import { palaceJson } from './palace-json';
@@ -28,7 +29,7 @@ export async function* contentOf(caller: Caller, file: PackedFile): AsyncGenerat
   try {
     yield* (await openFile(caller, file.key, file)).stream({ start: 0, end: file.bytes });
   } catch (error) {
-    throw new UnreadableFile(file.id, error);
+    throw error instanceof Outage ? error : new UnreadableFile(file.id, error);
   }
 }
 

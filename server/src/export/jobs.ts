@@ -5,6 +5,7 @@ import { exportMail } from '@palace/locales/mail';
 import { showUser } from '../account/users';
 import type { JobHandlers } from '../infra/jobs';
 import { paced } from '../infra/pacing';
+import { Outage } from '../infra/refusal';
 import type { ExportJobRow } from '../infra/tables';
 import { queueMail } from '../mail/outbox';
 import { findFile } from '../media/files';
@@ -31,6 +32,7 @@ async function isDamaged(
     return false;
   } catch (error) {
     stopping.throwIfAborted();
+    if (error instanceof Outage) throw error;
     const wasErased = !(await findFile(caller.db, file.id, 'original'));
     if (!wasErased) caller.terminal.fault(`file ${file.id}`, error);
     return !wasErased;
@@ -91,6 +93,7 @@ async function makeExport(
     return await finish(caller, id, findings);
   } catch (error) {
     if (stopping.aborted) return services.now();
+    if (error instanceof Outage) throw error;
     services.terminal.fault('job make-export', error);
     return finish(caller, id, { status: 'failed' });
   }

@@ -1,7 +1,7 @@
 import { ERROR_STATUS, type ErrorBody } from '@palace/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { Refusal } from '../infra/refusal';
+import { Outage, Refusal } from '../infra/refusal';
 import type { Terminal } from '../infra/terminal';
 
 const RETRY_AFTER_SECONDS = { busy: 5, mail_failed: 30, rate_limited: 60 };
@@ -14,6 +14,12 @@ function describeFailure(error: unknown, where: string, terminal: Terminal): Err
     return { code: 'not_found', message: 'There is nothing at this address.' };
   if (statusCode < 500) return { code: 'invalid_input', message };
   terminal.fault(where, error);
+  if (error instanceof Outage) {
+    return {
+      code: 'busy',
+      message: 'The server can’t reach its storage just now. Nothing that was saved is lost.',
+    };
+  }
   if (['ENOSPC', 'SQLITE_FULL'].includes(code)) {
     return { code: 'busy', message: 'The server’s disk is full. Nothing that was saved is lost.' };
   }

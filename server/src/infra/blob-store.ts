@@ -1,4 +1,4 @@
-import { mkdir, open, opendir, rm, stat } from 'node:fs/promises';
+import { mkdir, open, opendir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { writeNewFile } from './durable-write';
@@ -7,10 +7,17 @@ import type { ByteRange } from './sealed-blob';
 /** Holds sealed bytes under random names. A blob never changes, and counts only once a row names it. */
 export interface BlobStore {
   put(name: string, pieces: Buffer[]): Promise<void>;
+  /** A missing blob fails with the code `ENOENT`. */
   get(name: string, range: ByteRange): Promise<Buffer>;
   remove(name: string): Promise<void>;
   list(): AsyncIterable<{ name: string; storedAt: number }>;
+  /** Names the database that these blobs belong to. The first claim stands. */
+  claim(owner: string): Promise<void>;
+  owner(): Promise<string | undefined>;
 }
+
+/** The owner is in the name of an empty file, which no crash can leave half written. */
+const OWNER_MARK = 'belongs-to-';
 
 export async function openFolderStore(root: string): Promise<BlobStore> {
   await mkdir(root, { recursive: true, mode: 0o700 });
@@ -30,6 +37,11 @@ export async function openFolderStore(root: string): Promise<BlobStore> {
     },
 
     remove: name => rm(pathOf(name), { force: true }),
+
+    claim: owner => writeNewFile(join(root, OWNER_MARK + owner), []),
+
+    owner: async () =>
+      (await readdir(root)).find(name => name.startsWith(OWNER_MARK))?.slice(OWNER_MARK.length),
 
     async *list() {
       for await (const folder of await opendir(root)) {

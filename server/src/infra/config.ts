@@ -4,6 +4,7 @@ import envPaths from 'env-paths';
 import { z } from 'zod';
 
 import { SetupError } from './refusal';
+import { type S3Config, sharedSettings } from './shared-config';
 
 export interface ModelConfig {
   /** Of chat completions. */
@@ -17,6 +18,8 @@ export interface Config {
   port: number;
   listenHost: string;
   dataDir: string;
+  /** What several processes share, in place of `dataDir`. */
+  shared?: { databaseUrl: string; s3: S3Config; waitLimitMs: number };
   keyFile: string;
   webDir: string;
   cookieName: string;
@@ -34,6 +37,8 @@ export interface Config {
 
 /** Under the minute after which proxies give up on a reply. */
 const MODEL_TIME_LIMIT_MS = 55_000;
+/** The store gets three tries within that same minute. */
+const STORAGE_WAIT_LIMIT_MS = 15_000;
 
 /** People give the server's address, its base address with `/v1`, or the whole path. */
 function chatEndpoint(address: string): string {
@@ -42,10 +47,6 @@ function chatEndpoint(address: string): string {
   url.pathname = `${base}${/\/v\d+$/.test(base) ? '' : '/v1'}/chat/completions`;
   return url.href;
 }
-
-const notSupported = z
-  .never('is not supported by this version, which keeps its data in SQLite and a folder')
-  .optional();
 
 const settingsSchema = z
   .object({
@@ -98,8 +99,15 @@ const settingsSchema = z
       .trim()
       .regex(/^[\w-]+(\.[\w-]+)+$/, 'must be like org.example.palace')
       .default('app.memorypalace'),
-    DATABASE_URL: notSupported,
-    S3_URL: notSupported,
+    ...sharedSettings,
+  })
+  .refine(settings => settings.S3_URL || !settings.DATABASE_URL, {
+    path: ['DATABASE_URL'],
+    error: 'needs S3_URL, since all that share the database must share the files too',
+  })
+  .refine(settings => settings.DATABASE_URL || !settings.S3_URL, {
+    path: ['S3_URL'],
+    error: 'needs DATABASE_URL, since all that share the files must share the database too',
   })
   .refine(settings => settings.PUBLIC_URL || !settings.PALACE_LISTEN_HOST, {
     path: ['PALACE_LISTEN_HOST'],
@@ -110,6 +118,10 @@ function isInside(folder: string, path: string): boolean {
   const route = relative(folder, path);
   return route.split(sep)[0] !== '..' && !isAbsolute(route);
 }
+
+/** For messages. The addresses themselves hold secrets. */
+export const placeOfData = ({ shared, dataDir }: Config): string =>
+  shared ? 'DATABASE_URL and S3_URL' : dataDir;
 
 export function readConfig(env: NodeJS.ProcessEnv, builtWebDir: string): Config {
   const filled = Object.entries(env).filter(([, value]) => value);
@@ -128,10 +140,12 @@ export function readConfig(env: NodeJS.ProcessEnv, builtWebDir: string): Config 
       'PALACE_KEY_FILE: must be outside the data folder, or a copy of that folder could be read',
     );
   }
+  const { DATABASE_URL: databaseUrl, S3_URL: s3 } = settings;
   return {
     port: settings.PORT,
     listenHost: settings.PALACE_LISTEN_HOST ?? 'localhost',
     dataDir,
+    shared: databaseUrl && s3 ? { databaseUrl, s3, waitLimitMs: STORAGE_WAIT_LIMIT_MS } : undefined,
     keyFile,
     webDir: resolve(settings.PALACE_WEB_DIR ?? builtWebDir),
     cookieName: 'palace_session',

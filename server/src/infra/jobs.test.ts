@@ -1,10 +1,10 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { openDatabase } from './database';
+import { openSqlite } from './sqlite';
 import { type JobHandler, JobRunner, queueJob } from './jobs';
 
 async function jobTable() {
-  const db = await openDatabase(':memory:');
+  const db = await openSqlite(':memory:');
   onTestFinished(() => db.destroy());
   const clock = { now: 1000 };
   const terminal = { say: vi.fn(), fault: vi.fn() };

@@ -43,6 +43,7 @@ export async function cancelJobsAbout(db: Db, subjects: string[]): Promise<void>
 export class JobRunner {
   private timer?: NodeJS.Timeout;
   private round: Promise<void> = Promise.resolve();
+  private isTableFailing = false;
   private readonly stopping = new AbortController();
 
   constructor(
@@ -66,8 +67,13 @@ export class JobRunner {
     this.round = this.round
       .then(async () => {
         for (let job = await this.claim(); job; job = await this.claim()) await this.run(job);
+        this.isTableFailing = false;
       })
-      .catch(error => this.services.terminal.fault('the job table', error));
+      .catch(error => {
+        // Once for each outage, and not every second.
+        if (!this.isTableFailing) this.services.terminal.fault('the job table', error);
+        this.isTableFailing = true;
+      });
     return this.round;
   }
 

@@ -9,3 +9,6 @@ export class Refusal extends Error {
 
 /** Something that the operator must put right. It is printed without a stack. */
 export class SetupError extends Error {}
+
+/** The database or the file store gave no answer. It says nothing about the data, and trying again may work. */
+export class Outage extends SetupError {}

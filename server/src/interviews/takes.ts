@@ -17,7 +17,7 @@ export const takesOf = (db: Db, interviewId: string): Promise<TakeRow[]> =>
     .selectAll()
     .where('interviewId', '=', interviewId)
     .orderBy('position')
-    .orderBy('replacedAt', 'desc')
+    .orderBy('replacedAt', order => order.desc().nullsLast())
     .execute();
 
 export const isPlayed = ({ replacedAt }: TakeRow): boolean => replacedAt === null;

@@ -20,7 +20,8 @@ const AUTHORITY_ID = 'home-network-authority';
 const CERTIFICATE_PATH = '/certificate.crt';
 
 /** Made once and kept sealed, so a device trusts it once, whatever address the router gives us next. */
-async function ownAuthority({ db, keyring, now }: Services): Promise<Credentials> {
+async function ownAuthority(services: Services): Promise<Credentials> {
+  const { db, keyring, now } = services;
   const kept = await db
     .selectFrom('secrets')
     .selectAll()
@@ -34,8 +35,9 @@ async function ownAuthority({ db, keyring, now }: Services): Promise<Credentials
       id: AUTHORITY_ID,
       sealed: sealRow(keyring.serverKey, 'secrets', AUTHORITY_ID, JSON.stringify(authority)),
     })
+    .onConflict(conflict => conflict.doNothing())
     .execute();
-  return authority;
+  return ownAuthority(services);
 }
 
 /** The name that this computer has on networks with mDNS. */

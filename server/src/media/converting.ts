@@ -111,6 +111,8 @@ async function makePlayable(
       throw new FfmpegFailure('unusable', 'Only a part of the recording could be read');
 
     const contentType = recording.picture ? 'video/mp4' : 'audio/mp4';
+    // If the commit's answer is lost, rows may name these parts. The sweep will know.
+    isKept = true;
     isKept = await transact(services, async ({ db }) => {
       if (!(await isCurrent(db, source))) return false;
       await setStatus(db, source, 'ready');

@@ -4,13 +4,14 @@ import { join } from 'node:path';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { openDatabase, untilDurable } from './database';
+import { untilDurable } from './database';
 import { queueJob } from './jobs';
+import { openSqlite } from './sqlite';
 
 /** A real database, on a disk whose every sync ends when the test says. */
 async function onSlowDisk() {
   const folder = await mkdtemp(join(tmpdir(), 'palace-database-'));
-  const db = await openDatabase(join(folder, 'palace.db'));
+  const db = await openSqlite(join(folder, 'palace.db'));
   const handle = await open(join(folder, 'other'), 'w');
   const syncs: ((failure?: Error) => void)[] = [];
   const spy = vi
