@@ -68,7 +68,8 @@ function borrow(client: pg.PoolClient, repeatOnConflict: Repeat): PostgresPoolCl
     return result;
   }
 
-  return { query, release: () => client.release(failure) } as PostgresPoolClient;
+  // Cursors, the other use of `query`, are never asked for.
+  return { query, release: () => client.release(failure) } as unknown as PostgresPoolClient;
 }
 
 function createPool(url: string, waitLimitMs: number): pg.Pool {
