@@ -1,6 +1,4 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import { sql } from 'kysely';
 
@@ -10,6 +8,7 @@ import { interviewIn } from './interviewing';
 import type { PalaceServer } from './palace-server';
 import { finishConversions, video, voice } from './recordings';
 import { photo, thingsBy } from './route-rows/home';
+import { storedBlobs } from './storage';
 import { invite, letIn, type Someone } from './visitors';
 import { blobNames } from './with-server';
 
@@ -80,8 +79,9 @@ export async function everythingIn(server: PalaceServer) {
     // The sweeps belong to nobody, and move on by themselves.
     kept[name] = rows.map(row => JSON.stringify(row)).filter(row => !row.includes('"sweep-'));
   }
+  const stored = await storedBlobs(server.running.services);
   for (const name of await blobNames(server)) {
-    const bytes = await readFile(join(server.config.dataDir, 'files', name.slice(0, 2), name));
+    const bytes = stored.get(name) ?? 'a stray';
     kept.blobs.push(`${name} ${createHash('sha256').update(bytes).digest('hex')}`);
   }
   Object.values(kept).forEach(rows => rows.sort());

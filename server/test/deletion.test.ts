@@ -1,11 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
 import { expect, test } from 'vitest';
 
 import { contribute, deleteAccount, everythingIn, furnishFully } from './belongings';
 import { must } from './client';
 import { finishConversions } from './recordings';
+import { databaseBytes } from './storage';
 import { invite, letIn, newUser } from './visitors';
 import { bytesOf, newOwner, outcome, serverForFile, serverForTest } from './with-server';
 
@@ -58,13 +56,8 @@ test('no row or file of a deleted user remains, and another family’s are the s
     keyring.lookupHash('email', user.user.email),
     wrappedKey,
   ];
-  for (const name of ['palace.db', 'palace.db-wal']) {
-    const bytes = await readFile(join(own.config.dataDir, name));
-    expect(
-      traces.filter(trace => bytes.includes(trace)),
-      name,
-    ).toEqual([]);
-  }
+  const bytes = await databaseBytes(own.running.services);
+  expect(traces.filter(trace => bytes.includes(trace))).toEqual([]);
   expect(own.faults).toEqual([]);
 });
 

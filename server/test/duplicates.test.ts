@@ -1,6 +1,4 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import { expect, test } from 'vitest';
 
@@ -8,6 +6,7 @@ import { DAY_MS, MINUTE_MS } from '../src/infra/clock';
 import { must, tusHeaders } from './client';
 import { smallPhoto } from './photos';
 import { video } from './recordings';
+import { databaseBytes } from './storage';
 import { newOwner, outcome, serverForFile } from './with-server';
 
 const server = await serverForFile();
@@ -42,8 +41,8 @@ test('a file is hung only if a live memory of that palace has its very bytes', a
   must(await owner.delete(`/memories/${first.id}`));
   expect(await ask([{ bytes: photo.length }])).toEqual([{ status: 'new' }]);
 
-  const log = await readFile(join(server.running.services.config.dataDir, 'palace.db-wal'));
-  expect([log.includes(second.id), log.includes(sha256(clip))]).toEqual([true, false]);
+  const kept = await databaseBytes(server.running.services);
+  expect([kept.includes(second.id), kept.includes(sha256(clip))]).toEqual([true, false]);
 });
 
 test('a thousand files are judged at once, and no more', async () => {

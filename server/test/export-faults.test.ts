@@ -1,11 +1,9 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
 import { expect, test, vi } from 'vitest';
 
 import { must } from './client';
 import { download, readyExport } from './exporting';
 import { smallPhoto } from './photos';
+import { flipBit } from './storage';
 import { unpack } from './unpacking';
 import { blobNames, newOwner, outcome, serverForTest } from './with-server';
 
@@ -47,9 +45,7 @@ async function family() {
 test('damage cuts a download, and the next holds all the rest and says what it lacks', async () => {
   const { server, owner, memories, job, db, blobs } = await family();
   const [one, two, three] = memories;
-  const path = join(server.config.dataDir, 'files', one.blobName.slice(0, 2), one.blobName);
-  const sealed = await readFile(path);
-  await writeFile(path, Buffer.from(sealed).fill(0, 100, 110));
+  await flipBit(server.running.services, one.blobName);
   await blobs.remove(two.blobName);
   await db
     .updateTable('memories')
@@ -75,7 +71,7 @@ test('damage cuts a download, and the next holds all the rest and says what it l
   expect(server.printed.at(-1)).toContain('MISSING.txt');
   expect(server.faults).toHaveLength(2);
 
-  await writeFile(path, sealed);
+  await flipBit(server.running.services, one.blobName);
   expect((await readyExport(server, owner)).damagedCount).toBe(2);
 });
 

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import { INTERVIEW_MAX_ANSWERS, NOTE_MAX_CHARS, SLOTS_PER_ROOM } from '@palace/domain';
 import { expect, test } from 'vitest';
@@ -9,6 +7,7 @@ import { must } from './client';
 import { answerSound, interviewIn } from './interviewing';
 import { smallPhoto } from './photos';
 import { describeRecording, finishConversions, voice } from './recordings';
+import { databaseBytes } from './storage';
 import { letIn, newUser } from './visitors';
 import { newOwner, outcome, serverForFile } from './with-server';
 
@@ -44,9 +43,7 @@ test('answers keep their order and what a request leaves out, and are sealed', a
     { position: 2, question: 'Why 2?', note: '', recording: null },
     { position: 4, questionId: 'childhood-home', note, recording: { id } },
   ]);
-  const { dataDir } = server.config;
-  for (const name of (await readdir(dataDir)).filter(each => each.startsWith('palace.db')))
-    expect((await readFile(join(dataDir, name))).includes('Zwartsluis')).toBe(false);
+  expect((await databaseBytes(server.running.services)).includes('Zwartsluis')).toBe(false);
 });
 
 test('a recording is counted once however often it is sent, and plays everywhere', async () => {

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import { TAGS_MAX_PEOPLE } from '@palace/domain';
 import sharp from 'sharp';
@@ -12,6 +10,7 @@ import { peopleOf } from '../src/people/views';
 import { must } from './client';
 import { quarters } from './photos';
 import { video } from './recordings';
+import { databaseBytes } from './storage';
 import { newOwner, outcome, serverForFile } from './with-server';
 
 const server = await serverForFile();
@@ -40,8 +39,7 @@ test('a name added on the spot is made once, however it is sent again, and is se
 
   expect(await everyone()).toMatchObject([{ id: anna.id, memoryCount: 3 }]);
   expect(await memoriesOf(anna)).toMatchObject([second, first, third].map(({ id }) => ({ id })));
-  for (const file of ['palace.db', 'palace.db-wal'])
-    expect((await readFile(join(server.config.dataDir, file))).includes('Quillf')).toBe(false);
+  expect((await databaseBytes(server.running.services)).includes('Quillf')).toBe(false);
 });
 
 test('an edit replaces the tags only when it names them, and they survive the bin', async () => {

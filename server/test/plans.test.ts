@@ -62,20 +62,19 @@ test('the operator’s command says what is wrong, and makes no data folder', as
   await expect(setPlanByCommand(config, ['a@example.org', 'gold'])).rejects.toThrow('Usage');
   await expect(setPlanByCommand(config, ['a@example.org', 'keeper'])).rejects.toThrow('Nobody');
   const dataDir = join(config.dataDir, 'elsewhere');
-  await expect(setPlanByCommand({ ...config, dataDir }, ['a@example.org', 'free'])).rejects.toThrow(
-    'holds no palace',
-  );
+  await expect(
+    setPlanByCommand({ ...config, shared: undefined, dataDir }, ['a@example.org', 'free']),
+  ).rejects.toThrow('holds no palace');
   expect(existsSync(dataDir)).toBe(false);
 });
 
 test('the operator’s command sets a plan beside a running server', async () => {
   const user = await server.signIn('oma@example.org');
   const main = join(import.meta.dirname, '../src/cli/main.ts');
-  const env = { PALACE_DATA_DIR: server.config.dataDir, PALACE_KEY_FILE: server.config.keyFile };
   const { stdout } = await promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', main, 'plan', 'Oma@Example.org', 'Keeper'],
-    { env },
+    { env: server.settings },
   );
   expect(stdout).toContain('oma@example.org now has the keeper plan, with 50 GB.');
   expect(await planOf(user)).toBe('keeper');

@@ -53,8 +53,8 @@ export async function storedBlobs({ db, blobs }: Services) {
   return stored;
 }
 
-/** Flips one bit of a stored blob, as a failing disk would. */
-export async function damageBlob(services: Services, name: string) {
+/** Damages a stored blob as a failing disk would. Doing it again mends it. */
+export async function flipBit(services: Services, name: string) {
   const bytes = (await storedBlobs(services)).get(name)!;
   bytes[60] ^= 1;
   await services.blobs.remove(name);

@@ -1,4 +1,4 @@
-import { readdir, readFile, stat, symlink, writeFile } from 'node:fs/promises';
+import { stat, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import sharp from 'sharp';
@@ -18,6 +18,7 @@ import {
   video,
   voice,
 } from './recordings';
+import { databaseBytes, storedBlobs } from './storage';
 import { blobNames, newOwner, outcome, serverForFile, serverForTest } from './with-server';
 
 const server = await serverForFile();
@@ -97,13 +98,9 @@ test('the position is in no copy, and nothing on the disk is plain', async () =>
   for (const size of ['wall', 'near', 'full'])
     expect((await copy(size)).bytes.includes(place)).toBe(false);
   expect((await describeRecording((await copy('full')).bytes)).text).not.toContain('"location');
-  for (const name of await readdir(server.config.dataDir, { recursive: true })) {
-    const path = join(server.config.dataDir, name);
-    if ((await stat(path)).isFile())
-      expect((await readFile(path)).toString('latin1')).not.toMatch(
-        /ftypisom|x264 - core|48\.8584/,
-      );
-  }
+  const { services } = server.running;
+  for (const bytes of [await databaseBytes(services), ...(await storedBlobs(services)).values()])
+    expect(bytes.toString('latin1')).not.toMatch(/ftypisom|x264 - core|48\.8584/);
 });
 
 const MADE_AT = '-metadata creation_time=2023-12-25T02:10:00Z';

@@ -32,6 +32,9 @@ const plainStartOf = (segment: number): number =>
   Math.max(0, segment * SEGMENT_PLAIN_BYTES - HEADER_BYTES);
 const sealedStartOf = (segment: number): number => Math.max(HEADER_BYTES, segment * SEGMENT_BYTES);
 
+export const sealedSizeOf = (plainBytes: number): number =>
+  HEADER_BYTES + plainBytes + (segmentAt(plainBytes - 1) + 1) * TAG_BYTES;
+
 const blobKey = (key: Buffer, context: string, header: Buffer): Buffer =>
   deriveKey(key, context, header.subarray(1, SALT_END));
 
@@ -91,10 +94,9 @@ export async function openBlob(
   const last = segmentAt(blob.plainBytes - 1);
   const [from, to] = [segmentAt(start), segmentAt(end - 1)];
   const readFrom = from * SEGMENT_BYTES;
-  const sealedBytes = HEADER_BYTES + blob.plainBytes + (last + 1) * TAG_BYTES;
   const sealed = await blob.read({
     start: readFrom,
-    end: Math.min(sealedStartOf(to + 1), sealedBytes),
+    end: Math.min(sealedStartOf(to + 1), sealedSizeOf(blob.plainBytes)),
   });
   const header =
     from === 0
