@@ -153,8 +153,7 @@ export const app: typeof english = {
     vacancy: 'Une place libre',
     hangHere: 'Accrocher ici',
     doors: 'Portes',
-    hintTouch:
-      'Touchez le sol, une porte ou une photo pour y aller. Glissez pour regarder autour de vous.',
+    hintTouch: 'Touchez le sol, une porte ou une photo pour y aller. Glissez pour tourner.',
     hintKeys:
       'Cliquez sur le sol, une porte ou une photo pour y aller. Glissez pour regarder autour de vous, ou marchez avec les flèches du clavier.',
     empty: {
