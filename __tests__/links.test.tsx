@@ -1,8 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { certificateUrlAt, originOf, serverOfLink } from '@/lib/links';
-import { connection, keepAddress } from '@/platform/server';
+import { connection, keepAddress, keepToken } from '@/platform/server';
 import { useOtherServer } from '@/stores/link';
 
 import { launch, press, sceneIsTold, type } from './support/phone';
@@ -46,6 +47,14 @@ test.each([
 test('a release speaks TLS even to an address typed with http', () => {
   global.__DEV__ = false;
   expect(originOf('http://192.168.1.9:4780')).toBe('https://192.168.1.9:4780');
+});
+
+test('a token that outlived the app in the keychain signs nobody in', async () => {
+  await keepAddress(server.address);
+  await keepToken('of-the-last-owner');
+  await AsyncStorage.clear();
+  await keepAddress(server.address);
+  expect((await connection()).headers).toBeNull();
 });
 
 test('a sign-in link opens a new app, once its reader agrees to the server', async () => {

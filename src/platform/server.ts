@@ -4,6 +4,8 @@ import { server } from '../../app.json';
 import { storage } from './storage';
 
 const ADDRESS_KEY = 'server-address';
+/** iOS's keychain outlives the app. This does not, so a new install starts signed out. */
+const OWN_TOKEN_KEY = 'own-token';
 const KEYCHAIN = { service: 'memory-palace.session' };
 
 /** A phone is told where its family's server is. A page was served by it. */
@@ -32,7 +34,7 @@ export async function serverAddress(): Promise<string> {
 export async function connection(): Promise<Connection> {
   if (!known) {
     const address = await serverAddress();
-    const kept = await Keychain.getGenericPassword(KEYCHAIN);
+    const kept = (await storage.getItem(OWN_TOKEN_KEY)) && (await Keychain.getGenericPassword(KEYCHAIN));
     // A token goes only to the server that gave it.
     const token = kept && kept.username === address ? kept.password : null;
     known = { address, headers: token ? { Authorization: `Bearer ${token}` } : null };
@@ -51,6 +53,7 @@ export async function keepToken(token: string | null): Promise<void> {
       ...KEYCHAIN,
       accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
+    await storage.setItem(OWN_TOKEN_KEY, 'yes');
   } else {
     await Keychain.resetGenericPassword(KEYCHAIN);
   }

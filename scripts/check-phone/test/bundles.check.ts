@@ -17,7 +17,7 @@ const HERMESC = `node_modules/hermes-compiler/hermesc/${
 const HARMLESS = {
   // Only in its JSON export, which the layout does not call.
   '@dagrejs/graphlib': ['structuredClone'],
-  // Behind a test or inside a try, or for loading files itself. We hand it bytes and a parser.
+  // Behind a test or inside a try, or for loading files itself. XMP goes through xmldom.
   exifreader: ['Buffer', 'DecompressionStream', 'DOMParser', 'TextDecoder'],
   // PluralRules is polyfilled and Locale is inside a try. No text has a list or relativetime blank.
   i18next: ['Intl.ListFormat', 'Intl.Locale', 'Intl.PluralRules', 'Intl.RelativeTimeFormat'],
@@ -60,7 +60,15 @@ beforeAll(async () => {
       `--sourcemap-output=${bundle}.map`,
       `--assets-dest=out/${platform}`,
     );
-    const compiling = runProgram(at(HERMESC), '-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle);
+    const compiling = runProgram(
+      at(HERMESC),
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-out',
+      `${bundle}.hbc`,
+      bundle,
+    );
     compilerErrors[platform] = compiling.then(() => null, String);
   }
 });

@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { lazy, type ReactElement, Suspense, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { PalaceChoice, PeopleHeader, type PeopleView } from '@/components/people/PeopleHeader';
@@ -84,7 +85,10 @@ export function PeopleScreen(): ReactElement {
     <>
       {people.length ? (
         <SafeAreaView role="main" edges={['top', 'left', 'right']} className="flex-1 bg-background">
-          {content}
+          {/* On iOS the list makes room for the keyboard itself. */}
+          <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} className="flex-1">
+            {content}
+          </KeyboardAvoidingView>
         </SafeAreaView>
       ) : (
         <MessagePage icon={Users} title={t('people.emptyTitle')} text={t('people.emptyText')}>

@@ -34,6 +34,9 @@
       android:theme="@style/AppTheme"
       android:networkSecurityConfig="@xml/network_security_config"
       android:supportsRtl="true">
+      <!-- The WebView shows only the bundled scene, and has no reason to talk to Google. -->
+      <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
+      <meta-data android:name="android.webkit.WebView.EnableSafeBrowsing" android:value="false" />
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
