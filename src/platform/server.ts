@@ -34,7 +34,8 @@ export async function serverAddress(): Promise<string> {
 export async function connection(): Promise<Connection> {
   if (!known) {
     const address = await serverAddress();
-    const kept = (await storage.getItem(OWN_TOKEN_KEY)) && (await Keychain.getGenericPassword(KEYCHAIN));
+    const kept =
+      (await storage.getItem(OWN_TOKEN_KEY)) && (await Keychain.getGenericPassword(KEYCHAIN));
     // A token goes only to the server that gave it.
     const token = kept && kept.username === address ? kept.password : null;
     known = { address, headers: token ? { Authorization: `Bearer ${token}` } : null };

@@ -86,7 +86,11 @@ export function PeopleScreen(): ReactElement {
       {people.length ? (
         <SafeAreaView role="main" edges={['top', 'left', 'right']} className="flex-1 bg-background">
           {/* On iOS the list makes room for the keyboard itself. */}
-          <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} className="flex-1">
+          <KeyboardAvoidingView
+            behavior="padding"
+            enabled={Platform.OS === 'android'}
+            className="flex-1"
+          >
             {content}
           </KeyboardAvoidingView>
         </SafeAreaView>
