@@ -57,7 +57,7 @@ export const legacy: typeof english = {
   },
   verifier: {
     listTitle: 'Sie sind Vertrauensperson von',
-    title: 'Sie sind Vertrauensperson',
+    title: 'Ihre Aufgabe',
     intro:
       '{{name}} bittet Sie, eines Tages den Todesfall zu bestätigen, damit „{{palace}}“ an die Erben gehen kann.',
     meaning: {

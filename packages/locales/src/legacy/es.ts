@@ -55,7 +55,7 @@ export const legacy: typeof english = {
   },
   verifier: {
     listTitle: 'Usted es la persona de confianza de',
-    title: 'Persona de confianza',
+    title: 'Su papel',
     intro:
       '{{name}} le eligió para confirmar su fallecimiento, de modo que «{{palace}}» pase a sus herederos.',
     meaning: {

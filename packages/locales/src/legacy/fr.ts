@@ -56,7 +56,7 @@ export const legacy: typeof english = {
   },
   verifier: {
     listTitle: 'Personne de confiance pour',
-    title: 'Personne de confiance',
+    title: 'Votre rôle',
     intro:
       '{{name}} vous demande de confirmer un jour son décès, afin que «\u00a0{{palace}}\u00a0» puisse aller à ses héritiers.',
     meaning: {

@@ -56,7 +56,7 @@ export const legacy: typeof english = {
   },
   verifier: {
     listTitle: 'U bent vertrouwenspersoon van',
-    title: 'U bent vertrouwenspersoon',
+    title: 'Uw taak',
     intro:
       '{{name}} heeft u gekozen om het overlijden te bevestigen, zodat ‘{{palace}}’ naar de erfgenamen kan gaan.',
     meaning: {

@@ -12,7 +12,7 @@ export const links: typeof english = {
     ownServer: 'Meine Familie hat einen eigenen Server',
     openInApp: 'In der App öffnen',
     certificateText:
-      'Für einen Server zu Hause muss dieses Gerät im selben WLAN sein und seinem Zertifikat vertrauen. Bitten Sie die Person, die ihn eingerichtet hat, um Hilfe beim Installieren.',
+      'Für einen Server zu Hause muss dieses Gerät im selben WLAN sein und dem Zertifikat des Servers vertrauen. Bitten Sie die Person, die ihn eingerichtet hat, um Hilfe beim Installieren.',
     certificate: 'Zertifikat laden',
   },
 };

@@ -6,7 +6,7 @@ export const links: typeof english = {
     onlyIfKnown:
       'Ne l’utilisez que si c’est le serveur de votre famille. Il recevra votre adresse e-mail et tout ce que vous ajouterez.',
     signOutFirst:
-      'Votre session est ouverte sur un autre serveur. Pour suivre ce lien, déconnectez-vous dans les réglages, puis rouvrez-le.',
+      'Votre session est ouverte sur un autre serveur. Pour suivre ce lien, déconnectez-vous dans les Réglages, puis rouvrez-le.',
     useServer: 'Utiliser ce serveur',
     ignore: 'Ignorer le lien',
     ownServer: 'Ma famille a son propre serveur',

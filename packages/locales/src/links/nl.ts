@@ -12,7 +12,7 @@ export const links: typeof english = {
     ownServer: 'Mijn familie heeft een eigen server',
     openInApp: 'Openen in de app',
     certificateText:
-      'Voor een server thuis moet dit apparaat op dezelfde wifi zitten en zijn certificaat vertrouwen. Vraag degene die hem heeft ingesteld om hulp bij het installeren.',
+      'Voor een server thuis moet dit apparaat op dezelfde wifi zitten en het certificaat van de server vertrouwen. Vraag wie de server heeft opgezet om te helpen met installeren.',
     certificate: 'Certificaat ophalen',
   },
 };
