@@ -50,7 +50,11 @@ export const reminders: Reminders | undefined = {
           id: `${CHANNEL_ID}-${timestamp}`,
           title,
           body,
-          android: { channelId: CHANNEL_ID, pressAction: { id: 'default' } },
+          android: {
+            channelId: CHANNEL_ID,
+            smallIcon: 'ic_reminder',
+            pressAction: { id: 'default' },
+          },
         },
         {
           type: TriggerType.TIMESTAMP,

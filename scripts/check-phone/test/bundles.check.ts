@@ -21,7 +21,9 @@ const HARMLESS = {
   exifreader: ['Buffer', 'DecompressionStream', 'DOMParser', 'TextDecoder'],
   // PluralRules is polyfilled and Locale is inside a try. No text has a list or relativetime blank.
   i18next: ['Intl.ListFormat', 'Intl.Locale', 'Intl.PluralRules', 'Intl.RelativeTimeFormat'],
+  // These two bring their own.
   'intl-pluralrules': ['Intl.PluralRules'],
+  '@xmldom/xmldom': ['DOMParser'],
   // These two test first.
   'react-hook-form': ['crypto'],
   scheduler: ['MessageChannel'],

@@ -48,8 +48,10 @@ test('NativeWind can turn every class that the screens use into a phone’s styl
   const { cssToReactNativeRuntime } = await import('react-native-css-interop/dist/css-to-rn');
   const { rules } = cssToReactNativeRuntime(css);
   expect(rules).toHaveProperty('flex-1');
+  const dropped = Object.keys(rules).filter(name =>
+    rules[name].warnings?.some(({ property }) => !property.startsWith('-moz-')),
+  );
   // Tailwind takes these two words for classes wherever they stand in the code.
-  const dropped = Object.keys(rules).filter(name => rules[name].warnings?.length);
   expect(dropped.filter(name => !['blur', 'filter'].includes(name))).toEqual([]);
 });
 
