@@ -8,7 +8,7 @@ import Share from 'react-native-share';
 import { signOut } from '@/lib/api/account';
 
 import { unpack } from '../server/test/unpacking';
-import { line } from './support/downloading';
+import { line } from './support/transfers';
 import { launch, press } from './support/phone';
 import { newOwner } from './support/server';
 

@@ -3,7 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { voice } from '../server/test/recordings';
+import { temporaryFiles } from './support/disk';
 import { launch, press, sceneIsTold, sceneSays, type } from './support/phone';
+import { restart } from './support/restart';
 import { newOwner, server } from './support/server';
 import { players, recorder } from './support/sound';
 
@@ -40,7 +42,7 @@ async function openInterview() {
 async function speak(...buttons) {
   for (const button of buttons.length ? buttons : ['Record the answer']) await press(button);
   await screen.findByRole('button', { name: 'Stop recording' });
-  await act(async () => recorder.listener({ currentPosition: 2000, currentMetering: -12 }));
+  await act(async () => recorder.reach(2));
 }
 
 async function answer(...buttons) {
@@ -128,6 +130,21 @@ test('a session that ends in mid-recording loses nothing, and the next sign-in s
       { note: 'A farm by the dyke.', recording: { id: expect.any(String) } },
     ]),
   );
+});
+
+test('signing out asks about an answer that is unsent, and can discard it', async () => {
+  await openInterview();
+  refuse(/upload-intent/, 503, 'busy');
+  await answer();
+  await screen.findByRole('button', { name: 'See what is waiting' });
+  await restart(undefined, '/app');
+  await press('Settings', 'tab');
+  await press('Sign out');
+  await screen.findByText('1 waiting to upload');
+  await press('Discard it and sign out');
+  await screen.findByLabelText('E-mail address');
+  expect(await keptAnswers()).toEqual([]);
+  await waitFor(async () => expect(await temporaryFiles()).toEqual([]));
 });
 
 test('a take that a full phone cannot keep is said to be at risk, and is still sent', async () => {

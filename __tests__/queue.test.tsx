@@ -1,25 +1,14 @@
-import NetInfo from '@react-native-community/netinfo';
-import { saveDocuments } from '@react-native-documents/picker';
 import { screen, waitFor } from '@testing-library/react-native';
 import BlobUtil from 'react-native-blob-util';
 import { Image } from 'react-native-compressor';
 
+import { fileKeys } from '@/platform/locker';
+
+import { savedDocuments } from './support/disk';
 import { choosePhoto, launch, press, sceneIsTold, sceneSays, type } from './support/phone';
-import { hungIn, jobs } from './support/queue';
+import { goOffline, hungIn, jobs } from './support/queue';
 import { restart } from './support/restart';
 import { newOwner } from './support/server';
-
-function goOffline() {
-  const network = jest.spyOn(global, 'fetch').mockRejectedValue(new TypeError('No network'));
-  const tell = isConnected =>
-    NetInfo.addEventListener.mock.calls.forEach(([hear]) => hear({ isConnected }));
-  tell(false);
-  return function reconnect() {
-    network.mockRestore();
-    tell(false);
-    tell(true);
-  };
-}
 
 test('offline, a memory is hung, edited and shown; it outlasts a restart and goes up on reconnecting', async () => {
   const owner = await newOwner();
@@ -70,16 +59,15 @@ test('a refused file is held with its reason, can be saved back, and is discarde
   await press('1 needs your attention');
   await screen.findByText(/This kind of file can’t be used/);
 
-  saveDocuments.mockResolvedValueOnce([{ error: null }]);
   await press('Save the file to this device');
-  await waitFor(() => expect(saveDocuments).toHaveBeenCalledTimes(1));
-  const copy = saveDocuments.mock.calls[0][0].sourceUris[0].replace('file://', '');
-  expect(await BlobUtil.fs.readFile(copy, 'utf8')).toBe('This is a letter, not a photo.');
+  await waitFor(() =>
+    expect(savedDocuments).toEqual({ 'photo.jpg': Buffer.from('This is a letter, not a photo.') }),
+  );
 
   await press('Discard');
   await press('Discard it');
   expect(await hungIn(owner)).toEqual([]);
-  expect(await BlobUtil.fs.exists(copy)).toBe(false);
+  expect(await fileKeys()).toEqual([]);
 });
 
 test('a full phone says so, and the form keeps everything for the next try', async () => {

@@ -1,12 +1,13 @@
 import { PHOTO_MAX_BYTES, VOICE_MAX_SECONDS } from '@palace/domain';
 import { pick } from '@react-native-documents/picker';
+import { display } from '@sayem314/react-native-keep-awake';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { Image } from 'react-native-compressor';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 import { video, voice } from '../server/test/recordings';
-import { choosePhoto, launch, press, sceneIsTold, sceneSays } from './support/phone';
+import { choosePhoto, launch, moveApp, press, sceneIsTold, sceneSays } from './support/phone';
 import { hungIn } from './support/queue';
 import { newOwner, server } from './support/server';
 import { players, recorder } from './support/sound';
@@ -30,9 +31,7 @@ async function save(owner) {
 async function speakFor(seconds) {
   await press('Record a voice note');
   await screen.findByRole('button', { name: 'Stop recording' });
-  await act(async () =>
-    recorder.listener({ currentPosition: seconds * 1000, currentMetering: -12 }),
-  );
+  await act(async () => recorder.reach(seconds));
 }
 
 const streamed = ({ props: { source } }) => fetch(source.uri, { headers: source.headers });
@@ -84,6 +83,13 @@ test('a voice note is recorded, played, sought in, and removed', async () => {
   );
   expect(player.seek).toHaveBeenCalledWith(1);
   expect(screen.getByText('0:01 of 0:02')).toBeOnTheScreen();
+  // As a screen reader moves it.
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Place in the voice note'), 'valueChange', 0.5),
+  );
+  expect(player.seek).toHaveBeenCalledWith(0.5);
+  await act(async () => player.props.onAudioFocusChanged({ hasAudioFocus: false }));
+  await press('Listen to the voice note');
 
   await press('Edit');
   await press('Remove the voice note');
@@ -102,17 +108,27 @@ test('a recording stops at the limit, and is kept', async () => {
   expect(screen.getByText('0:00 of 10:00')).toBeOnTheScreen();
 });
 
-test('a slip of the finger is not kept, but a recording that a call cuts short is', async () => {
+test('a slip of the finger is not kept, also where the recorder refuses to stop', async () => {
   await openForm();
   await speakFor(0.2);
+  recorder.stopRecorder.mockRejectedValueOnce(new Error('stop failed.'));
   await press('Stop recording');
   await screen.findByText(/too short to keep/);
+});
 
+test.each([
+  ['the lock screen', () => moveApp('background').then(() => moveApp('active'))],
+  ['a call that leaves the app in front', recorder.fallSilent],
+])('the screen stays on for a recording, and one that %s cuts short is kept', async (_, cut) => {
+  const owner = await openForm();
+  await choosePhoto();
   await speakFor(75);
-  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
-  await act(async () => handleAppState('background'));
+  expect(display.staysOn).toBe(true);
+  await cut();
   expect(await screen.findByText(/The recording was interrupted/)).toBeOnTheScreen();
   expect(screen.getByText('0:00 of 1:15')).toBeOnTheScreen();
+  await waitFor(() => expect(display.staysOn).toBe(false));
+  expect((await save(owner)).voiceStatus).not.toBeNull();
 });
 
 test.each(['ios', 'android'])(
@@ -149,13 +165,18 @@ test('with photos denied, a file is chosen instead', async () => {
   expect(await save(owner)).toMatchObject({ mediaBytes: fileSize });
 });
 
-test('only a photo that would be refused is shrunk', async () => {
+test('only a photo that would be refused is shrunk, and never a file that is no picture', async () => {
   const owner = await openForm();
   await choosePhoto();
   expect(Image.compress).not.toHaveBeenCalled();
+  await choosePhoto(Buffer.alloc(PHOTO_MAX_BYTES + 1));
+  await screen.findByText(/too large/);
+  expect(Image.compress).not.toHaveBeenCalled();
+
   const shrunk = await server.photo();
   Image.compress.mockResolvedValueOnce(shrunk.uri);
-  await choosePhoto(Buffer.alloc(PHOTO_MAX_BYTES + 1));
+  await choosePhoto(Buffer.concat([shrunk.content], PHOTO_MAX_BYTES + 1));
+  await waitFor(() => expect(screen.queryByText(/too large/)).toBeNull());
   expect(Image.compress).toHaveBeenCalledWith(
     expect.any(String),
     expect.objectContaining({ maxWidth: 4096 }),

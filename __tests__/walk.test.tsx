@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { display } from '@sayem314/react-native-keep-awake';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { isLowRamDevice } from 'react-native-device-info';
 
-import { facing, launch, press, sceneIsTold, sceneSays, type } from './support/phone';
+import { facing, launch, moveApp, press, sceneIsTold, sceneSays, type } from './support/phone';
 import { newOwner } from './support/server';
 import { bridge } from './support/web-view';
 
@@ -63,8 +64,10 @@ test('the controls step, tour and jump, and the hint goes at the first move', as
   await press('Start the tour');
   await sceneIsTold({ type: 'go-to', stop: { kind: 'exhibit', id } });
   await screen.findByRole('button', { name: 'Stop the tour' });
+  expect(display.staysOn).toBe(true);
   await sceneSays({ type: 'touched' });
   await screen.findByRole('button', { name: 'Start the tour' });
+  expect(display.staysOn).toBe(false);
 
   await press(/Go to a room/);
   await press('Entrance hall');
@@ -87,6 +90,28 @@ test('a killed WebView comes back at the same spot, and a second loss gives the 
   expect(await screen.findByText(/The 3D view stopped working/)).toBeOnTheScreen();
   await press('Oma');
   expect(await screen.findByText('She sang.')).toBeOnTheScreen();
+});
+
+test('a page that died unreported in the background is started again, and a live one is not', async () => {
+  const owner = await newOwner();
+  await launch(owner, `/app/rooms/${owner.room.id}`);
+  await sceneIsTold({ type: 'show' });
+  async function returnAndWait() {
+    await moveApp('background');
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    await moveApp('active');
+    jest.advanceTimersByTime(20_000);
+    jest.useRealTimers();
+    await act(async () => {});
+  }
+  await returnAndWait();
+  expect(bridge.views).toHaveLength(1);
+
+  bridge.current.isDead = true;
+  bridge.commands = [];
+  await returnAndWait();
+  await waitFor(() => expect(bridge.views).toHaveLength(2));
+  await sceneIsTold({ type: 'show', space: { id: owner.room.id } });
 });
 
 test('a phone with little memory walks by the list, and starts no scene', async () => {

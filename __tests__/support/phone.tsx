@@ -8,7 +8,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { AppState, Dimensions, Linking } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { queryClient } from '@/lib/api/query-client';
@@ -21,6 +21,16 @@ import { useWalk } from '@/stores/walk';
 import { App } from '../../App';
 import { server } from './server';
 import { bridge } from './web-view';
+
+const appStateListeners = new Set();
+AppState.addEventListener.mockImplementation((event, listener) => {
+  if (event === 'change') appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
+/** To 'background' or 'active'. */
+export const moveApp = state =>
+  act(async () => [...appStateListeners].forEach(listener => listener(state)));
 
 configure({ asyncUtilTimeout: 60_000 });
 

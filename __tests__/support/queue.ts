@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { waitFor } from '@testing-library/react-native';
 
 import { queueStore } from '@/lib/queue/store';
@@ -10,4 +11,16 @@ export const allSent = () => waitFor(() => expect(jobs()).toEqual([]));
 export async function hungIn({ api, room }) {
   await allSent();
   return api('GET', `/rooms/${room.id}/memories`);
+}
+
+export function goOffline() {
+  const network = jest.spyOn(global, 'fetch').mockRejectedValue(new TypeError('No network'));
+  const tell = isConnected =>
+    NetInfo.addEventListener.mock.calls.forEach(([hear]) => hear({ isConnected }));
+  tell(false);
+  return function reconnect() {
+    network.mockRestore();
+    tell(false);
+    tell(true);
+  };
 }

@@ -22,14 +22,30 @@ export class Video extends Component {
   }
 }
 
+let listener;
+let sample;
+let sampling;
+
 /** The native recorder. It writes `heard` to its file when it is stopped. */
 export const recorder = {
   heard: undefined,
   path: undefined,
-  listener: undefined,
   setSubscriptionDuration() {},
-  addRecordBackListener: listener => (recorder.listener = listener),
-  removeRecordBackListener: () => (recorder.listener = undefined),
-  startRecorder: jest.fn(async path => (recorder.path = path)),
-  stopRecorder: () => writeFile(recorder.path, recorder.heard),
+  addRecordBackListener: added => (listener = added),
+  removeRecordBackListener: () => (listener = undefined),
+  startRecorder: jest.fn(async path => {
+    recorder.path = path;
+    sample = { currentPosition: 0 };
+    sampling = setInterval(() => listener?.(sample), 400);
+  }),
+  stopRecorder: jest.fn(() => {
+    recorder.fallSilent();
+    return writeFile(recorder.path, recorder.heard);
+  }),
+  reach(seconds) {
+    sample = { currentPosition: seconds * 1000, currentMetering: -12 };
+    listener(sample);
+  },
+  /** All that shows of a call on iOS. */
+  fallSilent: () => clearInterval(sampling),
 };

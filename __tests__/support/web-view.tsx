@@ -1,9 +1,13 @@
+import { PING } from '@palace/scene/protocol';
 import { Component } from 'react';
 
 /** The far side of the bridge: what the app has posted, and each WebView that it has mounted. */
 export const bridge = { commands: [], views: [], current: null };
 
 export class WebView extends Component {
+  /** The system has ended its page, and says nothing. */
+  isDead = false;
+
   componentDidMount() {
     bridge.views.push(this);
     bridge.current = this;
@@ -15,7 +19,8 @@ export class WebView extends Component {
   }
 
   postMessage(json) {
-    bridge.commands.push(JSON.parse(json));
+    if (json !== PING) bridge.commands.push(JSON.parse(json));
+    else if (!this.isDead) this.props.onMessage({ nativeEvent: { data: PING } });
   }
 
   emit(event) {

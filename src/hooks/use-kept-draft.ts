@@ -1,10 +1,12 @@
 import type { Memory } from '@palace/domain';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { UseFormSubscribe } from 'react-hook-form';
 
 import type { Draft } from '@/lib/memory/draft';
 import { forgetDraft, keepDraft, type KeptDraft, readDraft } from '@/lib/memory/kept-drafts';
+import { filesOf } from '@/lib/queue/store';
 import type { PickedFile } from '@/platform/files';
+import { dropScratch } from '@/platform/scratch';
 
 import { useUser } from './use-user';
 
@@ -38,6 +40,7 @@ interface DraftFiles {
 export function useDraftKeeping({ subject, kept, subscribe, blank, start }: Keeping): DraftFiles {
   const userId = useUser().id;
   const [files, setFiles] = useState({ file: kept?.file, voice: kept?.voice });
+  const picked = useRef<PickedFile[]>([]);
 
   const handleChange = useEffectEvent((values: Draft) => {
     const changed = Object.entries(values).filter(
@@ -53,6 +56,7 @@ export function useDraftKeeping({ subject, kept, subscribe, blank, start }: Keep
   );
 
   function handleFiles(changed: Pick<KeptDraft, 'file' | 'voice'>): void {
+    picked.current.push(...filesOf(changed));
     setFiles(before => ({ ...before, ...changed }));
     void keepDraft(userId, subject, { ...changed, start });
   }
@@ -61,6 +65,9 @@ export function useDraftKeeping({ subject, kept, subscribe, blank, start }: Keep
     ...files,
     setFile: file => handleFiles({ file }),
     setVoice: voice => handleFiles({ voice }),
-    forget: () => forgetDraft(userId, subject),
+    async forget() {
+      await forgetDraft(userId, subject);
+      await Promise.all(picked.current.splice(0).map(dropScratch));
+    },
   };
 }

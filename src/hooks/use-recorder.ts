@@ -6,6 +6,7 @@ import type { PickedFile } from '@/platform/files';
 import { startRecording, watchDenial } from '@/platform/microphone';
 import type { Recording } from '@/platform/sound-types';
 
+import { useScreenOn } from './use-screen-on';
 import { useTurnToSound } from './use-turn-to-sound';
 
 /** Stopping takes a moment, and the take must stay within the limit. */
@@ -46,6 +47,7 @@ export function useRecorder(
   const recording = useRef<Recording>(undefined);
   const isGone = useRef(false);
   const { takeTurn } = useTurnToSound();
+  useScreenOn(phase === 'recording');
 
   useEffect(() => watchDenial(isDenied => setNote(isDenied ? 'denied' : undefined)), []);
 

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { sweepTemporaryFiles } from '@/lib/queue/sweeping';
 import { speak } from '@/lib/text/translator';
 import { watchLinks } from '@/platform/links';
 import { followLink, useLink } from '@/stores/link';
@@ -35,6 +36,10 @@ export function useStartUp(): boolean {
       focusManager.setFocused(state === 'active'),
     );
     return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    void sweepTemporaryFiles();
   }, []);
 
   useReconnecting();

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { type Unsent, unsentStore } from '@/lib/record/unsent';
+import { holdsAnswer, type Unsent, unsentStore } from '@/lib/record/unsent';
 
 /** The answers that wait on this device, of one interview or of all. Undefined until that is known. */
 export function useUnsent(interviewId?: string): Unsent[] | undefined {
@@ -13,3 +13,6 @@ export function useUnsent(interviewId?: string): Unsent[] | undefined {
     [answers, interviewId],
   );
 }
+
+/** Those with a note or a recording, which signing out would leave behind. */
+export const useUnsentAnswers = (): Unsent[] => useUnsent()?.filter(holdsAnswer) ?? [];

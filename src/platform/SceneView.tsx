@@ -1,4 +1,5 @@
-import type { SceneEvent } from '@palace/scene/protocol';
+import { PING, type SceneEvent } from '@palace/scene/protocol';
+import { useIsFocused } from '@react-navigation/native';
 import {
   type ReactElement,
   useEffect,
@@ -7,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 
 import page from '../../dist/scene/page.json';
@@ -16,27 +17,39 @@ import type { SceneViewProps } from './scene-view-props';
 /** Gives the page a secure origin. Nothing is fetched from it. */
 const BASE_URL = 'https://scene.invalid/';
 const SOURCE = { html: page.html, baseUrl: BASE_URL };
-const READY_WITHIN_MS = 20_000;
+const ANSWER_WITHIN_MS = 20_000;
 
 export function SceneView({ ref, onEvent }: SceneViewProps): ReactElement {
   const webView = useRef<WebView>(null);
-  const [hasSpoken, setHasSpoken] = useState(false);
+  const silence = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [isAppActive, setIsAppActive] = useState(true);
+  // Under another screen, Android holds the page's messages back.
+  const isInFront = useIsFocused() && isAppActive;
   useImperativeHandle(
     ref,
     () => ({ send: command => webView.current?.postMessage(JSON.stringify(command)) }),
     [],
   );
 
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state =>
+      setIsAppActive(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  // iOS may end a page that is out of sight without reporting it.
   const handleSilence = useEffectEvent(() => onEvent({ type: 'failed', reason: 'load' }));
   useEffect(() => {
-    if (hasSpoken) return;
-    const timer = setTimeout(() => handleSilence(), READY_WITHIN_MS);
-    return () => clearTimeout(timer);
-  }, [hasSpoken]);
+    if (!isInFront) return;
+    silence.current = setTimeout(() => handleSilence(), ANSWER_WITHIN_MS);
+    webView.current?.postMessage(PING);
+    return () => clearTimeout(silence.current);
+  }, [isInFront]);
 
-  function handleMessage({ nativeEvent }: WebViewMessageEvent): void {
-    setHasSpoken(true);
-    onEvent(JSON.parse(nativeEvent.data) as SceneEvent);
+  function handleMessage({ nativeEvent: { data } }: WebViewMessageEvent): void {
+    clearTimeout(silence.current);
+    if (data !== PING) onEvent(JSON.parse(data) as SceneEvent);
   }
 
   function handleDeath(): void {
@@ -55,8 +68,8 @@ export function SceneView({ ref, onEvent }: SceneViewProps): ReactElement {
       onMessage={handleMessage}
       onContentProcessDidTerminate={handleDeath}
       onRenderProcessGone={handleDeath}
-      allowsInlineMediaPlayback
-      mediaPlaybackRequiresUserAction={false}
+      // It would show addresses to a third party.
+      fraudulentWebsiteWarningEnabled={false}
       scrollEnabled={false}
       bounces={false}
       overScrollMode="never"

@@ -24,6 +24,8 @@ export function SeekBar({
       minimumTrackTintColor={colour}
       thumbTintColor={colour}
       onSlidingStart={setHeldAt}
+      // A screen reader moves the thumb without holding it.
+      onValueChange={to => heldAt === undefined && onSeek(to)}
       onSlidingComplete={to => {
         setHeldAt(undefined);
         onSeek(to);

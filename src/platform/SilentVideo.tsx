@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Video, { ViewType } from 'react-native-video';
+import { Platform, StyleSheet } from 'react-native';
+import Video from 'react-native-video';
 
 import type { SilentVideoProps } from './sound-types';
 
@@ -11,14 +11,12 @@ export function SilentVideo({ source, matrix, onOver }: SilentVideoProps): React
       source={source}
       muted
       disableFocus
-      disableAudioSessionManagement
-      // Android's usual surface follows no transform.
-      viewType={ViewType.TEXTURE}
       shutterColor="transparent"
       resizeMode="stretch"
       onEnd={onOver}
       onError={onOver}
-      style={[StyleSheet.absoluteFill, { transform: [{ matrix }] }]}
+      // Android's player draws on a surface that can't be tilted, so there it fills the upright box.
+      style={[StyleSheet.absoluteFill, Platform.OS === 'ios' && { transform: [{ matrix }] }]}
     />
   );
 }

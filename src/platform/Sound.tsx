@@ -26,6 +26,8 @@ export function Sound({
       ignoreSilentSwitch="ignore"
       onProgress={({ currentTime }) => onProgress(currentTime)}
       onAudioBecomingNoisy={onInterrupted}
+      // Android would play on through a call.
+      onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || onInterrupted()}
       onEnd={onEnd}
       onError={onFail}
     />

@@ -31,6 +31,7 @@ export function VideoView({
       disableAudioSessionManagement={isRecording}
       ignoreSilentSwitch="ignore"
       onPlaybackStateChanged={({ isPlaying }) => isPlaying && onPlay()}
+      onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || video.current?.pause()}
       onLoad={({ duration }) => onLength?.(duration)}
       onError={onFail}
       style={StyleSheet.absoluteFill}

@@ -3,6 +3,8 @@ import BlobUtil from 'react-native-blob-util';
 
 import { urlOfBlob } from './blob-url';
 import type { CacheStore } from './cache-types';
+import { erase, keepOutOfBackup } from './local-files';
+import { readMany, removeMany } from './many-keys';
 import { takeTurn } from './tabs';
 
 const { fs } = BlobUtil;
@@ -12,16 +14,13 @@ const OWNER_KEY = 'owner';
 // of its data URL, and its bytes are in a file, in a folder that no backup copies.
 const texts = createAsyncStorage('cache-texts');
 const usages = createAsyncStorage('cache-usages');
+const DATABASES = `${fs.dirs.LibraryDir}/Application Support/async-storage`;
 const FOLDER = `${fs.dirs.CacheDir}/pictures`;
 
 const fileOf = (key: string): string => `${FOLDER}/${encodeURIComponent(key)}`;
 
 /** There are no transactions here, so changes take turns. */
 const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> => takeTurn('cache', work);
-
-async function erase(path: string): Promise<void> {
-  if (await fs.exists(path)) await fs.unlink(path);
-}
 
 async function writePicture(key: string, picture: Blob): Promise<void> {
   const [head, base64] = (await urlOfBlob(picture)).split(',');
@@ -38,7 +37,10 @@ export const cacheStore: CacheStore = {
     inTurn(async () => {
       if (userId && (await cacheStore.owner()) === userId) return;
       await Promise.all([texts.clear(), usages.clear(), erase(FOLDER)]);
-      if (userId) await texts.setItem(OWNER_KEY, userId);
+      if (!userId) return;
+      await texts.setItem(OWNER_KEY, userId);
+      // They hold the family's stories, and their folder exists only now.
+      await keepOutOfBackup(DATABASES);
     }),
 
   readText: async key => (await texts.getItem(key)) ?? undefined,
@@ -68,14 +70,12 @@ export const cacheStore: CacheStore = {
 
   usages: () =>
     inTurn(async () =>
-      Object.values(await usages.getMany(await usages.getAllKeys())).map(usage =>
-        JSON.parse(String(usage)),
-      ),
+      (await readMany(usages, await usages.getAllKeys())).map(([, usage]) => JSON.parse(usage)),
     ),
 
   remove: keys =>
     inTurn(async () => {
-      await Promise.all([texts.removeMany(keys), ...keys.map(key => erase(fileOf(key)))]);
-      await usages.removeMany(keys);
+      await Promise.all([removeMany(texts, keys), ...keys.map(key => erase(fileOf(key)))]);
+      await removeMany(usages, keys);
     }),
 };

@@ -2,15 +2,13 @@ import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 
 import type { Download, DownloadOutcome } from './download-types';
-import { bytesAt, numberIn } from './local-files';
+import { bytesAt, erase, numberIn, uriOf } from './local-files';
 
 /** In the cache, since Android shares files from nowhere else. */
 const folder = (): string => `${BlobUtil.fs.dirs.CacheDir}/export`;
 
 /** Not straight after sharing, since the app that was chosen may still be reading the file. */
-export async function forgetDownload(): Promise<void> {
-  if (await BlobUtil.fs.exists(folder())) await BlobUtil.fs.unlink(folder());
-}
+export const forgetDownload = (): Promise<void> => erase(folder());
 
 /** iOS and Android name it differently. */
 async function freeBytes(): Promise<number> {
@@ -42,6 +40,6 @@ export async function downloadZip(download: Download): Promise<DownloadOutcome> 
     await forgetDownload();
     return failure;
   }
-  await Share.open({ url: `file://${path}`, type: 'application/zip', failOnCancel: false });
+  await Share.open({ url: uriOf(path), type: 'application/zip', failOnCancel: false });
   return 'offered';
 }

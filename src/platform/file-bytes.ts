@@ -2,7 +2,7 @@ import type { ReadBytes } from '@palace/domain';
 import BlobUtil from 'react-native-blob-util';
 
 import type { PickedFile } from './files';
-import { pathOf, scratchPath } from './local-files';
+import { erase, pathOf, scratchPath } from './local-files';
 
 declare function atob(base64: string): string;
 
@@ -11,12 +11,12 @@ export const readerOf =
   ({ uri }: PickedFile): ReadBytes =>
   async ({ start, end }) => {
     const part = scratchPath('part');
-    await BlobUtil.fs.slice(pathOf(uri), part, start, end);
     try {
+      await BlobUtil.fs.slice(pathOf(uri), part, start, end);
       const text = atob(await BlobUtil.fs.readFile(part, 'base64'));
       return new Uint8Array(text.length).map((_, at) => text.charCodeAt(at));
     } finally {
-      await BlobUtil.fs.unlink(part);
+      await erase(part);
     }
   };
 

@@ -11,18 +11,20 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
-import { Image, Video } from 'react-native-compressor';
+import { Video } from 'react-native-compressor';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 import type { FileSource, PickedFile, PickOutcome, PickRequest } from './files';
 import { bytesAt } from './local-files';
+import { shrinkPhoto } from './local-picture';
+import { dropScratch, withoutSpareCopies } from './scratch';
 
 export const HAS_CAMERA: boolean = true;
 export const HAS_FOLDERS: boolean = false;
 
 const SHRUNK_VIDEO_SIDE_PX = 1920;
 
-/** A `content:` address can't be read in parts, and is lent only for a while. */
+/** What the file picker hands over is lent only for a while, on Android as a `content:` address. */
 async function localCopy(uri: string, fileName: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName }],
@@ -53,15 +55,17 @@ async function fromPhotos({ kind, source, several }: PickRequest): Promise<PickO
     assets = [],
     didCancel,
     errorCode,
-  } = await launch({
-    mediaType: kind,
-    // Zero is any number.
-    selectionLimit: several ? 0 : 1,
-    assetRepresentationMode: 'current',
-    videoQuality: 'high',
-    // A camera overshoots its limit by a few frames.
-    durationLimit: VIDEO_MAX_SECONDS - 1,
-  });
+  } = await withoutSpareCopies(() =>
+    launch({
+      mediaType: kind,
+      // Zero is any number.
+      selectionLimit: several ? 0 : 1,
+      assetRepresentationMode: 'current',
+      videoQuality: 'high',
+      // A camera overshoots its limit by a few frames.
+      durationLimit: VIDEO_MAX_SECONDS - 1,
+    }),
+  );
   if (didCancel) return 'cancelled';
   if (errorCode === 'permission') return 'denied';
   if (!assets.length) return 'unavailable';
@@ -75,16 +79,19 @@ async function withinLimits(file: PickedFile): Promise<PickedFile> {
   const isVideo = file.kind === 'video';
   const fits = file.bytes <= (isVideo ? VIDEO_MAX_BYTES : PHOTO_MAX_BYTES);
   if (fits || (file.seconds ?? 0) > VIDEO_MAX_SECONDS) return file;
-  const side = PICTURE_SIDE_PX.full;
-  const uri = await (isVideo
+  const shrinking = isVideo
     ? Video.compress(file.uri, { maxSize: SHRUNK_VIDEO_SIDE_PX })
-    : Image.compress(file.uri, { maxWidth: side, maxHeight: side, quality: 0.9 }));
-  return { ...file, uri, bytes: await bytesAt(uri) };
+    : shrinkPhoto(file.uri, PICTURE_SIDE_PX.full, { quality: 0.9 });
+  const uri = await shrinking.catch(() => file.uri);
+  // The compressor may also give the file back. It is then refused for its size, by name.
+  if (uri === file.uri) return file;
+  await dropScratch(file);
+  const name = file.name.replace(/(\.\w+)?$/, isVideo ? '.mp4' : '.jpg');
+  return { ...file, name, uri, bytes: await bytesAt(uri) };
 }
 
 async function madeReady(file: PickedFile, source: FileSource): Promise<PickedFile> {
-  const isLent = source === 'files' || file.uri.startsWith('content:');
-  const uri = isLent ? await localCopy(file.uri, file.name) : file.uri;
+  const uri = source === 'files' ? await localCopy(file.uri, file.name) : file.uri;
   return withinLimits({ ...file, uri, bytes: await bytesAt(uri) });
 }
 

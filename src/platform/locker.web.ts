@@ -39,9 +39,6 @@ export async function readAllRecords(): Promise<[key: string, text: string][]> {
 export const fileKeys = async (): Promise<string[]> =>
   (await (await opened).getAllKeys('files')).map(String);
 
-/** A page leaves no copies of what was picked or recorded. */
-export async function emptyScratch(): Promise<void> {}
-
 /** Asks the browser not to clear this site's data when its disk runs low. */
 export function askToKeep(): void {
   void navigator.storage.persist();

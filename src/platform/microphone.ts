@@ -2,11 +2,14 @@ import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { createSound } from 'react-native-nitro-sound';
 
 import { useMicrophoneHasSession } from './audio-session';
-import { bytesAt, scratchPath } from './local-files';
+import { bytesAt, scratchPath, uriOf } from './local-files';
 import { type RecordingListener, type RecordingStart, SAMPLE_EVERY_MS } from './sound-types';
 
 const SPEECH = { AudioChannels: 1, AudioSamplingRate: 44_100, AudioEncodingBitRate: 128_000 };
 const SILENCE_DB = -160;
+const CHECK_EVERY_MS = 500;
+/** Counted and not timed, so that a busy moment of the app's own is not taken for a call. */
+const CHECKS_WITHOUT_SAMPLE = 3;
 
 /** Where the microphone can be allowed. A page has no way to open a browser's settings. */
 export const openSettings: (() => void) | undefined = () => Linking.openSettings();
@@ -33,9 +36,11 @@ export async function startRecording({
   const sound = createSound();
   const path = scratchPath('m4a');
   let seconds = 0;
+  let emptyChecks = 0;
   sound.setSubscriptionDuration(SAMPLE_EVERY_MS / 1000);
   sound.addRecordBackListener(({ currentPosition, currentMetering = SILENCE_DB }) => {
-    // An interrupted recorder reports zero.
+    emptyChecks = 0;
+    // A recorder that is just being stopped reports zero.
     seconds = Math.max(seconds, currentPosition / 1000);
     onSample(seconds, currentMetering);
   });
@@ -48,18 +53,30 @@ export async function startRecording({
     // On iOS the recorder asks by itself, and its refusal has no code.
     return /permission denied/i.test(String(error)) ? 'denied' : 'unavailable';
   }
-  // A call or the lock screen takes the microphone away.
+  // On iOS a call, an alarm or Siri leaves the app in front, and the samples simply end.
+  const checking = setInterval(() => {
+    if (++emptyChecks >= CHECKS_WITHOUT_SAMPLE) onInterrupted();
+  }, CHECK_EVERY_MS);
+  // The lock screen and other apps take the microphone away.
   const leaving = AppState.addEventListener(
     'change',
     state => state === 'background' && onInterrupted(),
   );
   return {
     async stop() {
+      clearInterval(checking);
       leaving.remove();
       sound.removeRecordBackListener();
-      await sound.stopRecorder().finally(() => useMicrophoneHasSession.setState(false));
-      const uri = `file://${encodeURI(path)}`;
-      return { kind: 'voice', name: 'voice.m4a', uri, bytes: await bytesAt(uri), seconds };
+      const uri = uriOf(path);
+      const bytes = await sound
+        .stopRecorder()
+        .then(
+          () => bytesAt(uri),
+          // Android refuses when nothing was heard yet, and only a second stop ends its timer.
+          () => sound.stopRecorder().then(() => 0),
+        )
+        .finally(() => useMicrophoneHasSession.setState(false));
+      return { kind: 'voice', name: 'voice.m4a', uri, bytes, seconds };
     },
   };
 }

@@ -1,7 +1,7 @@
 import BlobUtil, { type FetchBlobResponse } from 'react-native-blob-util';
 
 import { PART_BYTES, type Refusal } from './files';
-import { numberIn, pathOf, scratchPath } from './local-files';
+import { erase, numberIn, pathOf, scratchPath } from './local-files';
 import type { StoppableTransfer } from './upload-types';
 
 const offsetOf = (reply: FetchBlobResponse): number => numberIn(reply, 'upload-offset');
@@ -17,17 +17,16 @@ export async function sendFile({
   onProgress,
   signal,
 }: StoppableTransfer): Promise<Refusal | null> {
-  const path = pathOf(file.uri);
-  const part = scratchPath('part');
   const tus = { ...headers, 'Tus-Resumable': '1.0.0' };
 
-  let reply = await BlobUtil.fetch('HEAD', url, tus);
-  while (reply.info().status < 300 && offsetOf(reply) < file.bytes) {
-    if (signal.aborted) throw new Error('Stopped');
-    const offset = offsetOf(reply);
-    await BlobUtil.fs.slice(path, part, offset, Math.min(offset + PART_BYTES, file.bytes));
+  async function sendPart(offset: number): Promise<FetchBlobResponse> {
+    const part = scratchPath('part');
+    let handleStop: (() => void) | undefined;
     try {
-      reply = await BlobUtil.fetch(
+      const end = Math.min(offset + PART_BYTES, file.bytes);
+      await BlobUtil.fs.slice(pathOf(file.uri), part, offset, end);
+      if (signal.aborted) throw new Error('Stopped');
+      const task = BlobUtil.fetch(
         'PATCH',
         url,
         {
@@ -36,11 +35,24 @@ export async function sendFile({
           'Content-Type': 'application/offset+octet-stream',
         },
         BlobUtil.wrap(part),
-      ).uploadProgress({ interval: 250 }, sent => onProgress(offset + Number(sent)));
+      ).uploadProgress({ interval: 250 }, sent => onProgress(offset + sent));
+      handleStop = () => task.cancel();
+      signal.addEventListener('abort', handleStop);
+      return await task;
     } finally {
-      await BlobUtil.fs.unlink(part);
+      if (handleStop) signal.removeEventListener('abort', handleStop);
+      await erase(part);
     }
   }
-  const { status } = reply.info();
-  return status < 300 ? null : { status, body: await reply.text() };
+
+  let reply = await BlobUtil.fetch('HEAD', url, tus);
+  for (let before = -1; reply.info().status < 300; ) {
+    const offset = offsetOf(reply);
+    if (offset >= file.bytes) return null;
+    // A hotel's sign-in page answers with no offset, and a full iPhone cuts empty parts without a word.
+    if (!(offset > before)) throw new Error('The upload does not advance');
+    before = offset;
+    reply = await sendPart(offset);
+  }
+  return { status: reply.info().status, body: await reply.text() };
 }

@@ -1,8 +1,17 @@
 // Stand-ins for what only a phone has. All else in these tests is the real app and the real server.
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
-);
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const mock = require('@react-native-async-storage/async-storage/jest');
+  const store = mock.default;
+  for (const method of ['getMany', 'removeMany']) {
+    const withoutLimit = store[method];
+    store[method] = async keys => {
+      if (keys.length > 999) throw new Error('too many SQL variables');
+      return withoutLimit(keys);
+    };
+  }
+  return mock;
+});
 
 jest.mock(
   'react-native-safe-area-context',
@@ -21,9 +30,8 @@ jest.mock('react-native-image-picker', () => ({
 
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
-  saveDocuments: jest.fn(),
-  keepLocalCopy: async ({ files }) =>
-    files.map(({ uri }) => ({ status: 'success', localUri: uri.replace('content:', 'file:') })),
+  saveDocuments: jest.fn(require('../disk').saveDocuments),
+  keepLocalCopy: require('../disk').keepLocalCopy,
   types: {},
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: error => 'code' in error,
@@ -53,52 +61,35 @@ jest.mock('react-native-keychain', () => {
 
 jest.mock('react-native-webview', () => ({ WebView: require('../web-view').WebView }));
 
-jest.mock('react-native-blob-util', () => {
-  const { createHash } = require('node:crypto');
-  const { existsSync, mkdtempSync } = require('node:fs');
-  const { copyFile, mkdir, readdir, readFile, rm, stat, writeFile } = require('node:fs/promises');
-  const newFolder = () => mkdtempSync(`${require('node:os').tmpdir()}/palace-phone-`);
-  async function send(method, url, headers, file) {
-    const reply = await fetch(url, { method, headers, body: file && (await readFile(file.path)) });
-    const text = await reply.text();
-    return {
-      info: () => ({ status: reply.status, headers: Object.fromEntries(reply.headers) }),
-      text: () => text,
-    };
-  }
+jest.mock('@sayem314/react-native-keep-awake', () => {
+  const display = { staysOn: false };
   return {
-    wrap: path => ({ path }),
-    config: require('../downloading').configureDownload,
-    fetch(...request) {
-      const reply = send(...request);
-      return Object.assign(reply, { uploadProgress: () => reply });
-    },
-    fs: {
-      dirs: { CacheDir: newFolder(), DocumentDir: newFolder() },
-      slice: async (from, to, start, end) =>
-        writeFile(to, (await readFile(from)).subarray(start, end)),
-      stat,
-      df: jest.fn(async () => ({ free: 1e10 })),
-      mkdir,
-      readFile,
-      writeFile,
-      ls: readdir,
-      cp: copyFile,
-      exists: async path => existsSync(path),
-      unlink: path => rm(path, { recursive: true, force: true }),
-      hash: async (path, algorithm) =>
-        createHash(algorithm)
-          .update(await readFile(path))
-          .digest('hex'),
-    },
+    display,
+    activateKeepAwake: () => (display.staysOn = true),
+    deactivateKeepAwake: () => (display.staysOn = false),
   };
 });
 
+jest.mock('react-native-blob-util', () => ({
+  ...require('../disk').blobUtil,
+  ...require('../transfers').blobUtil,
+}));
+
+jest.mock('react-native/Libraries/Image/NativeImageLoaderIOS', () => ({
+  __esModule: true,
+  default: { getSize: async uri => Object.values(await require('../disk').sizeOfPicture(uri)) },
+}));
+
+jest.mock('react-native/Libraries/Image/NativeImageLoaderAndroid', () => ({
+  __esModule: true,
+  default: { getSize: uri => require('../disk').sizeOfPicture(uri) },
+}));
+
 global.FileReader = class {
   async readAsDataURL(blob) {
-    this.result = `data:${blob.type};base64,${Buffer.from(await blob.arrayBuffer()).toString(
-      'base64',
-    )}`;
+    // Android's fetch gives a blob no type.
+    const type = require('../disk').isIos() ? blob.type : 'application/octet-stream';
+    this.result = `data:${type};base64,${Buffer.from(await blob.arrayBuffer()).toString('base64')}`;
     this.onload();
   }
 };

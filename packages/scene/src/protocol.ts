@@ -150,6 +150,9 @@ export type SceneEvent =
   /** The scene is dead. The host may mount a new one. */
   | { type: 'failed'; reason: 'no-graphics' | 'context-lost' | 'load' };
 
+/** The one message that is no JSON: a phone's page sends it back, to show that it still runs. */
+export const PING = 'ping';
+
 export interface SceneHandle {
   send(command: SceneCommand): void;
   dispose(): void;

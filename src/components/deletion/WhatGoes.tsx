@@ -9,8 +9,7 @@ import { View } from 'react-native';
 
 import { InfoRow, RowGroup, SwitchRow } from '@/components/ui/rows';
 import { useJobs } from '@/hooks/use-queue';
-import { useUnsent } from '@/hooks/use-unsent';
-import { holdsAnswer } from '@/lib/record/unsent';
+import { useUnsentAnswers } from '@/hooks/use-unsent';
 
 const COUNTED = ['memories', 'people', 'interviews', 'visitors'] as const;
 
@@ -24,7 +23,7 @@ export function WhatGoes({ outlook, leaveToFamily, onLeaveToFamily }: Props): Re
   const { t } = useTranslation();
   const { palaces, contributedMemories } = outlook;
   const jobs = useJobs();
-  const hasWaiting = useUnsent()?.some(holdsAnswer) || jobs.length > 0;
+  const hasWaiting = useUnsentAnswers().length > 0 || jobs.length > 0;
   return (
     <RowGroup title={t('deletion.whatGoes')}>
       {palaces.map(palace => (

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useJobs } from '@/hooks/use-queue';
+import { useUnsentAnswers } from '@/hooks/use-unsent';
 import { discardAll } from '@/lib/queue/actions';
+import { discardUnsent } from '@/lib/record/answering';
 import { forgetShoebox, readShoeboxes } from '@/lib/shoebox/records';
 
 import { Button } from '../ui/button';
@@ -16,15 +18,18 @@ interface Props {
   onClose: () => void;
 }
 
-async function discardEverything(): Promise<void> {
-  await discardAll();
-  for (const { id } of await readShoeboxes()) await forgetShoebox(id);
-}
-
 /** For signing out while something waits to upload. */
 export function SignOutQuestion({ onSignOut, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const count = useJobs().length;
+  const unsent = useUnsentAnswers();
+  const count = useJobs().length + unsent.length;
+
+  async function discardEverything(): Promise<void> {
+    await discardAll();
+    await Promise.all(unsent.map(discardUnsent));
+    for (const { id } of await readShoeboxes()) await forgetShoebox(id);
+  }
+
   const discarding = useMutation({ mutationFn: discardEverything, onSuccess: onSignOut });
   const answers = (
     <>

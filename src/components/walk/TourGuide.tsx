@@ -10,6 +10,7 @@ import {
 } from 'react';
 
 import { useMediaSource } from '@/hooks/use-media-source';
+import { useScreenOn } from '@/hooks/use-screen-on';
 import type { Visit } from '@/hooks/use-spaces';
 import { voicePath } from '@/lib/api/voices';
 import type { Hung } from '@/lib/queue/types';
@@ -35,6 +36,7 @@ const hasVoice = ({ voiceStatus, waiting }: Hung): boolean => voiceStatus === 'r
 export function TourGuide({ ref, director, visit }: Props): ReactElement | null {
   const tour = useRef<Tour>(null);
   const isTouring = useWalk(walk => walk.isTouring);
+  useScreenOn(isTouring);
   const [speaking, setSpeaking] = useState<Hung>();
   // One player for the whole tour, made by the tap that starts it: Safari lets no later one sound.
   const loaded = speaking ?? visit.memories.find(hasVoice);

@@ -4,6 +4,7 @@ import { abandonSession, keepToken, settleSignOut } from '@/platform/server';
 import { storage } from '@/platform/storage';
 
 import { forgetDrafts } from '../memory/kept-drafts';
+import { sweepTemporaryFiles } from '../queue/sweeping';
 import { adoptUser, signedInId, updateUser } from './query-client';
 import { requestJson } from './request';
 
@@ -39,6 +40,7 @@ export async function signOut(): Promise<void> {
   // Drafts outlive a session that runs out, but not one that is ended to leave the device to others.
   if (userId) await forgetDrafts(userId);
   await adoptUser(null);
+  await sweepTemporaryFiles();
 }
 
 export async function changeAccount(

@@ -1,6 +1,6 @@
 import type { DeletionInput, DeletionOutlook } from '@palace/domain';
 
-import { emptyScratch } from '@/platform/locker';
+import { emptyScratch } from '@/platform/scratch';
 
 import { signOut } from '../api/account';
 import { codeOf } from '../api/problem';

@@ -6,6 +6,9 @@ import {
   removeRecord,
   writeRecord,
 } from '@/platform/locker';
+import { sweepScratch } from '@/platform/scratch';
+
+import { unkeptFiles } from '../record/unsent';
 
 const SUSPECTS_KEY = 'locker-suspects';
 /** A file is stored before its record is, and another tab may be between the two. */
@@ -32,6 +35,11 @@ export async function sweepLocker(now = Date.now()): Promise<void> {
   }
   if (Object.keys(suspects).length) await writeRecord(SUSPECTS_KEY, suspects);
   else if (Object.keys(earlier).length) await removeRecord(SUSPECTS_KEY);
+}
+
+/** A take that did not fit in the locker has no other file than its temporary one. */
+export async function sweepTemporaryFiles(): Promise<void> {
+  if (unkeptFiles.size === 0) await sweepScratch();
 }
 
 /** Every record is kept under `kind:userId:…`, so this needs no list of the kinds. Nobody may be signed in. */

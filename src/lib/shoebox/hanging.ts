@@ -3,6 +3,7 @@ import uuid from 'react-native-uuid';
 import { readerOf } from '@/platform/file-bytes';
 import { readRecord, writeRecord } from '@/platform/locker';
 import { askBeforeUnload } from '@/platform/page';
+import { dropScratch } from '@/platform/scratch';
 
 import { addRoom, deletePlace } from '../api/building';
 import { codeOf, isPassing } from '../api/problem';
@@ -49,6 +50,7 @@ async function handOver(
     const hungBefore = batchNow(id).hung.length;
     try {
       await queueMemories([{ ...memory, batchId: id }]);
+      await dropScratch(memory.file);
       return undefined;
     } catch (error) {
       if (codeOf(error) !== 'device_full') throw error;

@@ -27,6 +27,7 @@ import { InfoRow, Row, RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-language';
 import { useJobs } from '@/hooks/use-queue';
+import { useUnsentAnswers } from '@/hooks/use-unsent';
 import { useUser } from '@/hooks/use-user';
 import { changeAccount, signOut } from '@/lib/api/account';
 import { palacesQuery } from '@/lib/api/queries';
@@ -40,7 +41,7 @@ export function SettingsScreen(): ReactElement {
   const user = useUser();
   const locale = useLocale();
   const [dialog, setDialog] = useState<'name' | 'language' | 'sign-out'>();
-  const hasWaiting = useJobs().length > 0;
+  const hasWaiting = useJobs().length + useUnsentAnswers().length > 0;
   const { data: palaces = [] } = useQuery(palacesQuery);
   // Storage, plans and the daily idea are an owner's matters.
   const isOwner = palaces.some(isOwn);
