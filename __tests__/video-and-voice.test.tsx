@@ -118,11 +118,14 @@ test('a slip of the finger is not kept, also where the recorder refuses to stop'
 
 test.each([
   ['the lock screen', () => moveApp('background').then(() => moveApp('active'))],
-  ['a call that leaves the app in front', recorder.fallSilent],
+  ['a call that leaves the app in front', () => (recorder.hasMicrophone = false)],
 ])('the screen stays on for a recording, and one that %s cuts short is kept', async (_, cut) => {
   const owner = await openForm();
   await choosePhoto();
   await speakFor(75);
+  recorder.resumeRecorder.mockClear();
+  // Samples that only rest are no interruption.
+  await waitFor(() => expect(recorder.resumeRecorder).toHaveBeenCalled());
   expect(display.staysOn).toBe(true);
   await cut();
   expect(await screen.findByText(/The recording was interrupted/)).toBeOnTheScreen();

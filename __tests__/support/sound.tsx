@@ -23,29 +23,21 @@ export class Video extends Component {
 }
 
 let listener;
-let sample;
-let sampling;
 
-/** The native recorder. It writes `heard` to its file when it is stopped. */
+/** The native recorder. It samples only when told, and writes `heard` to its file when it is stopped. */
 export const recorder = {
   heard: undefined,
   path: undefined,
+  /** On iOS a call takes it away, and says nothing. */
+  hasMicrophone: false,
   setSubscriptionDuration() {},
   addRecordBackListener: added => (listener = added),
   removeRecordBackListener: () => (listener = undefined),
-  startRecorder: jest.fn(async path => {
-    recorder.path = path;
-    sample = { currentPosition: 0 };
-    sampling = setInterval(() => listener?.(sample), 400);
-  }),
-  stopRecorder: jest.fn(() => {
-    recorder.fallSilent();
-    return writeFile(recorder.path, recorder.heard);
-  }),
-  reach(seconds) {
-    sample = { currentPosition: seconds * 1000, currentMetering: -12 };
-    listener(sample);
+  startRecorder: jest.fn(async path => Object.assign(recorder, { path, hasMicrophone: true })),
+  async pauseRecorder() {
+    if (!recorder.hasMicrophone) throw new Error('Recorder is not recording');
   },
-  /** All that shows of a call on iOS. */
-  fallSilent: () => clearInterval(sampling),
+  resumeRecorder: jest.fn(),
+  stopRecorder: jest.fn(() => writeFile(recorder.path, recorder.heard)),
+  reach: seconds => listener({ currentPosition: seconds * 1000, currentMetering: -12 }),
 };

@@ -8,7 +8,6 @@ import { type RecordingListener, type RecordingStart, SAMPLE_EVERY_MS } from './
 const SPEECH = { AudioChannels: 1, AudioSamplingRate: 44_100, AudioEncodingBitRate: 128_000 };
 const SILENCE_DB = -160;
 const CHECK_EVERY_MS = 500;
-/** Counted and not timed, so that a busy moment of the app's own is not taken for a call. */
 const CHECKS_WITHOUT_SAMPLE = 3;
 
 /** Where the microphone can be allowed. A page has no way to open a browser's settings. */
@@ -37,6 +36,7 @@ export async function startRecording({
   const path = scratchPath('m4a');
   let seconds = 0;
   let emptyChecks = 0;
+  let isStopped = false;
   sound.setSubscriptionDuration(SAMPLE_EVERY_MS / 1000);
   sound.addRecordBackListener(({ currentPosition, currentMetering = SILENCE_DB }) => {
     emptyChecks = 0;
@@ -53,10 +53,16 @@ export async function startRecording({
     // On iOS the recorder asks by itself, and its refusal has no code.
     return /permission denied/i.test(String(error)) ? 'denied' : 'unavailable';
   }
-  // On iOS a call, an alarm or Siri leaves the app in front, and the samples simply end.
-  const checking = setInterval(() => {
-    if (++emptyChecks >= CHECKS_WITHOUT_SAMPLE) onInterrupted();
-  }, CHECK_EVERY_MS);
+  // On iOS a call, an alarm or Siri leaves the app in front, and the samples simply end. They also
+  // rest while a finger scrolls, and only a recorder that has lost the microphone refuses to pause.
+  async function handleCheck(): Promise<void> {
+    if (Platform.OS !== 'ios' || ++emptyChecks < CHECKS_WITHOUT_SAMPLE) return;
+    emptyChecks = 0;
+    await sound.pauseRecorder();
+    // After a stop, this would record over the take.
+    if (!isStopped) await sound.resumeRecorder();
+  }
+  const checking = setInterval(() => handleCheck().catch(onInterrupted), CHECK_EVERY_MS);
   // The lock screen and other apps take the microphone away.
   const leaving = AppState.addEventListener(
     'change',
@@ -64,6 +70,7 @@ export async function startRecording({
   );
   return {
     async stop() {
+      isStopped = true;
       clearInterval(checking);
       leaving.remove();
       sound.removeRecordBackListener();
