@@ -117,7 +117,7 @@ test('a slip of the finger is not kept, also where the recorder refuses to stop'
 });
 
 test.each([
-  ['the lock screen', () => moveApp('background').then(() => moveApp('active'))],
+  ['the lock screen', async () => [await moveApp('background'), await moveApp('active')]],
   ['a call that leaves the app in front', () => (recorder.hasMicrophone = false)],
 ])('the screen stays on for a recording, and one that %s cuts short is kept', async (_, cut) => {
   const owner = await openForm();

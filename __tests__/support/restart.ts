@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 
 import { queryClient } from '@/lib/api/query-client';
 import { stopQueue } from '@/lib/queue/session';
@@ -7,7 +7,7 @@ import { launch } from './phone';
 
 /** Only what the phone has stored is left. */
 export async function restart(owner, path) {
-  cleanup();
+  await cleanupAsync();
   stopQueue();
   queryClient.clear();
   await launch(owner, path);
