@@ -82,6 +82,8 @@ export async function choosePhoto(bytes?) {
   const photo = await server.photo(bytes);
   launchImageLibrary.mockResolvedValueOnce({ assets: [photo] });
   await press(/Choose (a|another) photo/);
+  // It is busy until the file has been looked at.
+  await screen.findByRole('button', { name: 'Choose another photo', busy: false });
   return photo;
 }
 
