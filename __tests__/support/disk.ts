@@ -14,8 +14,7 @@ const home = mkdtempSync(`${tmpdir()}/palace-phone-`);
 const TEMPORARY = `${home}/tmp`;
 const dirs = {
   DocumentDir: `${home}/Documents`,
-  LibraryDir: `${home}/Library`,
-  CacheDir: `${home}/Library/Caches`,
+  CacheDir: `${home}/Caches`,
 };
 for (const folder of [TEMPORARY, ...Object.values(dirs)]) mkdirSync(folder);
 
@@ -25,16 +24,7 @@ export const temporaryFiles = async () =>
     name => !['pictures', 'export'].includes(name),
   );
 
-export const notBackedUp = new Set();
-
 export const blobUtil = {
-  ios: {
-    async excludeFromBackupKey(path) {
-      if (!isIos()) throw new Error('Only on iOS');
-      // A path with a space in it makes no URL, and nothing happens.
-      if (!path.includes(' ')) notBackedUp.add(decodeURIComponent(path));
-    },
-  },
   fs: {
     dirs,
     slice: async (from, to, start, end) =>

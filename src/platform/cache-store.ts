@@ -3,7 +3,7 @@ import BlobUtil from 'react-native-blob-util';
 
 import { urlOfBlob } from './blob-url';
 import type { CacheStore } from './cache-types';
-import { erase, keepOutOfBackup } from './local-files';
+import { erase } from './local-files';
 import { readMany, removeMany } from './many-keys';
 import { takeTurn } from './tabs';
 
@@ -14,7 +14,6 @@ const OWNER_KEY = 'owner';
 // of its data URL, and its bytes are in a file, in a folder that no backup copies.
 const texts = createAsyncStorage('cache-texts');
 const usages = createAsyncStorage('cache-usages');
-const DATABASES = `${fs.dirs.LibraryDir}/Application Support/async-storage`;
 const FOLDER = `${fs.dirs.CacheDir}/pictures`;
 
 const fileOf = (key: string): string => `${FOLDER}/${encodeURIComponent(key)}`;
@@ -37,10 +36,7 @@ export const cacheStore: CacheStore = {
     inTurn(async () => {
       if (userId && (await cacheStore.owner()) === userId) return;
       await Promise.all([texts.clear(), usages.clear(), erase(FOLDER)]);
-      if (!userId) return;
-      await texts.setItem(OWNER_KEY, userId);
-      // They hold the family's stories, and their folder exists only now.
-      await keepOutOfBackup(DATABASES);
+      if (userId) await texts.setItem(OWNER_KEY, userId);
     }),
 
   readText: async key => (await texts.getItem(key)) ?? undefined,

@@ -1,13 +1,11 @@
 // For the phone's side of each pair. A browser has no paths.
-import { Platform } from 'react-native';
 import BlobUtil, { type FetchBlobResponse } from 'react-native-blob-util';
 import uuid from 'react-native-uuid';
 
 export const pathOf = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/\//, ''));
 
-const escaped = (path: string): string => path.split('/').map(encodeURIComponent).join('/');
-
-export const uriOf = (path: string): string => `file://${escaped(path)}`;
+export const uriOf = (path: string): string =>
+  `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 export const bytesAt = async (uri: string): Promise<number> =>
   Number((await BlobUtil.fs.stat(pathOf(uri))).size);
@@ -18,12 +16,6 @@ export const scratchPath = (ending: string): string =>
 /** Android refuses to remove what is not there. */
 export async function erase(path: string): Promise<void> {
   if (await BlobUtil.fs.exists(path)) await BlobUtil.fs.unlink(path);
-}
-
-/** From iCloud. Android's backup is off for the whole app. */
-export async function keepOutOfBackup(path: string): Promise<void> {
-  // The library makes a URL of the path without escaping it.
-  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(escaped(path));
 }
 
 /** Each system spells a header's name in its own case. */

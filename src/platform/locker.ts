@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import type { PickedFile } from './files';
-import { bytesAt, erase, keepOutOfBackup, pathOf, scratchPath, uriOf } from './local-files';
+import { bytesAt, erase, pathOf, scratchPath, uriOf } from './local-files';
 import type { LockedFile } from './locker-types';
 import { readMany } from './many-keys';
 
@@ -45,7 +45,6 @@ export function askToKeep(): void {}
 export async function storeFile(key: string, { uri, bytes }: PickedFile): Promise<void> {
   await BlobUtil.fs.cp(pathOf(uri), placeOf(key));
   if ((await bytesAt(placeOf(key))) !== bytes) throw new Error('The copy is not whole');
-  await keepOutOfBackup(placeOf(key));
 }
 
 /** Undefined if it is gone. */
