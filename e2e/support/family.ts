@@ -37,6 +37,9 @@ export const test = base.extend<Fixtures>({
     expect(server.faults, 'faults in the server').toEqual([]);
   },
 
+  screens: ({ page, hasTouch, smtp }, provide) =>
+    provide(new Screens(page, hasTouch, email => signInMailTo(smtp, email))),
+
   account: ({ server, smtp }, provide) =>
     provide(email => signIn(server.url, email, () => signInMailTo(smtp, email))),
 

@@ -27,3 +27,10 @@ export const { startFaultSwitch }: typeof import('../../server/test/fault-switch
 );
 export const { unpack }: typeof import('../../server/test/unpacking') =
   fromRoot('server/test/unpacking');
+export const { interviewIn }: typeof import('../../server/test/interviewing') = fromRoot(
+  'server/test/interviewing',
+);
+export const { LANGUAGE_NAMES, loadText }: typeof import('@palace/locales') = fromRoot('packages/locales/src/index');
+export const { loadQuestions }: typeof import('@palace/locales/questions') = fromRoot(
+  'packages/locales/src/questions/index',
+);

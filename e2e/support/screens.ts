@@ -22,7 +22,7 @@ export class Screens {
   constructor(
     readonly page: Page,
     private readonly hasTouch: boolean,
-    private readonly lastMailTo: PalaceServer['lastMailTo'],
+    readonly lastMailTo: PalaceServer['lastMailTo'],
   ) {}
 
   find(role: Parameters<Page['getByRole']>[0], name: string | RegExp) {
