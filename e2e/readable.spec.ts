@@ -52,10 +52,10 @@ test(`in light and dark, no screen breaks a rule of axe or has text under ${LEAS
 }) => {
   await tour('en', async stop => {
     for (const colorScheme of ['dark', 'light'] as const) {
-      const ink = () => page.evaluate(() => document.querySelector('#root [style]').outerHTML.slice(0, 200));
-      const before = await ink();
+      const tinted = page.locator('[style*="--background"]').first();
+      const before = await tinted.getAttribute('style');
       await page.emulateMedia({ colorScheme });
-      await expect.poll(ink).not.toBe(before);
+      await expect(tinted).not.toHaveAttribute('style', before);
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
       const broken = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
       expect.soft(broken, `${stop}, ${colorScheme}`).toEqual([]);

@@ -55,7 +55,7 @@ export function findMisfits() {
     .map(node => {
       // The family tree is made to be dragged, and so to reach past the screen.
       const all = around(node.parentElement);
-      const dragged = all.findIndex(each => each.matches('[data-testid="dragged"]'));
+      const dragged = all.findLastIndex(each => getComputedStyle(each).cursor === 'grab');
       const boxes = dragged < 0 ? all : all.slice(0, dragged);
       const layer = dragged < 0 ? boxes.find(scrolls) : all[dragged];
       return { words: node.data, lines: linesOf(node), boxes, layer };

@@ -12,3 +12,10 @@ export const setChosen = (chosen: Memory[] | null): void => useArranging.setStat
 
 export const isAmong = (memories: readonly Memory[] | null, id: string): boolean =>
   !!memories?.some(memory => memory.id === id);
+
+export function toggleChosen(memory: Memory): void {
+  const chosen = useArranging.getState().chosen ?? [];
+  setChosen(
+    isAmong(chosen, memory.id) ? chosen.filter(({ id }) => id !== memory.id) : [...chosen, memory],
+  );
+}

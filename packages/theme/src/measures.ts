@@ -10,6 +10,9 @@ export const TYPE_PX = {
   display: [36, 42],
 } as const;
 
+/** iOS offers more, at which not even one word fits a line. */
+export const MOST_TEXT_SCALE = 2;
+
 export const RADIUS_PX = { field: 12, button: 14, card: 20, float: 28 } as const;
 
 /** The widest that a column of each kind grows. */

@@ -8,7 +8,7 @@ import type { Visit } from '@/hooks/use-spaces';
 import { useUser } from '@/hooks/use-user';
 import { changeForms, moveMemories, swapMemories } from '@/lib/api/arranging';
 import { findSite, mayArrange, type Site } from '@/lib/palace/sites';
-import { isAmong, setChosen, useArranging } from '@/stores/arranging';
+import { setChosen, toggleChosen, useArranging } from '@/stores/arranging';
 
 import { ArrangeBar } from './ArrangeBar';
 import { DateDialog } from './DateDialog';
@@ -88,11 +88,7 @@ export function Arranger({
     if (!memory || !mayArrange(palace, memory, user.id)) return false;
     if (change.isPending) return true;
     change.reset();
-    setChosen(
-      isAmong(chosen, memory.id)
-        ? chosen.filter(({ id }) => id !== memory.id)
-        : [...chosen, memory],
-    );
+    toggleChosen(memory);
     return true;
   }
   useImperativeHandle(ref, () => ({ take }));

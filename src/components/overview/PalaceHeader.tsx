@@ -27,7 +27,7 @@ export function PalaceHeader({ palace, onEnter, onFind, onRename }: Props): Reac
     <View className={isWide ? 'flex-row items-center justify-between gap-6' : 'gap-4'}>
       <View className="shrink">
         <View className="flex-row items-center gap-1">
-          <Heading level={1} size={isWide ? 'display' : 'title'}>
+          <Heading level={1} size={isWide ? 'display' : undefined}>
             {palace.name}
           </Heading>
           {onRename && (

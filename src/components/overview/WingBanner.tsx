@@ -41,7 +41,7 @@ export function WingBanner({ wing, onEnter, onEdit }: Props): ReactElement {
       <View className={isWide ? 'flex-1 justify-center gap-4 p-8' : 'gap-3 p-4'}>
         <View className="flex-row items-start gap-2">
           <View className="flex-1 gap-0.5">
-            <Heading level={2} size={isWide ? 'title' : 'heading'}>
+            <Heading level={2} size={isWide ? 'title' : undefined}>
               {wing.title}
             </Heading>
             {isWide && <Text size="lead">{blurb}</Text>}

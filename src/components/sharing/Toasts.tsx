@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, use } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -30,7 +31,11 @@ const LOOKS: ToastConfig = {
 };
 
 /** Only for what went well and also shows on the screen itself. Errors stay beside their cause. */
-export const toast = (text: string): void => Toast.show({ text1: text });
+export function toast(text: string): void {
+  Toast.show({ text1: text });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+}
 
 /** Ends a screen that shows toasts. */
 export function Toasts(): ReactElement {

@@ -3,6 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
+import { useIsCramped } from '@/hooks/use-layout';
+
 import { Icon } from './icon';
 import { Text } from './text';
 import { usePalette } from './tinted';
@@ -55,6 +57,9 @@ export function Button({
 }: Props): ReactElement {
   const tone = TONES[kind];
   const palette = usePalette();
+  const isCramped = useIsCramped();
+  // Large words need the icon's room. An icon that stands alone grows with them.
+  const showsIcon = iconOnly || !isCramped || kind === 'plain';
   return (
     <Pressable
       role="button"
@@ -66,7 +71,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} size={24} />
       ) : (
-        icon && <Icon of={icon} tone={tone} />
+        icon && showsIcon && <Icon of={icon} tone={tone} size={iconOnly && isCramped ? 36 : 24} />
       )}
       {!iconOnly && (
         <Text bold size="label" tone={tone} className="text-center">

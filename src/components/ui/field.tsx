@@ -1,4 +1,5 @@
 import type { AppText } from '@palace/locales';
+import { MOST_TEXT_SCALE } from '@palace/theme';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
@@ -54,12 +55,14 @@ export function Field<Values extends FieldValues, Parsed>({
         aria-invalid={!!problem}
         aria-describedby={note ? noteId : undefined}
         accessibilityHint={note}
+        maxFontSizeMultiplier={MOST_TEXT_SCALE}
         placeholderTextColor={palette.subtle}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         style={FONTS.regular}
         className={clsx(
           'rounded-field border bg-card px-4 py-3 text-lead text-foreground',
-          input.multiline ? 'min-h-44' : 'min-h-14',
+          // iOS follows the caret only in a field that scrolls by itself.
+          input.multiline ? 'min-h-44 native:max-h-56' : 'min-h-14',
           problem ? 'border-2 border-danger' : 'border-outline',
         )}
       />

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsCramped } from '@/hooks/use-layout';
 import { codeOf } from '@/lib/api/problem';
 
 import { Icon } from './icon';
@@ -18,6 +19,7 @@ interface Props {
 }
 
 export function Notice({ text, alarming, children }: Props): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <View className={`gap-3 rounded-field p-4 ${alarming ? 'bg-alarm' : 'bg-accent'}`}>
       <View
@@ -26,7 +28,7 @@ export function Notice({ text, alarming, children }: Props): ReactElement {
         aria-live={alarming ? 'assertive' : 'polite'}
         className="flex-row gap-3"
       >
-        <Icon of={alarming ? CircleAlert : Info} tone={alarming ? 'danger' : 'primary'} />
+        {!isCramped && <Icon of={alarming ? CircleAlert : Info} tone={alarming ? 'danger' : 'primary'} />}
         <Text>{text}</Text>
       </View>
       {children}

@@ -1,7 +1,9 @@
+import { MOST_TEXT_SCALE } from '@palace/theme';
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import { useIsCramped } from '@/hooks/use-layout';
 import { FONTS } from '@/platform/fonts';
 
 const textClasses = cva('min-w-0 shrink', {
@@ -33,6 +35,7 @@ export function Text({ size, tone, bold, className, ...props }: Props): ReactEle
   return (
     <NativeText
       {...props}
+      maxFontSizeMultiplier={MOST_TEXT_SCALE}
       className={textClasses({ size, tone, className })}
       style={bold ? FONTS.bold : FONTS.regular}
     />
@@ -40,7 +43,11 @@ export function Text({ size, tone, bold, className, ...props }: Props): ReactEle
 }
 
 const SIZE_BY_LEVEL = { 1: 'title', 2: 'heading', 3: 'lead' } as const;
+/** Headings grow less than other text, so that a long word still fits a phone's line. */
+const CRAMPED_SIZE_BY_LEVEL = { 1: 'heading', 2: 'lead', 3: 'body' } as const;
 
 export function Heading({ level, ...props }: Props & { level: 1 | 2 | 3 }): ReactElement {
-  return <Text bold role="heading" aria-level={level} size={SIZE_BY_LEVEL[level]} {...props} />;
+  const isCramped = useIsCramped();
+  const usual = (isCramped ? CRAMPED_SIZE_BY_LEVEL : SIZE_BY_LEVEL)[level];
+  return <Text bold role="heading" aria-level={level} {...props} size={props.size ?? usual} />;
 }

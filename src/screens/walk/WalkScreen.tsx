@@ -25,7 +25,7 @@ import { useWalkLayout } from '@/hooks/use-walk-layout';
 import { mayArrange } from '@/lib/palace/sites';
 import { Director } from '@/lib/walk/director';
 import { rememberFocus } from '@/platform/page';
-import { setChosen, useArranging } from '@/stores/arranging';
+import { setChosen, toggleChosen, useArranging } from '@/stores/arranging';
 import { usePreferences } from '@/stores/preferences';
 import { stopTour, useWalk } from '@/stores/walk';
 
@@ -74,9 +74,11 @@ export function WalkScreen({ spaceId, isOnTop, fixedResolution }: Props): ReactE
   }, [director, spaceId, isOnTop, showsList]);
 
   function choose(stop: Stop): void {
-    // The arranger may still be on its way.
-    if (chosen && !arranger.current && stop.kind !== 'door') return;
-    if (!arranger.current?.take(stop)) actions.choose(stop);
+    // The arranger may still be on its way, and a first tap must not be lost.
+    if (chosen && !arranger.current && stop.kind !== 'door') {
+      const memory = visit?.memories.find(({ id }) => stop.kind === 'exhibit' && id === stop.id);
+      if (site && memory && mayArrange(site.palace, memory, user.id)) toggleChosen(memory);
+    } else if (!arranger.current?.take(stop)) actions.choose(stop);
   }
 
   function handleArrange(): void {
