@@ -36,9 +36,10 @@ export function findMisfits() {
   const confines = (element: Element) =>
     getComputedStyle(element).overflowX !== 'visible' || element.matches('button, [tabindex="0"]');
 
-  function linesOf(node: Text) {
+  function linesOf(node: Text, from = 0, to = node.length) {
     const range = new Range();
-    range.selectNode(node);
+    range.setStart(node, from);
+    range.setEnd(node, to);
     // A font's box is taller than its letters, and than a tight line.
     return [...range.getClientRects()].map(
       ({ x, y, width, height }) => new DOMRect(x, y + height / 4, width, height / 2),
@@ -58,10 +59,14 @@ export function findMisfits() {
       const dragged = all.findLastIndex(each => getComputedStyle(each).cursor === 'grab');
       const boxes = dragged < 0 ? all : all.slice(0, dragged);
       const layer = dragged < 0 ? boxes.find(scrolls) : all[dragged];
-      return { words: node.data, lines: linesOf(node), boxes, layer };
+      // Longer words are hyphenated, and an address may break anywhere.
+      const broken = [...node.data.matchAll(/(?<!\S)\p{L}{2,14}(?=[.,:?]?(\s|$))/gu)].find(
+        ({ 0: word, index }) => linesOf(node, index, index + word.length).length > 1,
+      );
+      return { broken, words: node.data, lines: linesOf(node), boxes, layer };
     });
 
-  const misfits = texts.flatMap(({ words, lines, boxes, layer }, index) => {
+  const misfits = texts.flatMap(({ words, broken, lines, boxes, layer }, index) => {
     const isCut = boxes.some((box, depth) => {
       const edge = box.getBoundingClientRect();
       const canScroll = boxes.slice(0, depth + 1).some(scrolls);
@@ -79,7 +84,7 @@ export function findMisfits() {
       .slice(0, index)
       .filter(other => other.layer === layer)
       .find(other => other.lines.some(line => lines.some(own => overlap(line, own))));
-    return [isCut && `cut off: ${words}`, covered && `on "${covered.words}": ${words}`];
+    return [isCut && `cut off: ${words}`, broken && `broken in two: ${broken[0]}`, covered && `on "${covered.words}": ${words}`];
   });
   const tallest = Math.max(
     ...[...top.querySelectorAll('*')]

@@ -92,6 +92,8 @@ export const test = base.extend<{ tour: (locale: Locale, inspect: Inspect) => Pr
       await seeDialog('Add a person', text.people.add);
       await press(TYPED.mother);
       await see('A person', TYPED.title);
+      await screens.press(screens.find('radio', text.relation.title));
+      await see('Relatives', TYPED.father);
       await seeDialog('Add a relation', text.relation.add);
       await goBack();
 

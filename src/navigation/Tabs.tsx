@@ -88,7 +88,7 @@ function TabBar({
       role="navigation"
       pointerEvents="box-none"
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}
-      className="absolute inset-x-0 bottom-0 items-center px-2"
+      className="absolute inset-x-0 bottom-0 items-center px-1"
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}
     >
       <Glass solid role="tablist" className="w-full max-w-dialog flex-row flex-wrap p-1">

@@ -86,8 +86,7 @@ export function PlanPage({ palace, plan }: { palace: Palace; plan?: LegacyPlan }
     </>
   );
   return (
-    <Page title={t('legacy.title')} onBack={navigation.goBack} footer={footer}>
-      <Text>{t('legacy.intro', { palace: palace.name })}</Text>
+    <Page title={t('legacy.title')} intro={t('legacy.intro', { palace: palace.name })} onBack={navigation.goBack} footer={footer}>
       <PlanStatus plan={plan} />
       <Part title={t('legacy.verifierTitle')} text={t('legacy.verifierText')}>
         <EmailField

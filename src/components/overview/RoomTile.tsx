@@ -1,10 +1,13 @@
 import type { Room } from '@palace/domain';
+import { clsx } from 'clsx';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+
+import { useIsCramped } from '@/hooks/use-layout';
 
 import { Photo } from '../memory/Photo';
 import { RoomSharing } from '../sharing/RoomSharing';
@@ -20,6 +23,7 @@ interface Props {
 
 export function RoomTile({ room, onEnter, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const count = t('count.memories', { count: room.memoryCount });
   return (
     <View className="grow rounded-card border border-border bg-card">
@@ -28,7 +32,7 @@ export function RoomTile({ room, onEnter, onEdit }: Props): ReactElement {
           role="button"
           aria-label={`${room.title}, ${count}`}
           onPress={onEnter}
-          className="flex-1 flex-row items-center gap-3 self-stretch rounded-card p-2 hover:bg-accent active:bg-accent"
+          className={clsx('flex-1 gap-3 self-stretch rounded-card hover:bg-accent active:bg-accent', isCramped ? 'p-3' : 'flex-row items-center p-2')}
         >
           <View className="h-20 w-20 items-center justify-center overflow-hidden rounded-button bg-accent">
             {room.coverMemoryId ? (
@@ -42,7 +46,7 @@ export function RoomTile({ room, onEnter, onEdit }: Props): ReactElement {
               <Icon of={DoorOpen} tone="primary" size={32} />
             )}
           </View>
-          <View className="flex-1">
+          <View className={isCramped ? undefined : 'flex-1'}>
             <Text bold numberOfLines={3}>
               {room.title}
             </Text>
@@ -56,7 +60,7 @@ export function RoomTile({ room, onEnter, onEdit }: Props): ReactElement {
             icon={Pencil}
             label={t('build.editRoom', { title: room.title })}
             onPress={onEdit}
-            className="mr-1"
+            className={isCramped ? 'absolute right-1 top-3' : 'mr-1'}
           />
         )}
       </View>

@@ -30,7 +30,6 @@ import { Field } from '../ui/field';
 import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';
 import { Row, RowGroup } from '../ui/rows';
-import { Text } from '../ui/text';
 
 import { useInterviewTitle } from './InterviewRows';
 import { NoteList } from './NoteList';
@@ -107,10 +106,7 @@ export function FinishPage({
     </>
   );
   return (
-    <Page title={t('finish.title')} onBack={onBack} footer={footer}>
-      <Text tone="subtle" className="-mt-4">
-        {t('finish.intro')}
-      </Text>
+    <Page title={t('finish.title')} intro={t('finish.intro')} onBack={onBack} footer={footer}>
       <UnsentAnswers interviewId={id} />
       <Field control={control} name="title" label={t('form.title')} maxChars={TITLE_MAX_CHARS} />
       <View className="gap-3">

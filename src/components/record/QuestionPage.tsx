@@ -142,7 +142,7 @@ export function QuestionPage({
         <Meter label={progress} share={place / total} />
       </View>
       <View ref={readOutFirst} accessible tabIndex={-1} style={NO_FOCUS_RING}>
-        <Heading level={1} size={isCramped ? 'lead' : 'title'}>
+        <Heading level={1} size={isCramped ? 'lead' : undefined}>
           {step.question}
         </Heading>
       </View>

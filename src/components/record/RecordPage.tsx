@@ -1,7 +1,6 @@
 import type { Palace } from '@palace/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFreshQuery } from '@/hooks/use-people';
 import { interviewListQuery } from '@/lib/record/queries';
@@ -9,7 +8,6 @@ import { interviewListQuery } from '@/lib/record/queries';
 import { PalaceChoice } from '../people/PeopleHeader';
 import { Page } from '../ui/page';
 import { Unloaded } from '../ui/states';
-import { Text } from '../ui/text';
 
 import { DeletedInterviews } from './DeletedInterviews';
 import { InterviewRows } from './InterviewRows';
@@ -27,11 +25,8 @@ export function RecordPage({ palaces }: { palaces: Palace[] }): ReactElement {
   const interviews = data.filter(each => each.palaceId === palace.id);
   const unfinished = interviews.filter(({ status }) => status !== 'done');
   return (
-    <Page title={t('tabs.Record')}>
-      <View className="-mt-4 items-start gap-2">
-        <Text tone="subtle">{t('record.intro')}</Text>
-        <PalaceChoice palaces={palaces} palace={palace} onPalace={setPalaceId} />
-      </View>
+    <Page title={t('tabs.Record')} intro={t('record.intro')}>
+      <PalaceChoice palaces={palaces} palace={palace} onPalace={setPalaceId} />
       <UnsentAnswers />
       <InterviewRows title={t('record.unfinished')} interviews={unfinished} />
       <NewInterview key={palace.id} palaceId={palace.id} unfinished={unfinished} />

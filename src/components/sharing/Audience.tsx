@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAudience } from '@/hooks/use-audience';
+import { useIsCramped } from '@/hooks/use-layout';
 import { useSite } from '@/hooks/use-site';
 
 import { Icon } from '../ui/icon';
@@ -13,11 +14,12 @@ import { Text } from '../ui/text';
 export function Audience({ room }: { room: Pick<Room, 'id'> }): ReactElement | null {
   const { site } = useSite(room.id);
   const { sentence } = useAudience();
+  const isCramped = useIsCramped();
   const text = site?.room && sentence(site);
   if (!text) return null;
   return (
     <View className="flex-row gap-3 px-3">
-      <Icon of={Eye} tone="primary" />
+      {!isCramped && <Icon of={Eye} tone="primary" />}
       <Text aria-live="polite">{text}</Text>
     </View>
   );

@@ -30,7 +30,7 @@ function Strip({ icon, text, children }: StripProps): ReactElement {
     <View className="flex-row flex-wrap items-center justify-end border-t border-border py-0.5 pl-4 pr-1">
       <View className="grow basis-[8rem] flex-row items-center gap-2">
         <Icon of={icon} tone="subtle" size={20} />
-        <Text size="label" tone="subtle" numberOfLines={1}>
+        <Text size="label" tone="subtle" className="py-1">
           {text}
         </Text>
       </View>

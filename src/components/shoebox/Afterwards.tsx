@@ -17,7 +17,7 @@ import { inLots } from '@/lib/shoebox/lots';
 import type { ShoeboxRecord } from '@/lib/shoebox/records';
 
 import { DateDialog } from '../arranging/DateDialog';
-import { ListPage } from '../arranging/ListPage';
+import { ListPage } from '../ui/list-page';
 import { PeopleDialog } from '../arranging/PeopleDialog';
 import { Button } from '../ui/button';
 import { Grid } from '../ui/grid';

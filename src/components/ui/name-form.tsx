@@ -57,7 +57,7 @@ export function NameForm<Saved>({
               key={name}
               role="button"
               onPress={() => form.setValue('name', name, { shouldValidate: true })}
-              className="min-h-12 max-w-full justify-center rounded-full bg-accent px-4 active:opacity-70"
+              className="min-h-12 max-w-full justify-center rounded-float bg-accent px-4 active:opacity-70"
             >
               <Text tone="primary">{name}</Text>
             </Pressable>

@@ -1,4 +1,4 @@
-import type { Palace, Room, Wing } from '@palace/domain';
+import type { Palace, Wing } from '@palace/domain';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Move from 'lucide-react-native/icons/move';
@@ -10,7 +10,6 @@ import { FlatList, View } from 'react-native';
 
 import { Dialog } from '../ui/dialog';
 import { Row, RowGroup } from '../ui/rows';
-import { Heading } from '../ui/text';
 
 interface Props {
   palace: Palace;
@@ -39,31 +38,26 @@ export function RoomsDialog({
     onPress: () => onJump(id),
   });
 
-  function renderPlace({ wing, room }: { wing: Wing; room: Room }): ReactElement {
-    if (!room.isCorridor) {
-      return (
-        <Row
-          label={room.title}
-          detail={t('count.memories', { count: room.memoryCount })}
-          {...jumping(room.id)}
-        />
-      );
-    }
-    return (
-      <View className="gap-1 pt-5">
-        <Heading level={3} tone="primary" className="mx-3 border-b border-border pb-2">
-          {wing.title}
-        </Heading>
-        <Row label={t('walk.back.corridor')} detail={wing.title} {...jumping(room.id)} />
-      </View>
-    );
-  }
+  const renderWing = ({ item: wing }: { item: Wing }): ReactElement => (
+    <View className="pt-4">
+      <RowGroup title={wing.title}>
+        {wing.rooms.map(({ id, title, isCorridor, memoryCount: count }) => (
+          <Row
+            key={id}
+            label={isCorridor ? t('walk.back.corridor') : title}
+            detail={isCorridor ? wing.title : t('count.memories', { count })}
+            {...jumping(id)}
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
 
   return (
     <Dialog holdsList title={t('walk.rooms')} onClose={onClose}>
       <FlatList
-        data={palace.wings.flatMap(wing => wing.rooms.map(room => ({ key: room.id, wing, room })))}
-        initialNumToRender={16}
+        data={palace.wings}
+        initialNumToRender={5}
         contentContainerClassName="px-5 pb-5 pt-1"
         ListHeaderComponent={
           <RowGroup>
@@ -74,7 +68,7 @@ export function RoomsDialog({
             <Row icon={DoorOpen} label={t('walk.entranceHall')} {...jumping(palace.id)} />
           </RowGroup>
         }
-        renderItem={({ item }) => renderPlace(item)}
+        renderItem={renderWing}
       />
     </Dialog>
   );

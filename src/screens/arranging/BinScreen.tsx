@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DeletedCard } from '@/components/arranging/DeletedCard';
-import { ListPage } from '@/components/arranging/ListPage';
+import { ListPage } from '@/components/ui/list-page';
 import { RoomPicker } from '@/components/arranging/RoomPicker';
 import { UpgradePrompt } from '@/components/billing/UpgradePrompt';
 import { Button } from '@/components/ui/button';
@@ -14,7 +14,7 @@ import { Confirm } from '@/components/ui/confirm';
 import { IconDisc } from '@/components/ui/icon';
 import { Notice, ProblemNotice } from '@/components/ui/notice';
 import { Unloaded } from '@/components/ui/states';
-import { Heading, Text } from '@/components/ui/text';
+import { Heading } from '@/components/ui/text';
 import { useGoToMemory } from '@/hooks/use-go-to-memory';
 import { useMemoryText } from '@/hooks/use-memory-text';
 import { useSite } from '@/hooks/use-site';
@@ -108,6 +108,7 @@ export function BinScreen({ navigation }: ScreenProps<'Bin'>): ReactElement {
     <>
       <ListPage
         title={t('bin.title')}
+        intro={t('bin.hint', { days: KEEP_DELETED_DAYS })}
         onBack={navigation.goBack}
         items={deleted}
         footer={renderOutcome()}
@@ -120,7 +121,6 @@ export function BinScreen({ navigation }: ScreenProps<'Bin'>): ReactElement {
           />
         )}
       >
-        <Text tone="subtle">{t('bin.hint', { days: KEEP_DELETED_DAYS })}</Text>
         {deleted.length === 0 && (
           <View className="items-center gap-4 pt-12">
             <IconDisc of={Trash} large />

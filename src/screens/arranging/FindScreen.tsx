@@ -7,7 +7,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FoundCard } from '@/components/arranging/FoundCard';
-import { ListPage } from '@/components/arranging/ListPage';
+import { ListPage } from '@/components/ui/list-page';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Notice, useProblemText } from '@/components/ui/notice';

@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/button';
 import { Notice, ProblemNotice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Unloaded } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { useUser } from '@/hooks/use-user';
 import { askForExport, exportQuery } from '@/lib/api/exporting';
 import type { ScreenProps } from '@/navigation/routes';
@@ -36,8 +35,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
   const isQueued = job?.status === 'queued';
   const linkedId = route.params?.job;
   return (
-    <Page title={t('export.title')} onBack={navigation.goBack}>
-      <Text tone="subtle">{t('export.intro')}</Text>
+    <Page title={t('export.title')} intro={t('export.intro')} onBack={navigation.goBack}>
       {!!linkedId && linkedId !== job?.id && <Notice text={t('export.gone', { email })} />}
       {isQueued && <Notice text={t('export.queued')} />}
       {job?.status === 'failed' && <Notice alarming text={t('export.failed')} />}

@@ -7,7 +7,6 @@ import { PlanPage } from '@/components/legacy/PlanPage';
 import { Page } from '@/components/ui/page';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Unloaded } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { palacesQuery } from '@/lib/api/queries';
 import { legacyPlansQuery } from '@/lib/legacy/plans';
 import { isOwn } from '@/lib/palace/sites';
@@ -32,8 +31,7 @@ export function LegacyScreen({ route, navigation }: ScreenProps<'Legacy'>): Reac
   const palace = own.length === 1 ? own[0] : own.find(({ id }) => id === route.params?.palaceId);
   if (palace) return <PlanPage key={palace.id} palace={palace} plan={planOf(palace.id)} />;
   return (
-    <Page title={t('legacy.title')} onBack={navigation.goBack}>
-      <Text>{t(own.length ? 'legacy.choosePalace' : 'legacy.noPalace')}</Text>
+    <Page title={t('legacy.title')} intro={t(own.length ? 'legacy.choosePalace' : 'legacy.noPalace')} onBack={navigation.goBack}>
       {own.length > 0 && (
         <RowGroup>
           {own.map(({ id, name }) => (

@@ -10,7 +10,6 @@ import { Notice, ProblemNotice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { InfoRow, RowGroup } from '@/components/ui/rows';
 import { Unloaded } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-language';
 import { addPasskey, passkeyOfferQuery, passkeysQuery, removePasskey } from '@/lib/api/passkeys';
 import { formatMoment } from '@/lib/text/format';
@@ -49,8 +48,7 @@ export function PasskeysScreen({ navigation }: ScreenProps<'Passkeys'>): ReactEl
   }
 
   return (
-    <Page title={t('passkeys.title')} onBack={navigation.goBack}>
-      <Text tone="subtle">{t('passkeys.about')}</Text>
+    <Page title={t('passkeys.title')} intro={t('passkeys.about')} onBack={navigation.goBack}>
       <RowGroup>
         {passkeys.length === 0 && (
           <InfoRow icon={KeyRound} label={t('passkeys.none')} detail={t('passkeys.noneHint')} />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FoundCard } from '@/components/arranging/FoundCard';
-import { ListPage } from '@/components/arranging/ListPage';
+import { ListPage } from '@/components/ui/list-page';
 import { PersonActions } from '@/components/people/PersonActions';
 import { Portrait } from '@/components/people/Portrait';
 import { RelationDialog } from '@/components/people/RelationDialog';

@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListPage } from '@/components/arranging/ListPage';
+import { ListPage } from '@/components/ui/list-page';
 import { JobCard } from '@/components/queue/JobCard';
 import { ShoeboxRows } from '@/components/shoebox/ShoeboxRows';
 import { Button } from '@/components/ui/button';

@@ -10,7 +10,6 @@ import { VisitorDialog } from '@/components/sharing/VisitorDialog';
 import { VisitorList } from '@/components/sharing/VisitorList';
 import { Page } from '@/components/ui/page';
 import { Unloaded } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { Tinted } from '@/components/ui/tinted';
 import { useIsWide } from '@/hooks/use-layout';
 import { useSite } from '@/hooks/use-site';
@@ -64,8 +63,7 @@ export function RoomAccessScreen({ route, navigation }: ScreenProps<'RoomAccess'
   const column = isWide ? 'flex-1' : undefined;
   return (
     <Tinted theme={site.wing.theme} className="flex-1">
-      <Page wide={isWide} title={t('access.of', { room })} onBack={navigation.goBack}>
-        <Text className="max-w-reading">{t('access.intro', { room })}</Text>
+      <Page wide={isWide} title={t('access.of', { room })} intro={t('access.intro', { room })} onBack={navigation.goBack}>
         <View className={isWide ? 'flex-row gap-12' : 'gap-8'}>
           <View className={column}>
             <VisitorList visitors={visitors} onOpen={setOpened} />
