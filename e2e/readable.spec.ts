@@ -57,7 +57,9 @@ test(`in light and dark, no screen breaks a rule of axe or has text under ${LEAS
       await page.emulateMedia({ colorScheme });
       await expect(tinted).not.toHaveAttribute('style', before);
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      const broken = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+      const broken = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html}`),
+      );
       expect.soft(broken, `${stop}, ${colorScheme}`).toEqual([]);
     }
     const tooSmall = (await page.evaluate(measureText)).filter(({ px }) => px < LEAST_PX);

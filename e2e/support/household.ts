@@ -79,6 +79,12 @@ export async function furnish(owner: Owner, ben: Owner, locale: Locale) {
     bensPlan,
     /** Not at once, since an invitation opens by itself. */
     inviteRosa: async () =>
-      must(await ben.post('/access', { roomId: bens.room.id, email: owner.user.email, role: 'viewer' })),
+      must(
+        await ben.post('/access', {
+          roomId: bens.room.id,
+          email: owner.user.email,
+          role: 'viewer',
+        }),
+      ),
   };
 }

@@ -30,7 +30,9 @@ export const { unpack }: typeof import('../../server/test/unpacking') =
 export const { interviewIn }: typeof import('../../server/test/interviewing') = fromRoot(
   'server/test/interviewing',
 );
-export const { LANGUAGE_NAMES, loadText }: typeof import('@palace/locales') = fromRoot('packages/locales/src/index');
+export const { LANGUAGE_NAMES, loadText }: typeof import('@palace/locales') = fromRoot(
+  'packages/locales/src/index',
+);
 export const { loadQuestions }: typeof import('@palace/locales/questions') = fromRoot(
   'packages/locales/src/questions/index',
 );

@@ -84,7 +84,11 @@ export function findMisfits() {
       .slice(0, index)
       .filter(other => other.layer === layer)
       .find(other => other.lines.some(line => lines.some(own => overlap(line, own))));
-    return [isCut && `cut off: ${words}`, broken && `broken in two: ${broken[0]}`, covered && `on "${covered.words}": ${words}`];
+    return [
+      isCut && `cut off: ${words}`,
+      broken && `broken in two: ${broken[0]}`,
+      covered && `on "${covered.words}": ${words}`,
+    ];
   });
   const tallest = Math.max(
     ...[...top.querySelectorAll('*')]

@@ -121,10 +121,11 @@ export const test = base.extend<{ tour: (locale: Locale, inspect: Inspect) => Pr
       await page.goto(`/app/rooms/${room.id}/add`);
       await page.route('**/media/upload-intent', route => route.fulfill({ status: 429 }));
       await screens.chooseFile(await markedPhoto(WIDE), () => press(text.form.choosePhoto));
+      await screens.field(text.form.title).fill(TYPED.title);
       await press(text.common.save);
       await expect(screens.heading(text.form.addTitle)).toBeHidden();
       await page.goto('/app/waiting');
-      await see('Waiting', text.memory.untitled);
+      await see('Waiting', text.queue.stalled);
       await page.unrouteAll();
 
       await page.goto(`/app/rooms/${crypto.randomUUID()}`);

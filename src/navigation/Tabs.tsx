@@ -80,6 +80,7 @@ function TabBar({
   const { data: palaces } = useQuery(palacesQuery);
   const { data: invitations } = useQuery(invitationsQuery);
   const { data: verifications } = useQuery(verificationsQuery);
+  const isCramped = useIsCramped();
   const isEmpty = !palaces?.length && !invitations?.length && !verifications?.length;
   // Create Palace has the screen to itself.
   if (state.routes[state.index].name === 'Palace' && isEmpty) return null;
@@ -88,7 +89,7 @@ function TabBar({
       role="navigation"
       pointerEvents="box-none"
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}
-      className="absolute inset-x-0 bottom-0 items-center px-1"
+      className={clsx('absolute inset-x-0 bottom-0 items-center', isCramped ? 'px-1' : 'px-2')}
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}
     >
       <Glass solid role="tablist" className="w-full max-w-dialog flex-row flex-wrap p-1">

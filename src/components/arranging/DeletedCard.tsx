@@ -53,19 +53,19 @@ export function DeletedCard({ memory, isRestoring, onRestore, onErase }: Props):
       </View>
       <View className="flex-row flex-wrap justify-end gap-2">
         <Button
-          kind="plain"
-          label={t('bin.erase')}
-          name={t('bin.eraseNamed', { title })}
-          onPress={onErase}
-          className="min-w-24"
-        />
-        <Button
           kind="soft"
           icon={Undo2}
           label={t('bin.restore')}
           name={t('bin.restoreNamed', { title })}
           busy={isRestoring}
           onPress={onRestore}
+          className={isWide ? undefined : 'grow'}
+        />
+        <Button
+          kind="caution"
+          label={t('bin.erase')}
+          name={t('bin.eraseNamed', { title })}
+          onPress={onErase}
           className={isWide ? undefined : 'grow'}
         />
       </View>

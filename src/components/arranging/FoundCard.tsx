@@ -24,8 +24,7 @@ export function FoundCard({
   return (
     <Pressable
       role="button"
-      aria-label={[title, ...details].join(', ')}
-      accessibilityHint={memory.excerpt}
+      aria-label={[title, ...details, memory.excerpt].filter(Boolean).join(', ')}
       onPress={onPress}
       className="gap-2 rounded-card border border-border bg-card p-2 hover:bg-accent active:bg-accent"
     >

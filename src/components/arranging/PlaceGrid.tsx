@@ -11,7 +11,7 @@ import { isAmong } from '@/stores/arranging';
 import { Photo } from '../memory/Photo';
 import { Grid } from '../ui/grid';
 import { Text } from '../ui/text';
-import { Tick } from './Tick';
+import { Tick } from '../ui/tick';
 
 interface Props {
   hung: Memory[];

@@ -4,12 +4,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
-import { Heading } from '@/components/ui/text';
+import { Section } from '@/components/ui/section';
 
 interface Props {
   /** The names of the palaces that will go, or else the address. */
@@ -34,8 +33,7 @@ export function ConfirmForm({ asked, isAddress, busy, onConfirm, children }: Pro
     defaultValues: Object.fromEntries(asked.map((_, index) => [`typed${index}`, ''])),
   });
   return (
-    <View className="gap-4">
-      <Heading level={2}>{t('deletion.confirm')}</Heading>
+    <Section title={t('deletion.confirm')}>
       {asked.map((text, index) => (
         <Field
           key={index}
@@ -56,6 +54,6 @@ export function ConfirmForm({ asked, isAddress, busy, onConfirm, children }: Pro
         busy={busy}
         onPress={form.handleSubmit(typed => onConfirm(Object.values(typed)))}
       />
-    </View>
+    </Section>
   );
 }

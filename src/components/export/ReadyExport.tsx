@@ -9,6 +9,7 @@ import { formatBytes, formatDay } from '@/lib/text/format';
 
 import { ShareLink } from '../sharing/ShareLink';
 import { Notice } from '../ui/notice';
+import { Section } from '../ui/section';
 import { Heading, Text } from '../ui/text';
 import { ExportDownload } from './ExportDownload';
 
@@ -30,12 +31,10 @@ export function ReadyExport({ job, email }: { job: ExportJob; email: string }): 
         )}
         <ExportDownload id={id} />
       </View>
-      <View className="gap-3 pt-2">
-        <Heading level={2}>{t('export.elsewhere')}</Heading>
-        <Text>{t('export.onlyYou', { date, email })}</Text>
+      <Section title={t('export.elsewhere')} intro={t('export.onlyYou', { date, email })}>
         <ShareLink kind="soft" link={link} message={t('export.message')} />
         {reach && <Text tone="subtle">{t(`access.reach.${reach}`)}</Text>}
-      </View>
+      </Section>
     </>
   );
 }

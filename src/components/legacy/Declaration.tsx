@@ -2,15 +2,16 @@ import { DISPUTE_DAYS, type Verification } from '@palace/domain';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { declarePassing } from '@/lib/legacy/plans';
 import { spaceKeyProps } from '@/platform/page';
 
-import { Tick } from '../arranging/Tick';
+import { Tick } from '../ui/tick';
 import { Button } from '../ui/button';
 import { Notice, ProblemNotice } from '../ui/notice';
-import { Heading, Text } from '../ui/text';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
 
 export function Declaration({ verification }: { verification: Verification }): ReactElement {
   const { t } = useTranslation();
@@ -27,11 +28,10 @@ export function Declaration({ verification }: { verification: Verification }): R
   }
 
   return (
-    <View className="gap-4">
-      <View className="gap-1">
-        <Heading level={2}>{t('verifier.whenTitle')}</Heading>
-        <Text tone="subtle">{t('verifier.whenText', { name, days: DISPUTE_DAYS })}</Text>
-      </View>
+    <Section
+      title={t('verifier.whenTitle')}
+      intro={t('verifier.whenText', { name, days: DISPUTE_DAYS })}
+    >
       <Pressable
         role="checkbox"
         aria-label={declaration}
@@ -40,7 +40,7 @@ export function Declaration({ verification }: { verification: Verification }): R
         {...spaceKeyProps(handleToggle)}
         className="flex-row items-center gap-3 rounded-card border border-border bg-card p-4 hover:bg-accent active:bg-accent"
       >
-        <Tick on={isDeclared} />
+        <Tick square on={isDeclared} />
         <Text>{declaration}</Text>
       </Pressable>
       {wasTried && !isDeclared && <Notice alarming text={t('verifier.declareFirst')} />}
@@ -51,6 +51,6 @@ export function Declaration({ verification }: { verification: Verification }): R
         busy={confirming.isPending}
         onPress={handleConfirm}
       />
-    </View>
+    </Section>
   );
 }

@@ -8,10 +8,9 @@ import {
 } from '@palace/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useIsWide } from '@/hooks/use-layout';
 import { useUser } from '@/hooks/use-user';
@@ -22,7 +21,8 @@ import { Button } from '../ui/button';
 import { LeaveQuestion } from '../ui/leave-question';
 import { Notice, ProblemNotice } from '../ui/notice';
 import { Page } from '../ui/page';
-import { Heading, Text } from '../ui/text';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
 import { CancelPlan } from './CancelPlan';
 import { HeirFields } from './HeirFields';
 import { PlanStatus } from './PlanStatus';
@@ -37,24 +37,6 @@ const inputBy = (ownEmail: string): typeof legacyPlanInput =>
     for (const place of placesNaming(ownEmail, input))
       context.addIssue({ code: 'custom', message: 'own_address', path: place.split('.') });
   });
-
-interface PartProps {
-  title: string;
-  text: string;
-  children: ReactNode;
-}
-
-function Part({ title, text, children }: PartProps): ReactElement {
-  return (
-    <View className="gap-3">
-      <View className="gap-1">
-        <Heading level={2}>{title}</Heading>
-        <Text tone="subtle">{text}</Text>
-      </View>
-      {children}
-    </View>
-  );
-}
 
 export function PlanPage({ palace, plan }: { palace: Palace; plan?: LegacyPlan }): ReactElement {
   const { t } = useTranslation();
@@ -86,9 +68,14 @@ export function PlanPage({ palace, plan }: { palace: Palace; plan?: LegacyPlan }
     </>
   );
   return (
-    <Page title={t('legacy.title')} intro={t('legacy.intro', { palace: palace.name })} onBack={navigation.goBack} footer={footer}>
+    <Page
+      title={t('legacy.title')}
+      intro={t('legacy.intro', { palace: palace.name })}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
       <PlanStatus plan={plan} />
-      <Part title={t('legacy.verifierTitle')} text={t('legacy.verifierText')}>
+      <Section title={t('legacy.verifierTitle')} intro={t('legacy.verifierText')}>
         <EmailField
           control={form.control}
           name="verifierEmail"
@@ -96,10 +83,10 @@ export function PlanPage({ palace, plan }: { palace: Palace; plan?: LegacyPlan }
           autoComplete="off"
           enterKeyHint="done"
         />
-      </Part>
-      <Part title={t('legacy.heirsTitle')} text={t('legacy.heirsText')}>
+      </Section>
+      <Section title={t('legacy.heirsTitle')} intro={t('legacy.heirsText')}>
         <HeirFields form={form} />
-      </Part>
+      </Section>
       <Text tone="subtle">{t('legacy.told')}</Text>
       {plan && plan.status !== 'cancelled' && <CancelPlan palaceId={palace.id} />}
       <LeaveQuestion isAtRisk={isDirty} />

@@ -18,6 +18,7 @@ import { ShoeboxRows } from '../shoebox/ShoeboxRows';
 import { Button } from '../ui/button';
 import { Clearance } from '../ui/clearance';
 import { Grid } from '../ui/grid';
+import { columnOf } from '../ui/page';
 import { Tinted } from '../ui/tinted';
 import { DailyCard } from './DailyCard';
 import { PalaceHeader } from './PalaceHeader';
@@ -25,7 +26,7 @@ import { AddTile, RoomTile } from './RoomTile';
 import { WingBanner } from './WingBanner';
 
 const ROOM_TILE_MIN_PX = 370;
-const COLUMN = 'w-full max-w-page self-center px-5';
+const COLUMN = columnOf(true);
 
 interface Props {
   palaces: Palace[];

@@ -32,7 +32,10 @@ export function RoomTile({ room, onEnter, onEdit }: Props): ReactElement {
           role="button"
           aria-label={`${room.title}, ${count}`}
           onPress={onEnter}
-          className={clsx('flex-1 gap-3 self-stretch rounded-card hover:bg-accent active:bg-accent', isCramped ? 'p-3' : 'flex-row items-center p-2')}
+          className={clsx(
+            'flex-1 gap-3 self-stretch rounded-card hover:bg-accent active:bg-accent',
+            isCramped ? 'p-3' : 'flex-row items-center p-2',
+          )}
         >
           <View className="h-20 w-20 items-center justify-center overflow-hidden rounded-button bg-accent">
             {room.coverMemoryId ? (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useWingTexts } from '@/hooks/use-language';
-import { useIsWide } from '@/hooks/use-layout';
+import { useIsCramped, useIsWide } from '@/hooks/use-layout';
 import { memoryCountOf, roomsOf } from '@/lib/palace/sites';
 
 import { WingPicture } from '../palace/WingPicture';
@@ -23,6 +23,18 @@ export function WingBanner({ wing, onEnter, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { blurb } = useWingTexts()[wing.theme];
+  const isCramped = useIsCramped();
+  // Large text needs the whole line, so the pencil then lies on the picture.
+  const pencil = onEdit && (
+    <Button
+      kind="plain"
+      iconOnly
+      icon={Pencil}
+      label={t('build.editWing', { title: wing.title })}
+      onPress={onEdit}
+      className={isCramped ? undefined : '-mr-2'}
+    />
+  );
   return (
     <View
       className={`overflow-hidden rounded-card border border-border bg-card ${
@@ -38,6 +50,7 @@ export function WingBanner({ wing, onEnter, onEdit }: Props): ReactElement {
       >
         <WingPicture theme={wing.theme} className="aspect-[2/1] grow" />
       </Pressable>
+      {isCramped && <View className="absolute right-2 top-2 rounded-button bg-card">{pencil}</View>}
       <View className={isWide ? 'flex-1 justify-center gap-4 p-8' : 'gap-3 p-4'}>
         <View className="flex-row items-start gap-2">
           <View className="flex-1 gap-0.5">
@@ -50,16 +63,7 @@ export function WingBanner({ wing, onEnter, onEdit }: Props): ReactElement {
               {t('count.memories', { count: memoryCountOf(wing) })}
             </Text>
           </View>
-          {onEdit && (
-            <Button
-              kind="plain"
-              iconOnly
-              icon={Pencil}
-              label={t('build.editWing', { title: wing.title })}
-              onPress={onEdit}
-              className="-mr-2"
-            />
-          )}
+          {!isCramped && pencil}
         </View>
         <Button
           kind="soft"

@@ -1,5 +1,4 @@
 import { WING_THEMES, type WingTheme } from '@palace/domain';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,8 +7,8 @@ import { useIsCramped } from '@/hooks/use-layout';
 
 import { Choice } from '../ui/choice';
 import { Grid } from '../ui/grid';
-import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
+import { Tick } from '../ui/tick';
 import { Tinted } from '../ui/tinted';
 import { WingPicture } from './WingPicture';
 
@@ -42,12 +41,8 @@ export function WingPicker({ label, theme: chosen, onChange, columns }: Props): 
                 {texts[theme].blurb}
               </Text>
             </View>
-            <View
-              className={`absolute left-2 top-2 h-8 w-8 items-center justify-center rounded-full border-2 ${
-                theme === chosen ? 'border-card bg-primary' : 'border-outline bg-card'
-              }`}
-            >
-              {theme === chosen && <Icon of={Check} tone="inverse" size={18} />}
+            <View className="absolute left-2 top-2">
+              <Tick on={theme === chosen} />
             </View>
           </Choice>
         </Tinted>

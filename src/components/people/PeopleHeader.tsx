@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsWide } from '@/hooks/use-layout';
+import { useIsCramped, useIsWide } from '@/hooks/use-layout';
 
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
@@ -66,10 +66,11 @@ interface Props extends PalaceProps {
 export function PeopleHeader({ view, onView, onAdd, ...choice }: Props): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isCramped = useIsCramped();
   return (
     <View
       className={clsx(
-        'w-full max-w-reading gap-2 self-center px-5 pb-3 pt-4',
+        'w-full max-w-reading gap-4 self-center px-5 pb-4 pt-8',
         isWide && 'flex-row items-center gap-4',
       )}
     >
@@ -82,14 +83,20 @@ export function PeopleHeader({ view, onView, onAdd, ...choice }: Props): ReactEl
         <Heading level={1}>{t('tabs.People')}</Heading>
         <PalaceChoice {...choice} />
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-3">
         <ViewSwitch
           label={t('tree.title')}
           views={{ tree: t('tree.asTree'), list: t('walk.list') }}
           chosen={view}
           onChoose={onView}
         />
-        <Button icon={UserPlus} label={t('people.add')} onPress={onAdd} className="grow" />
+        <Button
+          icon={UserPlus}
+          iconOnly={isCramped}
+          label={t('people.add')}
+          onPress={onAdd}
+          className="grow"
+        />
       </View>
     </View>
   );

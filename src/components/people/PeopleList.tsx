@@ -9,10 +9,11 @@ import { findPeople } from '@/lib/people/finding';
 
 import { Clearance } from '../ui/clearance';
 import { Field } from '../ui/field';
+import { columnOf } from '../ui/page';
 import { Text } from '../ui/text';
 import { PersonRow } from './PersonRow';
 
-const COLUMN = 'w-full max-w-reading self-center px-5';
+const COLUMN = columnOf();
 /** Fewer than this are seen at a glance. */
 const SEARCH_FROM_PEOPLE = 8;
 
@@ -58,6 +59,7 @@ export function PeopleList({ people, header, onOpen }: Props): ReactElement {
         <View className={`${COLUMN} pb-2`}>
           <View className="rounded-card border border-border bg-card p-1">
             <PersonRow
+              leadsOn
               person={item}
               details={[
                 yearsOf(item),

@@ -1,9 +1,11 @@
 import type { NamedPerson, Person } from '@palace/domain';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useIsCramped } from '@/hooks/use-layout';
 
+import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Portrait } from './Portrait';
 
@@ -12,10 +14,12 @@ const PORTRAIT_PX = 56;
 interface Props {
   person: NamedPerson & Partial<Person>;
   details: string[];
+  /** It leads to another page. */
+  leadsOn?: boolean;
   onPress: () => void;
 }
 
-export function PersonRow({ person, details, onPress }: Props): ReactElement {
+export function PersonRow({ person, details, leadsOn, onPress }: Props): ReactElement {
   const shown = details.filter(Boolean);
   return (
     <Pressable
@@ -29,6 +33,7 @@ export function PersonRow({ person, details, onPress }: Props): ReactElement {
         <Text bold>{person.name}</Text>
         {shown.length > 0 && <Text tone="subtle">{shown.join(' · ')}</Text>}
       </View>
+      {leadsOn && <Icon of={ChevronRight} tone="subtle" />}
     </Pressable>
   );
 }

@@ -12,6 +12,7 @@ import { useLocale } from '@/hooks/use-language';
 import { formatDay } from '@/lib/text/format';
 
 import { Row, RowGroup } from '../ui/rows';
+import { Section } from '../ui/section';
 
 export const TOPIC_ICONS: Record<InterviewTopic, LucideIcon> = {
   childhood: Sprout,
@@ -49,8 +50,8 @@ export function InterviewRows({ title, interviews }: Props): ReactElement | null
       t('record.answers', { count: answeredCount }),
     ].join(' · ');
 
-  return (
-    <RowGroup title={title}>
+  const rows = (
+    <RowGroup>
       {interviews.map(each => (
         <Row
           key={each.id}
@@ -62,4 +63,5 @@ export function InterviewRows({ title, interviews }: Props): ReactElement | null
       ))}
     </RowGroup>
   );
+  return title ? <Section title={title}>{rows}</Section> : rows;
 }

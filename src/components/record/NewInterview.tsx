@@ -10,7 +10,6 @@ import Mic from 'lucide-react-native/icons/mic';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import uuid from 'react-native-uuid';
 
 import { useIsCramped } from '@/hooks/use-layout';
@@ -26,7 +25,8 @@ import { Grid } from '../ui/grid';
 import { Icon } from '../ui/icon';
 import { ProblemNotice } from '../ui/notice';
 import { Row, RowGroup } from '../ui/rows';
-import { Heading, Text } from '../ui/text';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
 
 import { TOPIC_ICONS } from './InterviewRows';
 
@@ -74,8 +74,7 @@ export function NewInterview({ palaceId, unfinished }: Props): ReactElement {
 
   const { person } = plan;
   return (
-    <View className="gap-4">
-      <Heading level={2}>{t('record.new')}</Heading>
+    <Section title={t('record.new')}>
       <RowGroup>
         <Row
           icon={UserRound}
@@ -116,6 +115,6 @@ export function NewInterview({ palaceId, unfinished }: Props): ReactElement {
           onClose={() => setPicking(undefined)}
         />
       )}
-    </View>
+    </Section>
   );
 }

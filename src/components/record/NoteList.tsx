@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Heading, Text } from '../ui/text';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
 
 export function NoteList({
   answers,
@@ -14,17 +15,13 @@ export function NoteList({
   const noted = answers.filter(({ note }) => note.trim());
   if (noted.length === 0) return null;
   return (
-    <View className="gap-3">
-      <View>
-        <Heading level={2}>{t('finish.notes')}</Heading>
-        <Text tone="subtle">{t('finish.notesArePrivate')}</Text>
-      </View>
+    <Section title={t('finish.notes')} intro={t('finish.notesArePrivate')}>
       {noted.map(({ position, question, note }) => (
         <View key={position}>
           <Text bold>{question}</Text>
           <Text selectable>{note}</Text>
         </View>
       ))}
-    </View>
+    </Section>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFreshQuery } from '@/hooks/use-people';
 import { interviewListQuery } from '@/lib/record/queries';
 
 import { ProblemNotice } from '../ui/notice';
-import { Heading, Text } from '../ui/text';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
 
 import { InterviewRows } from './InterviewRows';
 
@@ -15,10 +15,9 @@ export function PersonInterviews({ personId }: { personId: string }): ReactEleme
   const { data, error } = useFreshQuery(interviewListQuery);
   const interviews = data?.filter(each => each.personId === personId);
   return (
-    <View className="gap-2">
-      <Heading level={2}>{t('person.interviews')}</Heading>
+    <Section title={t('person.interviews')}>
       {interviews ? <InterviewRows interviews={interviews} /> : <ProblemNotice error={error} />}
       {interviews?.length === 0 && <Text tone="subtle">{t('person.noInterviews')}</Text>}
-    </View>
+    </Section>
   );
 }

@@ -14,7 +14,7 @@ import { invite } from '@/lib/sharing/visitors';
 import { EmailField } from '../account/EmailField';
 import { Button } from '../ui/button';
 import { ProblemNotice } from '../ui/notice';
-import { Heading } from '../ui/text';
+import { Section } from '../ui/section';
 import { RolePicker } from './RolePicker';
 
 const schema = z.object({ email: emailField });
@@ -47,8 +47,7 @@ export function InviteForm({ roomId, onInvited }: Props): ReactElement {
   }
 
   return (
-    <View className="gap-4">
-      <Heading level={2}>{t('access.inviteSomeone')}</Heading>
+    <Section title={t('access.inviteSomeone')}>
       <RolePicker role={role} onChange={setRole} />
       <EmailField
         control={form.control}
@@ -75,6 +74,6 @@ export function InviteForm({ roomId, onInvited }: Props): ReactElement {
           className="grow"
         />
       </View>
-    </View>
+    </Section>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Tick } from '../arranging/Tick';
+import { Tick } from '../ui/tick';
 import { Choice } from '../ui/choice';
 import { Text } from '../ui/text';
 

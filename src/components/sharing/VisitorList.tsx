@@ -5,12 +5,11 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useVisitorText } from '@/hooks/use-visitor-text';
 
 import { InfoRow, Row, RowGroup } from '../ui/rows';
-import { Heading } from '../ui/text';
+import { Section } from '../ui/section';
 
 interface Props {
   visitors: Access[];
@@ -36,14 +35,13 @@ export function VisitorList({ visitors, onOpen }: Props): ReactElement {
   }
 
   return (
-    <View className="gap-4">
-      <Heading level={2}>{t('access.list')}</Heading>
+    <Section title={t('access.list')}>
       <RowGroup>
         {visitors.length === 0 && (
           <InfoRow icon={Lock} label={t('access.private')} detail={t('access.nobody')} />
         )}
         {visitors.map(renderVisitor)}
       </RowGroup>
-    </View>
+    </Section>
   );
 }

@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 import { useMemoryText } from '@/hooks/use-memory-text';
 import { spaceKeyProps } from '@/platform/page';
 
-import { Tick } from '../arranging/Tick';
+import { Tick } from '../ui/tick';
 import { Photo } from '../memory/Photo';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -41,7 +41,7 @@ export function HungTile({ memory, isChosen, onToggle }: Props): ReactElement {
         />
         {isChosen && <View className="absolute inset-0 rounded-button border-4 border-primary" />}
         <View className="absolute right-1.5 top-1.5">
-          <Tick on={isChosen} />
+          <Tick square on={isChosen} />
         </View>
         {memory.mediaType === 'video' && (
           <View className="absolute bottom-2 left-2 rounded-full bg-card p-1.5">

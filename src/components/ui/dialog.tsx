@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsKeyboardCrowding, useIsKeyboardOpen } from '@/hooks/use-keyboard';
-import { useIsWide } from '@/hooks/use-layout';
+import { useIsCramped, useIsWide } from '@/hooks/use-layout';
 
 import { Button } from './button';
 import { FormScroll } from './form-scroll';
@@ -27,6 +27,7 @@ interface Props {
 export function Dialog({ title, onClose, footer, holdsList, children }: Props): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isCramped = useIsCramped();
   const insets = useSafeAreaInsets();
   const isTyping = useIsKeyboardOpen();
   const isCrowded = useIsKeyboardCrowding();
@@ -66,7 +67,7 @@ export function Dialog({ title, onClose, footer, holdsList, children }: Props): 
                 isCrowded && 'hidden',
               )}
             >
-              <Heading level={2} className="flex-1">
+              <Heading level={2} size={isCramped ? 'body' : undefined} className="flex-1">
                 {title}
               </Heading>
               <Button kind="plain" iconOnly icon={X} label={t('common.close')} onPress={onClose} />

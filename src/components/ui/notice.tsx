@@ -28,7 +28,9 @@ export function Notice({ text, alarming, children }: Props): ReactElement {
         aria-live={alarming ? 'assertive' : 'polite'}
         className="flex-row gap-3"
       >
-        {!isCramped && <Icon of={alarming ? CircleAlert : Info} tone={alarming ? 'danger' : 'primary'} />}
+        {!isCramped && (
+          <Icon of={alarming ? CircleAlert : Info} tone={alarming ? 'danger' : 'primary'} />
+        )}
         <Text>{text}</Text>
       </View>
       {children}

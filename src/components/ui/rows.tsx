@@ -43,8 +43,8 @@ interface RowText {
   icon?: LucideIcon;
 }
 
-const ROW = 'min-h-14 flex-row items-center gap-3 rounded-button px-3 py-2';
-const PRESSABLE_ROW = `${ROW} hover:bg-accent active:bg-accent`;
+const ROW = 'min-h-14 flex-row gap-3 rounded-button px-3 py-2';
+const PRESSABLE_ROW = `${ROW} items-center hover:bg-accent active:bg-accent`;
 
 function RowBody({ label, detail, icon }: RowText): ReactElement {
   const isCramped = useIsCramped();
@@ -52,7 +52,7 @@ function RowBody({ label, detail, icon }: RowText): ReactElement {
     <>
       {icon && !isCramped && <IconDisc of={icon} />}
       <View className="flex-1">
-        <Text bold={!!detail}>{label}</Text>
+        <Text bold={!!detail || !!icon}>{label}</Text>
         {!!detail && <Text tone="subtle">{detail}</Text>}
       </View>
     </>
@@ -62,7 +62,7 @@ function RowBody({ label, detail, icon }: RowText): ReactElement {
 export function InfoRow({ children, ...text }: RowText & { children?: ReactNode }): ReactElement {
   return (
     <View>
-      <View className={ROW}>
+      <View className={`${ROW} ${text.detail ? 'items-start' : 'items-center'}`}>
         <RowBody {...text} />
       </View>
       {children && <View className="px-3 pb-4 pt-1">{children}</View>}

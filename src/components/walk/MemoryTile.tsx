@@ -10,7 +10,7 @@ import { useIsCramped, useIsWide } from '@/hooks/use-layout';
 import { useMemoryText } from '@/hooks/use-memory-text';
 import { spaceKeyProps } from '@/platform/page';
 
-import { Tick } from '../arranging/Tick';
+import { Tick } from '../ui/tick';
 import { Photo } from '../memory/Photo';
 import { JobStatus } from '../queue/JobStatus';
 import { Icon } from '../ui/icon';
@@ -71,7 +71,7 @@ export function MemoryTile({ memory, chosen, onPress }: Props): ReactElement {
       </View>
       {isChoosable && (
         <View className={isStacked ? 'absolute right-4 top-4' : 'pr-2'}>
-          <Tick on={chosen} />
+          <Tick square on={chosen} />
         </View>
       )}
     </Pressable>

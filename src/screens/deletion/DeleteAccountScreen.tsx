@@ -2,7 +2,6 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ConfirmForm } from '@/components/deletion/ConfirmForm';
 import { WhatGoes } from '@/components/deletion/WhatGoes';
@@ -10,7 +9,8 @@ import { Button } from '@/components/ui/button';
 import { Notice, ProblemNotice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Unloaded } from '@/components/ui/states';
-import { Heading, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
+import { Section } from '@/components/ui/section';
 import { useUser } from '@/hooks/use-user';
 import { codeOf } from '@/lib/api/problem';
 import { clearDevice, deleteAccount, outlookQuery } from '@/lib/deletion/deleting';
@@ -39,7 +39,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const names = outlook.palaces.map(({ name }) => name);
   return (
     <Page title={t('deletion.title')} onBack={navigation.goBack}>
-      <Text size="lead">{t('deletion.warning')}</Text>
+      <Text bold tone="danger" className="-mt-4">
+        {t('deletion.warning')}
+      </Text>
       <WhatGoes
         outlook={outlook}
         leaveToFamily={leaveToFamily}
@@ -47,15 +49,13 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       />
       {outlook.handedOnPalaces > 0 && <Notice text={t('deletion.handedOn')} />}
       {(names.length > 0 || outlook.contributedMemories > 0) && (
-        <View className="gap-3">
-          <Heading level={2}>{t('deletion.keepCopy')}</Heading>
-          <Text tone="subtle">{t('deletion.keepCopyHint')}</Text>
+        <Section title={t('deletion.keepCopy')} intro={t('deletion.keepCopyHint')}>
           <Button
             icon={Download}
             label={t('export.title')}
             onPress={() => navigation.navigate('Export')}
           />
-        </View>
+        </Section>
       )}
       <ConfirmForm
         key={names.join('\n')}

@@ -31,7 +31,11 @@ export function LegacyScreen({ route, navigation }: ScreenProps<'Legacy'>): Reac
   const palace = own.length === 1 ? own[0] : own.find(({ id }) => id === route.params?.palaceId);
   if (palace) return <PlanPage key={palace.id} palace={palace} plan={planOf(palace.id)} />;
   return (
-    <Page title={t('legacy.title')} intro={t(own.length ? 'legacy.choosePalace' : 'legacy.noPalace')} onBack={navigation.goBack}>
+    <Page
+      title={t('legacy.title')}
+      intro={t(own.length ? 'legacy.choosePalace' : 'legacy.noPalace')}
+      onBack={navigation.goBack}
+    >
       {own.length > 0 && (
         <RowGroup>
           {own.map(({ id, name }) => (

@@ -48,7 +48,11 @@ export function VerifierScreen({ route, navigation }: ScreenProps<'Verifier'>): 
   const { status, ownerName: name, palaceName: palace } = data;
   const isConfirmed = status === 'confirmed';
   return (
-    <Page title={t('verifier.title')} intro={t('verifier.intro', { name, palace })} onBack={navigation.goBack}>
+    <Page
+      title={t('verifier.title')}
+      intro={t('verifier.intro', { name, palace })}
+      onBack={navigation.goBack}
+    >
       <RowGroup>
         <InfoRow
           icon={isConfirmed ? Hourglass : HeartHandshake}

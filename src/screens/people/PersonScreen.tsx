@@ -93,7 +93,7 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
           <>
             <View className="flex-row flex-wrap items-center gap-4">
               <Portrait person={person} size={PORTRAIT_PX} />
-              <View className="min-w-40 flex-1">
+              <View className="min-w-[10rem] flex-1">
                 {!!years && (
                   <Text bold size="lead" tone="primary">
                     {years}

@@ -63,7 +63,12 @@ export function RoomAccessScreen({ route, navigation }: ScreenProps<'RoomAccess'
   const column = isWide ? 'flex-1' : undefined;
   return (
     <Tinted theme={site.wing.theme} className="flex-1">
-      <Page wide={isWide} title={t('access.of', { room })} intro={t('access.intro', { room })} onBack={navigation.goBack}>
+      <Page
+        wide={isWide}
+        title={t('access.of', { room })}
+        intro={t('access.intro', { room })}
+        onBack={navigation.goBack}
+      >
         <View className={isWide ? 'flex-row gap-12' : 'gap-8'}>
           <View className={column}>
             <VisitorList visitors={visitors} onOpen={setOpened} />
