@@ -5,6 +5,8 @@ import { expectPhoto, expectScenery, findPhoto, markedPhoto, TALL, WIDE } from '
 for (const [size, device] of PHONE_AND_DESKTOP) {
   test.describe(`at ${size} size`, () => {
     test.use(device);
+    // Each check is one test, on a phone. The computer's run repeats it under another name.
+    const lead = (check: number) => (size === 'phone' ? `check ${check}` : 'with a mouse');
 
     test.beforeEach(async ({ page, screens, walk }) => {
       await page.goto('/');
@@ -13,7 +15,9 @@ for (const [size, device] of PHONE_AND_DESKTOP) {
       await walk.rest();
     });
 
-    test('check 1: a new palace with the Roots wing shows an empty room and an empty corridor', async ({
+    test(`${lead(
+      1,
+    )}: a new palace with the Roots wing shows an empty room and an empty corridor`, async ({
       page,
       screens,
       walk,
@@ -29,7 +33,9 @@ for (const [size, device] of PHONE_AND_DESKTOP) {
       await expect(page.getByText('Nothing hangs in this room yet.')).toBeVisible();
     });
 
-    test('check 2: a photo with a story, Anna tagged and the form orb appears as an orb, and on Anna’s page', async ({
+    test(`${lead(
+      2,
+    )}: a photo with a story, Anna tagged and the form orb appears as an orb, and on Anna’s page`, async ({
       page,
       screens,
       walk,
@@ -55,7 +61,7 @@ for (const [size, device] of PHONE_AND_DESKTOP) {
       await expect(screens.button(/^The lake, /)).toBeVisible();
     });
 
-    test('check 3: a memory with "hang in the corridor" on shows there as a painting', async ({
+    test(`${lead(3)}: a memory with "hang in the corridor" on shows there as a painting`, async ({
       page,
       screens,
       walk,
