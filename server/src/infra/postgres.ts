@@ -1,7 +1,14 @@
-import { Kysely, PostgresDialect, type PostgresPoolClient, sql } from 'kysely';
-import pRetry from 'p-retry';
+import {
+  HandleEmptyInListsPlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPoolClient,
+  replaceWithNoncontingentExpression,
+  sql,
+} from 'kysely';
 import pg from 'pg';
 
+import { Conflict, isOutage, repeatAtOnce, repeatInTurn } from './conflicts';
 import { type Db, engines } from './database';
 import { migrate } from './migrating';
 import { Outage, Refusal } from './refusal';
@@ -12,21 +19,11 @@ const CONNECTIONS = 10;
 const MIGRATION_LOCK = 4780;
 /** A process that froze in a transaction holds its rows for no longer. */
 const IDLE_TRANSACTION_MS = 60_000;
-const CONFLICT_RETRIES = {
-  retries: 100,
-  minTimeout: 4,
-  factor: 1.5,
-  maxTimeout: 250,
-  randomize: true,
-};
 
 const CONFLICT_CODES = /^40(001|P01)$/;
 /** No connection, a read-only replica, no resources, a time-out or shutdown, a failing disk. */
 const OUTAGE_CODES = /^(08|25006|25P03|53|57|58)/;
 const NUL_IN_TEXT = '22021';
-
-/** Another transaction came between, and this one was undone. */
-class Conflict extends Outage {}
 
 const outage = ({ message, code }: NodeJS.ErrnoException): Outage =>
   new Outage(`The database at DATABASE_URL is not available: ${message || code}`);
@@ -39,10 +36,8 @@ function explain(error: Error): Error {
   return OUTAGE_CODES.test(code) ? outage(error) : error;
 }
 
-type Repeat = <Result>(attempt: () => Promise<Result>) => Promise<Result>;
-
 /** One turn at a pooled connection. One that failed or hung is closed, and the pool makes another. */
-function borrow(client: pg.PoolClient, repeatOnConflict: Repeat): PostgresPoolClient {
+function borrow(client: pg.PoolClient): PostgresPoolClient {
   let failure: Outage | undefined;
   let isInTransaction = false;
 
@@ -50,7 +45,7 @@ function borrow(client: pg.PoolClient, repeatOnConflict: Repeat): PostgresPoolCl
     if (failure) throw failure;
     return client.query(text, values).catch(cause => {
       const error = explain(cause);
-      if (error instanceof Outage && !(error instanceof Conflict)) failure = error;
+      if (isOutage(error)) failure = error;
       throw error;
     });
   }
@@ -61,7 +56,7 @@ function borrow(client: pg.PoolClient, repeatOnConflict: Repeat): PostgresPoolCl
       return send(text, values);
     }
     isInTransaction = /^(begin|start transaction)\b/.test(text);
-    const result = await repeatOnConflict(() => send(text, values));
+    const result = await repeatAtOnce(() => send(text, values));
     // A backup's snapshot blocks nobody, and lasts as long as it must.
     if (isInTransaction && text.endsWith('read only'))
       await send('set local idle_in_transaction_session_timeout = 0', []);
@@ -99,21 +94,14 @@ function createPool(url: string, waitLimitMs: number): pg.Pool {
  */
 export async function openPostgres(url: string, waitLimitMs: number): Promise<Db> {
   const pool = createPool(url, waitLimitMs);
-  const repeatOnConflict: Repeat = attempt =>
-    pRetry(attempt, {
-      ...CONFLICT_RETRIES,
-      maxRetryTime: waitLimitMs,
-      shouldRetry: error => error instanceof Conflict,
-    });
   const connect = (): Promise<PostgresPoolClient> =>
-    pool.connect().then(
-      client => borrow(client, repeatOnConflict),
-      error => Promise.reject(outage(error)),
-    );
+    pool.connect().then(borrow, error => Promise.reject(outage(error)));
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),
+    // SQLite takes `in ()`, and PostgreSQL does not.
+    plugins: [new HandleEmptyInListsPlugin({ strategy: replaceWithNoncontingentExpression })],
   });
-  engines.set(db, { repeatOnConflict });
+  engines.set(db, { repeatOnConflict: repeatInTurn() });
 
   try {
     // One process at a time. Kysely's own lock comes after its transaction has taken a snapshot.
