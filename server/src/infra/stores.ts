@@ -7,6 +7,7 @@ import type { Db } from './database';
 import type { Keyring } from './keyring';
 import { unlock } from './master-key';
 import { pair } from './pairing';
+import { openSqlite } from './sqlite';
 
 export interface LockedStores {
   db: Db;
@@ -20,7 +21,7 @@ export interface Stores extends LockedStores {
 
 /** The migrated database and the file store, with no master key read or made. End with `db.destroy()`. */
 export async function openLockedStores(config: Config): Promise<LockedStores> {
-  // Each set-up loads only its own libraries.
+  // Loaded only here, so that the default set-up starts without their libraries.
   if (config.shared) {
     const { databaseUrl, s3, waitLimitMs } = config.shared;
     const { openPostgres } = await import('./postgres');
@@ -30,7 +31,6 @@ export async function openLockedStores(config: Config): Promise<LockedStores> {
       db: await openPostgres(databaseUrl, waitLimitMs),
     };
   }
-  const { openSqlite } = await import('./sqlite');
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
   const blobs = await openFolderStore(join(config.dataDir, 'files'));
   return { blobs, db: await openSqlite(join(config.dataDir, 'palace.db')) };
