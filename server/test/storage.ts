@@ -45,17 +45,18 @@ export async function databaseBytes({ db, config }: Services) {
   );
 }
 
-/** The sealed bytes of every blob that a row names. */
-export async function storedBlobs({ db, blobs }: Services) {
+/** The sealed bytes of every blob that a row names, or of just one. */
+export async function storedBlobs({ db, blobs }: Services, only?: string) {
   const stored = new Map<string, Buffer>();
   for (const { blobName, bytes } of await db.selectFrom('fileParts').selectAll().execute())
-    stored.set(blobName, await blobs.get(blobName, { start: 0, end: sealedSizeOf(bytes) }));
+    if (!only || only === blobName)
+      stored.set(blobName, await blobs.get(blobName, { start: 0, end: sealedSizeOf(bytes) }));
   return stored;
 }
 
 /** Damages a stored blob as a failing disk would. Doing it again mends it. */
 export async function flipBit(services: Services, name: string) {
-  const bytes = (await storedBlobs(services)).get(name)!;
+  const bytes = (await storedBlobs(services, name)).get(name)!;
   bytes[60] ^= 1;
   await services.blobs.remove(name);
   await services.blobs.put(name, [bytes]);

@@ -4,7 +4,7 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { HOUR_MS } from '../../src/infra/clock';
-import { must } from '../client';
+import { must, tusHeaders } from '../client';
 import { smallPhoto } from '../photos';
 import { newOwner, outcome, serverForTest } from '../with-server';
 
@@ -67,11 +67,13 @@ test.each([
   const { owner, room, palace, memory, server, bytes, ...cables } = await familyOnCables();
   const photo = await smallPhoto();
   const uploadId = await vi.waitFor(() => owner.upload(palace.id, photo), RECOVERY_MS);
+  const { uploadUrl } = must(await owner.intend(palace.id, photo.length));
+  const send = () => owner.send('PATCH', uploadUrl, photo, tusHeaders());
   const hang = () => owner.post('/memories', { roomId: room.id, uploadId });
   const look = () => owner.get(`/memories/${memory.id}/media?size=original`);
 
   cables[part].set(trouble);
-  for (const reply of await Promise.all([hang(), look()])) {
+  for (const reply of await Promise.all([hang(), look(), send()])) {
     expect(outcome(reply)).toBe('503 busy');
     expect(reply.headers.get('retry-after')).toBe('5');
   }
@@ -79,7 +81,7 @@ test.each([
   expect(server.faults.join()).not.toMatch(/test-secret|test-key/);
 
   cables[part].set();
-  await vi.waitFor(async () => must(await hang()), RECOVERY_MS);
+  for (const step of [hang, send]) await vi.waitFor(async () => must(await step()), RECOVERY_MS);
   await vi.waitFor(async () => expect((await look()).bytes).toEqual(photo), RECOVERY_MS);
   expect((await bytes()).used).toBe(2 * photo.length);
 });
