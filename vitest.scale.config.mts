@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 import base from './vitest.config.mts';
 
 /** They look into SQLite's files or the data folder itself. */
-const FOLDER_ONLY = ['data-folder'];
+const FOLDER_ONLY = ['data-folder', 'full-disk', 'upgrading'];
 
 export default defineConfig({
   test: {

@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { QUOTA_BYTES } from '@palace/domain';
 import { expect, test } from 'vitest';
 
-import { setPlanByCommand } from '../src/billing/command';
+import { setPlanByCommand } from '../src/operator/plan';
 import { must } from './client';
 import { newOwner, outcome, serverForFile, serverForTest } from './with-server';
 
@@ -64,7 +64,7 @@ test('the operator’s command says what is wrong, and makes no data folder', as
   const dataDir = join(config.dataDir, 'elsewhere');
   await expect(
     setPlanByCommand({ ...config, shared: undefined, dataDir }, ['a@example.org', 'free']),
-  ).rejects.toThrow('holds no palace');
+  ).rejects.toThrow('There is no palace');
   expect(existsSync(dataDir)).toBe(false);
 });
 

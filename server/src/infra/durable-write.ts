@@ -1,7 +1,7 @@
-import { mkdir, open } from 'node:fs/promises';
+import { mkdir, open, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
-async function syncFolder(folder: string): Promise<void> {
+export async function syncFolder(folder: string): Promise<void> {
   // Windows can't open a folder for this, and NTFS journals new names itself.
   if (process.platform === 'win32') return;
   const handle = await open(folder, 'r');
@@ -19,6 +19,10 @@ export async function writeNewFile(path: string, pieces: Buffer[]): Promise<void
     if (bytesWritten < pieces.reduce((sum, piece) => sum + piece.length, 0))
       await file.writeFile(Buffer.concat(pieces).subarray(bytesWritten));
     await file.sync();
+  } catch (error) {
+    // Half a file would keep the last of a full disk's room, or pass for a key.
+    await rm(path, { force: true });
+    throw error;
   } finally {
     await file.close();
   }

@@ -13,8 +13,19 @@ import { SetupError } from './refusal';
 import { openRow, sealRow } from './sealed-text';
 
 export const PROOF_ID = 'master-key-proof';
+/** In `secrets` from a restore's first write until its last. */
+export const RESTORING_ID = 'restoring';
 
-async function holdsAnything(blobs: BlobStore): Promise<boolean> {
+export const hasSecret = async (db: Db, id: string): Promise<boolean> =>
+  !!(await db.selectFrom('secrets').select('id').where('id', '=', id).executeTakeFirst());
+
+export const readMasterKey = async (keyFile: string): Promise<Buffer> =>
+  Buffer.from((await readFile(keyFile, 'utf8')).trim(), 'hex');
+
+export const writeMasterKey = (keyFile: string, masterKey: Buffer): Promise<void> =>
+  writeNewFile(keyFile, [Buffer.from(`${masterKey.toString('hex')}\n`)]);
+
+export async function holdsAnything(blobs: BlobStore): Promise<boolean> {
   const names = blobs.list()[Symbol.asyncIterator]();
   const { done } = await names.next();
   await names.return?.();
@@ -43,6 +54,8 @@ export async function unlock(
   blobs: BlobStore,
   config: Config,
 ): Promise<{ keyring: Keyring; isFirstStart: boolean }> {
+  if (await hasSecret(db, RESTORING_ID))
+    throw new SetupError('A restore was begun here and not finished. Run it again, to its end.');
   const { keyFile } = config;
   const proofs = db.selectFrom('secrets').selectAll().where('id', '=', PROOF_ID);
   const isFirstStart = !(await proofs.executeTakeFirst());
@@ -63,9 +76,9 @@ export async function unlock(
         `The master key ${keyFile} is missing. Make one with "openssl rand -hex 32", and give every process that same file as PALACE_KEY_FILE.`,
       );
     }
-    await writeNewFile(keyFile, [Buffer.from(`${randomBytes(KEY_BYTES).toString('hex')}\n`)]);
+    await writeMasterKey(keyFile, randomBytes(KEY_BYTES));
   }
-  const masterKey = Buffer.from((await readFile(keyFile, 'utf8')).trim(), 'hex');
+  const masterKey = await readMasterKey(keyFile);
   if (masterKey.length !== KEY_BYTES)
     throw refuse(`is not a key of ${KEY_BYTES * 2} hexadecimal digits`);
   const keyring = new Keyring(masterKey);

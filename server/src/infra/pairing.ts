@@ -7,7 +7,7 @@ import { PROOF_ID } from './master-key';
 import { SetupError } from './refusal';
 
 /** The sealed proof of the key differs for every database, and a backup keeps it. */
-async function identityOf(db: Db): Promise<string> {
+export async function identityOf(db: Db): Promise<string> {
   const { sealed } = await db
     .selectFrom('secrets')
     .select('sealed')

@@ -15,6 +15,7 @@ import { type Db, engines } from './database';
 import { LogSync } from './log-sync';
 import { migrate } from './migrating';
 import type { Tables } from './tables';
+import { copyBeforeUpgrade, dropOldUpgradeCopy } from './upgrade-copy';
 
 const PRAGMAS = [
   'journal_mode = WAL',
@@ -97,7 +98,8 @@ export async function openSqlite(path: string): Promise<Db> {
   });
   engines.set(db, { untilDurable: async () => log?.settled(), emptyLog: () => emptyLog(db) });
   try {
-    await migrate(db);
+    await migrate(db, () => copyBeforeUpgrade(database));
+    await dropOldUpgradeCopy(path);
   } catch (error) {
     await db.destroy();
     throw error;

@@ -1,7 +1,9 @@
-import { bytesOf } from '../arranging/bin-entries';
+import { sql } from 'kysely';
+
 import type { Db } from '../infra/database';
 
-const total = (rows: { bytes: number }[]): number => rows.reduce((sum, row) => sum + row.bytes, 0);
+const sumOf = (...columns: string[]) =>
+  sql<number>`coalesce(sum(${sql.join(columns.map(sql.ref), sql` + `)}), 0)`.as('bytes');
 
 /** One palace's share of its owner's quota, which is otherwise kept only as a sum over all their palaces. */
 export async function bytesInPalace(
@@ -10,29 +12,28 @@ export async function bytesInPalace(
 ): Promise<{ used: number; reserved: number }> {
   const memories = await db
     .selectFrom('memories')
-    .selectAll()
+    .select(sumOf('mediaBytes', 'voiceBytes', 'answerBytes'))
     .where('palaceId', '=', palaceId)
     .where('deletedAt', 'is', null)
-    .execute();
+    .executeTakeFirstOrThrow();
   const portraits = await db
     .selectFrom('people')
-    .select('portraitBytes as bytes')
+    .select(sumOf('portraitBytes'))
     .where('palaceId', '=', palaceId)
-    .execute();
+    .executeTakeFirstOrThrow();
   // The takes that a memory plays are among that memory's bytes.
   const looseTakes = await db
     .selectFrom('takes')
     .innerJoin('interviews', 'interviews.id', 'interviewId')
-    .select('bytes')
+    .select(sumOf('bytes'))
     .where('palaceId', '=', palaceId)
     .where(eb => eb('memoryId', 'is', null).or('replacedAt', 'is not', null))
-    .execute();
+    .executeTakeFirstOrThrow();
   const uploads = await db
     .selectFrom('uploads')
     .innerJoin('files', 'files.id', 'uploads.id')
-    .select('bytes')
+    .select(sumOf('bytes'))
     .where('palaceId', '=', palaceId)
-    .execute();
-  const hung = memories.map(memory => ({ bytes: bytesOf(memory) }));
-  return { used: total([...hung, ...portraits, ...looseTakes]), reserved: total(uploads) };
+    .executeTakeFirstOrThrow();
+  return { used: memories.bytes + portraits.bytes + looseTakes.bytes, reserved: uploads.bytes };
 }
