@@ -14,7 +14,7 @@ export function CertificateHelp({ address }: { address: string }): ReactElement 
   if (!url) return null;
   return (
     <Notice text={t('links.certificateText')}>
-      <Button label={t('links.certificate')} onPress={() => void Linking.openURL(url)} />
+      <Button label={t('links.certificate')} onPress={() => Linking.openURL(url)} />
     </Notice>
   );
 }

@@ -59,7 +59,7 @@ export function Dialog({ title, onClose, footer, holdsList, children }: Props): 
               'w-full max-w-dialog shrink bg-background',
               isWide ? 'mb-6 rounded-card border border-border' : 'rounded-t-card',
             )}
-            style={{ paddingBottom: isTyping ? 0 : insets.bottom }}
+            style={!isTyping && { paddingBottom: insets.bottom }}
           >
             <View
               className={clsx(
