@@ -42,7 +42,15 @@ export async function startServer(
 
   try {
     const { db, blobs, keyring, isFirstStart } = await openStores(config);
-    closers.push(() => db.destroy());
+    let isOpen = true;
+    closers.push(() => {
+      isOpen = false;
+      return db.destroy();
+    });
+    // A request that closing has cut off fails at its next query, which is no fault.
+    const fault: Terminal['fault'] = (where, error) => {
+      if (isOpen) terminal.fault(where, error);
+    };
     const addresses = new Addresses(config.publicUrl);
     const services = {
       config,
@@ -51,7 +59,7 @@ export async function startServer(
       keyring,
       blobs,
       mailer: createMailer(config, terminal),
-      terminal,
+      terminal: { ...terminal, fault },
       now,
     };
     const app = createApp(services);
