@@ -35,7 +35,10 @@ test('check 11: with the language set to Dutch, all screens show Dutch labels', 
   const known = [app, wings, await loadQuestions('nl'), TYPED, months, untranslated];
   // Any other word fails, so English that was written into a screen is caught too.
   const dutch = new Set(textsIn(known).flatMap(wordsIn));
-  const english = textsIn((await loadText('en')).app).filter(text => wordsIn(text).length > 1);
+  // The product's name is the same in every language.
+  const english = textsIn((await loadText('en')).app).filter(
+    text => wordsIn(text).length > 1 && text !== app.common.product,
+  );
 
   await tour('nl', async stop => {
     const foreign = (await page.evaluate(readWords)).filter(
@@ -80,4 +83,17 @@ test('in German at 200% on a phone, no text is cut off or lies on other text', a
     expect.soft(Math.min(...(await sizesOn(page))), stop).toBe(2 * LEAST_PX);
     expect.soft(await page.evaluate(findMisfits), stop).toEqual([]);
   });
+});
+
+test('the keyboard begins at a page’s title, and goes on from where it left after Back', async ({
+  page,
+  owner,
+  screens,
+}) => {
+  await owner.createPalace();
+  await page.goto('/app/settings');
+  await screens.pressByKeys(/^Legacy plan/);
+  await expect(page.locator(':focus').getByRole('heading')).toHaveText('Legacy plan');
+  await screens.pressByKeys('Back');
+  await expect(screens.button(/^Legacy plan/)).toBeFocused();
 });

@@ -16,7 +16,7 @@ export function readWords() {
 /** Every field and piece of text that is shown, with its size. */
 export function measureText() {
   return [...document.body.querySelectorAll('*')].flatMap(element => {
-    const text = element.matches('input, textarea')
+    const text = element.matches('input:not([type=range]), textarea')
       ? element.ariaLabel
       : [...element.childNodes].find(node => node instanceof Text && node.data.trim())?.nodeValue;
     return text && element.checkVisibility()

@@ -119,6 +119,7 @@ export const test = base.extend<{ tour: (locale: Locale, inspect: Inspect) => Pr
       await see('Shoebox', text.shoebox.invitation);
 
       await page.goto(`/app/rooms/${room.id}/add`);
+      // A busy server leaves the memory waiting.
       await page.route('**/media/upload-intent', route => route.fulfill({ status: 429 }));
       await screens.chooseFile(await markedPhoto(WIDE), () => press(text.form.choosePhoto));
       await screens.field(text.form.title).fill(TYPED.title);
@@ -126,7 +127,6 @@ export const test = base.extend<{ tour: (locale: Locale, inspect: Inspect) => Pr
       await expect(screens.heading(text.form.addTitle)).toBeHidden();
       await page.goto('/app/waiting');
       await see('Waiting', text.queue.stalled);
-      await page.unrouteAll();
 
       await page.goto(`/app/rooms/${crypto.randomUUID()}`);
       await see('A closed door', text.common.unavailable);
@@ -137,7 +137,7 @@ export const test = base.extend<{ tour: (locale: Locale, inspect: Inspect) => Pr
 
       await page.context().clearCookies();
       await page.goto('/app');
-      await see('Welcome', text.welcome.promise);
+      await see('Welcome', text.welcome.emailHint);
       await screens.field(text.welcome.email).fill(TYPED.newcomer);
       await press(text.welcome.send);
       await see('The code', text.welcome.mailTitle);

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import { HandoverWatch } from '@/components/legacy/HandoverWatch';
 import { DropZone } from '@/components/shoebox/DropZone';
+import { KeepsFocus } from '@/components/ui/focus';
 import { Waiting } from '@/components/ui/states';
 import { usePalette } from '@/components/ui/tinted';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
@@ -117,8 +118,12 @@ function withWalk({
   );
 }
 
-function withSuspense({ children }: { children: ReactNode }): ReactElement {
-  return <Suspense fallback={<Waiting />}>{children}</Suspense>;
+function withScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeepsFocus>
+      <Suspense fallback={<Waiting />}>{children}</Suspense>
+    </KeepsFocus>
+  );
 }
 
 export function RootStack(): ReactElement {
@@ -135,7 +140,7 @@ export function RootStack(): ReactElement {
     >
       <Stack.Navigator
         layout={withWalk}
-        screenLayout={withSuspense}
+        screenLayout={withScreenFrame}
         screenOptions={{ headerShown: false, animation }}
       >
         <Stack.Screen name="Tabs" component={TabsOnceSeen} />

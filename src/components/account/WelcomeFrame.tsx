@@ -49,7 +49,7 @@ export function WelcomeFrame({ title, text, children }: Props): ReactElement {
         </View>
         <View className={isWide ? 'flex-[4] gap-6' : 'gap-5'}>
           <View className="gap-2">
-            <Heading level={1} size={isWide ? 'display' : 'title'}>
+            <Heading level={1} size={isWide ? 'display' : undefined}>
               {title}
             </Heading>
             {!!text && (

@@ -12,6 +12,7 @@ import { Button } from '../ui/button';
 import { Confirm } from '../ui/confirm';
 import { ProblemNotice } from '../ui/notice';
 import { InfoRow, RowGroup } from '../ui/rows';
+import { Section } from '../ui/section';
 
 import { useInterviewTitle } from './InterviewRows';
 
@@ -68,10 +69,12 @@ export function DeletedInterviews({ palaceId }: { palaceId: string }): ReactElem
   );
   if (!deleted?.length) return null;
   return (
-    <RowGroup title={t('bin.title')}>
-      {deleted.map(each => (
-        <DeletedInterview key={each.id} interview={each} />
-      ))}
-    </RowGroup>
+    <Section title={t('bin.title')}>
+      <RowGroup>
+        {deleted.map(each => (
+          <DeletedInterview key={each.id} interview={each} />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }

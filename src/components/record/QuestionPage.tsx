@@ -13,9 +13,9 @@ import { followUpQuery } from '@/lib/record/actions';
 import { markAsked } from '@/lib/record/answering';
 import { isAnswered, isFollowUp, type Step } from '@/lib/record/steps';
 import { type Asked, holdsAnswer } from '@/lib/record/unsent';
-import { readOutFirst } from '@/platform/reading-focus';
 
 import { Button } from '../ui/button';
+import { ReadFirst } from '../ui/focus';
 import { Meter } from '../ui/meter';
 import { Page } from '../ui/page';
 import { Heading, Text } from '../ui/text';
@@ -26,8 +26,6 @@ import { DeleteInterview } from './DeleteInterview';
 import { FollowUpOffer } from './FollowUpOffer';
 import { useInterviewTitle } from './InterviewRows';
 import { UnsentAnswers } from './UnsentAnswers';
-
-const NO_FOCUS_RING = { outlineWidth: 0 };
 
 interface Props {
   interview: Interview;
@@ -141,11 +139,11 @@ export function QuestionPage({
         </View>
         <Meter label={progress} share={place / total} />
       </View>
-      <View ref={readOutFirst} accessible tabIndex={-1} style={NO_FOCUS_RING}>
+      <ReadFirst accessible>
         <Heading level={1} size={isCramped ? 'lead' : undefined}>
           {step.question}
         </Heading>
-      </View>
+      </ReadFirst>
       <AnswerVoice asked={askedOf(step)} step={step} />
       {isAtRisk && unsent}
       {isAbove && followUp}

@@ -10,6 +10,7 @@ import { useIsKeyboardCrowding } from '@/hooks/use-keyboard';
 
 import { Button } from './button';
 import { Clearance } from './clearance';
+import { ReadFirst } from './focus';
 import { FormScroll } from './form-scroll';
 import { Heading, Text } from './text';
 
@@ -69,10 +70,10 @@ export interface Titled {
 export function PageTitle({ title, intro }: Titled): ReactElement | null {
   if (!title) return null;
   return (
-    <View className="max-w-reading gap-2">
+    <ReadFirst className="max-w-reading gap-2">
       <Heading level={1}>{title}</Heading>
       {!!intro && <Text tone="subtle">{intro}</Text>}
-    </View>
+    </ReadFirst>
   );
 }
 
