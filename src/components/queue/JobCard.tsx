@@ -75,11 +75,11 @@ export const JobCard = memo(function Card({ job }: { job: Job }): ReactElement {
       {/* A deletion of what may never have arrived leaves nothing to keep. */}
       {!(isDeletion && job.base.version === 0) && (
         <Button
-          kind={isDeletion ? 'soft' : 'caution'}
+          kind="plain"
           icon={isDeletion ? undefined : Trash}
           label={t(isDeletion ? 'common.keep' : 'queue.discard')}
           onPress={() => (isDeletion ? discardJob(job.id) : setIsConfirming(true))}
-          className="self-end"
+          className="-my-1 self-end"
         />
       )}
       {isConfirming && (

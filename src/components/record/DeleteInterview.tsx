@@ -20,10 +20,10 @@ export function DeleteInterview({ interviewId, onDeleted }: Props): ReactElement
   return (
     <>
       <Button
-        kind="caution"
+        kind="plain"
         label={t('interview.delete')}
         onPress={() => setIsAsking(true)}
-        className="mt-auto self-start"
+        className="-ml-3 mt-auto self-start"
       />
       {isAsking && (
         <Confirm

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAudience } from '@/hooks/use-audience';
+import { useIsCramped } from '@/hooks/use-layout';
 import { leaveRoom } from '@/lib/sharing/invitations';
 
 import { Button } from '../ui/button';
@@ -29,7 +30,7 @@ function Strip({ icon, text, children }: StripProps): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-end border-t border-border py-0.5 pl-4 pr-1">
       <View className="grow basis-[8rem] flex-row items-center gap-2">
-        <Icon of={icon} tone="subtle" size={20} />
+        {!useIsCramped() && <Icon of={icon} tone="subtle" size={20} />}
         <Text size="label" tone="subtle" className="py-1">
           {text}
         </Text>

@@ -9,7 +9,6 @@ import { ShoeboxRows } from '@/components/shoebox/ShoeboxRows';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { MessagePage, Waiting } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { useJobs, useQueue } from '@/hooks/use-queue';
 import { retryHeld, sendNow } from '@/lib/queue/actions';
 import type { ScreenProps } from '@/navigation/routes';
@@ -33,11 +32,11 @@ export function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): ReactElem
   return (
     <ListPage
       title={t('queue.title')}
+      intro={going.length > 0 ? t('queue.safe') : undefined}
       onBack={navigation.goBack}
       items={[...held, ...going]}
       renderItem={job => <JobCard job={job} />}
     >
-      {going.length > 0 && <Text tone="subtle">{t('queue.safe')}</Text>}
       <ShoeboxRows />
       {going.length > 0 && isStalled && (
         <Notice text={t('queue.stalled')}>
