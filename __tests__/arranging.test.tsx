@@ -126,7 +126,7 @@ test('a memory is found without its accents, and the walk stands before it', asy
   await screen.findByText(/Nothing was found/);
   await type('Words or a year', 'ZOE 1962');
   await screen.findByText('Zoë danced.');
-  await press('Café, 1962, Attic');
+  await press('Café, 1962, Attic, Zoë danced.');
   await sceneIsTold({ type: 'show', space: { id: attic.id }, arrival: facing(cafe.id) });
 });
 
