@@ -1,3 +1,4 @@
+import { MOST_TEXT_SCALE } from '@palace/theme';
 import { PixelRatio } from 'react-native';
 import { getTotalMemorySync, isLowRamDevice } from 'react-native-device-info';
 
@@ -9,4 +10,4 @@ export const isLowOnMemory = (): boolean =>
 export const hasTouchScreen = (): boolean => true;
 
 /** 1 at the usual text size. */
-export const textScale = (): number => PixelRatio.getFontScale();
+export const textScale = (): number => Math.min(PixelRatio.getFontScale(), MOST_TEXT_SCALE);
