@@ -15,6 +15,7 @@ import {
   exportMail,
   invitationMail,
   legacyMail,
+  notInvitedMail,
   passkeyAddedMail,
   signInMail,
 } from './mail';
@@ -41,6 +42,7 @@ function mailsIn(locale) {
   const letters = Object.keys(legacyText.letters({}));
   const mails = {
     signIn: signInMail(locale, facts),
+    notInvited: notInvitedMail(locale),
     passkey: passkeyAddedMail(locale, facts.link),
     viewer: invitationMail(locale, { ...facts, role: 'viewer' }),
     contributor: invitationMail(locale, { ...facts, role: 'contributor' }),

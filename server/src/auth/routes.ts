@@ -1,9 +1,10 @@
 import { magicLinkInput, magicLinkSentSchema, sessionSchema, verifyInput } from '@palace/domain';
-import { signInMail } from '@palace/locales/mail';
+import { notInvitedMail, signInMail } from '@palace/locales/mail';
 
 import type { Api } from '../http/api';
 import { sessionTokenOf } from '../http/guards';
 import type { Services } from '../services';
+import { isAdmitted } from './admission';
 import { withCookie } from './cookie';
 import { endSession } from './sessions';
 import { offerSignIn, signInByCode, signInByLink, withdrawSignIn } from './sign-in';
@@ -26,8 +27,11 @@ export function authRoutes(api: Api, services: Services): void {
         networkAddress: request.ip,
         origin: addresses.originFor(request.host),
       });
+      const mail = (await isAdmitted(services, email))
+        ? signInMail(locale, offer)
+        : notInvitedMail(locale);
       try {
-        await services.mailer.send(email, signInMail(locale, offer));
+        await services.mailer.send(email, mail);
       } catch (error) {
         // A mail that never left should not count against the limit.
         await withdrawSignIn(services, offer.id);

@@ -13,6 +13,7 @@ import { Refusal } from '../infra/refusal';
 import { openRow, sealRow } from '../infra/sealed-text';
 import type { SignInRow } from '../infra/tables';
 import { type Services, transact } from '../services';
+import { isAdmitted } from './admission';
 import { beginSession, randomToken } from './sessions';
 
 const VALID_MS = SIGN_IN_VALID_MINUTES * MINUTE_MS;
@@ -95,6 +96,7 @@ function redeem(
       .executeTakeFirstOrThrow();
     if (!numUpdatedRows) throw invalid();
     const { email, locale } = openRow(inside.keyring.serverKey, 'signIns', signIn);
+    if (!(await isAdmitted(inside, email))) throw invalid();
     const user = await accountFor(inside, email, locale);
     return { token: await beginSession(inside, user.id), user: showUser(inside, user) };
   });

@@ -30,6 +30,7 @@ Settings are environment variables, and each is optional:
   PALACE_KEY_FILE      The master key, outside that folder
   SMTP_URL, MAIL_FROM  The mail server and the sender; without them, mail is printed here
   PUBLIC_URL           The https address of a proxy in front of this server
+  PALACE_SIGN_UP_ONLY  Addresses that may make an account; all others must be invited
   DATABASE_URL, S3_URL PostgreSQL and a bucket, in the place of the data folder`;
 
 const OPTIONS = {

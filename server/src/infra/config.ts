@@ -1,5 +1,6 @@
 import { isAbsolute, join, relative, resolve, sep } from 'node:path';
 
+import { emailField } from '@palace/domain';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 
@@ -26,6 +27,8 @@ export interface Config {
   publicUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
+  /** When set, only these addresses and those that are invited can make an account. */
+  signUpOnly?: string[];
   ffmpegPath: string;
   model?: ModelConfig;
   /** The SHA-256 of each certificate that signs the Android app, as `AB:CD:…`. */
@@ -64,6 +67,13 @@ const settingsSchema = z
       .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
       .optional(),
     MAIL_FROM: z.email('must be an e-mail address').optional(),
+    PALACE_SIGN_UP_ONLY: z
+      .string()
+      .transform(list =>
+        (list.match(/[^\s,;]+/g) ?? []).map(each => emailField.safeParse(each).data ?? ''),
+      )
+      .refine(emails => emails.every(Boolean), 'must be e-mail addresses, with commas between them')
+      .optional(),
     FFMPEG_PATH: z.string().default('ffmpeg'),
     AI_URL: z
       .url({ protocol: /^https?$/, error: 'must start with http:// or https://', abort: true })
@@ -162,6 +172,7 @@ export function readConfig(env: NodeJS.ProcessEnv, builtWebDir: string): Config 
     androidCertificates: settings.ANDROID_CERT_SHA256,
     appleTeamId: settings.APPLE_TEAM_ID,
     phoneAppId: settings.PHONE_APP_ID,
+    signUpOnly: settings.PALACE_SIGN_UP_ONLY,
     smtpUrl: settings.SMTP_URL,
     mailFrom:
       settings.MAIL_FROM ?? `palace@${new URL(settings.PUBLIC_URL ?? 'http://localhost').hostname}`,

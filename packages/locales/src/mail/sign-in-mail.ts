@@ -14,3 +14,8 @@ export function signInMail(locale: Locale, { link, code }: { link: string; code:
     notYou,
   ]);
 }
+
+export function notInvitedMail(locale: Locale): Mail {
+  const { subject, notInvited, notYou } = SIGN_IN_TEXT[locale];
+  return composeMail(locale, subject, [notInvited, notYou]);
+}
