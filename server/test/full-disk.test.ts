@@ -66,7 +66,12 @@ test('with no room for the database, a change is refused whole, and works when t
   await sql`pragma max_page_count = 1`.execute(db);
   expect((await edit()).body).toEqual(FULL);
   expect(must(await owner.get(`/memories/${memory.id}`))).toEqual(memory);
+  let reply;
+  do reply = await owner.intend(room.palaceId, 1);
+  while (reply.status < 300);
+  expect(reply.body).toEqual(FULL);
 
   await sql`pragma max_page_count = 1000000`.execute(db);
   expect(must(await edit()).version).toBe(2);
+  expect(await operate(['verify'], server.settings)).toEqual(endsWith(0, 'All is well'));
 });

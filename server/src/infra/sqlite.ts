@@ -33,7 +33,7 @@ class DurableDriver extends SqliteDriver {
   private readonly countChanges: Sqlite.Statement;
   private changes: unknown = 0;
 
-  constructor(database: Sqlite.Database, private readonly log?: LogSync) {
+  constructor(private readonly database: Sqlite.Database, private readonly log?: LogSync) {
     super({ database });
     this.countChanges = database.prepare('select total_changes()').pluck();
   }
@@ -45,6 +45,11 @@ class DurableDriver extends SqliteDriver {
   ): Promise<void> {
     const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
     await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+
+  /** On a full disk SQLite has rolled back already, and the error of doing so again would hide the cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
   }
 
   /** Ends every query and transaction. One that wrote returns only when that is on the disk, while others go on. */
