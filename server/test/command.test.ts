@@ -1,15 +1,14 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { DISPLAY_FORMS, WING_THEMES } from '@palace/domain';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import manifest from '../../package.json';
 import { client, must, signIn } from './client';
 import { readSignInMail } from './palace-server';
+import { runCommand } from './run-command';
 import { serverForTest } from './with-server';
 
 async function newHome() {
@@ -20,26 +19,11 @@ async function newHome() {
 
 /** Runs the command with a home folder of its own, and none of this computer's settings. */
 function run(home: string, args: string[], env = {}) {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', join(import.meta.dirname, '../src/cli/main.ts'), ...args],
-    {
-      env: { HOME: home, TMPDIR: home, PORT: '0', ...env },
-    },
-  );
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', chunk => (output += chunk));
-  const ended = once(child, 'close').then(([code]) => ({ code, output }));
-  const stop = (signal: NodeJS.Signals) => {
-    child.kill(signal);
-    return ended;
-  };
+  const command = runCommand(args, { HOME: home, TMPDIR: home, PORT: '0', ...env });
   onTestFinished(async () => {
-    await stop('SIGKILL');
+    await command.stop('SIGKILL');
   });
-  const printed = async (pattern: RegExp) =>
-    (await vi.waitUntil(() => pattern.exec(output), { timeout: 100_000 }))![0];
-  return { ended, stop, printed };
+  return command;
 }
 
 test.each([
@@ -47,6 +31,8 @@ test.each([
   [['--help'], {}, 0, 'Usage: memory-palace'],
   [['--land'], {}, 1, "Unknown option '--land'"],
   [['dance'], {}, 1, 'Unknown command "dance"'],
+  [[], { PALACE_SIGN_UP_ONLY: 'yes' }, 1, 'PALACE_SIGN_UP_ONLY: must be e-mail addresses'],
+  [['backup'], {}, 1, 'Usage: memory-palace backup'],
   [[], { PORT: 'eighty' }, 1, 'PORT: must be a number'],
   [[], { PUBLIC_URL: 'http://palace.example' }, 1, 'PUBLIC_URL: must start with https://'],
   [[], { PALACE_LISTEN_HOST: '127.0.0.2' }, 1, 'needs PUBLIC_URL'],

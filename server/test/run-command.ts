@@ -1,8 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 
-const MAIN = join(import.meta.dirname, '../src/cli/main.ts');
+const MAIN = 'server/src/cli/main.ts';
 
 /** The real command in a process of its own, with no settings but `env`. */
 export function runCommand(args: string[], env: NodeJS.ProcessEnv) {

@@ -29,7 +29,8 @@ export function startNotice({
       config.publicUrl ? `${config.publicUrl} (through ${url})` : url
     }`,
     `  Data: ${placeOfData(config)}\n  Key:  ${config.keyFile}`,
-    isFirstStart && 'The data can be read only with that key. Back up both, and keep them apart.',
+    isFirstStart &&
+      'The data can be read only with that key. Back up both with "memory-palace backup".',
     mailer.delivery === 'terminal' &&
       'No mail server is set (SMTP_URL), so sign-in mails are printed here.',
     homeNetwork && homeNetworkNotice(homeNetwork),

@@ -14,6 +14,7 @@ import {
   RESTORING_ID,
   writeMasterKey,
 } from '../infra/master-key';
+import { latestMigration } from '../infra/migrating';
 import { identityOf } from '../infra/pairing';
 import { SetupError } from '../infra/refusal';
 import { type LockedStores, openLockedStores } from '../infra/stores';
@@ -152,6 +153,10 @@ export async function restore(config: Config, path: string, salvage = false): Pr
   let stores: LockedStores | undefined;
   try {
     const backup = await openBackup(file);
+    if (backup.header.schema !== latestMigration())
+      throw new SetupError(
+        'This backup holds an older format of the data. Restore it with the version that made it, and then update.',
+      );
     await refuseOtherKey(config.keyFile, backup.masterKey);
     stores = await openLockedStores(config);
     await claim(stores, config);
