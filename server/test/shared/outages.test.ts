@@ -33,7 +33,10 @@ async function cableTo(address: string) {
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
   const cut = () => sockets.forEach(socket => socket.destroy());
-  onTestFinished(() => void (cut(), relay.close()));
+  onTestFinished(() => {
+    cut();
+    relay.close();
+  });
   url.port = String((relay.address() as AddressInfo).port);
   return {
     url: url.href,

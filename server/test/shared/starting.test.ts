@@ -91,7 +91,9 @@ test('a store lists past one page, and tells a missing blob from a short one', a
 
   await expect(blobs.get(names[0], { start: 1, end: 9 })).rejects.toThrow('cut short');
   await expect(blobs.get(names[0], { start: 5, end: 9 })).rejects.toThrow('cut short');
-  for (const _ of ['once', 'again']) await blobs.remove(names[0]);
+  // Twice, as a repeated job would.
+  await blobs.remove(names[0]);
+  await blobs.remove(names[0]);
   await expect(blobs.get(names[0], { start: 0, end: 1 })).rejects.toMatchObject({ code: 'ENOENT' });
 });
 
@@ -102,7 +104,11 @@ test('runners with connections of their own do each job once', async () => {
   for (const subject of subjects) await queueJob(stores[0].db, 'erase-blob', subject, 0);
   const terminal = { say: vi.fn(), fault: vi.fn() };
   const done: string[] = [];
-  const handlers = { 'erase-blob': async (subject: string) => void done.push(subject) };
+  const handlers = {
+    'erase-blob': async (subject: string) => {
+      done.push(subject);
+    },
+  };
   await Promise.all(
     stores.map(({ db }) => new JobRunner({ db, terminal, now: () => 1 }, handlers).runDue()),
   );

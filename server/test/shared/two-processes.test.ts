@@ -100,7 +100,14 @@ test.each([0, 1])('killing process %i loses nothing that was acknowledged', asyn
       return upload.uploadId;
     };
     const insist = <Result>(step: () => Promise<Result>) =>
-      vi.waitFor(() => step().catch(error => ((at = survivor), Promise.reject(error))), 90_000);
+      vi.waitFor(
+        () =>
+          step().catch(error => {
+            at = survivor;
+            throw error;
+          }),
+        90_000,
+      );
     const uploadId = await insist(steps);
     const { id } = await insist(async () =>
       must(await at.post('/memories', { roomId: room.id, uploadId })),
