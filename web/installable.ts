@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Plugin } from 'vite';
 import { generateSW } from 'workbox-build';
 
-import { drawIcon, GREEN, PAPER } from './icon';
+import { drawIcon, GREEN, PAPER } from './icon.ts';
 
 const ICON_SIDES_PX = [192, 512];
 
