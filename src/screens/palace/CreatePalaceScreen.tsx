@@ -6,7 +6,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { WingPicker } from '@/components/palace/WingPicker';
 import { QueueStatus } from '@/components/queue/QueueStatus';
@@ -15,7 +14,7 @@ import { Field } from '@/components/ui/field';
 import { Grid } from '@/components/ui/grid';
 import { ProblemNotice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
-import { Heading, Text } from '@/components/ui/text';
+import { Section } from '@/components/ui/section';
 import { useIsWide, useTextWidth } from '@/hooks/use-layout';
 import { useUser } from '@/hooks/use-user';
 import { createPalace } from '@/lib/api/building';
@@ -58,15 +57,11 @@ export function CreatePalaceScreen(): ReactElement {
     <Page
       wide
       title={t('create.title')}
+      intro={isFirstScreen ? t('visiting.noNeed', { email: user.email }) : undefined}
       footer={footer}
       onBack={isFirstScreen ? undefined : navigation.goBack}
     >
-      {isFirstScreen && (
-        <>
-          <Text tone="subtle">{t('visiting.noNeed', { email: user.email })}</Text>
-          <QueueStatus solid className="items-start" />
-        </>
-      )}
+      {isFirstScreen && <QueueStatus solid className="items-start" />}
       <Grid columns={isWide ? 2 : 1}>
         <Field
           control={control}
@@ -84,18 +79,16 @@ export function CreatePalaceScreen(): ReactElement {
           maxChars={NAME_MAX_CHARS}
         />
       </Grid>
-      <View className="gap-1">
-        <Heading level={2}>{t('create.firstWing')}</Heading>
-        <Text tone="subtle">{t('create.firstWingHint')}</Text>
-      </View>
-      <WingPicker
-        label={t('create.firstWing')}
-        theme={theme.value}
-        onChange={theme.onChange}
-        columns={
-          isWide ? Math.min(WING_THEMES.length, Math.floor(textWidth / WING_CARD_MIN_PX)) : 1
-        }
-      />
+      <Section title={t('create.firstWing')} intro={t('create.firstWingHint')}>
+        <WingPicker
+          label={t('create.firstWing')}
+          theme={theme.value}
+          onChange={theme.onChange}
+          columns={
+            isWide ? Math.min(WING_THEMES.length, Math.floor(textWidth / WING_CARD_MIN_PX)) : 1
+          }
+        />
+      </Section>
       {isFirstScreen && (
         <Button
           kind="plain"
