@@ -45,7 +45,7 @@ test.describe('in Dutch', () => {
     // Only the server can tell these, so the memory is held, and mended by editing it.
     await saveWith(Buffer.from('Boodschappen: melk, eieren, brood.'));
     await screens.press(queue.heldCount_one.replace('{{count, number}}', '1'));
-    await screens.press(TITLE);
+    await screens.press(new RegExp(`^${TITLE}, `));
     for (const [message, next] of [
       [problem.file_unsupported, photo.subarray(0, 700)],
       [problem.file_damaged, photo],
