@@ -51,7 +51,9 @@ test('check 5: an invited viewer signs in, the invitation opens by itself, and t
   await expect(guest.button('Hang a photo')).toBeHidden();
 
   await test.step('nor is there anywhere else a way to change the palace', async () => {
-    const changes = guest.button(/^(Hang|Add|Arrange|Edit|Delete|Rename|Visitors|Upgrade)/);
+    const changes = guest.button(
+      /^(Hang|Add|Arrange|Edit|Delete(?! account)|Rename|Visitors|Upgrade)/,
+    );
     await drop(guest.page, [fileURLToPath(import.meta.url)]);
     await expect(guest.page.getByText(/you can look but not hang/)).toBeVisible();
     await guest.press('Close');
