@@ -20,6 +20,8 @@ export async function startSmtp() {
           .then(() => done(), done),
     });
     await once(server.listen(port, '127.0.0.1'), 'listening');
+    // A sender that is killed in the middle of a mail resets its connection.
+    server.on('error', () => {});
     return server;
   }
   let smtp = await listen(0);

@@ -18,9 +18,6 @@ import { newStorage } from '../storage';
 import { audit } from './audit';
 import { type Household, leave, liveIn, type Person } from './households';
 
-/** Jobs begin a second after the start and are soon done, so half the kills are aimed there. */
-const killAfterMs = (random: () => number) =>
-  Math.floor(random() < 0.5 ? 1000 + random() * 250 : 100 + random() * 2900);
 const SETTLE_LIMIT_MS = 100_000;
 /** These households stay to the end. */
 const KEEP_EVERY = 10;
@@ -43,7 +40,7 @@ async function letTimePass({ db }: Services) {
   await db.updateTable('legacyPlans').set(ended).where('status', '=', 'confirmed').execute();
   await db
     .updateTable('jobs')
-    .set({ runAt: now })
+    .set({ runAt: now, lease: null })
     .where(eb => eb('lease', 'is not', null).or('kind', '=', 'hand-over'))
     .execute();
 }
@@ -118,8 +115,14 @@ export async function crashRepeatedly(rounds: number, seed: number, say = (_line
       liveIn(url, home, random).then(works => Promise.all(works.map(w => w.catch(note))), note),
       ...leaving.map(earlier => leave(url, earlier).catch(note)),
     ]);
-    const afterMs = killAfterMs(timing);
-    await pause(afterMs);
+    const startedAt = Date.now();
+    // Waiting jobs begin a second after the start and are soon done, so every third kill is aimed there.
+    if (round % 3 === 0) await pause(1000 + timing() * 400);
+    else {
+      while (!home.memories.size && !failures.length) await pause(10);
+      await pause(timing() * 2000);
+    }
+    const afterMs = Date.now() - startedAt;
     isKilled = true;
     const { output } = await server!.stop('SIGKILL');
     await working;
