@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import { SLOTS_PER_ROOM } from '@palace/domain';
+import pLimit from 'p-limit';
 
 import { client, must } from '../client';
 import { smallPhoto } from '../photos';
@@ -40,6 +41,8 @@ export async function liveIn(url: string, home: Household, random: () => number)
   const owner = client(url, home.owner.token);
   const { palace, wing } = await owner.createPalace(PALACE_NAME);
   home.palaceId = palace.id;
+  // Erasing a file rightly breaks off a download that has announced it.
+  const apart = pLimit(1);
 
   async function keepHanging(make: () => Buffer, type: string, restMs: number) {
     for (let count = 0, roomId = ''; ; count++) {
@@ -56,9 +59,11 @@ export async function liveIn(url: string, home: Household, random: () => number)
       home.uploadIds.delete(uploadId);
       if (random() < 0.3) {
         must(await owner.delete(`/memories/${id}`));
-        entry.fate = 'unsure';
-        must(await owner.delete(`/deleted-memories/${id}`));
-        entry.fate = 'gone';
+        await apart(async () => {
+          entry.fate = 'unsure';
+          must(await owner.delete(`/deleted-memories/${id}`));
+          entry.fate = 'gone';
+        });
       }
       await pause(restMs);
     }
@@ -70,7 +75,7 @@ export async function liveIn(url: string, home: Household, random: () => number)
       let job;
       while ((job = must(await owner.get(path))).status === 'queued') await pause(50);
       if (job.status !== 'ready' || job.damagedCount) throw new Error(JSON.stringify(job));
-      must(await owner.get(job.archivePath));
+      must(await apart(() => owner.get(job.archivePath)));
       await pause(500);
     }
   }
