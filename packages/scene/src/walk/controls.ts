@@ -54,12 +54,13 @@ export class Controls {
     canvas.onpointerdown = event => this.handlePress(event);
     canvas.onpointermove = event => this.handleMove(event);
     canvas.onpointerup = canvas.onpointercancel = event => this.handleRelease(event);
-    // A touch is followed by a click, which would land on whatever the tap has just opened.
-    canvas.addEventListener(
-      'touchend',
-      event => event.cancelable && event.preventDefault(),
-      options,
-    );
+    // Else a tap's click would land on what it has just opened, and a flick would swallow the next tap.
+    for (const type of ['touchmove', 'touchend'])
+      container.addEventListener(
+        type,
+        event => event.cancelable && event.preventDefault(),
+        options,
+      );
     canvas.oncontextmenu = event => event.preventDefault();
   }
 
