@@ -3,7 +3,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useDragging } from '@/hooks/use-dragging';
@@ -102,7 +102,7 @@ export function TreeCanvas({ people, relations, frame, onOpen }: Props): ReactEl
         <View
           pointerEvents="box-none"
           className="absolute inset-0"
-          style={{ transform, transformOrigin: 'top left' }}
+          style={[styles.fromCorner, { transform }]}
         >
           {headings.map(heading => (
             <View key={heading.group} style={placed(heading, unit)}>
@@ -144,3 +144,6 @@ export function TreeCanvas({ people, relations, frame, onOpen }: Props): ReactEl
     </View>
   );
 }
+
+// NativeWind drops the class for this on phones.
+const styles = StyleSheet.create({ fromCorner: { transformOrigin: 'top left' } });
