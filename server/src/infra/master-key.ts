@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { KEY_BYTES } from './aes-gcm';
@@ -11,6 +10,7 @@ import { writeNewFile } from './durable-write';
 import { Keyring } from './keyring';
 import { SetupError } from './refusal';
 import { openRow, sealRow } from './sealed-text';
+import { readTextFile } from './text-file';
 
 export const PROOF_ID = 'master-key-proof';
 /** In `secrets` from a restore's first write until its last. */
@@ -20,7 +20,7 @@ export const hasSecret = async (db: Db, id: string): Promise<boolean> =>
   !!(await db.selectFrom('secrets').select('id').where('id', '=', id).executeTakeFirst());
 
 export const readMasterKey = async (keyFile: string): Promise<Buffer> =>
-  Buffer.from((await readFile(keyFile, 'utf8')).trim(), 'hex');
+  Buffer.from((await readTextFile(keyFile)).trim(), 'hex');
 
 export const writeMasterKey = (keyFile: string, masterKey: Buffer): Promise<void> =>
   writeNewFile(keyFile, [Buffer.from(`${masterKey.toString('hex')}\n`)]);

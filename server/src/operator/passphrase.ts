@@ -1,14 +1,13 @@
-import { readFile } from 'node:fs/promises';
-
 import password from '@inquirer/password';
 
 import { SetupError } from '../infra/refusal';
+import { readTextFile } from '../infra/text-file';
 
 const SHORTEST_CHARS = 12;
 const TOO_SHORT = `The passphrase must have at least ${SHORTEST_CHARS} characters. Several words are best.`;
 
 /** The same words give the same key, whichever keyboard or editor they came from. */
-const tidied = (typed: string): string => typed.trim().normalize('NFC');
+const tidied = (typed: string): string => typed.trim().normalize('NFKC');
 
 async function ask(message: string): Promise<string> {
   if (!process.stdin.isTTY)
@@ -21,9 +20,10 @@ async function ask(message: string): Promise<string> {
 async function fromSettings(): Promise<string | undefined> {
   const { PALACE_PASSPHRASE_FILE: file, PALACE_PASSPHRASE: words } = process.env;
   if (!file) return words ? tidied(words) : undefined;
-  const bytes = await readFile(file);
-  // Windows PowerShell writes UTF-16, and says so in the first two bytes.
-  return tidied(bytes.toString(bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf16le' : 'utf8'));
+  const text = await readTextFile(file);
+  // Nobody could type such a passphrase again.
+  if (/[\uFFFD\0]/.test(text)) throw new SetupError(`${file} is not UTF-8 text. Save it as that.`);
+  return tidied(text);
 }
 
 export const knownPassphrase = async (): Promise<string> =>
