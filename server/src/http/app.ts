@@ -29,6 +29,7 @@ import type { Services } from '../services';
 import type { Api } from './api';
 import { sendFailure } from './errors';
 import { guard, isRead } from './guards';
+import { describeApi } from './openapi';
 import { webAppRoutes } from './web-app';
 
 /** Room for the longest story, even with every character escaped. */
@@ -111,6 +112,7 @@ export function createApp(services: Services): Api {
       if (!isRead(request)) await untilDurable(services.db);
     });
 
+    await describeApi(api);
     api.get('/health', { config: { isPublic: true } }, async () => {
       await services.db.selectFrom('secrets').select('id').limit(1).execute();
       return { status: 'ok' };

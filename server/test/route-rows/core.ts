@@ -6,6 +6,7 @@ export const core: Rows = {
     'GET /app',
     'GET /app/*',
     'GET /health',
+    'GET /openapi.json',
     'POST /auth/magic-link',
     'POST /auth/magic-link/verify',
     'POST /auth/sign-out',
