@@ -64,7 +64,7 @@ export class Furnishing {
     spread = false,
   ): void {
     this.prints.push({ exhibit, corners: this.kit.corners(centre, width, height, up), spread });
-    this.addNotice(exhibit, add(add(centre, [0, 0, 0.06]), up, height / 2), up);
+    this.addNotice(exhibit, add(add(centre, [0, 0, 0.06]), up, -height / 2 - 0.02), up);
     if (!exhibit.playable) return;
     const size = Math.min(width, height) * 0.2;
     const corner = add(
