@@ -1,13 +1,12 @@
 import type { Memory, UploadIntent, User } from '@palace/domain';
 
 import { closeFile, openFile } from '@/platform/locker';
-import { connection } from '@/platform/server';
-import { sendFile } from '@/platform/upload';
 
 import { ApiProblem, codeOf, isForNow, problemFromReply, unreachable } from '../api/problem';
 import { memoryQuery } from '../api/queries';
 import { adoptUser } from '../api/query-client';
 import { request, requestJson, route } from '../api/request';
+import { announceUpload, sendToUpload } from '../api/upload-file';
 import type { Journal } from './journal';
 import { fetchShownPictures } from './pictures';
 import { bytesOf, filesOf } from './store';
@@ -69,10 +68,8 @@ export class Delivery {
     await this.journal.update(this.job.id, job => job && change(job));
   }
 
-  private announce({ requestId, kind, bytes, name }: HeldFile): Promise<UploadIntent> {
-    const { palaceId } = this.job.base;
-    const intent = { palaceId, requestId, type: kind, bytes, fileName: name };
-    return requestJson('POST', '/media/upload-intent', intent);
+  private announce(file: HeldFile): Promise<UploadIntent> {
+    return announceUpload(this.job.base.palaceId, file, file.requestId);
   }
 
   private async giveBack(): Promise<void> {
@@ -109,15 +106,11 @@ export class Delivery {
       if (this.signal.aborted) unreachable();
       const { uploadId, uploadUrl } = await this.announce(held);
       this.uploadIds.set(held.key, uploadId);
-      const { address, headers } = await connection();
-      if (this.signal.aborted) unreachable();
-      const refusal = await sendFile({
+      const refusal = await sendToUpload(uploadUrl, {
         file,
-        url: address + uploadUrl,
-        headers: headers ?? {},
         signal: this.signal,
         onProgress: sentBytes => this.tellProgress(doneBytes + sentBytes, false),
-      }).catch(unreachable);
+      });
       if (refusal?.status === OFFSET_CONFLICT) throw new ApiProblem('upload_incomplete');
       if (refusal) throw problemFromReply(refusal.status, refusal.body);
       this.tellProgress(doneBytes + file.bytes, true);
