@@ -65,9 +65,7 @@ function OverviewEntry({
           {palace === palaces[0] && (
             <>
               <QueueStatus solid className="items-start pb-3 pt-5" />
-              <View className="max-w-reading">
-                <ShoeboxRows />
-              </View>
+              <ShoeboxRows className="max-w-reading pt-4" />
               <DailyCard palaces={palaces.filter(isOwn)} onHang={onHang} />
             </>
           )}

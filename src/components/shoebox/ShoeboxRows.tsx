@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useQueue } from '@/hooks/use-queue';
 import { useShoebox } from '@/hooks/use-shoebox';
@@ -27,15 +28,17 @@ function ShoeboxRow({ record }: { record: ShoeboxRecord }): ReactElement {
 }
 
 /** The way back to each shoebox that has not been finished. */
-export function ShoeboxRows(): ReactElement | null {
+export function ShoeboxRows({ className }: { className?: string }): ReactElement | null {
   const enabled = useQueue(queue => queue.isLoaded);
   const { data: records } = useQuery({ ...shoeboxesQuery, enabled });
   if (!records?.length) return null;
   return (
-    <RowGroup>
-      {records.map(record => (
-        <ShoeboxRow key={record.id} record={record} />
-      ))}
-    </RowGroup>
+    <View className={className}>
+      <RowGroup>
+        {records.map(record => (
+          <ShoeboxRow key={record.id} record={record} />
+        ))}
+      </RowGroup>
+    </View>
   );
 }
